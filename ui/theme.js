@@ -1,0 +1,75 @@
+export const colors = {
+  screen: '#101014',
+  bar: '#0D0F14',
+  card: '#1A1C22',
+  raised: '#262932',
+  border: '#23262F',
+  outline: '#6B7080',
+  text: '#FFFFFF',
+  muted: '#A8A8B3',
+  ink: '#0D0F14',
+  action: '#2563EB',
+  link: '#60A5FA',
+  go: '#34A853',
+  goText: '#5FD383',
+  danger: '#EF4444',
+  dangerText: '#FCA5A5',
+  caution: '#FB923C',
+  points: '#F5B942',
+  undiscovered: '#5B6070',
+  scrim: 'rgba(5, 6, 9, 0.72)',
+  clear: 'transparent',
+};
+
+/** The base map, kept quiet so that markers and routes stand out. */
+export const mapColors = {
+  land: '#14161C',
+  building: '#1D2028',
+  square: '#20232C',
+  street: '#2C303B',
+  mainStreet: '#3A3F4D',
+  park: '#15291E',
+  water: '#12283F',
+};
+
+export const categories = {
+  castle: { label: 'Castle', plural: 'Castles', icon: 'castle', color: '#FB7185' },
+  palace: { label: 'Palace', plural: 'Palaces', icon: 'account-balance', color: '#C084FC' },
+  museum: { label: 'Museum', plural: 'Museums', icon: 'museum', color: '#38BDF8' },
+  park: { label: 'Park', plural: 'Parks', icon: 'park', color: '#86E05A' },
+  viewpoint: { label: 'Viewpoint', plural: 'Viewpoints', icon: 'landscape', color: '#2DD4BF' },
+  hidden: { label: 'Hidden corner', plural: 'Hidden corners', icon: 'vpn-key', color: '#F59AD0' },
+};
+
+export const modes = {
+  walk: { label: 'Walk', noun: 'walk', icon: 'directions-walk' },
+  bike: { label: 'Ride', noun: 'ride', icon: 'directions-bike' },
+};
+
+/** A theme colour at a low opacity, as a ground for that same colour. */
+export const tint = (color) => `${color}24`;
+
+export const space = { hair: 4, tight: 8, gap: 12, pad: 16, wide: 24 };
+export const radius = { control: 10, card: 16, chip: 20, round: 999 };
+export const TOUCH = 44;
+
+export const fonts = {
+  regular: 'Inter_400Regular',
+  medium: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  heavy: 'Inter_800ExtraBold',
+};
+
+const tabular = { fontVariant: ['tabular-nums'] };
+
+export const type = {
+  hero: { fontFamily: fonts.heavy, fontSize: 44, lineHeight: 52, ...tabular },
+  display: { fontFamily: fonts.heavy, fontSize: 28, lineHeight: 34 },
+  figure: { fontFamily: fonts.heavy, fontSize: 24, lineHeight: 30, ...tabular },
+  title: { fontFamily: fonts.heavy, fontSize: 22, lineHeight: 28 },
+  section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  strong: { fontFamily: fonts.medium, fontSize: 16, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
+  label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+};
