@@ -1,0 +1,106 @@
+import { parse } from 'csv-parse/sync';
+import { stringify } from 'csv-stringify/sync';
+import { InputError } from './InputError.js';
+import { oneLine, readText } from './textFile.js';
+
+const LIMIT_MB = 20;
+const DELIMITERS = [',', ';', '\t'];
+const HEADER_WITHIN_ROWS = 30;
+const AS_SAVED = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  ltrim: true,
+};
+
+const bare = (heading) => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+// An apostrophe in front is how a spreadsheet, and csvText, keep text from running as a formula.
+const textOf = (cell) => cell.trim().replace(/^'(?=[=+\-@])/, '');
+
+/** Of the rows near the top that hold the required columns, the one that names the most columns. */
+function findHeader(text, columnOf, required) {
+  const rows = DELIMITERS.flatMap((delimiter) =>
+    parse(text, { ...AS_SAVED, delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true })
+      .map((headings, index) => ({ delimiter, index, headings, columns: headings.map(columnOf) }))
+      .filter(({ columns }) => required.every((column) => columns.includes(column))),
+  );
+  const known = ({ columns }) => columns.filter(Boolean).length;
+  return rows.sort((a, b) => known(b) - known(a))[0];
+}
+
+function recordsOf(path, text, delimiter) {
+  try {
+    return parse(text, { ...AS_SAVED, delimiter });
+  } catch (error) {
+    const cause = error.code === 'CSV_QUOTE_NOT_CLOSED' ? 'a " is never closed' : error.message;
+    throw new InputError(`${path}, row ${error.records + 1}: ${oneLine(cause)}.`);
+  }
+}
+
+function valuesOf(cells, { headings, columns, delimiter }, schema, where) {
+  if (cells.findLastIndex(Boolean) > headings.findLastIndex(textOf)) {
+    throw new InputError(
+      `${where} has more cells than the header. Put quotes around text that holds ${JSON.stringify(delimiter)}.`,
+    );
+  }
+  const filled = Object.fromEntries(
+    columns.map((column, index) => [column, cells[index]]).filter((pair) => pair.every(Boolean)),
+  );
+  const { data, error } = schema.safeParse(filled);
+  if (!error) return data;
+  const [{ path, message }] = error.issues;
+  const [column] = path;
+  if (!column) throw new InputError(`${where}: ${message}.`);
+  if (!filled[column]) throw new InputError(`${where}: ${column} is empty.`);
+  throw new InputError(
+    `${where}, ${column} "${oneLine(filled[column]).slice(0, 60)}": ${message}.`,
+  );
+}
+
+/**
+ * Reads a table as spreadsheets save it. `schema` is a zod object with one key a column, which is
+ * given trimmed text, or undefined for an empty cell. `aliases` maps other headings to columns.
+ * Gives `{ rows: [{ row, values }], unknownColumns }`, with rows numbered as a spreadsheet does.
+ */
+export async function readCsv(path, schema, aliases = {}) {
+  const text = await readText(path, LIMIT_MB);
+  if (text.includes('\0')) {
+    throw new InputError(`${path} is not a CSV file. In the spreadsheet, save it as CSV.`);
+  }
+
+  const names = Object.keys(schema.shape);
+  const spellings = [...names.map((name) => [name, name]), ...Object.entries(aliases)];
+  const byHeading = new Map(spellings.map(([heading, name]) => [bare(heading), name]));
+  const columnOf = (heading) => byHeading.get(bare(heading));
+  const required = names.filter((name) => !schema.shape[name].safeParse(undefined).success);
+
+  const header = findHeader(text, columnOf, required);
+  if (!header) throw new InputError(`${path} needs a header row with: ${required.join(', ')}.`);
+  const twice = header.columns.find((column, at) => column && header.columns.indexOf(column) < at);
+  if (twice) throw new InputError(`${path}, row ${header.index + 1}: two columns are ${twice}.`);
+
+  const repeatsHeader = (cells) => header.headings.every((name, at) => textOf(name) === cells[at]);
+  const rows = recordsOf(path, text, header.delimiter)
+    .map((record, index) => ({ row: index + 1, cells: record.map(textOf) }))
+    .slice(header.index + 1)
+    .filter(({ cells }) => cells.some(Boolean) && !repeatsHeader(cells))
+    .map(({ row, cells }) => ({
+      row,
+      values: valuesOf(cells, header, schema, `${path}, row ${row}`),
+    }));
+  const unknownColumns = header.headings.filter((name) => !columnOf(name)).map(oneLine);
+  return { rows, unknownColumns: unknownColumns.filter(Boolean) };
+}
+
+/** A table that opens in a spreadsheet with its accents intact and no cell run as a formula. */
+export const csvText = (columns, rows) =>
+  stringify(rows, {
+    columns,
+    header: true,
+    bom: true,
+    escape_formulas: true,
+    // A spreadsheet that splits at semicolons must not find the start of a cell inside a text.
+    quoted_match: /[;\t\r\n]/,
+    record_delimiter: 'windows',
+  });
