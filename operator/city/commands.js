@@ -1,0 +1,90 @@
+import { basename, join } from 'node:path';
+import { timeZone as timeZoneSchema } from '../../functions/game/inputs/fields.js';
+import { InputError } from '../InputError.js';
+import { oneLine } from '../textFile.js';
+import { placesFromFile } from './placesFromFile.js';
+import { importSummary, worksheetSummary } from './summary.js';
+import { writeWorksheets } from './worksheets.js';
+
+const NAME_LENGTH = 80;
+
+function cityIn(options) {
+  const name = oneLine(options.name);
+  if (!/[\p{L}\p{N}]/u.test(name) || name.length > NAME_LENGTH) {
+    throw new InputError(`--name: Give the city's name, in at most ${NAME_LENGTH} characters.`);
+  }
+  const { data: timeZone, error } = timeZoneSchema.safeParse(options.timeZone);
+  if (error) throw new InputError(`--time-zone ${options.timeZone}: ${error.issues[0].message}`);
+  return { name, timeZone };
+}
+
+function progressPrinter(file) {
+  let shown = 0;
+  console.error(`Reading ${file}`);
+  return (share) => {
+    const percent = Math.floor(share * 5) * 20;
+    if (percent > shown) console.error(`  ${percent}%`);
+    shown = percent;
+  };
+}
+
+const printJson = (value) => console.log(JSON.stringify(value));
+
+/** The server's modules are loaded only with the database, so that a dry run needs neither. */
+export function addCityCommands(program, { openDatabase, now }) {
+  async function publish(request) {
+    const { importCity } = await import('./importCity.js');
+    return importCity(await openDatabase(), request, now());
+  }
+
+  program
+    .command('import-city')
+    .description('make or update a city from an OpenStreetMap extract')
+    .argument('<file>', 'an .osm.pbf extract or a saved Overpass JSON reply')
+    .requiredOption('--name <name>', "the city's name; the same name updates the same city")
+    .requiredOption('--time-zone <zone>', 'its IANA time zone, such as Europe/Oslo')
+    .option('--stories <path...>', 'your CSV, Wikipedia and Wikidata replies, or folders of them')
+    .option('--out <folder>', 'where the story table and addresses go (default: imports/<file>)')
+    .option('--retire-missing', "go on even if the file lacks many of the city's places")
+    .option('--dry-run', 'show the result without a database')
+    .option('--json', 'print { places, skipped } instead of the report')
+    .action(async (file, { stories, out, retireMissing, dryRun, json, ...options }) => {
+      const city = cityIn(options);
+      const reading = { stories, onProgress: progressPrinter(file) };
+      const result = dryRun
+        ? await placesFromFile(file, reading)
+        : await publish({ file, ...city, ...reading, retireMissing });
+
+      const { places, skipped, published, warnings } = result;
+      for (const warning of warnings) console.error(`Warning: ${warning}`);
+      if (json) printJson({ places, skipped, published });
+      else console.log(importSummary(city.name, result));
+
+      if (dryRun && json && !out) return;
+      const folder = out ?? join('imports', basename(file).split('.')[0]);
+      const say = json ? console.error : console.log;
+      say(worksheetSummary(await writeWorksheets(folder, result), result));
+    });
+
+  program
+    .command('list-reports')
+    .description('list the places that explorers have reported')
+    .option('--city <name>', 'only those of this city')
+    .option('--json', 'print JSON')
+    .action(async ({ city, json }) => {
+      const { reportedPlaces, reportsText } = await import('./reports.js');
+      const places = await reportedPlaces(await openDatabase(), city);
+      if (json) printJson(places);
+      else console.log(reportsText(places));
+    });
+
+  program
+    .command('retire-place')
+    .description('take a place off the map for good; it stays in albums')
+    .argument('<place>', 'its id, or its OpenStreetMap reference, such as way/123')
+    .action(async (reference) => {
+      const { retireByReference } = await import('./reports.js');
+      const { name, osmRef } = await retireByReference(await openDatabase(), reference, now());
+      console.log(`Retired ${name} (${osmRef}). Later imports leave it off the map.`);
+    });
+}

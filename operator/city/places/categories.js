@@ -1,0 +1,131 @@
+// Which OpenStreetMap objects are places. To change that, edit CATEGORY_TABLE.
+
+const ANY = /^(?!no$)/;
+
+const PALACE_NAME =
+  /pala(is|ce|zzo|st|[ct]io|u|ts|tul)\b|palácio|pałac|palác|paleis|palota|schloss\b|slott?(et)?\b|дворец/iu;
+const PALACE_TYPES = ['palace', 'stately', 'manor'];
+const SACRED_BUILDINGS = [
+  'cathedral',
+  'church',
+  'chapel',
+  'mosque',
+  'synagogue',
+  'temple',
+  'shrine',
+];
+
+/**
+ * The first row that fits decides. `tags` gives, for each key, a value, a list or a pattern.
+ * - `ifKnown`: only with a Wikipedia article or a Wikidata item.
+ * - `unlessEveryday`: not if it is in everyday use as flats, offices, a school or a business.
+ * - `worth`: of minor places that crowd one spot, the one worth most stays.
+ */
+const CATEGORY_TABLE = [
+  { category: 'palace', tags: { historic: 'castle', castle_type: PALACE_TYPES } },
+  { category: 'palace', tags: { historic: ['palace', 'manor'] } },
+  { category: 'palace', tags: { building: 'palace' } },
+  { category: 'castle', tags: { historic: ['castle', 'fort', 'fortress', 'citadel'] } },
+  { category: 'castle', tags: { building: 'castle' }, ifKnown: true },
+  { category: 'park', tags: { leisure: ['park', 'garden', 'nature_reserve'] } },
+  { category: 'museum', tags: { tourism: 'museum' } },
+  { category: 'museum', tags: { tourism: ['gallery', 'aquarium'] }, ifKnown: true },
+  { category: 'viewpoint', tags: { tourism: 'viewpoint' }, worth: 2 },
+  { category: 'viewpoint', tags: { 'tower:type': 'observation', tourism: 'attraction' } },
+  {
+    category: 'palace',
+    tags: { building: ANY, name: PALACE_NAME },
+    ifKnown: true,
+    unlessEveryday: true,
+  },
+  {
+    category: 'palace',
+    tags: { tourism: 'attraction', name: /^(palais|palazzo|pal[aá]cio|schloss) /i },
+    unlessEveryday: true,
+  },
+
+  { category: 'hidden', tags: { memorial: /plaque|stolperstein/ }, worth: 0 },
+  { category: 'hidden', tags: { 'memorial:type': /plaque|plate|stolperstein/ }, worth: 0 },
+  { category: 'hidden', tags: { historic: ['memorial', 'tomb', 'wayside_cross'] }, worth: 1 },
+  { category: 'hidden', tags: { historic: ['boundary_stone', 'milestone', 'cannon'] }, worth: 0 },
+  { category: 'hidden', tags: { historic: ANY }, worth: 3 },
+  {
+    category: 'hidden',
+    tags: { amenity: ['place_of_worship', 'monastery'] },
+    ifKnown: true,
+    worth: 3,
+  },
+  { category: 'hidden', tags: { building: SACRED_BUILDINGS }, worth: 3 },
+  { category: 'hidden', tags: { amenity: 'fountain' }, worth: 2 },
+  { category: 'hidden', tags: { tourism: 'artwork' }, worth: 1 },
+  { category: 'hidden', tags: { waterway: 'waterfall' }, worth: 3 },
+  { category: 'hidden', tags: { natural: ['cave_entrance', 'spring'] }, worth: 2 },
+  { category: 'hidden', tags: { natural: ['tree', 'stone', 'rock'] }, ifKnown: true, worth: 1 },
+  {
+    category: 'hidden',
+    tags: { man_made: ['lighthouse', 'windmill', 'watermill', 'obelisk'] },
+    worth: 3,
+  },
+  {
+    category: 'hidden',
+    tags: { man_made: ['tower', 'water_tower', 'bridge'] },
+    ifKnown: true,
+    worth: 1,
+  },
+  { category: 'hidden', tags: { place: 'square' }, ifKnown: true, worth: 1 },
+  { category: 'hidden', tags: { amenity: ['marketplace', 'grave_yard'] }, ifKnown: true, worth: 4 },
+  { category: 'hidden', tags: { landuse: 'cemetery' }, ifKnown: true, worth: 4 },
+  {
+    category: 'hidden',
+    tags: { building: ANY, amenity: ['theatre', 'townhall'] },
+    ifKnown: true,
+    worth: 2,
+  },
+  { category: 'hidden', tags: { tourism: 'attraction' }, ifKnown: true, worth: 2 },
+  { category: 'hidden', tags: { tourism: 'attraction' }, unlessEveryday: true, worth: 0 },
+  { category: 'hidden', tags: { building: ANY, heritage: ANY }, ifKnown: true, worth: 1 },
+  { category: 'hidden', tags: { building: ANY, wikipedia: ANY }, unlessEveryday: true, worth: 0 },
+];
+
+const EVERYDAY_USES = [
+  { building: /^(apartments|residential|dormitory|office|commercial|retail|industrial|hotel)$/ },
+  { building: /^(school|college|university|kindergarten|hospital|transportation|construction)$/ },
+  { tourism: ['hotel', 'hostel', 'guest_house', 'apartment'] },
+  ...['amenity', 'shop', 'office', 'craft', 'club', 'leisure'].map((key) => ({ [key]: ANY })),
+];
+
+/** Whether `tags` has every key of `wanted`, with its value, one of its list or its pattern. */
+export function fits(tags, wanted) {
+  for (const key in wanted) {
+    const value = tags[key];
+    if (value === undefined) return false;
+    const rule = wanted[key];
+    if (rule instanceof RegExp ? !rule.test(value) : !isAmong(value, rule)) return false;
+  }
+  return true;
+}
+
+const isAmong = (value, rule) => (Array.isArray(rule) ? rule.includes(value) : rule === value);
+
+export const fitsAny = (tags, list) => list.some((wanted) => fits(tags, wanted));
+
+export const isKnown = (tags) => Boolean(tags.wikidata || tags.wikipedia);
+
+/** A statue, plaque, fountain or the like: it stands for something other than itself. */
+export const isMonument = (tags) =>
+  !tags.building &&
+  fitsAny(tags, [
+    { historic: ['memorial', 'monument', 'tomb'] },
+    { memorial: ANY },
+    { tourism: 'artwork' },
+    { amenity: 'fountain' },
+  ]);
+
+/** The row of the table that these tags fit, if any. */
+export const classify = (tags) =>
+  CATEGORY_TABLE.find(
+    (row) =>
+      fits(tags, row.tags) &&
+      (!row.ifKnown || isKnown(tags)) &&
+      (!row.unlessEveryday || !fitsAny(tags, EVERYDAY_USES)),
+  );

@@ -1,0 +1,71 @@
+import { CATEGORIES } from '../../../functions/game/rules.js';
+import { isMonument } from './categories.js';
+import { encloses, indexByBounds, widen } from './geometry.js';
+import { bestKnownName, nameKey } from './names.js';
+
+const SAME_PLACE_WITHIN_M = 150;
+
+const siteOf = (tags) => /\/\/(?:www\.)?([^/]+)/.exec(tags.website ?? tags['contact:website'])?.[1];
+
+/** Two works often carry the item of their artist, and an item gets copied to the place next door. */
+const onlyShareAnItem = (a, b) =>
+  isMonument(a) || isMonument(b) || Boolean(siteOf(a) && siteOf(b) && siteOf(a) !== siteOf(b));
+
+function isSamePlace(a, b) {
+  const isSameName = Boolean(a.name) && nameKey(a.name) === nameKey(b.name);
+  if (a.tags.wikidata && b.tags.wikidata) {
+    return a.tags.wikidata === b.tags.wikidata && (isSameName || !onlyShareAnItem(a.tags, b.tags));
+  }
+  const isKeepAndWalls =
+    a.category === 'castle' &&
+    b.category === 'castle' &&
+    (encloses(a.shape, b.marker) || encloses(b.shape, a.marker));
+  return isSameName || isKeepAndWalls;
+}
+
+/** One place out of several objects: the first one's name, the widest outline, everybody's tags. */
+function joined(group) {
+  const [first, ...rest] = group;
+  const extent = ({ shape, bounds }) =>
+    shape.isArea ? (bounds.north - bounds.south) * (bounds.east - bounds.west) : 0;
+  const widest = group.reduce((a, b) => (extent(b) > extent(a) ? b : a));
+  const firstWins = (key) => Object.assign({}, ...group.map((one) => one[key]).reverse());
+  const edit = firstWins('edit');
+  return {
+    ...widest,
+    osmRef: first.osmRef,
+    mergedRefs: rest.map(({ osmRef }) => osmRef).sort(),
+    name: edit.name ?? bestKnownName(group),
+    category:
+      edit.category ??
+      CATEGORIES.find((category) => group.some((one) => one.category === category)),
+    worth: first.worth,
+    tags: firstWins('tags'),
+    edit,
+  };
+}
+
+export const byWorth = (a, b) =>
+  b.worth - a.worth || a.osmRef.length - b.osmRef.length || (a.osmRef < b.osmRef ? -1 : 1);
+
+/** Joins the objects that map one place, and applies the operator's name and category to it. */
+export function mergeDuplicates(candidates) {
+  const ranked = candidates.toSorted(byWorth);
+  const candidatesIn = indexByBounds(ranked, ({ bounds }) => bounds);
+  const left = new Set(ranked);
+  const places = [];
+  for (const first of left) {
+    left.delete(first);
+    const group = [first];
+    for (const member of group) {
+      for (const near of candidatesIn(widen(member.bounds, SAME_PLACE_WITHIN_M))) {
+        if (left.has(near) && isSamePlace(member, near)) {
+          left.delete(near);
+          group.push(near);
+        }
+      }
+    }
+    places.push(joined(group.sort(byWorth)));
+  }
+  return places;
+}

@@ -1,0 +1,74 @@
+import { boundsOf } from '../../../functions/game/geo.js';
+import { classify, isKnown } from './categories.js';
+import { reasonInTags, strayReason, surroundingsReason } from './exclusions.js';
+import { mergeDuplicates } from './merge.js';
+import { nameIn, withViewpointNames } from './names.js';
+import { markerAndOutline } from './outline.js';
+import { settingOf, withSurroundings } from './surroundings.js';
+import { crowdedOut } from './thin.js';
+
+/** For `readOsm`: keeps the tags of what may be a place, and the role of what may surround one. */
+export function pickForPlaces(tags, type) {
+  const setting = settingOf(tags, type);
+  const row = classify(tags);
+  // A known building that no row takes is listed as left out, so the operator can bring it in.
+  const mayBePlace = row || (tags.building && tags.name && isKnown(tags));
+  return mayBePlace ? { setting, tags, row } : setting && { setting };
+}
+
+const worthOf = (tags, row, shape) =>
+  (row?.worth ?? 5) +
+  (tags.wikipedia ? 2 : 0) +
+  (tags.wikidata ? 2 : 0) +
+  (tags.tourism === 'attraction' ? 1 : 0) +
+  (tags.description || tags.inscription ? 0.5 : 0) +
+  (shape.isArea ? 0.75 : 0);
+
+function candidateOf({ osmRef, picked: { tags, row } }, shape, edit) {
+  return {
+    osmRef,
+    tags,
+    edit,
+    name: nameIn(tags) || (edit.name ?? ''),
+    category: row?.category ?? edit.category,
+    worth: worthOf(tags, row, shape),
+    shape,
+    bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
+  };
+}
+
+/**
+ * Chooses the places of a file that was read with `pickForPlaces`. `editOf(osmRef)` gives the
+ * operator's corrections. Gives the `chosen`, with their tags, and the `skipped`, with reasons.
+ */
+export function selectPlaces(osm, editOf) {
+  const skipped = [];
+  const skip = ({ osmRef, name }, reason, more) => skipped.push({ osmRef, name, reason, ...more });
+  const sift = (candidates, reasonOf) =>
+    candidates.filter((candidate) => {
+      const reason = reasonOf(candidate);
+      if (reason) skip(candidate, reason);
+      return !reason;
+    });
+
+  const candidates = osm.features
+    .filter(({ picked }) => picked.tags)
+    .map((feature) => candidateOf(feature, osm.shapeOf(feature), editOf(feature.osmRef)));
+  const sights = sift(candidates, (one) =>
+    one.category ? reasonInTags(one) : 'not a place: an ordinary building',
+  ).map((sight) => ({ ...sight, ...markerAndOutline(sight.shape) }));
+  const local = sift(sights, strayReason(sights, osm.declaredBounds));
+
+  const merged = withSurroundings(mergeDuplicates(local), osm);
+  const byRef = new Map(local.map((one) => [one.osmRef, one]));
+  for (const { osmRef, mergedRefs } of merged) {
+    for (const ref of mergedRefs) skip(byRef.get(ref), 'duplicate', { inFavourOf: osmRef });
+  }
+
+  const reachable = sift(merged, surroundingsReason(merged));
+  const thinned = crowdedOut(reachable);
+  for (const [place, { osmRef }] of thinned) {
+    skip(place, 'too close to another place', { inFavourOf: osmRef });
+  }
+  return { chosen: withViewpointNames(reachable.filter((one) => !thinned.has(one))), skipped };
+}

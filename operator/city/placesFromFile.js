@@ -1,0 +1,70 @@
+import { placeIdOf } from '../../functions/cities/placeId.js';
+import { boundsOf } from '../../functions/game/geo.js';
+import { CATEGORIES } from '../../functions/game/rules.js';
+import { readOsm } from './osm/read.js';
+import { refsOf } from './osm/reference.js';
+import { pickForPlaces, selectPlaces } from './places/select.js';
+import { composeStory, preferredWikis } from './stories/compose.js';
+import { downloadAddresses } from './stories/downloads.js';
+import { editKey } from './stories/edits.js';
+import { readStoryFiles } from './stories/files.js';
+import { openLibrary } from './stories/library.js';
+
+// The city reaches this far past its outermost places, so that the walk to them is in it too.
+const CITY_MARGIN_M = 1000;
+
+const { compare } = new Intl.Collator('en');
+const listOrder = (a, b) =>
+  CATEGORIES.indexOf(a.category) - CATEGORIES.indexOf(b.category) ||
+  compare(a.name, b.name) ||
+  compare(a.osmRef, b.osmRef);
+
+function unusedRowWarnings(rows, places, skipped) {
+  const used = new Set(places.flatMap(refsOf));
+  const reasons = new Map(skipped.map(({ osmRef, reason }) => [osmRef, `is left out (${reason})`]));
+  return rows
+    .filter(({ osmRef }) => !used.has(osmRef))
+    .map(
+      ({ osmRef, where }) =>
+        `${where}: ${osmRef} ${reasons.get(osmRef) ?? 'is no place in this extract'}.`,
+    );
+}
+
+/**
+ * Turns an extract, and the story files or folders in `stories`, into `{ bounds, places, skipped }`
+ * with no database. Also gives the `downloads` that would add stories, `warnings`, and the
+ * `records` read from the story files, which a later run's `recall(keys)` may hand back.
+ */
+export async function placesFromFile(file, { stories = [], recall, onProgress } = {}) {
+  const given = await readStoryFiles(stories);
+  const osm = await readOsm(file, pickForPlaces, onProgress);
+  const library = await openLibrary(given, recall);
+
+  const refs = osm.features.filter(({ picked }) => picked.tags).map(({ osmRef }) => osmRef);
+  const edits = await library.consult(
+    (get) => new Map(refs.map((ref) => [ref, get(editKey(ref))])),
+  );
+  const { chosen, skipped } = selectPlaces(osm, (osmRef) => edits.get(osmRef) ?? {});
+
+  const wikis = preferredWikis(chosen);
+  const told = await library.consult((get) => chosen.map((one) => composeStory(one, get, wikis)));
+  const places = chosen.map(({ osmRef, mergedRefs, name, category, marker, outline }, at) => ({
+    id: placeIdOf(osmRef),
+    osmRef,
+    mergedRefs,
+    name,
+    category,
+    ...marker,
+    ...told[at].story,
+    outline,
+  }));
+
+  return {
+    bounds: places.length > 0 ? boundsOf(places, CITY_MARGIN_M) : null,
+    places: places.sort(listOrder),
+    skipped: skipped.sort((a, b) => compare(a.reason, b.reason) || compare(a.osmRef, b.osmRef)),
+    downloads: downloadAddresses(told.map(({ wanted }) => wanted)),
+    warnings: [...given.warnings, ...unusedRowWarnings(given.rows, places, skipped)],
+    records: library.fresh,
+  };
+}

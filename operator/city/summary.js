@@ -1,0 +1,45 @@
+import { CATEGORIES } from '../../functions/game/rules.js';
+
+const EXAMPLES = 3;
+
+const row = (count, text) => `${String(count).padStart(7)}  ${text}`;
+
+function reasonRows(skipped) {
+  return [...new Set(skipped.map(({ reason }) => reason))].map((reason) => {
+    const all = skipped.filter((one) => one.reason === reason);
+    const examples = [...new Set(all.map(({ name }) => name).filter(Boolean))].slice(0, EXAMPLES);
+    const more = all.length > examples.length ? '; …' : '';
+    return row(
+      all.length,
+      examples.length > 0 ? `${reason} (${examples.join('; ')}${more})` : reason,
+    );
+  });
+}
+
+/** The report that ends an import. */
+export function importSummary(name, { places, skipped, published }) {
+  const count = (test) => places.filter(test).length;
+  const told = count(({ history }) => history);
+  return [
+    `Places in ${name}: ${places.length}`,
+    ...CATEGORIES.map((one) =>
+      row(
+        count(({ category }) => category === one),
+        one,
+      ),
+    ),
+    `With a story: ${told} (${Math.round((100 * told) / (places.length || 1))}%)`,
+    `With facts only: ${count(({ history, facts }) => !history && facts.length > 0)}`,
+    `Left out: ${skipped.length} (--json lists them all)`,
+    ...reasonRows(skipped),
+    published
+      ? `Published version ${published.version}: ${published.added} added, ${published.changed} changed, ${published.retired} retired.`
+      : 'Dry run: the database was neither read nor changed.',
+  ].join('\n');
+}
+
+export const worksheetSummary = ({ table, addresses }, { downloads }) =>
+  [
+    table ? `Places that lack a story: ${table}` : 'Every place has a story.',
+    `Wikipedia and Wikidata replies to download: ${downloads.length}, listed in ${addresses}`,
+  ].join('\n');
