@@ -1,4 +1,5 @@
 import { bearingDeg, distanceM, moveBy } from '../../functions/game/geo.js';
+import { seededRandom } from '../../functions/game/outing/random.js';
 
 function pointAt(t, { lat, lon }, { accuracyM = 5, kmh = 0, segment, mocked }) {
   return {
@@ -36,3 +37,42 @@ export function trackOf(start, legs) {
   }
   return points;
 }
+
+/**
+ * Adds receiver error of `sigmaM` on each axis. It wanders, forgetting itself over `memoryS`;
+ * with no memory it is white.
+ */
+export function withDrift(points, { sigmaM, memoryS = 0, seed = 1 }) {
+  const random = seededRandom(seed);
+  const fresh = () =>
+    sigmaM * Math.sqrt(-2 * Math.log(1 - random())) * Math.cos(2 * Math.PI * random());
+  let [eastM, northM] = [0, 0];
+  return points.map((point, i) => {
+    const kept = i && memoryS && Math.exp((points[i - 1].t - point.t) / 1000 / memoryS);
+    eastM = kept * eastM + Math.sqrt(1 - kept ** 2) * fresh();
+    northM = kept * northM + Math.sqrt(1 - kept ** 2) * fresh();
+    return { ...point, ...moveBy(moveBy(point, eastM, 90), northM, 0) };
+  });
+}
+
+/** What a receiver reporting every `everyS` seconds would have kept of a track. */
+export function sampledEvery(points, everyS) {
+  let dueT = -Infinity;
+  return points.filter(({ t }, i) => {
+    if (t < dueT && i < points.length - 1) return false;
+    dueT = t + (everyS - 0.5) * 1000;
+    return true;
+  });
+}
+
+/** Legs that pull away from rest, hold `kmh` for `metres`, brake and wait `waitS`. */
+export function hopOf({ metres, kmh, waitS, kmhPerS = 4, bearing }) {
+  const ramp = [];
+  for (let now = kmhPerS; now < kmh; now += kmhPerS)
+    ramp.push({ metres: now / 3.6, kmh: now, bearing });
+  return [...ramp, { metres, kmh, bearing }, ...ramp.toReversed(), { standS: waitS }];
+}
+
+/** The legs that `legsAt` gives for each of `count` turns, one after another. */
+export const repeated = (count, legsAt) =>
+  Array.from({ length: count }, (_, i) => legsAt(i)).flat();

@@ -1,40 +1,61 @@
-import { distanceM } from '../geo.js';
+import { errorOf } from './limits.js';
+import { judgeSegment } from './segment.js';
+import { absorbShortHalts, stretchesOf } from './stretches.js';
 
-const LIMIT_KMH = { walk: 9, bike: 35 };
+// How long a track must go on after each verdict before a halt is believed. Until then it may be
+// a bus at a stop, or a few strays that have yet to come back.
+export const DOUBT_MS = { vehicle: 45_000, 'too-fast': 10_000 };
 
-function verdictOf(point, metres, kmh, mode) {
-  if (point.mocked) return 'mocked';
-  if (point.accuracyM > 30) return 'weak-signal';
-  if (kmh > 40) return 'vehicle';
-  if (metres > 500) return 'lost-signal';
-  if (kmh > LIMIT_KMH[mode]) return 'too-fast';
-  return kmh < 1 ? 'still' : 'counted';
+const segmentOf = (point) => point.segment ?? 0;
+
+const byMoment = (a, b) => a.t - b.t || segmentOf(a) - segmentOf(b);
+const byMerit = (a, b) =>
+  Boolean(b.mocked) - Boolean(a.mocked) ||
+  errorOf(a) - errorOf(b) ||
+  a.lat - b.lat ||
+  a.lon - b.lon;
+
+/** The points in time order, one for each moment, whatever order they arrived in. */
+export function inOrder(points) {
+  return [...points]
+    .sort((a, b) => byMoment(a, b) || byMerit(a, b))
+    .filter((point, i, sorted) => i === 0 || byMoment(sorted[i - 1], point) !== 0);
 }
 
-/** Decides which metres of a track earn points, and why the others don't. */
+function inSegments(points) {
+  const segments = [];
+  points.forEach((point, i) => {
+    if (i === 0 || segmentOf(point) !== segmentOf(points[i - 1])) segments.push([]);
+    segments[segments.length - 1].push(point);
+  });
+  return segments;
+}
+
+function doubtLastHalt(fixes) {
+  const endT = fixes[fixes.length - 1].t;
+  const first = fixes.findIndex(({ t, verdict }) => endT - t < (DOUBT_MS[verdict] ?? 0));
+  if (first >= 0) for (const fix of fixes.slice(first)) fix.present = false;
+}
+
+export const sumOf = (fixes, field) => fixes.reduce((sum, fix) => sum + fix[field], 0);
+
+/**
+ * Decides which metres of a track earn points, and why the others don't (see docs/scoring.md).
+ * Each of `fixes` has the `verdict`, `movedM` and `countedM` of the step that ends at it, and is
+ * `present` if a place can be discovered from it. `stretches` index into `fixes`.
+ */
 export function judgeTrack(points, mode) {
-  const sorted = [...points].sort((a, b) => a.t - b.t);
   const fixes = [];
-  const stretches = [];
-  let [validM, totalM] = [0, 0];
-  for (const point of sorted) {
-    const { t, lat, lon, segment = 0 } = point;
-    const last = fixes[fixes.length - 1];
-    if (last?.t === t) continue;
-    const joined = last?.segment === segment;
-    const metres = joined ? distanceM(last, point) : 0;
-    const verdict = verdictOf(point, metres, joined ? (metres / (t - last.t)) * 3600 : 0, mode);
-    const countedM = verdict === 'counted' ? metres : 0;
-    const present = verdict === 'counted' || verdict === 'still';
-    const to = fixes.push({ t, lat, lon, segment, countedM, verdict, present }) - 1;
-    validM += countedM;
-    if (verdict !== 'still') totalM += metres;
-    if (!joined) continue;
-    const open = stretches[stretches.length - 1];
-    if (open?.verdict === verdict && open.to === to - 1) {
-      Object.assign(open, { endT: t, to, metres: open.metres + metres });
-    } else stretches.push({ verdict, startT: last.t, endT: t, metres, from: to - 1, to });
+  for (const segment of inSegments(inOrder(points))) {
+    const judged = judgeSegment(segment, mode);
+    absorbShortHalts(judged);
+    doubtLastHalt(judged);
+    for (const fix of judged) fixes.push(fix);
   }
-  for (const stretch of stretches) stretch.metres = Math.round(stretch.metres);
-  return { validM: Math.round(validM), totalM: Math.round(totalM), stretches, fixes };
+  return {
+    validM: Math.round(sumOf(fixes, 'countedM')),
+    totalM: Math.round(sumOf(fixes, 'movedM')),
+    stretches: stretchesOf(fixes),
+    fixes,
+  };
 }

@@ -1,20 +1,135 @@
-import { judgeTrack } from './judge.js';
+import { MINUTE_MS } from '../rules.js';
+import { DOUBT_MS, inOrder, judgeTrack, sumOf } from './judge.js';
+import { isTrusted } from './limits.js';
 
-const WARNINGS = ['weak-signal', 'too-fast', 'vehicle', 'mocked'];
+// Each new point gets a glance at the last minute. Now and then a review judges the last ten
+// minutes again, in the light of the ten before them. Anything older is settled.
+const GLANCE = { ms: MINUTE_MS, mostPoints: 120 };
+const HINDSIGHT = { ms: 10 * MINUTE_MS, mostPoints: 1200 };
+const REVIEW_EVERY = { ms: 20_000, points: 60 };
+const FEWEST_POINTS = 5;
 
-/** Provisional figures for a track that is still being recorded. */
-export function createLiveJudge(mode) {
-  let track = [];
-  let reportedT = -Infinity;
+// A warning waits for the signal to stay weak, and outlasts one slow step, so it doesn't flicker.
+const WEAK_FOR_MS = 10_000;
+const FAST_WITHIN_MS = 5_000;
+
+/** Where the window that ends just before index `end` begins. */
+function startOf(points, end, { ms, mostPoints }) {
+  const earliest = Math.max(0, end - mostPoints);
+  let start = Math.max(0, end - FEWEST_POINTS);
+  while (start > earliest && points[end - 1].t - points[start - 1].t <= ms) start--;
+  return start;
+}
+
+const after = (t, points) => points.filter((point) => point.t > t);
+
+/** Totals up to a time, carried on to `t` over judged fixes. */
+function carried(totals, fixes, t) {
+  const added = fixes.filter((fix) => fix.t > totals.t && fix.t <= t);
   return {
-    add(points) {
-      track = track.concat(points);
-      const { validM, totalM, fixes } = judgeTrack(track, mode);
-      const latest = fixes.filter(({ t }) => t > reportedT);
-      const newest = fixes[fixes.length - 1];
-      reportedT = newest?.t ?? reportedT;
-      const warning = WARNINGS.includes(newest?.verdict) ? newest.verdict : null;
-      return { validM, totalM, latest, warning };
-    },
+    t,
+    validM: totals.validM + sumOf(added, 'countedM'),
+    totalM: totals.totalM + sumOf(added, 'movedM'),
   };
+}
+
+function warningOf(points, fixes, wasAboard) {
+  const newest = points[points.length - 1];
+  if (newest.mocked) return 'mocked';
+  if (!after(newest.t - WEAK_FOR_MS, points).some(isTrusted)) return 'weak-signal';
+  const verdicts = after(newest.t - FAST_WITHIN_MS, fixes).map(({ verdict }) => verdict);
+  if (verdicts.includes('vehicle')) return 'vehicle';
+  if (verdicts.includes('too-fast')) return wasAboard ? 'vehicle' : 'too-fast';
+  return null;
+}
+
+/**
+ * Provisional figures for a track that is still being recorded, at a cost per point that doesn't
+ * grow. `add(points)` returns the totals, the `latest` fixes judged and a `warning` or null.
+ */
+export function createLiveJudge(mode) {
+  let points = [];
+  let settled = { t: -Infinity, validM: 0, totalM: 0 };
+  let reviewed = settled;
+  let reviewedVerdict = null;
+  let sinceReview = 0;
+  let aboardT = -Infinity;
+  let unreported = [];
+  let status = { validM: 0, totalM: 0, warning: null };
+
+  function review() {
+    const { fixes } = judgeTrack(points, mode);
+    const last = fixes[fixes.length - 1];
+    reviewed = carried(settled, fixes, last.t);
+    reviewedVerdict = last.verdict;
+    sinceReview = 0;
+    const open = startOf(points, points.length, HINDSIGHT);
+    if (points[open - 1]?.t > settled.t) {
+      settled = carried(settled, fixes, points[open - 1].t);
+      points = points.slice(startOf(points, open, HINDSIGHT));
+    }
+    return { fixes, totals: reviewed };
+  }
+
+  function glance(recent) {
+    const { fixes } = judgeTrack(recent, mode);
+    const totals = carried(reviewed, fixes, Infinity);
+    // A minute is too short to tell that a rest or a drive is over.
+    if (reviewedVerdict === 'still') return { fixes, totals: reviewed };
+    if (reviewedVerdict === 'vehicle') totals.validM = reviewed.validM;
+    return { fixes, totals };
+  }
+
+  /** Takes in the points not seen before, and returns them in order. */
+  function admit(batch) {
+    const fresh = inOrder(after(settled.t, batch));
+    if (!(fresh[0]?.t <= points[points.length - 1]?.t)) {
+      for (const point of fresh) points.push(point);
+      return fresh;
+    }
+    const known = new Set(points.map(({ t }) => t));
+    points = inOrder(points.concat(fresh));
+    return fresh.filter(({ t }) => !known.has(t));
+  }
+
+  function report(fixes) {
+    const due = new Set(unreported.map(({ t }) => t));
+    const latest = [];
+    for (const fix of fixes) {
+      if (fix.verdict === 'vehicle' && fix.t > aboardT) aboardT = fix.t;
+      if (!due.delete(fix.t)) continue;
+      if (fix.t >= aboardT && fix.t - aboardT < DOUBT_MS.vehicle) fix.present = false;
+      latest.push(fix);
+    }
+    // A newest point that was left out as a stray gets another hearing with the next one.
+    unreported = after(fixes[fixes.length - 1].t, unreported).slice(-1);
+    return latest;
+  }
+
+  function add(batch) {
+    const fresh = admit(batch);
+    if (fresh.length === 0) return { ...status, latest: [] };
+    unreported = unreported.concat(fresh);
+    sinceReview += fresh.length;
+
+    const nowT = points[points.length - 1].t;
+    const start = startOf(points, points.length, GLANCE);
+    const recent = points.slice(start);
+    const isReviewDue =
+      start === 0 ||
+      fresh[0].t <= reviewed.t ||
+      nowT - reviewed.t >= REVIEW_EVERY.ms ||
+      sinceReview >= REVIEW_EVERY.points;
+    const { fixes, totals } = isReviewDue ? review() : glance(recent);
+
+    const latest = report(fixes);
+    status = {
+      validM: Math.round(totals.validM),
+      totalM: Math.round(totals.totalM),
+      warning: warningOf(recent, fixes, nowT - aboardT < DOUBT_MS.vehicle),
+    };
+    return { ...status, latest };
+  }
+
+  return { add };
 }

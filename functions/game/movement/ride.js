@@ -1,7 +1,32 @@
 import { judgeTrack } from './judge.js';
+import { kmhOf } from './limits.js';
+
+const LEAST_M = 500;
+const FASTER_THAN_A_JOG_KMH = 13.5;
+const SPLIT_MS = 20_000;
+
+// As shares of the distance travelled.
+const LEAST_COUNTED = 0.8;
+const LEAST_BRISK = 0.5;
+const MOST_WALKED = 0.15;
+
+function briskMetres(fixes) {
+  let [briskM, splitM, startT] = [0, 0, fixes[0].t];
+  for (const { t, countedM } of fixes) {
+    splitM += countedM;
+    if (t - startT < SPLIT_MS) continue;
+    if (kmhOf(splitM, (t - startT) / 1000) >= FASTER_THAN_A_JOG_KMH) briskM += splitM;
+    [splitM, startT] = [0, t];
+  }
+  return briskM;
+}
 
 /** Whether a track recorded as a walk was plainly cycled. */
 export function looksLikeRide(points) {
-  const ride = judgeTrack(points, 'bike');
-  return ride.validM > 0.8 * ride.totalM && judgeTrack(points, 'walk').validM < ride.validM / 3;
+  const { validM, totalM, fixes } = judgeTrack(points, 'bike');
+  return (
+    validM >= Math.max(LEAST_M, LEAST_COUNTED * totalM) &&
+    briskMetres(fixes) >= LEAST_BRISK * totalM &&
+    judgeTrack(points, 'walk').validM <= MOST_WALKED * totalM
+  );
 }

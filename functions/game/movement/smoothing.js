@@ -1,0 +1,67 @@
+import { lengthOf, pathThrough } from './path.js';
+
+const JITTER_BLOCK = 30;
+
+// Coordinates are stored to six decimals, which makes even a perfect line a fine zigzag.
+const ROUNDING = { metres: 0.1, reachS: 5 };
+
+/**
+ * How far the typical node near each one lies to the side of the line between its neighbours.
+ * Braking moves a node along that line and a corner moves only one, so neither looks like noise.
+ */
+export function jitterOf({ x, y }) {
+  const offsets = new Float64Array(x.length);
+  for (let i = 1; i < x.length - 1; i++) {
+    const dx = x[i + 1] - x[i - 1];
+    const dy = y[i + 1] - y[i - 1];
+    const area = Math.abs(dx * (y[i] - y[i - 1]) - dy * (x[i] - x[i - 1]));
+    offsets[i] = area && area / lengthOf(dx, dy);
+  }
+  const jitterM = new Float64Array(x.length);
+  for (let from = 0; from < x.length; from += JITTER_BLOCK) {
+    const to = Math.min(from + JITTER_BLOCK, x.length);
+    const block = offsets.slice(Math.max(0, to - JITTER_BLOCK), to).sort();
+    jitterM.fill(block[block.length >> 1], from, to);
+  }
+  return jitterM;
+}
+
+/** The way from node i to the steady motion that best fits the nodes within `reachS` of it. */
+function shiftOf({ s, x, y }, i, reachS) {
+  let first = i;
+  while (first > 0 && s[i] - s[first - 1] < reachS) first--;
+  const sum = { weight: 0, t: 0, tt: 0, x: 0, tx: 0, y: 0, ty: 0 };
+  for (let j = first; j < s.length && s[j] - s[i] < reachS; j++) {
+    const t = s[j] - s[i];
+    const weight = reachS - (j < i ? -t : t);
+    const dx = weight * (x[j] - x[i]);
+    const dy = weight * (y[j] - y[i]);
+    sum.weight += weight;
+    sum.t += weight * t;
+    sum.tt += weight * t * t;
+    sum.x += dx;
+    sum.tx += dx * t;
+    sum.y += dy;
+    sum.ty += dy * t;
+  }
+  // With no neighbour in reach the sums are zero, and the node stays where it is.
+  const spread = sum.weight * sum.tt - sum.t * sum.t || 1;
+  return {
+    dx: (sum.x * sum.tt - sum.tx * sum.t) / spread,
+    dy: (sum.y * sum.tt - sum.ty * sum.t) / spread,
+  };
+}
+
+/** Irons out jitter over `reachAt(i)` seconds either way. A steady signal keeps its corners. */
+export function smoothed(path, reachAt) {
+  const [x, y] = [path.x.slice(), path.y.slice()];
+  for (let i = 0; i < x.length; i++) {
+    const reachS = reachAt(i);
+    const isSteady = reachS < 2;
+    const { dx, dy } = shiftOf(path, i, isSteady ? ROUNDING.reachS : reachS);
+    if (isSteady && lengthOf(dx, dy) > ROUNDING.metres) continue;
+    x[i] += dx;
+    y[i] += dy;
+  }
+  return pathThrough(path.s, x, y);
+}

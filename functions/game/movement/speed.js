@@ -1,0 +1,72 @@
+import { exceeds, kmhOf } from './limits.js';
+import { beelineM } from './path.js';
+
+/** The node nearest to a time, looked for from a node close to it. */
+function nodeNearest(s, seconds, node) {
+  while (node > 0 && s[node - 1] + s[node] > 2 * seconds) node--;
+  while (node < s.length - 1 && s[node] + s[node + 1] <= 2 * seconds) node++;
+  return node;
+}
+
+/** Adds each step's own speed, `stepKmh`, and `kmh`, that over `windowAt(i)` seconds around it. */
+export function withSpeeds(path, windowAt) {
+  const { s } = path;
+  const [kmh, stepKmh] = [new Float64Array(s.length), new Float64Array(s.length)];
+  let [from, to] = [0, 0];
+  for (let i = 1; i < s.length; i++) {
+    const windowS = windowAt(i);
+    // At the ends of the path the window slides inwards rather than shrinking.
+    const centredS = (s[i - 1] + s[i] - windowS) / 2;
+    const startS = Math.max(0, Math.min(centredS, s[s.length - 1] - windowS));
+    from = Math.min(i - 1, nodeNearest(s, startS, from));
+    to = Math.max(i, nodeNearest(s, startS + windowS, to));
+    kmh[i] = kmhOf(beelineM(path, from, to), s[to] - s[from]);
+    stepKmh[i] = kmhOf(beelineM(path, i - 1, i), s[i] - s[i - 1]);
+  }
+  return { ...path, kmh, stepKmh, windowAt };
+}
+
+export function peakKmh({ kmh }, { from, to }) {
+  let peak = 0;
+  for (let i = from + 1; i <= to; i++) if (kmh[i] > peak) peak = kmh[i];
+  return peak;
+}
+
+/** The runs of steps that pass `test`. */
+export function runsWhere({ s }, test) {
+  const runs = [];
+  let open = null;
+  for (let i = 1; i < s.length; i++) {
+    if (!test(i)) open = null;
+    else if (open) open.to = i;
+    else runs.push((open = { from: i - 1, to: i }));
+  }
+  return runs;
+}
+
+/** A run without the steps at its ends that aren't themselves faster than a limit. */
+export function trimmed({ stepKmh }, { from, to }, limitKmh) {
+  while (from < to && !exceeds(stepKmh[from + 1], limitKmh)) from++;
+  while (from < to && !exceeds(stepKmh[to], limitKmh)) to--;
+  return { from, to };
+}
+
+/** The runs faster than a limit. The window finds them, and the single steps place their ends. */
+export function runsOver(path, limitKmh) {
+  return runsWhere(path, (i) => exceeds(Math.max(path.kmh[i], path.stepKmh[i]), limitKmh))
+    .map((run) => trimmed(path, run, limitKmh))
+    .filter((run) => exceeds(peakKmh(path, run), limitKmh));
+}
+
+/** Joins runs, given in order, up to `gapS` apart. Each chain is a run that lists its `links`. */
+export function chained({ s }, runs, gapS) {
+  const chains = [];
+  for (const run of runs) {
+    const chain = chains[chains.length - 1];
+    if (chain && s[run.from] - s[chain.to] <= gapS) {
+      chain.to = run.to;
+      chain.links.push(run);
+    } else chains.push({ ...run, links: [run] });
+  }
+  return chains;
+}

@@ -1,0 +1,107 @@
+import { exceeds, kmhOf, TOP_KMH } from './limits.js';
+import { beelineM, metresOf, secondsOf } from './path.js';
+import { chained, peakKmh, runsOver, withSpeeds } from './speed.js';
+
+const MOTOR_KMH = 40;
+const MOTOR_RUN_S = 60;
+
+const CHAIN_GAP_S = 300;
+const FOOT_BURST = { kmh: 15, metres: 100 };
+const BIKE_BURST = { kmh: 30, metres: 50 };
+const MOTOR_BURST = { kmh: MOTOR_KMH, metres: 100 };
+const HIGHWAY_BURST = { kmh: 75, metres: 500 };
+
+const RUNNER_KMH = { once: 25, twice: 18 };
+const HALT = { kmh: 10, withinS: 12, fewest: 3 };
+const HOP = { mostS: 90, apartM: 50 };
+
+const burstsOf = (path, { kmh, metres }) =>
+  runsOver(path, kmh).filter((run) => metresOf(path, run) >= metres);
+const chainsOf = (path, burst) => chained(path, burstsOf(path, burst), CHAIN_GAP_S);
+const peakingOver = (path, runs, kmh) => runs.filter((run) => exceeds(peakKmh(path, run), kmh));
+
+function trafficOnFoot(path) {
+  return chainsOf(path, FOOT_BURST).filter(
+    ({ links }) =>
+      peakingOver(path, links, RUNNER_KMH.once).length >= 1 ||
+      peakingOver(path, links, RUNNER_KMH.twice).length >= 2,
+  );
+}
+
+/** Whether the track all but stops just before (-1) or just after (1) a node. */
+function haltsNear({ s, kmh }, node, direction) {
+  for (let i = node; Math.abs(s[i] - s[node]) <= HALT.withinS; i += direction) {
+    const step = direction > 0 ? i + 1 : i;
+    if (step > 0 && kmh[step] <= HALT.kmh) return true;
+  }
+  return false;
+}
+
+/**
+ * A cyclist breaks the limit where the road is open, and stays under it between lights.
+ * Only an engine keeps breaking it between one halt and the next.
+ */
+function townTraffic(path) {
+  // A whole ride is at stake, so its peaks must last twice as long as noise might.
+  const held = withSpeeds(path, (i) => 2 * path.windowAt(i));
+  return chainsOf(path, BIKE_BURST).flatMap(({ links }) => {
+    const speeding = peakingOver(held, links, TOP_KMH.bike);
+    const halts =
+      links.filter(({ from }) => haltsNear(path, from, -1)).length +
+      links.filter(({ to }) => haltsNear(path, to, 1)).length;
+    const isDriven =
+      peakingOver(held, speeding, MOTOR_KMH).length >= 1 &&
+      speeding.length >= Math.max(2, links.length / 3) &&
+      halts >= Math.max(HALT.fewest, links.length / 2);
+    return isDriven ? [{ from: speeding[0].from, to: speeding[speeding.length - 1].to }] : [];
+  });
+}
+
+/** Fast roads have few halts, but reach speeds that a bicycle doesn't. */
+function highwayTraffic(path) {
+  const highway = burstsOf(path, HIGHWAY_BURST);
+  let next = 0;
+  return chainsOf(path, MOTOR_BURST).filter(({ from, to }) => {
+    while (highway[next]?.to <= from) next++;
+    return highway[next]?.from < to;
+  });
+}
+
+/** How far stop-and-go carries on from a node in `hops[index]`, backwards (-1) or forwards (1). */
+function endOfStopAndGo(path, hops, index, node, direction) {
+  const { s } = path;
+  const [near, far] = direction > 0 ? ['from', 'to'] : ['to', 'from'];
+  let edge = node;
+  for (let i = index; hops[i]; i += direction) {
+    const start = i === index ? node : hops[i][near];
+    const end = hops[i][far];
+    if (beelineM(path, edge, start) > HOP.apartM) break;
+    if (Math.abs(s[end] - s[start]) > HOP.mostS || Math.abs(s[end] - s[node]) > CHAIN_GAP_S) break;
+    edge = end;
+  }
+  return edge;
+}
+
+/** Widens each chain over the queues around it: short hops with next to no walking between. */
+function withStopAndGo(path, chains) {
+  if (chains.length === 0) return [];
+  const hops = runsOver(path, TOP_KMH.walk);
+  let index = 0;
+  return chains.map((chain) => {
+    while (hops[index].to <= chain.from) index++;
+    const from = endOfStopAndGo(path, hops, index, chain.from, -1);
+    while (hops[index].to < chain.to) index++;
+    return { from, to: endOfStopAndGo(path, hops, index, chain.to, 1) };
+  });
+}
+
+/** The runs of a path that were travelled in a vehicle. They may overlap. */
+export function vehicleRuns(path, jumps, mode) {
+  const traffic =
+    mode === 'walk' ? [trafficOnFoot(path)] : [townTraffic(path), highwayTraffic(path)];
+  return [
+    ...runsOver(path, MOTOR_KMH).filter((run) => secondsOf(path, run) > MOTOR_RUN_S),
+    ...jumps.filter((jump) => exceeds(kmhOf(jump.metres, secondsOf(path, jump)), TOP_KMH[mode])),
+    ...traffic.flatMap((chains) => withStopAndGo(path, chains)),
+  ];
+}
