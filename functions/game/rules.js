@@ -16,3 +16,9 @@ export const MAX_ACTIVITY_MS = DAY_MS;
 export const MAX_FIXES = 100_000;
 export const MAX_UPLOAD_AGE_MS = 30 * DAY_MS;
 export const CLOCK_ERROR_MS = 10 * MINUTE_MS;
+export const MAX_DISCOVERIES = 500;
+export const MAX_RECENT_FIXES = 600;
+
+export const WINDOW_MS = 30 * MINUTE_MS;
+/** How far outside a city's bounds its places are still looked for: a park may straddle the edge. */
+export const CITY_MARGIN_M = 3000;

@@ -1,0 +1,37 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+
+import which from 'which';
+
+import { HOST, PORTS } from '../addresses.js';
+import { SetupError } from './processes.js';
+
+const PROGRAMS = {
+  java: 'Java is missing. The Firestore emulator needs Java 17 or later on the PATH.',
+  firebase: 'The Firebase CLI is missing. Install it with: npm install -g firebase-tools@14',
+};
+
+async function requireFreePort([name, port]) {
+  const server = createServer().listen(port, HOST);
+  await once(server, 'listening').catch(() => {
+    throw new SetupError(`Port ${port} (${name}) is busy. Stop what is using it and try again.`);
+  });
+  await once(server.close(), 'close');
+}
+
+export async function checkPrerequisites() {
+  if (!process.features.require_module) {
+    throw new SetupError(`Node ${process.version} is too old. Use 20.19.4, 22.13, 24 or later.`);
+  }
+  for (const [program, advice] of Object.entries(PROGRAMS)) {
+    if (!which.sync(program, { nothrow: true })) throw new SetupError(advice);
+  }
+  await Promise.all(Object.entries(PORTS).map(requireFreePort));
+}
+
+export function findChromium() {
+  const names = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
+  const path = names.map((name) => name && which.sync(name, { nothrow: true })).find(Boolean);
+  if (!path) throw new SetupError('Chromium is missing. Put it on the PATH or set CHROMIUM_PATH.');
+  return path;
+}

@@ -1,0 +1,96 @@
+import { judgeDiscoveries, settleDiscoveries } from '../discoveries/settle.js';
+import { badgesDue } from '../game/badges.js';
+import { partsOf, priceDistance } from '../game/distanceScore.js';
+import { levelFor, settledPoints } from '../game/levels.js';
+import { factorAt } from '../game/points.js';
+import { CATEGORIES, GOAL_BONUS } from '../game/rules.js';
+import { dayMetres } from '../game/streak.js';
+import { ownedRef } from '../platform/paths.js';
+import { post } from '../profiles/ledger.js';
+import { localDates } from '../profiles/localDate.js';
+import { openDiary } from './diary.js';
+
+/** Adds distance to its days, and gives the dates on which that meets the goal. */
+function creditDistance(call, tx, profile, days, distance) {
+  const { requestId: activityId, mode, goalKm } = call.input;
+  const earn = (about, points) =>
+    post(call, tx, profile, { ...about, activityId, total: points, spendable: points });
+
+  earn({ kind: 'distance' }, distance.points);
+  return distance.days.flatMap(({ date, metres, points }) => {
+    const day = days[date];
+    day[`${mode}M`] += metres;
+    day.points += points;
+    if (day.goalMet || dayMetres(day) < Math.round(goalKm * 1000)) return [];
+    day.goalMet = true;
+    day.points += GOAL_BONUS;
+    earn({ kind: 'goal', date }, GOAL_BONUS);
+    return [date];
+  });
+}
+
+function updateStats(stats, mode, { validM, discoveries, goals, factor }) {
+  stats[`${mode}M`] += validM;
+  stats.goalsMet += goals.length;
+  if (validM) stats.activities += 1;
+  if (factor > 1) stats.multipliersCaught += 1;
+  if (mode === 'walk') stats.longestWalkM = Math.max(stats.longestWalkM, validM);
+  stats.mostDiscoveries = Math.max(stats.mostDiscoveries, discoveries.length);
+  stats.categories = CATEGORIES.filter((category) => stats[category] > 0).length;
+}
+
+function awardBadges(call, tx, profile) {
+  return badgesDue(profile.stats, profile.badges).map(({ id }) => {
+    profile.badges[id] = call.now;
+    const earned = { profileId: call.uid, badgeId: id, earnedAt: call.now };
+    tx.create(ownedRef(call, 'earnedBadges', id), earned);
+    return id;
+  });
+}
+
+const linesOf = ({ earningM, points, boost }, discoveries, goals) => [
+  ...(earningM ? [{ kind: 'distance', metres: earningM, points: points - boost.points }] : []),
+  ...(boost.metres ? [{ kind: 'multiplier', ...boost }] : []),
+  ...discoveries.map(({ placeId, name, category, lat, lon, factor, points: earned }) => ({
+    kind: 'discovery',
+    ...{ placeId, name, category, lat, lon, factor },
+    points: earned,
+  })),
+  ...goals.map((date) => ({ kind: 'goal', date, points: GOAL_BONUS })),
+];
+
+/** Credits judged fixes to `profile`, which the caller saves, and gives the activity's figures. */
+export async function credit(call, tx, profile, { fixes, area, indexes }) {
+  const { mode, timeZone } = call.input;
+  const dateAt = localDates(timeZone);
+  const parts = partsOf(fixes, dateAt, (position, t) => factorAt(area, position, t));
+  const judged = await judgeDiscoveries(call, tx, profile, { fixes, indexes, area, dateAt });
+
+  const dated = [
+    ...parts,
+    ...judged.won.flatMap(({ discovery, previous }) => [discovery, previous]),
+  ];
+  const diary = await openDiary(call, tx, dated.map((item) => item?.date).filter(Boolean));
+  const distance = priceDistance(mode, parts, (date) => diary.days[date][`${mode}M`]);
+  const goals = creditDistance(call, tx, profile, diary.days, distance);
+  await settleDiscoveries(call, tx, profile, diary.days, judged);
+  diary.save(profile);
+
+  const discoveries = judged.won.map(({ discovery }) => discovery);
+  const lines = linesOf(distance, discoveries, goals);
+  const factor = Math.max(1, ...lines.map((line) => line.factor ?? 1));
+  updateStats(profile.stats, mode, { validM: distance.validM, discoveries, goals, factor });
+  const levelBefore = profile.level;
+  profile.level = Math.max(levelBefore, levelFor(settledPoints(profile)));
+
+  return {
+    validKm: distance.validM / 1000,
+    cappedM: distance.validM - distance.earningM,
+    points: lines.reduce((sum, line) => sum + line.points, 0),
+    multiplierApplied: factor,
+    lines,
+    takenBack: judged.lost.map(({ previous, ...claim }) => claim),
+    newLevel: profile.level > levelBefore ? profile.level : null,
+    newBadges: awardBadges(call, tx, profile),
+  };
+}

@@ -1,0 +1,3 @@
+import { submitActivity } from './submitActivity.js';
+
+export const activities = { callables: { submitActivity } };

@@ -1,0 +1,75 @@
+import { areaOf, placeIndexesAlong } from '../cities/area.js';
+import { finishedActivity } from '../game/inputs/activity.js';
+import { judgeTrack } from '../game/movement.js';
+import { HOUR_MS } from '../game/rules.js';
+import { drawnStretches, mainFault } from '../game/stretches.js';
+import { encodeTrack } from '../game/trackCodec.js';
+import { ownedRef, profileRef } from '../platform/paths.js';
+import { transact } from '../platform/transact.js';
+import { cover, coverageRefs, spansOf, withoutCovered } from './coverage.js';
+import { credit } from './credit.js';
+import { timeFault, timeSpanOf } from './limits.js';
+
+const limit = { most: 60, perMs: HOUR_MS };
+const CHUNK_FIXES = 20_000;
+
+function saveTrack(tx, activityRef, points) {
+  for (let n = 0; n * CHUNK_FIXES < points.length; n += 1) {
+    const track = encodeTrack(points.slice(n * CHUNK_FIXES, (n + 1) * CHUNK_FIXES));
+    tx.create(activityRef.collection('trackPoints').doc(String(n)), { track });
+  }
+}
+
+/** Scores a finished activity and gives its document, which is also the receipt for a repeat. */
+export const submitActivity = {
+  options: { memory: '1GiB', concurrency: 20 },
+  input: finishedActivity,
+  async run(call) {
+    const { db, uid, now } = call;
+    const { requestId: id, mode, timeZone, goalKm, startedAt, track } = call.input;
+    const points = track ?? [];
+    const span = timeSpanOf(points.length ? points : [{ t: startedAt }]);
+    const judged = judgeTrack(points, mode);
+    const spans = spansOf(judged.fixes);
+    const area = await areaOf(db, judged.fixes);
+    const onFoot = judged.fixes.filter(({ present }) => present);
+    const indexes = await placeIndexesAlong(db, area.cities, onFoot);
+
+    const ref = ownedRef(call, 'activities', id);
+    const days = coverageRefs(call, span);
+    const options = { limit, remember: false, reading: [ref, ...days] };
+
+    return transact(call, options, async (tx, profile, [first, ...covered]) => {
+      if (first) return first;
+      const fault = track ? timeFault(span, profile, now) : 'too-many-fixes';
+      const fixes = fault ? [] : withoutCovered(judged.fixes, covered);
+      const overlapM = Math.round(fixes.reduce((sum, fix) => sum + (fix.overlapM ?? 0), 0));
+      const figures = await credit(call, tx, profile, { fixes, area, indexes });
+      const scored = figures.validKm > 0;
+
+      const activity = {
+        format: 1,
+        id,
+        profileId: uid,
+        mode,
+        state: scored ? 'scored' : 'rejected',
+        reason: scored ? null : (fault ?? (overlapM ? 'overlap' : mainFault(judged.stretches))),
+        ...span,
+        durationMs: spans.reduce((sum, { from, to }) => sum + to - from, 0),
+        timeZone,
+        goalKm,
+        distanceKm: judged.totalM / 1000,
+        overlapM,
+        ...figures,
+        takenBack: figures.takenBack.map((lost) => ({ ...lost, reason: fault ?? lost.reason })),
+        stretches: drawnStretches(judged),
+        hasTrack: points.length > 0,
+      };
+      tx.create(ref, activity);
+      saveTrack(tx, ref, points);
+      if (figures.lines.length || scored) cover(tx, days, covered, spans);
+      tx.set(profileRef(db, uid), { ...profile, timeZone });
+      return activity;
+    });
+  },
+};

@@ -1,0 +1,79 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { createWindows } from '../multipliers/windows.js';
+import { cityRef, placeRef } from '../platform/paths.js';
+import { writeAll } from '../platform/writeAll.js';
+import { identify } from './identify.js';
+import { publishMap } from './publishMap.js';
+
+/** The same however the name's capitals, accents and punctuation are typed. */
+export const cityIdOf = (name) =>
+  name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .normalize('NFC')
+    .toLowerCase()
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
+    .replace(/^-|-$/g, '');
+
+async function placesOf(db, cityId) {
+  const { docs } = await db.collection('places').where('cityIds', 'array-contains', cityId).get();
+  return docs.map((doc) => doc.data());
+}
+
+async function republish(db, cityIds) {
+  for (const id of cityIds) {
+    const city = (await cityRef(db, id).get()).data();
+    // An import that was interrupted leaves places whose city doesn't exist yet.
+    if (city) await publishMap(db, city, await placesOf(db, id));
+  }
+}
+
+/**
+ * Makes `places` the whole of a city. Every step writes only what differs, so running it again
+ * finishes an interrupted run. A place that has gone keeps its document, for the albums that hold it.
+ */
+export async function publishCity(db, { name, timeZone, bounds, places }, now) {
+  const city = { id: cityIdOf(name), name, timeZone, bounds };
+  const [{ stored, wanted }, before] = await Promise.all([
+    identify(db, city.id, places),
+    placesOf(db, city.id),
+  ]);
+  const current = [...wanted.values()].filter((doc) => !doc.mergedInto);
+  const gone = before
+    .filter((place) => !wanted.has(place.id))
+    .map((place) => {
+      const cityIds = place.cityIds.filter((id) => id !== city.id);
+      return { ...place, cityIds, retiredAt: place.retiredAt ?? (cityIds.length ? null : now) };
+    });
+
+  // A place is written before the pointers to it, so an interruption never orphans an identity.
+  const differing = [...wanted]
+    .filter(([id, doc]) => !isDeepStrictEqual(doc, stored.get(id)))
+    .sort(([, a], [, b]) => Boolean(a.mergedInto) - Boolean(b.mergedInto));
+  const writes = [...differing, ...gone.map((place) => [place.id, place])];
+  await writeAll(
+    db,
+    writes.map(([id, doc]) => [placeRef(db, id), doc]),
+  );
+
+  const { version } = await publishMap(db, city, current);
+  const neighbours = new Set(current.flatMap((place) => place.cityIds));
+  neighbours.delete(city.id);
+  await republish(db, neighbours);
+  await createWindows(db, city, now);
+
+  const touched = differing.filter(([, doc]) => !doc.mergedInto);
+  const added = touched.filter(([id]) => !stored.get(id)).length;
+  return { cityId: city.id, version, added, changed: touched.length - added, retired: gone.length };
+}
+
+/** Takes a place off the map for good, later imports included. Gives null for an unknown id. */
+export async function retirePlace(db, placeId, now) {
+  const place = (await placeRef(db, placeId).get()).data();
+  if (!place) return null;
+  if (place.mergedInto) return retirePlace(db, place.mergedInto, now);
+  await placeRef(db, placeId).update({ withdrawn: true, retiredAt: place.retiredAt ?? now });
+  await republish(db, place.cityIds);
+  return place;
+}

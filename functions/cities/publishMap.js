@@ -1,0 +1,60 @@
+import { centreOf } from '../game/geo.js';
+import { CATEGORIES } from '../game/rules.js';
+import { cityRef, directoryRef } from '../platform/paths.js';
+import { writeAll } from '../platform/writeAll.js';
+import { digest, packTiles } from './packTiles.js';
+
+const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
+
+/** Where the places are thickest, which is where a visitor wants the map to open. */
+const heartOf = (places) => ({
+  lat: median(places.map(({ lat }) => lat)),
+  lon: median(places.map(({ lon }) => lon)),
+});
+
+/** Packs a city's places and switches phones and the server to them in one write. */
+export async function publishMap(db, { id, name, timeZone, bounds }, stored) {
+  const places = stored.filter((place) => !place.retiredAt);
+  const ref = cityRef(db, id);
+  const [previous, present] = await Promise.all([
+    ref.get().then((doc) => doc.data()),
+    ref.collection('tiles').listDocuments(),
+  ]);
+
+  const packed = packTiles(places);
+  await writeAll(
+    db,
+    packed
+      .filter((tile) => !present.some((doc) => doc.id === tile.id))
+      .map((tile) => [ref.collection('tiles').doc(tile.id), { format: 1, text: tile.text }]),
+  );
+
+  const tiles = packed.map(({ text, ...tile }) => tile);
+  const listing = {
+    id,
+    name,
+    timeZone,
+    bounds,
+    centre: places.length ? heartOf(places) : centreOf(bounds),
+    version: digest(tiles.map((tile) => tile.id).join()),
+    bytes: tiles.reduce((sum, tile) => sum + tile.bytes, 0),
+    counts: Object.fromEntries(
+      CATEGORIES.map((kind) => [kind, places.filter(({ category }) => category === kind).length]),
+    ),
+  };
+  await db
+    .batch()
+    .set(ref, { ...listing, tiles })
+    .set(directoryRef(db), { cities: { [id]: listing } }, { merge: true })
+    .commit();
+
+  // The version before stays, for whoever is in the middle of reading it.
+  if (previous && previous.version !== listing.version) {
+    const kept = new Set([...tiles, ...previous.tiles].map((tile) => tile.id));
+    await writeAll(
+      db,
+      present.filter((doc) => !kept.has(doc.id)).map((doc) => [doc, null]),
+    );
+  }
+  return listing;
+}

@@ -1,0 +1,57 @@
+import { coverageRefs, withoutCovered } from '../activities/coverage.js';
+import { timeFault, timeSpanOf } from '../activities/limits.js';
+import { areaOf } from '../cities/area.js';
+import { arrival } from '../game/inputs/activity.js';
+import { judgeTrack } from '../game/movement.js';
+import { Refusal } from '../game/refusals/index.js';
+import { HOUR_MS, MAX_DISCOVERIES } from '../game/rules.js';
+import { ownedRef, placeRef, profileRef } from '../platform/paths.js';
+import { transact } from '../platform/transact.js';
+import { post } from '../profiles/ledger.js';
+import { arrivalAt, discoveryRef, newDiscovery, saveDiscovery } from './records.js';
+
+const limit = { most: 300, perMs: HOUR_MS };
+
+/** Awards a discovery on the recent track. Its points are held until the activity is scored. */
+export const confirmDiscovery = {
+  input: arrival,
+  async run(call) {
+    const { db, uid, now } = call;
+    const { activityId, placeId, mode, track } = call.input;
+    const { fixes } = judgeTrack(track, mode);
+    const span = timeSpanOf(track);
+    const [area, doc] = await Promise.all([areaOf(db, fixes), placeRef(db, placeId).get()]);
+    const stored = doc.data();
+
+    const knownAs = [placeId, ...(stored?.formerIds ?? [])].map((id) => discoveryRef(call, id));
+    const reading = [
+      ownedRef(call, 'activities', activityId),
+      ...knownAs,
+      ...coverageRefs(call, span),
+    ];
+
+    return transact(call, { limit, reading }, (tx, profile, [scored, ...docs]) => {
+      const known = docs.slice(0, knownAs.length).find(Boolean);
+      if (known) return known;
+
+      const found = arrivalAt(stored, withoutCovered(fixes, docs.slice(knownAs.length)));
+      // A scored activity has had the last word on what it discovered.
+      const lastWord =
+        scored &&
+        (scored.takenBack.find((lost) => lost.placeId === placeId)?.reason ?? 'not-at-place');
+      const reason = timeFault(span, profile, now) ?? lastWord ?? found.reason;
+      if (reason) throw new Refusal(reason);
+      if (profile.held.length >= MAX_DISCOVERIES) throw new Refusal('too-many-discoveries');
+
+      const discovery = newDiscovery(call, activityId, found, area);
+      const { points } = discovery;
+      saveDiscovery(call, tx, discovery);
+      post(call, tx, profile, { kind: 'discovery', activityId, placeId, total: points });
+      tx.update(profileRef(db, uid), {
+        totalPoints: profile.totalPoints,
+        held: [...profile.held, { placeId, activityId, points }],
+      });
+      return discovery;
+    });
+  },
+};

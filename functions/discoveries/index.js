@@ -1,0 +1,3 @@
+import { confirmDiscovery } from './confirmDiscovery.js';
+
+export const discoveries = { callables: { confirmDiscovery } };

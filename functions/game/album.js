@@ -1,0 +1,22 @@
+// The album's index is spread over a fixed number of pages, so that opening it costs the same few
+// reads however much has been discovered. A page is { entries: { placeId: JSON }, photos }.
+
+const PAGES = 8;
+
+export const albumPageOf = (placeId) => String(parseInt(placeId[0], 16) % PAGES);
+
+export const packEntry = ({ name, category, lat, lon, discoveredAt, points }) =>
+  JSON.stringify([name, category, lat, lon, discoveredAt, points]);
+
+export function readEntry(placeId, text, photoId = null) {
+  const [name, category, lat, lon, discoveredAt, points] = JSON.parse(text);
+  return { placeId, name, category, lat, lon, discoveredAt, points, photoId };
+}
+
+/** Every discovery by its place's id. */
+export const readAlbum = (pages) =>
+  Object.fromEntries(
+    pages.flatMap(({ entries = {}, photos = {} }) =>
+      Object.entries(entries).map(([id, text]) => [id, readEntry(id, text, photos[id])]),
+    ),
+  );

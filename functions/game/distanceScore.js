@@ -1,0 +1,64 @@
+import { distancePoints } from './points.js';
+import { DAILY_CAP_M } from './rules.js';
+
+/** Splits counted distance into whole-metre parts, in order, each with one date and one factor. */
+export function partsOf(fixes, dateAt, factorAt) {
+  const parts = [];
+  let [exact, whole] = [0, 0];
+  fixes.forEach((fix, i) => {
+    if (!fix.countedM) return;
+    const midway = (fixes[i - 1].t + fix.t) / 2;
+    const [date, factor] = [dateAt(midway), factorAt(fix, midway)];
+    let part = parts[parts.length - 1];
+    if (part?.date !== date || part.factor !== factor) {
+      part = { date, factor, metres: 0 };
+      parts.push(part);
+    }
+    exact += fix.countedM;
+    part.metres += Math.round(exact) - whole;
+    whole = Math.round(exact);
+  });
+  return parts.filter(({ metres }) => metres > 0);
+}
+
+/**
+ * Prices the parts. `metresBefore(date)` is what that day already holds in this mode, for the daily
+ * cap. Points are rounded down once, and the last day takes the remainder.
+ */
+export function priceDistance(mode, parts, metresBefore) {
+  const days = new Map();
+  const boost = { factor: 1, metres: 0 };
+  let [validM, earningM, weightedM] = [0, 0, 0];
+
+  for (const { date, factor, metres } of parts) {
+    const day = days.get(date) ?? { date, metres: 0, weightedM: 0 };
+    const room = Math.max(0, DAILY_CAP_M[mode] - metresBefore(date) - day.metres);
+    const earning = Math.min(metres, room);
+    days.set(date, {
+      date,
+      metres: day.metres + metres,
+      weightedM: day.weightedM + earning * factor,
+    });
+    validM += metres;
+    earningM += earning;
+    weightedM += earning * factor;
+    if (factor > 1 && earning) {
+      boost.factor = Math.max(boost.factor, factor);
+      boost.metres += earning;
+    }
+  }
+
+  const points = distancePoints(mode, weightedM);
+  let rest = points;
+  return {
+    validM,
+    earningM,
+    points,
+    boost: { ...boost, points: points - distancePoints(mode, earningM) },
+    days: [...days.values()].map(({ date, metres, weightedM: share }, i) => {
+      const earned = i === days.size - 1 ? rest : distancePoints(mode, share);
+      rest -= earned;
+      return { date, metres, points: earned };
+    }),
+  };
+}

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { MAX_DISCOVERIES, MAX_FIXES, MAX_RECENT_FIXES, MODES } from '../rules.js';
+import { decodeTrack } from '../trackCodec.js';
+import { change, goalKm, id, instant, timeZone } from './fields.js';
+
+const MOST_CHARACTERS_A_FIX = 32;
+
+/** An encoded track, read into its fixes; null stands for one with too many. */
+const track = (mostFixes) =>
+  z
+    .string()
+    .max(mostFixes * MOST_CHARACTERS_A_FIX)
+    .transform((text, context) => {
+      try {
+        return decodeTrack(text, mostFixes);
+      } catch (error) {
+        context.addIssue({ code: 'custom', message: error.message });
+        return z.NEVER;
+      }
+    });
+
+/** `requestId` is the activity's id. `revealed` lists the places that the phone has shown. */
+export const finishedActivity = change({
+  mode: z.enum(MODES),
+  startedAt: instant,
+  timeZone,
+  goalKm,
+  track: track(MAX_FIXES),
+  revealed: z.array(id).max(MAX_DISCOVERIES).default([]),
+});
+
+export const arrival = change({
+  activityId: id,
+  placeId: id,
+  mode: z.enum(MODES),
+  track: track(MAX_RECENT_FIXES).refine(
+    (fixes) => fixes?.length > 0,
+    `Send 1 to ${MAX_RECENT_FIXES} fixes.`,
+  ),
+});

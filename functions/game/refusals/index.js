@@ -1,0 +1,22 @@
+import { activities } from './activities.js';
+import { general } from './general.js';
+
+const REASONS = { ...general, ...activities };
+
+/** A newer server may give a reason that this version of the app has no sentence for. */
+export const sentenceFor = (reason) => REASONS[reason]?.text ?? 'Cobblehop couldn’t do that.';
+
+/**
+ * A coded "no", on the server and on the phone. A passing one may succeed later, so it is neither
+ * remembered by the server nor dropped from the phone's queue.
+ */
+export class Refusal extends Error {
+  constructor(reason, details = {}) {
+    super(sentenceFor(reason));
+    this.name = 'Refusal';
+    this.reason = reason;
+    this.code = REASONS[reason]?.code;
+    this.passing = details.passing ?? Boolean(REASONS[reason]?.passing);
+    this.details = details;
+  }
+}

@@ -1,0 +1,32 @@
+import { initializeApp } from 'firebase-admin/app';
+import { getAuth } from 'firebase-admin/auth';
+import { getFirestore } from 'firebase-admin/firestore';
+import { HttpsError, onCall } from 'firebase-functions/v2/https';
+import { onSchedule } from 'firebase-functions/v2/scheduler';
+
+import { Refusal } from '../game/refusals/index.js';
+import { callables, schedules } from '../subjects.js';
+import { invoke } from './invoke.js';
+
+/** Every Cloud Function by name, running on the clock that is handed in. */
+export function buildFunctions({ now }) {
+  const app = initializeApp();
+  const backend = () => ({ db: getFirestore(app), auth: getAuth(app), now });
+  const functions = {};
+
+  for (const [name, callable] of Object.entries(callables)) {
+    functions[name] = onCall(callable.options ?? {}, async (request) => {
+      try {
+        return await invoke(backend(), name, callable, request);
+      } catch (error) {
+        if (!(error instanceof Refusal)) throw error;
+        const { code, message, reason, passing, details } = error;
+        throw new HttpsError(code, message, { ...details, reason, passing });
+      }
+    });
+  }
+  for (const [name, { options, run }] of Object.entries(schedules)) {
+    functions[name] = onSchedule(options, () => run({ ...backend(), now: now() }));
+  }
+  return functions;
+}

@@ -1,0 +1,74 @@
+import { Refusal } from '../game/refusals/index.js';
+import { DAY_MS } from '../game/rules.js';
+import { ownedRef, profileRef, readAll } from './paths.js';
+import { countCall } from './rateLimit.js';
+
+const RECEIPT_MS = 45 * DAY_MS;
+
+/** Holds writes back, so that `work` may read after writing, and a refusal can drop them. */
+function workspace(transaction) {
+  const writes = [];
+  const later =
+    (method) =>
+    (...args) => {
+      writes.push(() => transaction[method](...args));
+    };
+  return {
+    tx: {
+      read: (...refs) => readAll(transaction, refs),
+      query: async (query) => (await transaction.get(query)).docs,
+      create: later('create'),
+      set: later('set'),
+      update: later('update'),
+      delete: later('delete'),
+    },
+    commit: () => writes.forEach((write) => write()),
+  };
+}
+
+async function attempt(transaction, work, profile, docs) {
+  const { tx, commit } = workspace(transaction);
+  try {
+    const answer = await work(tx, profile, docs);
+    commit();
+    return { answer };
+  } catch (error) {
+    if (!(error instanceof Refusal) || error.passing) throw error;
+    return { refusal: { reason: error.reason, details: error.details } };
+  }
+}
+
+/**
+ * Runs `work(tx, profile, docs)` in one transaction for an explorer with a live profile.
+ *
+ * A repeat of the same `requestId` gets the first final answer or refusal again, unless `remember`
+ * is false because the work is its own receipt. A refusal writes nothing but still counts towards
+ * `limit`. `docs` holds the data of the `reading` refs, fetched in the same round trip.
+ */
+export async function transact(call, { limit, remember = true, reading = [] }, work) {
+  const { db, uid, name, now, input } = call;
+  const counterRef = ownedRef(call, 'limits', name);
+  const receiptRefs = remember ? [ownedRef(call, 'receipts', `${name}_${input.requestId}`)] : [];
+
+  const { answer, refusal } = await db.runTransaction(async (transaction) => {
+    const refs = [profileRef(db, uid), counterRef, ...reading, ...receiptRefs];
+    const [profile, counter, ...docs] = await readAll(transaction, refs);
+    if (!profile) throw new Refusal('no-profile');
+    const [receipt] = docs.splice(reading.length);
+    if (receipt) return JSON.parse(receipt.outcome);
+
+    const counted = countCall(counter, limit, now);
+    const outcome = await attempt(transaction, work, profile, docs);
+    transaction.set(counterRef, counted);
+    for (const ref of receiptRefs) {
+      transaction.set(ref, {
+        outcome: JSON.stringify(outcome),
+        purgeAt: new Date(now + RECEIPT_MS),
+      });
+    }
+    return outcome;
+  });
+
+  if (refusal) throw new Refusal(refusal.reason, refusal.details);
+  return answer;
+}

@@ -1,0 +1,51 @@
+import { EMPTY_STATS } from '../game/badges.js';
+import { FRIEND_CODE_LENGTH } from '../game/codes.js';
+import { newProfile } from '../game/inputs/profile.js';
+import { Refusal } from '../game/refusals/index.js';
+import { GOAL_KM } from '../game/rules.js';
+import { deletionRef, friendCodeRef, profileRef, readAll } from '../platform/paths.js';
+import { randomCode } from '../platform/randomCode.js';
+
+async function unusedFriendCode(db, transaction) {
+  for (;;) {
+    const code = randomCode(FRIEND_CODE_LENGTH);
+    if (!(await transaction.get(friendCodeRef(db, code))).exists) return code;
+  }
+}
+
+/** An account has one profile, so a repeat gives the one that exists. */
+export const createProfile = {
+  input: newProfile,
+  run: ({ db, uid, now, input }) =>
+    db.runTransaction(async (transaction) => {
+      const ref = profileRef(db, uid);
+      const [existing, deletion] = await readAll(transaction, [ref, deletionRef(db, uid)]);
+      if (deletion) throw new Refusal('account-deleted');
+      if (existing) return existing;
+
+      const profile = {
+        format: 1,
+        id: uid,
+        authSubject: uid,
+        displayName: input.displayName,
+        friendCode: await unusedFriendCode(db, transaction),
+        shareLevel: 'level',
+        dailyGoalKm: GOAL_KM.initial,
+        totalPoints: 0,
+        spendablePoints: 0,
+        held: [],
+        level: 0,
+        streakDays: 0,
+        lastActiveDate: null,
+        activeDays: {},
+        weekPoints: {},
+        stats: EMPTY_STATS,
+        badges: {},
+        timeZone: input.timeZone,
+        createdAt: now,
+      };
+      transaction.create(friendCodeRef(db, profile.friendCode), { profileId: uid });
+      transaction.create(ref, profile);
+      return profile;
+    }),
+};

@@ -1,0 +1,3 @@
+import { createProfile } from './createProfile.js';
+
+export const profiles = { callables: { createProfile } };
