@@ -5,7 +5,7 @@ import { HALT_MINUTES, MAX_STOPS, METRES_PER_MINUTE } from './estimate.js';
 //   haltM     what each stop is charged
 //   enoughM   below this the outing is shorter than was asked for
 //   firmness  how much such a shortfall counts against the outing's worth
-//   maxStops
+//   maxStops  the most stops it may have
 
 const ENOUGH_OF_THE_TIME = 0.95;
 const OVERSHOOT = { share: 0.1, leastM: 300 };

@@ -77,7 +77,7 @@ export function planOuting({ places, isDiscovered, without, ...request }) {
   const end = loop ? start : undefined;
   const candidates = [...new Set([...toBeat, ...shortlist(inReach)])];
   const network = createNetwork({ start, places: candidates, end });
-  // Reaching a distance may cost some worth; filling a time may not cost more than was gained.
+  // Only reaching a distance justifies a plan worth less than going to the nearest.
   const best = bestRoute(network, budget, toBeat, minutes ? outingWorth(toBeat) : 0);
   const route = seed === 0 ? best : otherRoute(network, budget, best, seed);
   return estimateOuting({ start, stops: network.stopsOf(route), end, mode });
