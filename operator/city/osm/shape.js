@@ -40,16 +40,17 @@ function ringsOf(lines) {
   return rings;
 }
 
-/** The shape of a picked element. `lineOf` gives the positions of a node, a way or a member. */
-export function assembleShape({ members, relationType, isClosed, centre, ...element }, lineOf) {
-  const pieces = (members ?? [{ ...element, role: isClosed ? 'outer' : 'line' }]).map((member) => ({
-    role: member.role,
-    line: lineOf(member),
-  }));
-  const rings = (RING_ROLES.get(relationType) ?? OUTLINE_ROLES).flatMap((roles) =>
-    ringsOf(pieces.filter(({ role }) => roles.includes(role)).map(({ line }) => line)),
+function relationRings({ members, relationType }, lineOf) {
+  return (RING_ROLES.get(relationType) ?? OUTLINE_ROLES).flatMap((roles) =>
+    ringsOf(members.filter(({ type, role }) => type === 'way' && roles.includes(role)).map(lineOf)),
   );
+}
+
+/** The shape of a picked element. `lineOf` gives the positions of a node, a way or a member. */
+export function assembleShape(origin, lineOf) {
+  const { members, isClosed, centre } = origin;
+  const rings = members ? relationRings(origin, lineOf) : ringsOf(isClosed ? [lineOf(origin)] : []);
   if (rings.length > 0) return { parts: rings, isArea: true };
-  const lines = pieces.map(({ line }) => line).filter((line) => line.length > 0);
-  return { parts: centre ? [[centre]] : lines, isArea: false };
+  const lines = centre ? [[centre]] : (members ?? [origin]).map(lineOf);
+  return { parts: lines.filter((line) => line.length > 0), isArea: false };
 }

@@ -48,7 +48,9 @@ const CATEGORY_TABLE = [
   { category: 'hidden', tags: { 'memorial:type': /plaque|plate|stolperstein/ }, worth: 0 },
   { category: 'hidden', tags: { historic: ['memorial', 'tomb', 'wayside_cross'] }, worth: 1 },
   { category: 'hidden', tags: { historic: ['boundary_stone', 'milestone', 'cannon'] }, worth: 0 },
-  { category: 'hidden', tags: { historic: ANY }, worth: 3 },
+  { category: 'hidden', tags: { historic: ANY }, ifKnown: true, worth: 3 },
+  { category: 'hidden', tags: { historic: ANY }, unlessEveryday: true, worth: 3 },
+  { category: 'hidden', tags: { historic: ANY, amenity: /worship|monastery|grave/ }, worth: 3 },
   {
     category: 'hidden',
     tags: { amenity: ['place_of_worship', 'monastery'] },
@@ -81,7 +83,7 @@ const CATEGORY_TABLE = [
     ifKnown: true,
     worth: 2,
   },
-  { category: 'hidden', tags: { tourism: 'attraction' }, ifKnown: true, worth: 2 },
+  { category: 'hidden', tags: { tourism: 'attraction' }, ifKnown: true, worth: 0 },
   { category: 'hidden', tags: { tourism: 'attraction' }, unlessEveryday: true, worth: 0 },
   { category: 'hidden', tags: { building: ANY, heritage: ANY }, ifKnown: true, worth: 1 },
   { category: 'hidden', tags: { building: ANY, wikipedia: ANY }, unlessEveryday: true, worth: 0 },
@@ -121,11 +123,24 @@ export const isMonument = (tags) =>
     { amenity: 'fountain' },
   ]);
 
-/** The row of the table that these tags fit, if any. */
-export const classify = (tags) =>
-  CATEGORY_TABLE.find(
-    (row) =>
-      fits(tags, row.tags) &&
-      (!row.ifKnown || isKnown(tags)) &&
-      (!row.unlessEveryday || !fitsAny(tags, EVERYDAY_USES)),
-  );
+// Most of a file is addresses and kerbs, so a row is tried only on tags that have its first key.
+const rowsByKey = new Map();
+CATEGORY_TABLE.forEach(({ tags }, index) => {
+  const [key] = Object.keys(tags);
+  rowsByKey.set(key, [...(rowsByKey.get(key) ?? []), index]);
+});
+
+const takes = (row, tags) =>
+  (!row.ifKnown || isKnown(tags)) &&
+  fits(tags, row.tags) &&
+  !(row.unlessEveryday && fitsAny(tags, EVERYDAY_USES));
+
+/** The first row of the table that these tags fit, if any. */
+export function classify(tags) {
+  let first = CATEGORY_TABLE.length;
+  for (const key in tags) {
+    const index = rowsByKey.get(key)?.find((at) => takes(CATEGORY_TABLE[at], tags));
+    if (index < first) first = index;
+  }
+  return CATEGORY_TABLE.at(first);
+}

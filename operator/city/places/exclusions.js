@@ -78,25 +78,27 @@ export function strayReason(candidates, declaredBounds) {
     0.9,
   );
   const limitM = Math.max(STRAY_BEYOND_M, 4 * usualM);
-  const declared =
-    declaredBounds && holds(declaredBounds, middle) && widen(declaredBounds, PAST_THE_EDGE_M);
+  const declared = declaredBounds && widen(declaredBounds, PAST_THE_EDGE_M);
+  const isDeclaredRight = declared && holds(declared, middle);
   return ({ marker, shape }) => {
-    const isOutside = declared && !shape.parts.flat().some((position) => holds(declared, position));
+    const isOutside =
+      isDeclaredRight && !shape.parts.flat().some((position) => holds(declared, position));
     return isOutside || distanceM(marker, middle) > limitM ? 'outside the extract' : undefined;
   };
 }
 
 function isOffshore({ around, marker, outline }) {
   if (around.isByPath) return false;
-  if (around.isInLake) return outline.length === 0;
   // An islet with no path on it is no shore to walk to.
   const isIslet = (line) => isLoop(line) && line.every((one) => distanceM(one, marker) < ISLET_M);
-  const shores = around.coast.filter((line) => !isIslet(line));
-  return [marker, ...outline.flat()].every((position) => {
-    // A coastline is drawn with the sea on its right.
-    const shore = nearestEdge(shores, position);
-    return shore.rightM > 0 && shore.distanceM > DISCOVERY_RADIUS_M;
-  });
+  if (outline.length > 0 && !around.coast.some(isIslet)) return false;
+  const shore = nearestEdge(
+    around.coast.filter((line) => !isIslet(line)),
+    marker,
+  );
+  // A coastline is drawn with the sea on its right. Past its cut-off end, the side means nothing.
+  const isAtSea = shore.distanceM > DISCOVERY_RADIUS_M && shore.rightM > shore.distanceM / 2;
+  return isAtSea || around.isInLake;
 }
 
 const isGarden = ({ tags, category }) => category === 'park' && tags.leisure === 'garden';

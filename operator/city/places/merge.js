@@ -5,16 +5,12 @@ import { bestKnownName, nameKey } from './names.js';
 
 const SAME_PLACE_WITHIN_M = 150;
 
-const siteOf = (tags) => /\/\/(?:www\.)?([^/]+)/.exec(tags.website ?? tags['contact:website'])?.[1];
-
-/** Two works often carry the item of their artist, and an item gets copied to the place next door. */
-const onlyShareAnItem = (a, b) =>
-  isMonument(a) || isMonument(b) || Boolean(siteOf(a) && siteOf(b) && siteOf(a) !== siteOf(b));
-
 function isSamePlace(a, b) {
   const isSameName = Boolean(a.name) && nameKey(a.name) === nameKey(b.name);
   if (a.tags.wikidata && b.tags.wikidata) {
-    return a.tags.wikidata === b.tags.wikidata && (isSameName || !onlyShareAnItem(a.tags, b.tags));
+    // Two different works often carry the item of their artist.
+    const hasWork = isMonument(a.tags) || isMonument(b.tags);
+    return a.tags.wikidata === b.tags.wikidata && (isSameName || !hasWork);
   }
   const isKeepAndWalls =
     a.category === 'castle' &&

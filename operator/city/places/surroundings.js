@@ -99,7 +99,6 @@ export function withSurroundings(candidates, { features, shapeOf }) {
     if (shape.parts.length === 0) continue;
     const bounds = boundsOf([].concat(...shape.parts));
     for (const near of role ? markersIn(widen(bounds, ROLES[role].withinM)) : []) {
-      if (near.osmRef === feature.osmRef) continue;
       ROLES[role].note(near.around, shape, near.marker, feature.osmRef);
     }
     for (const { around, marker } of name ? unnamedIn(widen(bounds, NAMED_AFTER_WITHIN_M)) : []) {

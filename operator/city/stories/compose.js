@@ -85,7 +85,9 @@ function lookUp(place, get, wikis) {
 export function composeStory(place, get, wikis) {
   const { name, category, facts, ...written } = place.edit;
   const found = lookUp(place, get, wikis);
-  const text = written.history ? written : (found.story ?? storyInTags(place.tags, place.osmRef));
+  const text = written.history
+    ? written
+    : (found.story ?? storyInTags(place.tags, place.osmRef) ?? written);
   const mapped = Object.entries(detailsInTags(place.tags)).filter(([, words]) => words.length > 0);
   return {
     story: {
