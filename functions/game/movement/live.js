@@ -7,7 +7,7 @@ import { isTrusted } from './limits.js';
 const GLANCE = { ms: MINUTE_MS, mostPoints: 120 };
 const HINDSIGHT = { ms: 10 * MINUTE_MS, mostPoints: 1200 };
 const REVIEW_EVERY = { ms: 20_000, points: 60 };
-const FEWEST_POINTS = 5;
+const FEWEST_POINTS = 12;
 
 // A warning waits for the signal to stay weak, and outlasts one slow step, so it doesn't flicker.
 const WEAK_FOR_MS = 10_000;

@@ -4,7 +4,7 @@ import { exceeds, kmhOf } from './limits.js';
 // A path is a track laid flat, in columns: `s` in seconds, and `x`, `y` and `along` in metres.
 // Step i leads from node i - 1 to node i. A run { from, to } is the steps between those two nodes.
 
-const LONGEST_STEP_M = 500;
+export const LONGEST_STEP_M = 500;
 const CORRECTION = { leastM: 100, mostS: 20, timesFaster: 3 };
 
 export const lengthOf = (dx, dy) => Math.sqrt(dx * dx + dy * dy);

@@ -1,5 +1,5 @@
 import { exceeds, kmhOf, TOP_KMH } from './limits.js';
-import { beelineM, metresOf, secondsOf } from './path.js';
+import { beelineM, fillRun, metresOf, secondsOf } from './path.js';
 import { chained, peakKmh, runsOver, withSpeeds } from './speed.js';
 
 const MOTOR_KMH = 40;
@@ -8,12 +8,12 @@ const MOTOR_RUN_S = 60;
 const CHAIN_GAP_S = 300;
 const FOOT_BURST = { kmh: 15, metres: 100 };
 const BIKE_BURST = { kmh: 30, metres: 50 };
-const MOTOR_BURST = { kmh: MOTOR_KMH, metres: 100 };
-const HIGHWAY_BURST = { kmh: 75, metres: 500 };
+const HIGHWAY_BURST = { kmh: 75, metres: 300 };
 
 const RUNNER_KMH = { once: 25, twice: 18 };
-const HALT = { kmh: 10, withinS: 12, fewest: 3 };
-const HOP = { mostS: 90, apartM: 50 };
+const HALT = { kmh: 10, withinS: 12, sparseS: 20 };
+const HELD_WINDOWS = 1.75;
+const HOP = { mostS: 120, apartM: 100 };
 
 const burstsOf = (path, { kmh, metres }) =>
   runsOver(path, kmh).filter((run) => metresOf(path, run) >= metres);
@@ -30,40 +30,42 @@ function trafficOnFoot(path) {
 
 /** Whether the track all but stops just before (-1) or just after (1) a node. */
 function haltsNear({ s, kmh }, node, direction) {
-  for (let i = node; Math.abs(s[i] - s[node]) <= HALT.withinS; i += direction) {
+  // Sparse fixes need a step to slow down in before a step can show the halt.
+  const withinS = (i) => (i === node + direction ? HALT.sparseS : HALT.withinS);
+  for (let i = node; Math.abs(s[i] - s[node]) <= withinS(i); i += direction) {
     const step = direction > 0 ? i + 1 : i;
     if (step > 0 && kmh[step] <= HALT.kmh) return true;
   }
   return false;
 }
 
-/**
- * A cyclist breaks the limit where the road is open, and stays under it between lights.
- * Only an engine keeps breaking it between one halt and the next.
- */
-function townTraffic(path) {
-  // A whole ride is at stake, so its peaks must last twice as long as noise might.
-  const held = withSpeeds(path, (i) => 2 * path.windowAt(i));
-  return chainsOf(path, BIKE_BURST).flatMap(({ links }) => {
-    const speeding = peakingOver(held, links, TOP_KMH.bike);
-    const halts =
-      links.filter(({ from }) => haltsNear(path, from, -1)).length +
-      links.filter(({ to }) => haltsNear(path, to, 1)).length;
-    const isDriven =
-      peakingOver(held, speeding, MOTOR_KMH).length >= 1 &&
-      speeding.length >= Math.max(2, links.length / 3) &&
-      halts >= Math.max(HALT.fewest, links.length / 2);
-    return isDriven ? [{ from: speeding[0].from, to: speeding[speeding.length - 1].to }] : [];
-  });
+function isStopAndGo(path, bursts) {
+  const starts = bursts.filter(({ from }) => haltsNear(path, from, -1)).length;
+  const stops = bursts.filter(({ to }) => haltsNear(path, to, 1)).length;
+  return starts >= 2 && starts + stops >= Math.max(3, bursts.length / 2);
 }
 
-/** Fast roads have few halts, but reach speeds that a bicycle doesn't. */
-function highwayTraffic(path) {
-  const highway = burstsOf(path, HIGHWAY_BURST);
-  let next = 0;
-  return chainsOf(path, MOTOR_BURST).filter(({ from, to }) => {
-    while (highway[next]?.to <= from) next++;
-    return highway[next]?.from < to;
+/**
+ * A cyclist breaks the limit where the road is open, and stays under it between lights. It takes
+ * an engine to keep breaking it between one halt and the next, or to hold highway speed.
+ */
+function trafficByBike(path) {
+  const { s } = path;
+  // A whole ride is at stake, so a peak must last longer than noise does.
+  const held = withSpeeds(path, (i) => HELD_WINDOWS * path.windowAt(i));
+  const onHighway = new Uint8Array(s.length);
+  for (const burst of burstsOf(path, HIGHWAY_BURST)) fillRun(onHighway, burst, 1);
+
+  return chainsOf(path, BIKE_BURST).flatMap(({ from, to, links }) => {
+    const speeding = peakingOver(held, links, TOP_KMH.bike);
+    if (peakingOver(held, speeding, MOTOR_KMH).length === 0) return [];
+    const isInTown = speeding.length >= Math.max(2, links.length / 3) && isStopAndGo(path, links);
+    if (!isInTown && !onHighway.subarray(from + 1, to + 1).includes(1)) return [];
+    // A brisk ride to the station is in the same chain as the train, but isn't part of it.
+    const earliestS = s[speeding[0].from] - CHAIN_GAP_S;
+    const latestS = s[speeding[speeding.length - 1].to] + CHAIN_GAP_S;
+    const driven = links.filter((link) => s[link.from] >= earliestS && s[link.to] <= latestS);
+    return [{ from: driven[0].from, to: driven[driven.length - 1].to }];
   });
 }
 
@@ -97,11 +99,10 @@ function withStopAndGo(path, chains) {
 
 /** The runs of a path that were travelled in a vehicle. They may overlap. */
 export function vehicleRuns(path, jumps, mode) {
-  const traffic =
-    mode === 'walk' ? [trafficOnFoot(path)] : [townTraffic(path), highwayTraffic(path)];
+  const traffic = mode === 'walk' ? trafficOnFoot(path) : trafficByBike(path);
   return [
     ...runsOver(path, MOTOR_KMH).filter((run) => secondsOf(path, run) > MOTOR_RUN_S),
     ...jumps.filter((jump) => exceeds(kmhOf(jump.metres, secondsOf(path, jump)), TOP_KMH[mode])),
-    ...traffic.flatMap((chains) => withStopAndGo(path, chains)),
+    ...withStopAndGo(path, traffic),
   ];
 }
