@@ -1,5 +1,6 @@
 import { isUtf8 } from 'node:buffer';
 import { access, constants, readFile, stat } from 'node:fs/promises';
+import { stripVTControlCharacters } from 'node:util';
 import iconv from 'iconv-lite';
 import { InputError } from './InputError.js';
 
@@ -41,7 +42,7 @@ export async function readText(path, limitMb) {
 
 /** Text as one line that is safe to print: no control characters and no direction overrides. */
 export const oneLine = (text) =>
-  text
+  stripVTControlCharacters(text)
     .replace(/[\s\p{Cc}\p{Bidi_Control}\u200b]+/gu, ' ')
     .normalize()
     .trim();

@@ -11,7 +11,7 @@ const position = z.object({ lat, lon });
 const id = z.coerce.number();
 
 const located = z.object({
-  type: z.string(),
+  type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   lat: lat.nullish(),
   lon: lon.nullish(),
   geometry: z.array(position.nullable()).nullish(),
@@ -21,7 +21,9 @@ const replySchema = z.object({
   elements: z.array(
     located.extend({
       id,
-      tags: z.record(z.string(), z.union([z.string(), z.number().transform(String)])).nullish(),
+      tags: z
+        .record(z.string(), z.union([z.string(), z.number().transform(String)], 'expected text'))
+        .nullish(),
       nodes: z.array(id).nullish(),
       members: z.array(located.extend({ ref: id, role: z.string().default('') })).nullish(),
       center: position.nullish(),

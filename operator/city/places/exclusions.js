@@ -14,7 +14,7 @@ const ISLET_M = 150;
 const ROUTES = [
   { type: /route|network/ },
   { route: /./ },
-  { historic: /highway|road|path|trail|^railway$/ },
+  { historic: /(highway|road|path|trail|railway)$/ },
 ];
 const DISTRICTS = [
   { boundary: 'administrative' },

@@ -80,6 +80,10 @@ const REFUSED = {
   'OpenStreetMap XML': ['<?xml version="1.0"?><osm version="0.6"></osm>', /XML/],
   GeoJSON: [{ type: 'FeatureCollection', features: [] }, /not an Overpass reply/],
   'a position off the globe': [{ elements: [{ ...town[0], lat: 95 }] }, /elements\.0\.lat/],
+  'an element of an unknown type': [
+    { elements: [{ ...town[0], type: 'Node' }] },
+    /elements\.0\.type/,
+  ],
   'a compressed file': [gzipSync(whole), /unpack/],
   'an empty file': ['', /empty/],
 };
