@@ -14,9 +14,9 @@ const LAST_BIT = { leastM: 25, withinS: 180 };
 
 /** Flags the steps that aren't part of a halt. */
 function movingSteps(path) {
-  const { s, kmh, stepKmh } = path;
+  const { s, beelineKmh, stepKmh } = path;
   const moving = new Uint8Array(s.length);
-  for (const run of runsWhere(path, (i) => kmh[i] > HALT_KMH)) {
+  for (const run of runsWhere(path, (i) => beelineKmh[i] > HALT_KMH)) {
     // The window blurs where a halt begins, and takes an about-turn for one.
     let { from, to } = run;
     while (s[run.from] - s[from] < EDGE_S && stepKmh[from] > HALT_KMH) from--;
@@ -33,9 +33,10 @@ function firstBeyondDrift(path, { from, to }) {
 
 /** Laps of a small square get nowhere, but keep up a pace that drift doesn't. */
 function keepsPace(path, move) {
+  const { s, beelineKmh } = path;
   const seconds = secondsOf(path, move);
   let sum = 0;
-  for (let i = move.from + 1; i <= move.to; i++) sum += path.kmh[i] * (path.s[i] - path.s[i - 1]);
+  for (let i = move.from + 1; i <= move.to; i++) sum += beelineKmh[i] * (s[i] - s[i - 1]);
   return seconds >= LAPS.leastS && sum / seconds >= LAPS.kmh;
 }
 

@@ -118,6 +118,7 @@ export function createLiveJudge(mode) {
     const isReviewDue =
       start === 0 ||
       fresh[0].t <= reviewed.t ||
+      (reviewedVerdict === 'weak-signal' && fresh.some(isTrusted)) ||
       nowT - reviewed.t >= REVIEW_EVERY.ms ||
       sinceReview >= REVIEW_EVERY.points;
     const { fixes, totals } = isReviewDue ? review() : glance(recent);

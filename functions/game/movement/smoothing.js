@@ -9,19 +9,24 @@ const ROUNDING = { metres: 0.1, reachS: 5 };
  * How far the typical node near each one lies to the side of the line between its neighbours.
  * Braking moves a node along that line and a corner moves only one, so neither looks like noise.
  */
-export function jitterOf({ x, y }) {
-  const offsets = new Float64Array(x.length);
-  for (let i = 1; i < x.length - 1; i++) {
-    const dx = x[i + 1] - x[i - 1];
-    const dy = y[i + 1] - y[i - 1];
-    const area = Math.abs(dx * (y[i] - y[i - 1]) - dy * (x[i] - x[i - 1]));
-    offsets[i] = area && area / lengthOf(dx, dy);
+export function jitterOf({ x, y, along }) {
+  // Some phones repeat a position until they have a new one, which would pass for a steady signal.
+  const nodes = [];
+  for (let i = 0; i < x.length; i++) if (i === 0 || along[i] > along[i - 1]) nodes.push(i);
+
+  const offsets = new Float64Array(nodes.length);
+  for (let n = 1; n < nodes.length - 1; n++) {
+    const before = nodes[n - 1];
+    const dx = x[nodes[n + 1]] - x[before];
+    const dy = y[nodes[n + 1]] - y[before];
+    const area = Math.abs(dx * (y[nodes[n]] - y[before]) - dy * (x[nodes[n]] - x[before]));
+    offsets[n] = area && area / lengthOf(dx, dy);
   }
   const jitterM = new Float64Array(x.length);
-  for (let from = 0; from < x.length; from += JITTER_BLOCK) {
-    const to = Math.min(from + JITTER_BLOCK, x.length);
+  for (let from = 0; from < nodes.length; from += JITTER_BLOCK) {
+    const to = Math.min(from + JITTER_BLOCK, nodes.length);
     const block = offsets.slice(Math.max(0, to - JITTER_BLOCK), to).sort();
-    jitterM.fill(block[block.length >> 1], from, to);
+    jitterM.fill(block[block.length >> 1], nodes[from], nodes[to]);
   }
   return jitterM;
 }

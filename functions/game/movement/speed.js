@@ -8,10 +8,13 @@ function nodeNearest(s, seconds, node) {
   return node;
 }
 
-/** Adds each step's own speed, `stepKmh`, and `kmh`, that over `windowAt(i)` seconds around it. */
+/**
+ * Adds each step's own speed, `stepKmh`, and two over the `windowAt(i)` seconds around it:
+ * `kmh` along the path and `beelineKmh` from end to end.
+ */
 export function withSpeeds(path, windowAt) {
-  const { s } = path;
-  const [kmh, stepKmh] = [new Float64Array(s.length), new Float64Array(s.length)];
+  const { s, along } = path;
+  const [kmh, beelineKmh, stepKmh] = [0, 1, 2].map(() => new Float64Array(s.length));
   let [from, to] = [0, 0];
   for (let i = 1; i < s.length; i++) {
     const windowS = windowAt(i);
@@ -20,10 +23,11 @@ export function withSpeeds(path, windowAt) {
     const startS = Math.max(0, Math.min(centredS, s[s.length - 1] - windowS));
     from = Math.min(i - 1, nodeNearest(s, startS, from));
     to = Math.max(i, nodeNearest(s, startS + windowS, to));
-    kmh[i] = kmhOf(beelineM(path, from, to), s[to] - s[from]);
-    stepKmh[i] = kmhOf(beelineM(path, i - 1, i), s[i] - s[i - 1]);
+    kmh[i] = kmhOf(along[to] - along[from], s[to] - s[from]);
+    beelineKmh[i] = kmhOf(beelineM(path, from, to), s[to] - s[from]);
+    stepKmh[i] = kmhOf(along[i] - along[i - 1], s[i] - s[i - 1]);
   }
-  return { ...path, kmh, stepKmh, windowAt };
+  return { ...path, kmh, beelineKmh, stepKmh, windowAt };
 }
 
 export function peakKmh({ kmh }, { from, to }) {

@@ -29,12 +29,12 @@ function trafficOnFoot(path) {
 }
 
 /** Whether the track all but stops just before (-1) or just after (1) a node. */
-function haltsNear({ s, kmh }, node, direction) {
+function haltsNear({ s, beelineKmh }, node, direction) {
   // Sparse fixes need a step to slow down in before a step can show the halt.
   const withinS = (i) => (i === node + direction ? HALT.sparseS : HALT.withinS);
   for (let i = node; Math.abs(s[i] - s[node]) <= withinS(i); i += direction) {
     const step = direction > 0 ? i + 1 : i;
-    if (step > 0 && kmh[step] <= HALT.kmh) return true;
+    if (step > 0 && beelineKmh[step] <= HALT.kmh) return true;
   }
   return false;
 }

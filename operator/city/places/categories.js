@@ -79,10 +79,11 @@ const CATEGORY_TABLE = [
   { category: 'hidden', tags: { landuse: 'cemetery' }, ifKnown: true, worth: 4 },
   {
     category: 'hidden',
-    tags: { building: ANY, amenity: ['theatre', 'townhall'] },
+    tags: { building: ANY, amenity: ['theatre', 'concert_hall', 'townhall'] },
     ifKnown: true,
     worth: 2,
   },
+  { category: 'hidden', tags: { government: /legislative|parliament/ }, ifKnown: true, worth: 3 },
   { category: 'hidden', tags: { tourism: 'attraction' }, ifKnown: true, worth: 0 },
   { category: 'hidden', tags: { tourism: 'attraction' }, unlessEveryday: true, worth: 0 },
   { category: 'hidden', tags: { building: ANY, heritage: ANY }, ifKnown: true, worth: 1 },
@@ -111,7 +112,7 @@ const isAmong = (value, rule) => (Array.isArray(rule) ? rule.includes(value) : r
 
 export const fitsAny = (tags, list) => list.some((wanted) => fits(tags, wanted));
 
-export const isKnown = (tags) => Boolean(tags.wikidata || tags.wikipedia);
+export const isKnown = (tags) => Boolean(tags.wikidata || tags.wikipedia || tags['wikipedia:en']);
 
 /** A statue, plaque, fountain or the like: it stands for something other than itself. */
 export const isMonument = (tags) =>
