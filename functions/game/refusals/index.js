@@ -1,7 +1,22 @@
+import { account } from './account.js';
 import { activities } from './activities.js';
+import { device } from './device.js';
+import { friends } from './friends.js';
 import { general } from './general.js';
+import { history } from './history.js';
+import { photos } from './photos.js';
+import { rewards } from './rewards.js';
 
-const REASONS = { ...general, ...activities };
+const REASONS = {
+  ...general,
+  ...device,
+  ...account,
+  ...activities,
+  ...friends,
+  ...history,
+  ...photos,
+  ...rewards,
+};
 
 /** A newer server may give a reason that this version of the app has no sentence for. */
 export const sentenceFor = (reason) => REASONS[reason]?.text ?? 'Cobblehop couldn’t do that.';

@@ -1,0 +1,5 @@
+export async function deleteFriendData() {}
+
+export async function exportFriendData() {
+  return [];
+}

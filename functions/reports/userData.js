@@ -1,0 +1,5 @@
+export async function deleteReportData() {}
+
+export async function exportReportData() {
+  return [];
+}

@@ -1,0 +1,5 @@
+export async function deleteRewardData() {}
+
+export async function exportRewardData() {
+  return [];
+}

@@ -1,0 +1,44 @@
+import { createContext, useContext, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+
+import { UNIT_SYSTEMS } from '../../ui/units.js';
+
+export const ServicesContext = createContext(null);
+export const AccountContext = createContext(null);
+
+/** The services that exist without a signed-in user. See services/index.js. */
+export const useServices = () => useContext(ServicesContext);
+
+/** The services of the signed-in account. See services/account.js. */
+export const useAccount = () => useContext(AccountContext);
+
+export const useDrivers = () => useServices().drivers;
+
+export const useIsOnline = () =>
+  useStore(useServices().connectivity.store, (state) => state.isOnline);
+
+/** Re-renders on every fix, so call it only in small leaf components. */
+export const usePosition = () =>
+  useStore(useServices().locationTracker.store, (state) => state.position);
+
+export const useLocationPermissions = () =>
+  useStore(useServices().locationTracker.store, (state) => state.permissions);
+
+export const usePlaces = (selector) => useStore(useServices().places.store, selector);
+
+export const useRecorder = (selector) => useStore(useAccount().recorder.store, selector);
+
+export const useUploadQueue = (selector) => useStore(useAccount().uploadQueue.store, selector);
+
+export const useSetting = (name) => useStore(useAccount().settings, (settings) => settings[name]);
+
+/** The distance and pace formatters for the user's unit system. */
+export const useUnits = () => UNIT_SYSTEMS[useSetting('units')];
+
+export const useAlbumEntries = () => useStore(useAccount().album.store, (state) => state.entries);
+
+/** Undefined before the first server snapshot, and null when the profile does not exist. */
+export function useProfile() {
+  const { profile } = useAccount();
+  return useSyncExternalStore(profile.subscribe, profile.getData);
+}

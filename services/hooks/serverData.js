@@ -1,0 +1,86 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+
+import { MINUTE_MS } from '../../functions/game/rules.js';
+import { MEMORY_ONLY } from '../queryCache.js';
+import { useAccount, useDrivers } from './context.js';
+
+// Every read hook returns { data, error, refetch }. `data` is the cached value until the server
+// responds. ui/QueryBoundary.js renders the loading, offline and error states from that object.
+
+/** Syncs a `source` from services/queryCache.js while the component is mounted. */
+export function useSource(source, enabled = true) {
+  const data = useSyncExternalStore(source.subscribe, source.getData);
+  const [failure, setFailure] = useState(null);
+  const [attempt, setAttempt] = useState(0);
+
+  useEffect(() => {
+    if (!enabled) return undefined;
+    return source.startSync((error) => setFailure({ source, attempt, error }));
+  }, [source, enabled, attempt]);
+
+  const hasFailed = data === undefined && failure?.source === source && failure.attempt === attempt;
+  return { data, error: hasFailed ? failure.error : null, refetch: () => setAttempt(attempt + 1) };
+}
+
+/** Subscribes to a document. `data` is null when the document does not exist. */
+export function useDocument(path, { enabled } = {}) {
+  const { queryCache } = useAccount();
+  const source = useMemo(() => queryCache.createDocumentSource(path), [queryCache, path]);
+  return useSource(source, enabled);
+}
+
+/** Subscribes to a query: `{ where: [[field, operator, value]], orderBy: [field, direction], limit }`. */
+export function useCollection(path, { enabled, ...query } = {}) {
+  const { queryCache } = useAccount();
+  const queryJson = JSON.stringify(query);
+  const source = useMemo(
+    () => queryCache.createQuerySource(path, JSON.parse(queryJson)),
+    [queryCache, path, queryJson],
+  );
+  return useSource(source, enabled);
+}
+
+/** Calls a read-only callable and caches its response. */
+export function useFunctionQuery(name, input = {}, options = {}) {
+  const { callFunction } = useAccount();
+  return useQuery({
+    queryKey: ['function', name, input],
+    queryFn: () => callFunction(name, input),
+    ...options,
+  });
+}
+
+/**
+ * A mutation for a state-changing callable. Identical input reuses its `requestId` until the server
+ * gives a final response, so a retry after a lost response is idempotent. Works when signed out.
+ */
+export function useFunctionMutation(name, options = {}) {
+  const { ids, server } = useDrivers();
+  const { callFunction } = useAccount() ?? server;
+  const openRequestIds = useRef(new Map());
+
+  async function mutationFn(input) {
+    const inputKey = JSON.stringify(input);
+    const requestId = openRequestIds.current.get(inputKey) ?? ids.createUuid();
+    openRequestIds.current.set(inputKey, requestId);
+    try {
+      const response = await callFunction(name, { requestId, ...input });
+      openRequestIds.current.delete(inputKey);
+      return response;
+    } catch (error) {
+      if (!error.passing) openRequestIds.current.delete(inputKey);
+      throw error;
+    }
+  }
+  return useMutation({ mutationFn, ...options });
+}
+
+export function useStory(albumEntry) {
+  const { discoveries } = useAccount();
+  return useQuery({
+    queryKey: [MEMORY_ONLY, 'story', albumEntry.placeId],
+    queryFn: () => discoveries.loadStory(albumEntry),
+    gcTime: MINUTE_MS,
+  });
+}

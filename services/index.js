@@ -1,0 +1,31 @@
+import { createConnectivity } from './connectivity.js';
+import { createLocationTracker } from './locationTracker.js';
+import { createNotificationPermission } from './notificationPermission.js';
+import { createPlaceService } from './places/index.js';
+import { createSession } from './session.js';
+import { createUiEvents } from './uiEvents.js';
+
+async function loadServices(baseServices) {
+  const [places, notificationPermission] = await Promise.all([
+    createPlaceService(baseServices),
+    createNotificationPermission(baseServices.drivers),
+  ]);
+  const appServices = { ...baseServices, places, notificationPermission };
+  return { ...appServices, session: await createSession(appServices) };
+}
+
+/** Starts every service that runs without a screen. Call at module load. Returns a promise. */
+export function startServices(drivers) {
+  const locationTracker = createLocationTracker(drivers);
+  const connectivity = createConnectivity(drivers);
+  const uiEvents = createUiEvents();
+  const servicesPromise = loadServices({ drivers, locationTracker, connectivity, uiEvents });
+
+  drivers.notifications.onNotificationOpen(uiEvents.requestNavigation);
+  // Subscribed synchronously: on a background launch, fixes arrive before storage has been read.
+  locationTracker.onFixes(async (fixes) => {
+    const { session } = await servicesPromise;
+    await session.store.getState().account?.recorder.addFixes(fixes);
+  });
+  return servicesPromise;
+}

@@ -1,0 +1,91 @@
+import pLimit from 'p-limit';
+import { shallow } from 'zustand/vanilla/shallow';
+import { createStore } from 'zustand/vanilla';
+
+import { isFix } from '../functions/game/trackCodec.js';
+import { createEventEmitter } from './eventEmitter.js';
+
+/** Returns the reason that `permissions` prevent recording, or null. */
+export function getRecordingBlocker({ foreground, isPrecise, servicesEnabled }) {
+  if (foreground !== 'granted') return 'no-permission';
+  if (!servicesEnabled) return 'location-off';
+  return isPrecise ? null : 'approximate';
+}
+
+/** The single source of fixes: the background task while it runs, otherwise a foreground watcher. */
+export function createLocationTracker({ location, appState }) {
+  const store = createStore(() => ({ permissions: null, position: null }));
+  const fixEvents = createEventEmitter();
+  const runExclusive = pLimit(1);
+  let isTaskRunning = false;
+  let stopWatcher = null;
+
+  function handleFixes(batch) {
+    const fixes = batch.filter(isFix).sort((a, b) => a.t - b.t);
+    if (fixes.length > 0) store.setState({ position: fixes.at(-1) });
+    return fixEvents.emit(fixes);
+  }
+
+  async function syncWatcher() {
+    const permissions = await location.getPermissions();
+    if (!shallow(permissions, store.getState().permissions)) store.setState({ permissions });
+
+    const isAllowed = permissions.foreground === 'granted' && permissions.servicesEnabled;
+    if (!isAllowed) store.setState({ position: null });
+    if (isAllowed && appState.isActive() && !isTaskRunning) {
+      stopWatcher ??= await location.watchPosition(handleFixes);
+    } else {
+      stopWatcher?.();
+      stopWatcher = null;
+    }
+    return permissions;
+  }
+
+  /** Returns `source` ('background', 'foreground' or 'none') and `didStartTask`. */
+  async function startTracking() {
+    const wasTaskRunning = await location.isBackgroundTaskRunning();
+    isTaskRunning = wasTaskRunning;
+    const permissions = await syncWatcher();
+    if (getRecordingBlocker(permissions)) return { source: 'none' };
+
+    if (!isTaskRunning && permissions.background === 'granted') {
+      // Android rejects this call while the app is in the background.
+      isTaskRunning = await location.startBackgroundTask().then(
+        () => true,
+        () => false,
+      );
+      await syncWatcher();
+    }
+    if (isTaskRunning) return { source: 'background', didStartTask: !wasTaskRunning };
+    return { source: stopWatcher ? 'foreground' : 'none' };
+  }
+
+  async function stopTracking() {
+    if (await location.isBackgroundTaskRunning()) await location.stopBackgroundTask();
+    isTaskRunning = false;
+    await syncWatcher();
+  }
+
+  const refreshPermissions = () => runExclusive(syncWatcher);
+
+  /** `kind` is 'foreground' or 'background'. Opens the system settings when a prompt cannot help. */
+  async function requestPermission(kind) {
+    const permissions = await refreshPermissions();
+    if (permissions[kind] === 'denied') await location.requestPermission(kind);
+    else await appState.openSystemSettings();
+    return refreshPermissions();
+  }
+
+  location.onBackgroundFixes(handleFixes);
+  appState.onActiveChange(() => refreshPermissions().catch(console.warn));
+  refreshPermissions().catch(console.warn);
+
+  return {
+    store,
+    onFixes: fixEvents.subscribe,
+    refreshPermissions,
+    requestPermission,
+    startTracking: () => runExclusive(startTracking),
+    stopTracking: () => runExclusive(stopTracking),
+  };
+}

@@ -1,0 +1,74 @@
+import pLimit from 'p-limit';
+
+import { formatTimeOfDay } from '../../ui/format.js';
+import { createPersistedStore } from '../persistedStore.js';
+
+// iOS keeps at most 64 pending notifications per app.
+const MAX_SCHEDULED_COUNT = 42;
+
+const buildNotification = ({ id, factor, endsAt }) => ({
+  id,
+  channel: 'multipliers',
+  title: `×${factor} points are on`,
+  // The body includes the end time because Android can deliver an inexact alarm late.
+  body: `Everything you walk, ride or discover until ${formatTimeOfDay(endsAt)} earns more.`,
+  route: { screen: 'Tabs', params: { screen: 'MapTab' } },
+});
+
+/**
+ * Delivers exactly one notification per window. It is scheduled in advance for a closed or offline
+ * app, and shown on the server's announcement if the scheduled one has not fired yet.
+ */
+export async function startMultiplierAlerts(account) {
+  const { drivers, multipliers, settings, notificationPermission, addCleanup } = account;
+  const { notifications, clock } = drivers;
+  // `handledIds` lists the windows whose notification has been scheduled or shown.
+  const alertStore = await createPersistedStore(account, 'multiplier-alerts', { handledIds: [] });
+  const runExclusive = pLimit(1);
+
+  /** Resolves to true when the notification for `window` is now scheduled or shown. */
+  async function deliverAlert(window, isScheduled) {
+    if (window.startsAt > clock.getTimeMs()) {
+      if (!isScheduled)
+        await notifications.scheduleNotification(buildNotification(window), window.startsAt);
+      return true;
+    }
+    if (!window.announcedAt) return isScheduled;
+    await notifications.cancelNotification(window.id);
+    await notifications.showNotification(buildNotification(window));
+    return true;
+  }
+
+  async function syncAlerts(isEnabled) {
+    const scheduledIds = await notifications.listScheduledIds('multipliers');
+    const previousIds = alertStore.getState().handledIds;
+    const nowMs = clock.getTimeMs();
+    const unexpiredWindows = multipliers.store
+      .getState()
+      .windows.filter(({ endsAt }) => endsAt > nowMs);
+    const alertWindows = isEnabled ? unexpiredWindows.slice(0, MAX_SCHEDULED_COUNT) : [];
+
+    for (const id of scheduledIds) {
+      if (!alertWindows.some((window) => window.id === id))
+        await notifications.cancelNotification(id);
+    }
+
+    const hasFired = ({ id, startsAt }) =>
+      previousIds.includes(id) && !scheduledIds.includes(id) && startsAt <= nowMs;
+    const handledIds = unexpiredWindows.filter(hasFired).map(({ id }) => id);
+    for (const window of alertWindows.filter((candidate) => !hasFired(candidate))) {
+      if (await deliverAlert(window, scheduledIds.includes(window.id))) handledIds.push(window.id);
+    }
+    if (handledIds.join() !== previousIds.join()) alertStore.setState({ handledIds });
+  }
+
+  const areAlertsEnabled = () =>
+    settings.getState().multiplierAlerts &&
+    notificationPermission.store.getState().status === 'granted';
+  const requestSync = () => runExclusive(() => syncAlerts(areAlertsEnabled())).catch(console.warn);
+
+  for (const store of [multipliers.store, settings, notificationPermission.store])
+    addCleanup(store.subscribe(requestSync));
+  addCleanup(() => runExclusive(() => syncAlerts(false)));
+  requestSync();
+}

@@ -1,0 +1,58 @@
+import { createStore } from 'zustand/vanilla';
+
+import { cityAt, factorAt, windowAt } from '../../functions/game/points.js';
+import { DAY_MS } from '../../functions/game/rules.js';
+import { createPersistedStore } from '../persistedStore.js';
+
+/** Syncs the multiplier `windows` of the city that contains the last known position. */
+export async function createMultiplierService(account) {
+  const { drivers, queryCache, places, locationTracker, addCleanup } = account;
+  const lastCityStore = await createPersistedStore(account, 'last-city', { cityId: null });
+  const store = createStore(() => ({ cityId: null, windows: [] }));
+  let stopWindowSync = null;
+
+  function syncWindows({ cityId }) {
+    stopWindowSync?.();
+    if (!cityId) return;
+    const where = [
+      ['cityId', '==', cityId],
+      ['endsAt', '>', drivers.clock.getTimeMs() - DAY_MS],
+    ];
+    const source = queryCache.createQuerySource('multiplierWindows', { where }, [
+      'windows',
+      cityId,
+    ]);
+    const publishWindows = (windows = []) => store.setState({ cityId, windows });
+    publishWindows(source.getData());
+    const unsubscribe = source.subscribe(publishWindows);
+    const stopSourceSync = source.startSync();
+    stopWindowSync = () => {
+      unsubscribe();
+      stopSourceSync();
+    };
+  }
+
+  const getArea = () => ({
+    cities: places.store.getState().cities ?? [],
+    windows: store.getState().windows,
+  });
+
+  function updateCity() {
+    const { position } = locationTracker.store.getState();
+    const cityId = position && cityAt(getArea().cities, position)?.id;
+    if (cityId && cityId !== lastCityStore.getState().cityId) lastCityStore.setState({ cityId });
+  }
+
+  syncWindows(lastCityStore.getState());
+  addCleanup(lastCityStore.subscribe(syncWindows));
+  addCleanup(locationTracker.store.subscribe(updateCity));
+  addCleanup(places.store.subscribe(updateCity));
+  addCleanup(() => stopWindowSync?.());
+  updateCity();
+
+  return {
+    store,
+    getFactor: (fix, timeMs = fix.t) => factorAt(getArea(), fix, timeMs),
+    findWindow: (position, timeMs) => windowAt(getArea(), position, timeMs),
+  };
+}

@@ -1,0 +1,121 @@
+import pLimit from 'p-limit';
+
+import { GOAL_KM, MAX_ACTIVITY_MS, MAX_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
+import { createEventEmitter } from '../eventEmitter.js';
+import { getRecordingBlocker } from '../locationTracker.js';
+import { enqueueActivity, registerActivityUploads } from './activityUploads.js';
+import { createRecording } from './recording.js';
+import { getElapsedMs } from './reducer.js';
+import { createTrackStore } from './trackStore.js';
+import { ensureTracking, startWatchdog } from './watchdog.js';
+
+const AUTO_FINISH_MS = MAX_ACTIVITY_MS - MINUTE_MS;
+
+/** Records activities outside React. Commands and fix batches run one at a time. */
+export async function createRecorder(account) {
+  const { drivers, storage, locationTracker, profile, uploadQueue } = account;
+  const { clock, ids } = drivers;
+  const judgedEvents = createEventEmitter();
+  const finishedEvents = createEventEmitter();
+  const scoredEvents = createEventEmitter();
+  const trackStore = createTrackStore(storage);
+  const recording = createRecording(account, trackStore);
+  const { getState } = recording.store;
+  const runExclusive = pLimit(1);
+
+  const wrapCommand = (command) => (argument) =>
+    runExclusive(() => (getState().status === 'idle' ? undefined : command(argument)));
+
+  /** Returns null, or 'no-permission', 'location-off', 'approximate', 'open-app' or 'storage-full'. */
+  async function startActivity(mode) {
+    if (getState().status !== 'idle') return null;
+    const { source } = await locationTracker.startTracking();
+    if (source === 'none')
+      return getRecordingBlocker(locationTracker.store.getState().permissions) ?? 'open-app';
+
+    const metadata = {
+      id: ids.createUuid(),
+      mode,
+      startedAt: clock.getTimeMs(),
+      timeZone: clock.getTimeZone(),
+      goalKm: profile.getData()?.dailyGoalKm ?? GOAL_KM.initial,
+    };
+    const intervals = [{ from: metadata.startedAt }];
+    try {
+      await trackStore.beginRecording(metadata, intervals);
+    } catch {
+      await locationTracker.stopTracking();
+      return 'storage-full';
+    }
+    recording.loadRecording({ metadata, intervals, source });
+    return null;
+  }
+
+  const pauseActivity = () => recording.updateIntervals({ type: 'paused', at: clock.getTimeMs() });
+
+  async function resumeActivity() {
+    if (getState().status === 'recording' && !getState().isInterrupted) return;
+    await recording.updateIntervals({ type: 'resumed', at: clock.getTimeMs() });
+    await ensureTracking(account, recording);
+  }
+
+  /** `mode` overrides the mode that the activity was started with. */
+  async function finishActivity({ mode = getState().mode } = {}) {
+    const { id, startedAt, timeZone, goalKm } = getState();
+    const durationMs = getElapsedMs(getState(), clock.getTimeMs());
+    await trackStore.endRecording();
+    await enqueueActivity(uploadQueue, { id, mode, startedAt, timeZone, goalKm, durationMs });
+    recording.dispatch({ type: 'ended' });
+    await Promise.all([finishedEvents.emit(id), locationTracker.stopTracking()]);
+  }
+
+  async function discardActivity() {
+    await trackStore.deleteActivity(getState().id);
+    recording.dispatch({ type: 'ended' });
+    await Promise.all([trackStore.endRecording(), locationTracker.stopTracking()]);
+  }
+
+  const hasReachedLimit = () =>
+    getState().fixCount >= MAX_FIXES || clock.getTimeMs() - getState().startedAt > AUTO_FINISH_MS;
+
+  async function addFixes(batch) {
+    const { startedAt, fixCount } = getState();
+    const fixes = recording
+      .filterNewFixes(batch)
+      .filter(({ t }) => t - startedAt <= AUTO_FINISH_MS)
+      .slice(0, MAX_FIXES - fixCount);
+    if (fixes.length > 0) {
+      const judgedFixes = await recording.appendFixes(fixes);
+      await judgedEvents.emit(judgedFixes).catch(console.error);
+    }
+    if (hasReachedLimit()) await finishActivity();
+  }
+
+  async function checkRecording() {
+    if (hasReachedLimit()) await finishActivity();
+    else if (!getState().isInterrupted) await ensureTracking(account, recording);
+  }
+
+  registerActivityUploads(account, trackStore, scoredEvents.emit);
+  const { finishedActivities, interruptedRecording } = await trackStore.recoverActivities();
+  for (const metadata of finishedActivities) await enqueueActivity(uploadQueue, metadata);
+  if (interruptedRecording) recording.loadRecording(interruptedRecording);
+  else locationTracker.stopTracking().catch(console.warn);
+  startWatchdog(account, recording.store, wrapCommand(checkRecording));
+
+  return {
+    store: recording.store,
+    startActivity: (mode) => runExclusive(startActivity, mode),
+    pauseActivity: wrapCommand(pauseActivity),
+    resumeActivity: wrapCommand(resumeActivity),
+    finishActivity: wrapCommand(finishActivity),
+    discardActivity: wrapCommand(discardActivity),
+    addFixes: wrapCommand(addFixes),
+    readTrack: trackStore.readTrack,
+    getFixesAround: recording.getFixesAround,
+    /** A listener of these two events must not await a recorder command: that would deadlock. */
+    onFixesJudged: judgedEvents.subscribe,
+    onActivityFinished: finishedEvents.subscribe,
+    onActivityScored: scoredEvents.subscribe,
+  };
+}

@@ -1,0 +1,87 @@
+import { createStore } from 'zustand/vanilla';
+
+import { storedFix } from '../../functions/game/trackCodec.js';
+import { createMetricsCalculator, EMPTY_METRICS } from './liveMetrics.js';
+import { findSegmentIndex, IDLE_STATE, reduceRecorderState } from './reducer.js';
+
+const RECENT_FIX_COUNT = 300;
+const LOOKAHEAD_MS = 30_000;
+
+/** The in-memory state of the current recording, kept in sync with `trackStore`. */
+export function createRecording({ drivers, multipliers }, trackStore) {
+  const store = createStore(() => IDLE_STATE);
+  const dispatch = (event) => store.setState((state) => reduceRecorderState(state, event), true);
+  let calculateMetrics;
+  let seenTimestamps;
+  let recentFixes;
+
+  async function trackWrite(writePromise) {
+    const didFail = await writePromise.then(
+      () => false,
+      () => true,
+    );
+    dispatch({ type: 'write-settled', didFail });
+  }
+
+  function applyFixes(fixes, isAppActive) {
+    const { lastFixAt } = store.getState();
+    const newerFixes = fixes.filter(({ t }) => t > lastFixAt);
+    recentFixes = [...recentFixes.slice(-RECENT_FIX_COUNT), ...newerFixes];
+    const { judgedFixes, metrics } = calculateMetrics(newerFixes);
+    dispatch({ type: 'fixes-added', fixes, metrics, isAppActive });
+    return judgedFixes;
+  }
+
+  /** `savedFixes` is defined only for a recording recovered after the process was killed. */
+  function loadRecording({ metadata, intervals, source, savedFixes }) {
+    calculateMetrics = createMetricsCalculator(metadata.mode, multipliers.getFactor);
+    seenTimestamps = new Set(savedFixes?.map(({ t }) => t));
+    recentFixes = [];
+    const isInterrupted = savedFixes !== undefined;
+    dispatch({
+      type: 'loaded',
+      metadata,
+      intervals,
+      source,
+      isInterrupted,
+      metrics: EMPTY_METRICS,
+    });
+    if (isInterrupted) applyFixes(savedFixes, true);
+  }
+
+  /** Drops duplicates and fixes from before the start or inside a pause, and sets `segment`. */
+  function filterNewFixes(batch) {
+    const newFixes = [];
+    for (const rawFix of batch) {
+      const fix = storedFix({ ...rawFix, segment: findSegmentIndex(store.getState(), rawFix.t) });
+      if (fix.segment < 0 || seenTimestamps.has(fix.t)) continue;
+      seenTimestamps.add(fix.t);
+      newFixes.push(fix);
+    }
+    return newFixes;
+  }
+
+  /** Persists `fixes` and returns the fixes that the movement rules have now classified. */
+  async function appendFixes(fixes) {
+    await trackWrite(trackStore.appendFixes(fixes));
+    return applyFixes(fixes, drivers.appState.isActive());
+  }
+
+  function updateIntervals(event) {
+    dispatch(event);
+    return trackWrite(trackStore.saveIntervals(store.getState().intervals));
+  }
+
+  const getFixesAround = (timeMs) =>
+    recentFixes.filter(({ t }) => t <= timeMs + LOOKAHEAD_MS).slice(-RECENT_FIX_COUNT);
+
+  return {
+    store,
+    dispatch,
+    loadRecording,
+    filterNewFixes,
+    appendFixes,
+    updateIntervals,
+    getFixesAround,
+  };
+}

@@ -1,0 +1,55 @@
+/** Prefix of every storage key and file path. A format change needs a new value and a migration. */
+export const STORAGE_FORMAT_VERSION = 'v1';
+
+/**
+ * Restricts the storage and files drivers to keys and paths under `prefix`. Writes are ignored after
+ * `blockWrites`, so an in-flight operation cannot restore data that `deleteAllData` removed.
+ */
+export function createScopedStorage({ storage, files }, prefix) {
+  const keyPrefix = `${prefix}/`;
+  const addPrefix = (key) => keyPrefix + key;
+  let isWritable = true;
+
+  async function listKeys(subPrefix) {
+    const keys = await storage.listKeys();
+    return keys
+      .filter((key) => key.startsWith(addPrefix(subPrefix)))
+      .map((key) => key.slice(keyPrefix.length));
+  }
+
+  async function removeItems(keys) {
+    if (keys.length > 0) await storage.removeItems(keys.map(addPrefix));
+  }
+
+  const guardWrite =
+    (write) =>
+    async (...args) => {
+      if (isWritable) await write(...args);
+    };
+
+  return {
+    storage: {
+      listKeys,
+      getItem: (key) => storage.getItem(addPrefix(key)),
+      getItems: (keys) => storage.getItems(keys.map(addPrefix)),
+      setItem: guardWrite((key, value) => storage.setItem(addPrefix(key), value)),
+      removeItems: guardWrite(removeItems),
+    },
+    files: {
+      readText: (path) => files.readText(addPrefix(path)),
+      listDirectory: (path) => files.listDirectory(addPrefix(path)),
+      writeText: guardWrite((path, text) => files.writeText(addPrefix(path), text)),
+      deletePath: guardWrite((path) => files.deletePath(addPrefix(path))),
+    },
+    blockWrites() {
+      isWritable = false;
+    },
+    async deleteAllData() {
+      await removeItems(await listKeys(''));
+      await files.deletePath(prefix);
+    },
+  };
+}
+
+export const createAccountStorage = (drivers, uid) =>
+  createScopedStorage(drivers, `${STORAGE_FORMAT_VERSION}/accounts/${uid}`);

@@ -1,0 +1,52 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { createAccountServices } from './account.js';
+import { STORAGE_FORMAT_VERSION } from './scopedStorage.js';
+
+const LAST_UID_KEY = `${STORAGE_FORMAT_VERSION}/last-uid`;
+
+/**
+ * Tracks the signed-in `user` and its `account` services. The last account is loaded before Firebase
+ * Auth responds, because Auth can take 60 s to time out offline and the recorder cannot wait.
+ */
+export async function createSession(appServices) {
+  const { drivers, locationTracker, uiEvents } = appServices;
+  const { auth, storage } = drivers;
+  const store = createStore(() => ({ isAuthResolved: false, user: null, account: null }));
+  const runExclusive = pLimit(1);
+
+  async function switchAccount(uid) {
+    const { account } = store.getState();
+    if ((account?.uid ?? null) === uid) return;
+    if (account) {
+      await account.recorder.finishActivity().catch(console.warn);
+      store.setState({ account: null });
+      await account.dispose();
+    }
+    if (uid) {
+      await storage.setItem(LAST_UID_KEY, uid).catch(uiEvents.reportStorageFull);
+      store.setState({ account: await createAccountServices(appServices, uid) });
+    } else {
+      await storage.removeItems([LAST_UID_KEY]).catch(uiEvents.reportStorageFull);
+    }
+  }
+
+  const setUser = (user) =>
+    runExclusive(async () => {
+      await switchAccount(user?.uid ?? null);
+      store.setState({ isAuthResolved: true, user });
+    });
+
+  /** Finishes any recording. Pending uploads stay on the device under this account's prefix. */
+  async function signOut() {
+    await auth.signOut();
+    await setUser(null);
+  }
+
+  await switchAccount(await storage.getItem(LAST_UID_KEY));
+  if (!store.getState().account) await locationTracker.stopTracking();
+  auth.onUserChange((user) => setUser(user).catch(console.error));
+
+  return { store, signOut };
+}

@@ -1,0 +1,14 @@
+import { createPersistedStore } from './persistedStore.js';
+
+const DEFAULT_SETTINGS = {
+  units: 'km',
+  arrivalAlerts: true,
+  multiplierAlerts: true,
+  voice: false,
+  hasSeenIntro: false,
+  hasSeenPocketPrompt: false,
+};
+
+/** Per-account settings on this device. `dailyGoalKm` and `shareLevel` are profile fields. */
+export const createSettingsStore = (account) =>
+  createPersistedStore(account, 'settings', DEFAULT_SETTINGS);

@@ -1,0 +1,17 @@
+import { createStore } from 'zustand/vanilla';
+
+import { sentenceFor } from '../functions/game/refusals/index.js';
+
+/** Lets services without a screen request a toast or a navigation. The shell consumes both. */
+export function createUiEvents() {
+  const store = createStore(() => ({ toast: null, pendingRoute: null }));
+  const showToast = (text, tone = 'info') => store.setState({ toast: { text, tone } });
+
+  return {
+    store,
+    showToast,
+    reportStorageFull: () => showToast(sentenceFor('storage-full'), 'danger'),
+    /** `route` is `{ screen, params }`. It stays pending until the navigator is mounted. */
+    requestNavigation: (route) => store.setState({ pendingRoute: route }),
+  };
+}
