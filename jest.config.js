@@ -1,0 +1,34 @@
+// Packages that publish only ES modules or untranspiled source, which Jest cannot load as they are.
+const TRANSFORMED_PACKAGE_PREFIXES = [
+  '@expo',
+  '@firebase',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  'cheap-ruler',
+  'expo',
+  'firebase',
+  'flatbush',
+  'flatqueue',
+  'kdbush',
+  'p-limit',
+  'pbf',
+  'react-native',
+  'standard-navigation',
+  'supercluster',
+  'yocto-queue',
+];
+
+const createProject = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/test/phone/*.test.js'],
+  setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/test/phone/support/setup.js'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED_PACKAGE_PREFIXES.join('|')})`,
+    '/node_modules/(react-native-(reanimated|worklets)/plugin|@react-native/babel-preset)/',
+  ],
+  clearMocks: true,
+});
+
+export default { projects: ['ios', 'android'].map(createProject) };
