@@ -1,0 +1,162 @@
+import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
+
+import { startServices } from '../../services/index.js';
+import { createFakeClock } from './device/clock.js';
+import { createFakeFiles, createFakeStorage } from './device/disk.js';
+import { createEmulatorBackend } from './device/emulatorBackend.js';
+import { createMemoryBackend } from './device/memoryBackend.js';
+import { createFakeHaptics, createFakeNotifications, createFakeSpeech } from './device/outputs.js';
+import { createProcess } from './device/process.js';
+import { createFakeDatabase, createFakeServer } from './device/remote.js';
+import { createFakeCompass, createFakeLocation } from './device/sensors.js';
+import { createFakeAppState, createFakeAuth, createFakeNetwork } from './device/system.js';
+
+export { CITY_CENTER, createPlace, createWalk, publishTestCity } from './device/fixtures.js';
+
+const DEFAULT_OPTIONS = {
+  uid: 'explorer-1',
+  timeMs: Date.UTC(2027, 1, 3, 9),
+  timeZone: 'Europe/Berlin',
+};
+
+function createFakes(options, clock, backend) {
+  const appState = createFakeAppState();
+  const network = createFakeNetwork(options);
+  const auth = createFakeAuth(options);
+  const database = createFakeDatabase(backend, network);
+  return {
+    clock,
+    appState,
+    network,
+    auth,
+    database,
+    server: createFakeServer(backend, { network, auth, database }),
+    storage: createFakeStorage(options),
+    files: createFakeFiles(),
+    location: createFakeLocation(options, appState),
+    compass: createFakeCompass(),
+    notifications: createFakeNotifications(options, clock),
+    speech: createFakeSpeech(),
+    haptics: createFakeHaptics(),
+  };
+}
+
+/**
+ * A phone in memory that runs the real `startServices`. Each driver's state and failure injection is
+ * the property of the same name (`device.storage`, `device.server`, ...); see the files in device/.
+ *
+ * Options:
+ * - `uid` (null for signed out), `timeMs`, `timeZone`, `isOnline`
+ * - `locationPermissions`, `notificationPermission`: granted by default
+ * - `maxValueBytes`, `maxTotalBytes`: storage caps
+ * - `emulator`: the result of `openServer()`, to use the real callables and the Firestore emulator
+ * - `createExtraDrivers(appProcess)`: returns further drivers, such as `images` or `watch`
+ */
+export function createTestDevice(overrides = {}) {
+  const { emulator, createExtraDrivers } = overrides;
+  const options = { ...DEFAULT_OPTIONS, ...(emulator && { timeMs: emulator.time }), ...overrides };
+  const clock = createFakeClock(options);
+  const backend = emulator ? createEmulatorBackend(emulator, clock) : createMemoryBackend();
+  const fakes = createFakes(options, clock, backend);
+  let appProcess = null;
+
+  /** Resolves when no work remains that can proceed without the clock advancing. */
+  async function waitUntilIdle() {
+    await setImmediate();
+    while (backend.pendingRequests.size > 0) {
+      await Promise.allSettled(backend.pendingRequests);
+      await setImmediate();
+    }
+  }
+
+  function createDrivers() {
+    const entries = Object.entries(fakes).map(([name, fake]) => [
+      name,
+      fake.createDriver(appProcess),
+    ]);
+    return {
+      ...Object.fromEntries(entries),
+      ids: { createUuid: randomUUID },
+      watch: null,
+      ...createExtraDrivers?.(appProcess),
+    };
+  }
+
+  const device = {
+    ...fakes,
+    backend,
+    waitUntilIdle,
+    services: null,
+
+    get account() {
+      return device.services.session.store.getState().account;
+    },
+
+    get isRunning() {
+      return Boolean(appProcess?.isAlive);
+    },
+
+    /** Starts a new process on the same storage, after killing any running one. */
+    async launchApp({ isActive = true, killAfterCallCount = Infinity } = {}) {
+      appProcess?.kill();
+      appProcess = createProcess();
+      device.scheduleKill(killAfterCallCount);
+      fakes.appState.isActive = isActive;
+      device.services = await appProcess.raceWithExit(startServices(createDrivers()));
+      await waitUntilIdle();
+      return device.services;
+    },
+
+    /** Launches with no screen and delivers `fixes` before storage has been read, as the OS does. */
+    async launchAppForFixes(fixes) {
+      appProcess?.kill();
+      await clock.advanceTo(fixes.at(-1).t, waitUntilIdle);
+      await Promise.all([
+        device.launchApp({ isActive: false }),
+        device.raceWithExit(fakes.location.emitFixes(fixes)),
+      ]);
+    },
+
+    killApp: () => appProcess.kill(),
+
+    /** Kills the process in the middle of its work, after `callCount` more driver calls. */
+    scheduleKill(callCount) {
+      appProcess.remainingCallCount = callCount;
+    },
+
+    /** A promise of a killed process never settles. Await it through this function. */
+    raceWithExit: (promise) => appProcess.raceWithExit(promise),
+
+    async advanceTime(durationMs) {
+      await waitUntilIdle();
+      await clock.advanceTo(clock.timeMs + durationMs, waitUntilIdle);
+    },
+
+    /** Delivers `fixes` in batches, advancing the clock to the last fix of each batch. */
+    async deliverFixes(fixes, { batchSize = 1 } = {}) {
+      for (let index = 0; index < fixes.length; index += batchSize) {
+        const batch = fixes.slice(index, index + batchSize);
+        await clock.advanceTo(batch.at(-1).t, waitUntilIdle);
+        await device.raceWithExit(fakes.location.emitFixes(batch));
+        await waitUntilIdle();
+      }
+    },
+
+    async setOnline(isOnline) {
+      fakes.network.setOnline(isOnline);
+      await waitUntilIdle();
+    },
+
+    async setActive(isActive) {
+      fakes.appState.setActive(isActive);
+      await waitUntilIdle();
+    },
+
+    async signIn(uid) {
+      fakes.auth.setUid(uid);
+      await waitUntilIdle();
+    },
+  };
+  return device;
+}
