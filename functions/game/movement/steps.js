@@ -7,8 +7,8 @@ import { vehicleRuns } from './vehicles.js';
 
 // The slower the travel, the more of it noise can fake, and the longer it has to be watched.
 const LENS = {
-  walk: { windowS: 20, reachSPerJitterM: 20, mostReachS: 25, lullS: 20 },
-  bike: { windowS: 8, reachSPerJitterM: 4, mostReachS: 15, lullS: 4 },
+  walk: { windowS: 20, reachSPerJitterM: 20, mostReachS: 18, lullS: 20 },
+  bike: { windowS: 8, reachSPerJitterM: 4, mostReachS: 6, lullS: 4 },
 };
 const GOOD_SIGNAL = { accuracyM: 10, jitterM: 2 };
 const MOST_WINDOWS = 3;

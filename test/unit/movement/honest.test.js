@@ -53,6 +53,15 @@ test('noise of up to 10 m adds little to a walk', () => {
   }
 });
 
+test('smoothing keeps 85% of a noisy walk with a right-angle turn every 50 m', () => {
+  const legs = repeated(40, (index) => walk(50, { bearing: 90 * (index % 2) }));
+  const points = withDrift(track(legs), { sigmaM: 3, memoryS: 30 });
+  for (const intervalS of SAMPLINGS) {
+    const { validM } = judgeTrack(sampledEvery(points, intervalS), 'walk');
+    assert.ok(validM >= 1700, `validM is ${validM} at a sampling interval of ${intervalS} s`);
+  }
+});
+
 test('dawdling from stall to stall counts', () => {
   const legs = repeated(30, (i) => [{ metres: 20, kmh: 3, bearing: 60 * (i % 2) }, { standS: 60 }]);
   assertNear(judgeTrack(track(legs), 'walk').validM, 600, 15);
