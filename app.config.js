@@ -1,0 +1,99 @@
+import { readFirebaseSettings } from './drivers/firebase/settings.js';
+import { colors } from './ui/theme.js';
+
+const APPLICATION_ID = 'com.cobblehop.app';
+// Both stores require a higher number for each upload. The version is read from package.json.
+const BUILD_NUMBER = 1;
+const NOTIFICATION_ICON = './assets/notification-icon.png';
+
+const PERMISSION_TEXTS = {
+  foregroundLocation:
+    'Cobblehop uses your location to show places near you and to record your walks and rides. Their routes are sent to us to count your points.',
+  backgroundLocation:
+    'Cobblehop keeps recording your walk or ride while your phone is locked, and stops when you finish.',
+  camera: 'Cobblehop uses the camera for your album photos and to scan friend and voucher codes.',
+  photos: 'Cobblehop adds the photo you choose to your album.',
+  // Never shown. The App Store rejects a build without it, because expo-location links CoreMotion.
+  motion: 'Cobblehop does not read your motion or fitness data.',
+};
+
+const listPlugins = (mapsApiKey) => [
+  './plugins/withoutUnusedIosCapabilities.cjs',
+  './plugins/withoutAndroidBackup.cjs',
+  ['./plugins/withAsyncStorageLimit.cjs', { sizeMb: 100 }],
+  ['./plugins/withMapsKeyCheck.cjs', { apiKey: mapsApiKey }],
+  ['react-native-maps', { androidGoogleMapsApiKey: mapsApiKey }],
+  [
+    'expo-location',
+    {
+      locationWhenInUsePermission: PERMISSION_TEXTS.foregroundLocation,
+      locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.backgroundLocation,
+      locationAlwaysPermission: PERMISSION_TEXTS.backgroundLocation,
+      motionUsagePermission: PERMISSION_TEXTS.motion,
+      isIosBackgroundLocationEnabled: true,
+      isAndroidBackgroundLocationEnabled: true,
+      isAndroidForegroundServiceEnabled: true,
+      androidForegroundServiceIcon: NOTIFICATION_ICON,
+    },
+  ],
+  [
+    'expo-camera',
+    {
+      cameraPermission: PERMISSION_TEXTS.camera,
+      microphonePermission: false,
+      recordAudioAndroid: false,
+    },
+  ],
+  [
+    'expo-image-picker',
+    {
+      cameraPermission: PERMISSION_TEXTS.camera,
+      photosPermission: PERMISSION_TEXTS.photos,
+      microphonePermission: false,
+    },
+  ],
+  ['expo-notifications', { icon: NOTIFICATION_ICON, color: colors.action }],
+  [
+    'expo-splash-screen',
+    { image: './assets/splash.png', imageWidth: 160, backgroundColor: colors.screen },
+  ],
+];
+
+export default function createExpoConfig() {
+  // Throws on a missing setting, so the build fails instead of the installed app.
+  readFirebaseSettings();
+
+  return {
+    name: 'Cobblehop',
+    slug: 'cobblehop',
+    platforms: ['ios', 'android'],
+    // Google's OAuth redirect uses the application id as its scheme.
+    scheme: ['cobblehop', APPLICATION_ID],
+    orientation: 'portrait',
+    userInterfaceStyle: 'dark',
+    backgroundColor: colors.screen,
+    icon: './assets/icon.png',
+    ios: {
+      bundleIdentifier: APPLICATION_ID,
+      buildNumber: String(BUILD_NUMBER),
+      appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+      usesAppleSignIn: Boolean(process.env.EXPO_PUBLIC_APPLE_SIGN_IN),
+      config: { usesNonExemptEncryption: false },
+    },
+    android: {
+      package: APPLICATION_ID,
+      versionCode: BUILD_NUMBER,
+      adaptiveIcon: {
+        foregroundImage: './assets/adaptive-icon.png',
+        backgroundColor: colors.screen,
+      },
+      permissions: [
+        // expo-task-manager delivers fixes through a persisted job, which requires this permission.
+        'android.permission.RECEIVE_BOOT_COMPLETED',
+        'android.permission.SCHEDULE_EXACT_ALARM',
+      ],
+      blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    },
+    plugins: listPlugins(process.env.ANDROID_MAPS_API_KEY),
+  };
+}

@@ -1,0 +1,44 @@
+import { Directory, File, Paths } from 'expo-file-system';
+import pLimit from 'p-limit';
+
+const TEMPORARY_FILE_NAME = 'pending-write.tmp';
+
+// Operations run one at a time: they share one temporary file, and `move` deletes its destination
+// before it renames, which would fail a concurrent read.
+const runExclusive = pLimit(1);
+
+function readText(path) {
+  const file = new File(Paths.document, path);
+  return file.exists ? file.text() : null;
+}
+
+// `write` is not atomic, so a crash or a full disk would leave a truncated file at `path`.
+async function writeText(path, text) {
+  const temporaryFile = new File(Paths.cache, TEMPORARY_FILE_NAME);
+  const file = new File(Paths.document, path);
+  temporaryFile.write(text);
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+  await temporaryFile.move(file, { overwrite: true });
+}
+
+function listDirectory(path) {
+  const directory = new Directory(Paths.document, path);
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .filter((entry) => entry instanceof File)
+    .map((file) => file.name);
+}
+
+function deletePath(path) {
+  const directory = new Directory(Paths.document, path);
+  const entry = directory.exists ? directory : new File(Paths.document, path);
+  if (entry.exists) entry.delete();
+}
+
+export const files = {
+  readText: (path) => runExclusive(readText, path),
+  writeText: (path, text) => runExclusive(writeText, path, text),
+  listDirectory: (path) => runExclusive(listDirectory, path),
+  deletePath: (path) => runExclusive(deletePath, path),
+};

@@ -1,0 +1,98 @@
+import { memo } from 'react';
+import { Image, PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import {
+  Marker as NativeMarker,
+  Polygon as NativePolygon,
+  Polyline as NativePolyline,
+} from 'react-native-maps';
+
+import { TOUCH } from '../../ui/theme.js';
+import { toCoordinate } from './coordinates.js';
+
+// Android only. Apple Maps centres a marker by default.
+const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
+const POLYGON_STROKE_WIDTH = 2;
+
+// On iOS the `image` prop draws nothing: it loads through `RCTBridge.currentBridge`, which is nil
+// under the New Architecture. Apple Maps shows a child view directly, without rasterising it.
+function AppleMarkerImage({ image: { source, size }, label, isPressable }) {
+  const frameSize = isPressable ? Math.max(size, TOUCH) : size;
+  return (
+    <View
+      collapsable={false}
+      accessible={Boolean(label)}
+      accessibilityLabel={label}
+      accessibilityRole={isPressable ? 'button' : 'image'}
+      style={[styles.markerFrame, { width: frameSize, height: frameSize }]}
+    >
+      <Image source={source} style={{ width: size, height: size }} />
+    </View>
+  );
+}
+
+export const Marker = memo(function Marker({ position, image, label, zIndex = 0, onPress }) {
+  const markerProps = {
+    coordinate: toCoordinate(position),
+    zIndex,
+    tracksViewChanges: false,
+    // Otherwise the event bubbles to the map's `onPress`.
+    stopPropagation: true,
+    onPress: () => onPress?.(),
+  };
+  if (Platform.OS === 'android') {
+    return (
+      <NativeMarker
+        {...markerProps}
+        image={image.source}
+        anchor={CENTER_ANCHOR}
+        accessibilityLabel={label}
+      />
+    );
+  }
+  return (
+    <NativeMarker {...markerProps}>
+      <AppleMarkerImage image={image} label={label} isPressable={Boolean(onPress)} />
+    </NativeMarker>
+  );
+});
+
+function getDashProps(width) {
+  // `lineDashPattern` is in pixels on Android and in points on iOS.
+  const dashLength = 2 * width * (Platform.OS === 'android' ? PixelRatio.get() : 1);
+  return { lineDashPattern: [dashLength, dashLength], lineCap: 'butt' };
+}
+
+const Polyline = memo(function Polyline({ positions, color, width, isDashed, zIndex }) {
+  if (positions.length < 2) return null;
+  return (
+    <NativePolyline
+      coordinates={positions.map(toCoordinate)}
+      strokeColor={color}
+      strokeWidth={width}
+      zIndex={zIndex}
+      {...(isDashed && getDashProps(width))}
+    />
+  );
+});
+
+export const Polylines = memo(function Polylines({ lines, ...strokeProps }) {
+  return lines.map((positions, index) => (
+    <Polyline key={index} positions={positions} {...strokeProps} />
+  ));
+});
+
+export const Polygon = memo(function Polygon({ rings, fillColor, strokeColor }) {
+  return rings.map((ring, index) => (
+    <NativePolygon
+      key={index}
+      coordinates={ring.map(toCoordinate)}
+      fillColor={fillColor}
+      strokeColor={strokeColor}
+      strokeWidth={POLYGON_STROKE_WIDTH}
+    />
+  ));
+});
+
+const styles = StyleSheet.create({
+  markerFrame: { alignItems: 'center', justifyContent: 'center' },
+});

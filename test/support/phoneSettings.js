@@ -1,0 +1,17 @@
+/** Dummy values for the settings that a phone build requires. */
+export const REQUIRED_SETTINGS = {
+  EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
+  EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-cobblehop',
+  EXPO_PUBLIC_FIREBASE_APP_ID: 'test-app-id',
+  EXPO_PUBLIC_FUNCTIONS_ADDRESS: 'us-central1',
+  ANDROID_MAPS_API_KEY: 'test-maps-key',
+};
+
+/** Dummy values that enable every optional feature. */
+export const OPTIONAL_SETTINGS = {
+  EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID: 'test-ios-client-id',
+  EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID: 'test-android-client-id',
+  EXPO_PUBLIC_APPLE_SIGN_IN: 'on',
+  EXPO_PUBLIC_WATCH: 'on',
+  APPLE_TEAM_ID: 'TESTTEAMID',
+};
