@@ -1,14 +1,26 @@
 import { Command } from 'commander';
 
+import { InputError } from '../operator/InputError.js';
 import { urlOf } from './addresses.js';
+import { loadExtract } from './city/loadExtract.js';
 import { logins } from './logins.js';
+import { seedMunich, seedWorld } from './seed/city.js';
 import { startBackend } from './stack/backend.js';
 import { checkPrerequisites } from './stack/prerequisites.js';
 import { runThenStop, SetupError } from './stack/processes.js';
 import { runSchedules } from './stack/schedules.js';
 import { serveLive } from './stack/web.js';
 
-new Command('npm run dev --').description('Runs Cobblehop in a browser, on the emulators.').parse();
+const options = new Command('npm run dev --')
+  .description('Runs Cobblehop in a browser, on the emulators.')
+  .option(
+    '--city <file>',
+    'an .osm.pbf extract or Overpass JSON file to use instead of the demo city',
+  )
+  .option('--name <name>', 'the name of that city (default: from the file name)')
+  .option('--time-zone <zone>', "its IANA time zone (default: this computer's)")
+  .parse()
+  .opts();
 
 const ROUTINE = /Beginning execution|Finished "|Callable request verification passed/;
 
@@ -25,14 +37,31 @@ ${rows.join('\n')}
 Press Ctrl-C to stop.`;
 }
 
+/** Reads the --city file before any process starts, so that an invalid one fails immediately. */
+async function createCitySeeder({ city: file, name, timeZone }) {
+  if (file === undefined) {
+    if (name || timeZone) throw new SetupError('--name and --time-zone require --city <file>.');
+    return seedMunich;
+  }
+  try {
+    const extract = await loadExtract(file, { name, timeZone });
+    const { city } = extract;
+    console.log(`Read ${city.places.length} places of ${city.name} (time zone ${city.timeZone}).`);
+    return (backend) => seedWorld(backend, extract);
+  } catch (error) {
+    throw error instanceof InputError ? new SetupError(error.message) : error;
+  }
+}
+
 await runThenStop(async () => {
+  const seedCity = await createCitySeeder(options);
   await checkPrerequisites();
   console.log('Starting the emulators and building the app. The first time takes a minute or two.');
 
   let ready = false;
   const onOutput = (text) => ready && !ROUTINE.test(text) && process.stdout.write(text);
   const [{ backend, world, emulators }, metro] = await Promise.all([
-    startBackend({ onOutput }),
+    startBackend({ seedCity, onOutput }),
     serveLive(onOutput),
   ]);
   ready = true;

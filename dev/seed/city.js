@@ -3,13 +3,10 @@ import { backdrop } from '../munich/backdrop.js';
 import { munich } from '../munich/index.js';
 import { home, routes } from '../munich/routes.js';
 
-/** Publishes the demo city, and gives what the dev page needs to stage it. */
-export async function seedMunich({ db, now }) {
-  const { cityId } = await publishCity(db, munich, now());
-  return {
-    city: { id: cityId, name: munich.name, timeZone: munich.timeZone },
-    home,
-    routes,
-    backdrop,
-  };
+/** Publishes `city`, and returns the dev page's world: `{ city, home, routes, backdrop }`. */
+export async function seedWorld({ db, now }, { city, ...simulation }) {
+  const { cityId } = await publishCity(db, city, now());
+  return { city: { id: cityId, name: city.name, timeZone: city.timeZone }, ...simulation };
 }
+
+export const seedMunich = (backend) => seedWorld(backend, { city: munich, home, routes, backdrop });

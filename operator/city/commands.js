@@ -1,22 +1,8 @@
 import { basename, join } from 'node:path';
-import { timeZone as timeZoneSchema } from '../../functions/game/inputs/fields.js';
-import { InputError } from '../InputError.js';
-import { oneLine } from '../textFile.js';
+import { parseCityOptions } from './cityOptions.js';
 import { placesFromFile } from './placesFromFile.js';
 import { importSummary, worksheetSummary } from './summary.js';
 import { writeWorksheets } from './worksheets.js';
-
-const NAME_LENGTH = 80;
-
-function cityIn(options) {
-  const name = oneLine(options.name);
-  if (!/[\p{L}\p{N}]/u.test(name) || name.length > NAME_LENGTH) {
-    throw new InputError(`--name: Give the city's name, in at most ${NAME_LENGTH} characters.`);
-  }
-  const { data: timeZone, error } = timeZoneSchema.safeParse(options.timeZone);
-  if (error) throw new InputError(`--time-zone ${options.timeZone}: ${error.issues[0].message}`);
-  return { name, timeZone };
-}
 
 function progressPrinter(file) {
   let shown = 0;
@@ -49,7 +35,7 @@ export function addCityCommands(program, { openDatabase, now }) {
     .option('--dry-run', 'show the result without a database')
     .option('--json', 'print { places, skipped } instead of the report')
     .action(async (file, { stories, out, retireMissing, dryRun, json, ...options }) => {
-      const city = cityIn(options);
+      const city = parseCityOptions(options);
       const reading = { stories, onProgress: progressPrinter(file) };
       const result = dryRun
         ? await placesFromFile(file, reading)

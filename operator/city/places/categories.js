@@ -84,6 +84,7 @@ const CATEGORY_TABLE = [
     worth: 2,
   },
   { category: 'hidden', tags: { government: /legislative|parliament/ }, ifKnown: true, worth: 3 },
+  { category: 'hidden', tags: { tourism: 'attraction', building: ANY }, ifKnown: true, worth: 3 },
   { category: 'hidden', tags: { tourism: 'attraction' }, ifKnown: true, worth: 0 },
   { category: 'hidden', tags: { tourism: 'attraction' }, unlessEveryday: true, worth: 0 },
   { category: 'hidden', tags: { building: ANY, heritage: ANY }, ifKnown: true, worth: 1 },

@@ -7,6 +7,7 @@ import { byWorth } from './merge.js';
 const LANDMARKS = [
   { historic: /./ },
   { building: /./, amenity: ['place_of_worship', 'theatre', 'townhall'] },
+  { 'building:part': /./, amenity: 'place_of_worship' },
 ];
 
 const isMinor = ({ category, name }) =>

@@ -293,3 +293,22 @@ test("hidden places end up over 40 m apart, and the same whatever the file's ord
     ),
     { seed: 1, numRuns: 10 },
   ));
+
+test('a known building tagged only as an attraction outranks the known fountain beside it', async () => {
+  const { outcomes } = await imported([
+    square(1, [0, 0], 10, { building: 'yes', tourism: 'attraction', name: 'Gate', wikidata: 'Q1' }),
+    node(2, [30, 0], { amenity: 'fountain', name: 'Fountain', wikidata: 'Q2' }),
+  ]);
+  assert.deepEqual(outcomes, { 'way/1': 'hidden', 'node/2': 'too close to another place' });
+});
+
+test('a known church mapped as a building part is not thinned by the museum beside it', async () => {
+  const tags = {
+    'building:part': 'yes',
+    amenity: 'place_of_worship',
+    name: 'Church',
+    wikidata: 'Q1',
+  };
+  const { outcomes } = await imported([square(1, [0, 0], 20, tags), museum(2, [30, 0])]);
+  assert.deepEqual(outcomes, { 'way/1': 'hidden', 'node/2': 'museum' });
+});

@@ -1,0 +1,52 @@
+import { basename, join } from 'node:path';
+
+import { parseCityOptions } from '../../operator/city/cityOptions.js';
+import { placesFromFile } from '../../operator/city/placesFromFile.js';
+import { editKey } from '../../operator/city/stories/edits.js';
+import { InputError } from '../../operator/InputError.js';
+import { munich } from '../munich/index.js';
+import { DEV } from '../stack/processes.js';
+import { loadBackdrop } from './backdropCache.js';
+import { planSampleRoutes } from './sampleRoutes.js';
+
+const CACHE_DIRECTORY = join(DEV, '.cache/backdrops');
+
+// The demo city's names, categories and stories, in the form of an operator's stored corrections.
+const DEMO_EDITS = new Map(
+  munich.places.map(({ osmRef, mergedRefs, lat, lon, outline, ...edit }) => [
+    editKey(osmRef),
+    edit,
+  ]),
+);
+
+/** Derives "New York" from "new-york-latest.osm.pbf". */
+function deriveCityName(file) {
+  const [stem] = basename(file).split('.');
+  return stem
+    .replace(/-(latest|\d{6})$/, '')
+    .split(/[-_ ]+/)
+    .map((word) => word.charAt(0).toUpperCase() + word.slice(1))
+    .join(' ');
+}
+
+/**
+ * Reads an extract into `{ city, home, routes, backdrop }`, where `city` is the argument of
+ * `publishCity`. Needs no database. Throws an InputError for an invalid file or option.
+ */
+export async function loadExtract(file, options = {}) {
+  const {
+    name = deriveCityName(file),
+    timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
+    cacheDirectory = CACHE_DIRECTORY,
+  } = options;
+  const cityOptions = parseCityOptions({ name, timeZone });
+  const { bounds, places } = await placesFromFile(file, { recall: () => DEMO_EDITS });
+  if (places.length === 0) throw new InputError(`${file} contains no places.`);
+
+  const backdrop = await loadBackdrop(file, cacheDirectory);
+  return {
+    city: { ...cityOptions, bounds, places },
+    ...planSampleRoutes(places, backdrop),
+    backdrop,
+  };
+}
