@@ -12,7 +12,7 @@ export function createConnectivity({ network, appState, database }) {
     store.setState({ isOnline });
     if (!isOnline) return;
     // Firestore detects a reconnect only through browser events, and would wait out its backoff.
-    database.restartConnection().then(retryTrigger.emit).catch(console.warn);
+    database.restartConnection().catch(console.warn).then(retryTrigger.emit).catch(console.warn);
   });
 
   appState.onActiveChange((isActive) => {

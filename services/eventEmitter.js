@@ -1,4 +1,4 @@
-/** A single event. `emit` resolves after every listener has resolved. */
+/** A single event. `emit` calls every listener, even when one throws, and awaits them. */
 export function createEventEmitter() {
   const listeners = new Set();
   return {
@@ -8,6 +8,6 @@ export function createEventEmitter() {
         listeners.delete(listener);
       };
     },
-    emit: (...args) => Promise.all([...listeners].map((listener) => listener(...args))),
+    emit: (...args) => Promise.all([...listeners].map(async (listener) => listener(...args))),
   };
 }

@@ -18,6 +18,7 @@ export function createLocationTracker({ location, appState }) {
   const fixEvents = createEventEmitter();
   const runExclusive = pLimit(1);
   let isTaskRunning = false;
+  let hasRegisteredTask = false;
   let stopWatcher = null;
 
   function handleFixes(batch) {
@@ -48,12 +49,16 @@ export function createLocationTracker({ location, appState }) {
     const permissions = await syncWatcher();
     if (getRecordingBlocker(permissions)) return { source: 'none' };
 
-    if (!isTaskRunning && permissions.background === 'granted') {
+    // Android restores the task of a killed process without its foreground service, which limits it
+    // to a few fixes an hour. Registering the task again from the foreground starts the service.
+    const needsRegistration = !isTaskRunning || (!hasRegisteredTask && appState.isActive());
+    if (needsRegistration && permissions.background === 'granted') {
       // Android rejects this call while the app is in the background.
-      isTaskRunning = await location.startBackgroundTask().then(
+      hasRegisteredTask = await location.startBackgroundTask().then(
         () => true,
         () => false,
       );
+      isTaskRunning ||= hasRegisteredTask;
       await syncWatcher();
     }
     if (isTaskRunning) return { source: 'background', didStartTask: !wasTaskRunning };

@@ -4,6 +4,7 @@ import {
   persistQueryClientSave,
 } from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
+import pLimit from 'p-limit';
 
 import { DAY_MS } from '../functions/game/rules.js';
 
@@ -27,7 +28,8 @@ const isPersistable = ({ queryKey, state }) =>
 async function persistToFile(queryClient, { files, uiEvents, addCleanup }) {
   const persister = createAsyncStoragePersister({
     key: 'query-cache.json',
-    throttleTime: 300,
+    // A throttled write would wait for a timer, and Android suspends timers in the background.
+    throttleTime: 0,
     storage: { getItem: files.readText, setItem: files.writeText, removeItem: files.deletePath },
     retry: uiEvents.reportStorageFull,
   });
@@ -36,12 +38,24 @@ async function persistToFile(queryClient, { files, uiEvents, addCleanup }) {
   // An unreadable cache file is deleted by the persister and refilled from the server.
   await persistQueryClientRestore(options).catch(console.warn);
 
+  const runExclusive = pLimit(1);
+  const lastDataByQuery = new WeakMap();
+
   function saveOnSuccess({ action, query }) {
     if (action?.type !== 'success' || !isPersistable(query)) return;
+    // Structural sharing keeps the same reference when the server repeats the same data.
+    if (lastDataByQuery.get(query) === query.state.data) return;
+    lastDataByQuery.set(query, query.state.data);
+    // A save that has not started yet will include this change.
+    if (runExclusive.pendingCount > 0) return;
+
     const cutoffTime = query.state.dataUpdatedAt - RETENTION_MS;
     const shouldDehydrateQuery = (other) =>
       isPersistable(other) && other.state.dataUpdatedAt > cutoffTime;
-    persistQueryClientSave({ ...options, dehydrateOptions: { shouldDehydrateQuery } });
+    runExclusive(persistQueryClientSave, {
+      ...options,
+      dehydrateOptions: { shouldDehydrateQuery },
+    });
   }
   addCleanup(queryClient.getQueryCache().subscribe(saveOnSuccess));
 }

@@ -23,12 +23,13 @@ export async function createSession(appServices) {
       await account.recorder.finishActivity().catch(console.warn);
       store.setState({ account: null });
       await account.dispose();
+      // Tracking is still on if `finishActivity` failed.
+      await locationTracker.stopTracking().catch(console.warn);
+      await storage.removeItems([LAST_UID_KEY]).catch(uiEvents.reportStorageFull);
     }
     if (uid) {
       await storage.setItem(LAST_UID_KEY, uid).catch(uiEvents.reportStorageFull);
       store.setState({ account: await createAccountServices(appServices, uid) });
-    } else {
-      await storage.removeItems([LAST_UID_KEY]).catch(uiEvents.reportStorageFull);
     }
   }
 
@@ -45,7 +46,7 @@ export async function createSession(appServices) {
   }
 
   await switchAccount(await storage.getItem(LAST_UID_KEY));
-  if (!store.getState().account) await locationTracker.stopTracking();
+  if (!store.getState().account) await locationTracker.stopTracking().catch(console.warn);
   auth.onUserChange((user) => setUser(user).catch(console.error));
 
   return { store, signOut };

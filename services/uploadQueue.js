@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../functions/game/refusals/index.js';
 import { MINUTE_MS } from '../functions/game/rules.js';
+import { readJsonItems } from './storedJson.js';
 
 const KEY_PREFIX = 'uploads/';
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
@@ -10,9 +11,30 @@ const getBackoffMs = (failureCount) => Math.min(1000 * 2 ** failureCount, MAX_BA
 
 export const isPendingUpload = (item) => !item.refusalReason;
 
-async function loadItems(storage) {
-  const values = await storage.getItems(await storage.listKeys(KEY_PREFIX));
-  return values.map((value) => JSON.parse(value)).sort((a, b) => a.createdAt - b.createdAt);
+/** Persists queue items. An item whose write failed is written again by `saveUnsavedItems`. */
+function createItemStorage({ storage, uiEvents }) {
+  const unsavedItems = new Map();
+
+  // On a full disk the item is still sent from memory, and a successful upload frees space.
+  async function saveItem({ failureCount, retryAt, lastFailureReason, ...item }) {
+    unsavedItems.set(item.id, item);
+    await storage
+      .setItem(KEY_PREFIX + item.id, JSON.stringify(item))
+      .then(() => unsavedItems.delete(item.id), uiEvents.reportStorageFull);
+  }
+
+  return {
+    saveItem,
+    saveUnsavedItems: () => Promise.all([...unsavedItems.values()].map(saveItem)),
+    async loadItems() {
+      const items = await readJsonItems(storage, KEY_PREFIX);
+      return items.sort((a, b) => a.createdAt - b.createdAt);
+    },
+    deleteItem(id) {
+      unsavedItems.delete(id);
+      return storage.removeItems([KEY_PREFIX + id]);
+    },
+  };
 }
 
 /**
@@ -22,7 +44,8 @@ async function loadItems(storage) {
  */
 export async function createUploadQueue({ drivers, storage, connectivity, uiEvents, addCleanup }) {
   const { clock } = drivers;
-  const savedItems = await loadItems(storage);
+  const itemStorage = createItemStorage({ storage, uiEvents });
+  const savedItems = await itemStorage.loadItems();
   const store = createStore(() => ({ items: savedItems, sendingId: null }));
   const handlers = {};
   let isStarted = false;
@@ -36,32 +59,30 @@ export async function createUploadQueue({ drivers, storage, connectivity, uiEven
       items: getItems().map((item) => (predicate(item) ? { ...item, ...patch } : item)),
     });
 
-  // On a full disk the item is still sent from memory, and a successful upload frees space.
-  const saveItem = ({ failureCount, retryAt, lastFailureReason, ...persistedFields }) =>
-    storage
-      .setItem(KEY_PREFIX + persistedFields.id, JSON.stringify(persistedFields))
-      .catch(uiEvents.reportStorageFull);
-
   async function removeItem(id) {
     const item = findItem(id);
     if (!item) return;
-    await handlers[item.kind].cleanUpItem?.(item);
-    await storage.removeItems([KEY_PREFIX + id]);
+    await handlers[item.kind]?.cleanUpItem?.(item);
+    await itemStorage.deleteItem(id);
     store.setState({ items: getItems().filter((other) => other.id !== id) });
   }
 
-  async function recordFailure(item, error) {
-    const isSameItem = ({ id }) => id === item.id;
+  async function recordFailure(id, error) {
+    if (!findItem(id)) return;
+    const isSameItem = (item) => item.id === id;
     if (error instanceof Refusal && !error.passing) {
       updateItems(isSameItem, { refusalReason: error.reason });
-      if (findItem(item.id)) await saveItem(findItem(item.id));
+      await itemStorage.saveItem(findItem(id));
       return;
     }
-    const failureCount = (item.failureCount ?? 0) + 1;
+    if (!(error instanceof Refusal)) console.warn(`Upload "${id}" failed on the device.`, error);
+    const failureCount = (findItem(id).failureCount ?? 0) + 1;
     const retryAt = clock.getTimeMs() + getBackoffMs(failureCount);
     // While offline, one failure postpones every pending item.
-    const predicate = connectivity.store.getState().isOnline ? isSameItem : isPendingUpload;
-    updateItems(predicate, { failureCount, retryAt, lastFailureReason: error.reason });
+    const isOffline = error.reason === 'unreachable' && !connectivity.store.getState().isOnline;
+    const patch = { failureCount, retryAt, lastFailureReason: error.reason };
+    updateItems(isOffline ? isPendingUpload : isSameItem, patch);
+    await itemStorage.saveUnsavedItems();
   }
 
   async function sendItem(item) {
@@ -70,12 +91,14 @@ export async function createUploadQueue({ drivers, storage, connectivity, uiEven
       await handlers[item.kind].sendItem(item);
       await removeItem(item.id);
     } catch (error) {
-      await recordFailure(item, error);
+      await recordFailure(item.id, error);
     }
   }
 
-  const isSendable = (item) =>
-    isStarted && isPendingUpload(item) && (handlers[item.kind].isItemReady?.(item) ?? true);
+  // An item of a kind that only a newer app version handles stays in the queue.
+  const isReady = (item) =>
+    item.kind in handlers && (handlers[item.kind].isItemReady?.(item) ?? true);
+  const isSendable = (item) => isStarted && isPendingUpload(item) && isReady(item);
   const getRetryTime = (item) => item.retryAt ?? 0;
   const findDueItem = () =>
     getItems().find((item) => isSendable(item) && getRetryTime(item) <= clock.getTimeMs());
@@ -102,7 +125,7 @@ export async function createUploadQueue({ drivers, storage, connectivity, uiEven
   async function addItem(fields) {
     if (findItem(fields.id)) return;
     const item = { ...fields, createdAt: clock.getTimeMs() };
-    const savePromise = saveItem(item);
+    const savePromise = itemStorage.saveItem(item);
     store.setState({ items: [...getItems(), item] });
     await savePromise;
     processQueue();

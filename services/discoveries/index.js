@@ -9,6 +9,8 @@ import { registerDiscoveryUploads } from './uploads.js';
 // Prevents a place that the server refused from being revealed again on every fix.
 const REDISCOVERY_COOLDOWN_MS = 5 * MINUTE_MS;
 
+const RECHECKED_FIX_COUNT = 120;
+
 const INITIAL_STATE = { activityId: null, activityEntries: [], unseenEntries: [] };
 
 const upsertEntry = (entries, entry) => [
@@ -25,6 +27,7 @@ export async function createDiscoveryService(account) {
   const store = await createPersistedStore(account, 'reveals', INITIAL_STATE);
   const loadStory = createStoryLoader(account);
   const discoveryEvents = createEventEmitter();
+  let recentFixes = [];
 
   function getActivityEntries(activityId) {
     const state = store.getState();
@@ -32,17 +35,17 @@ export async function createDiscoveryService(account) {
   }
 
   async function announceDiscovery(entry) {
-    const story = await loadStory(entry).catch(() => null);
-    if (!drivers.appState.isActive() && settings.getState().arrivalAlerts) {
-      await drivers.notifications.showNotification({
-        id: entry.placeId,
-        channel: 'discoveries',
-        title: `You found ${entry.name}`,
-        body: story?.history || 'Open Cobblehop to see what you found.',
-        route: { screen: 'Reveal', params: { placeId: entry.placeId } },
-      });
-    }
-    await discoveryEvents.emit(entry, story);
+    const story = await loadStory(entry, { isCacheOnly: true }).catch(() => null);
+    // Not awaited, because the recorder is locked and a listener may await a recorder command.
+    discoveryEvents.emit(entry, story).catch(console.warn);
+    if (drivers.appState.isActive() || !settings.getState().arrivalAlerts) return;
+    await drivers.notifications.showNotification({
+      id: entry.placeId,
+      channel: 'discoveries',
+      title: `You found ${entry.name}`,
+      body: story?.history || 'Open Cobblehop to see what you found.',
+      route: { screen: 'Reveal', params: { placeId: entry.placeId } },
+    });
   }
 
   async function recordDiscovery({ id: placeId, name, category, lat, lon }, fix) {
@@ -62,8 +65,8 @@ export async function createDiscoveryService(account) {
       activityEntries: upsertEntry(getActivityEntries(activityId), entry),
       unseenEntries: upsertEntry(store.getState().unseenEntries, entry),
     });
-    announceDiscovery(entry).catch(console.warn);
-    await savePromise;
+    // Awaited, because the OS may suspend the app as soon as the location task resolves.
+    await Promise.all([savePromise, announceDiscovery(entry).catch(console.warn)]);
   }
 
   function findReachedPlaces(fix) {
@@ -78,10 +81,22 @@ export async function createDiscoveryService(account) {
       .spatialIndex.reachedFrom(fix, (place) => !album.isDiscovered(place) && !isInCooldown(place));
   }
 
-  async function detectArrivals(judgedFixes) {
-    for (const fix of judgedFixes.filter(({ present }) => present)) {
-      await Promise.all(findReachedPlaces(fix).map((place) => recordDiscovery(place, fix)));
-    }
+  function detectArrivals(judgedFixes) {
+    const recordArrivals = (fix) =>
+      findReachedPlaces(fix).map((place) => recordDiscovery(place, fix));
+    return Promise.all(judgedFixes.filter(({ present }) => present).flatMap(recordArrivals));
+  }
+
+  function handleJudgedFixes(judgedFixes) {
+    recentFixes = [...recentFixes.slice(-RECHECKED_FIX_COUNT), ...judgedFixes];
+    return detectArrivals(judgedFixes);
+  }
+
+  // Markers can load after the fixes that reach them, as they do on every background launch.
+  function recheckRecentFixes({ spatialIndex }, previousState) {
+    const { status, startedAt } = recorder.store.getState();
+    if (status === 'idle' || spatialIndex === previousState.spatialIndex) return;
+    detectArrivals(recentFixes.filter(({ t }) => t > startedAt)).catch(console.warn);
   }
 
   /** Returns the entries of the latest activity that are still in the album. */
@@ -100,7 +115,8 @@ export async function createDiscoveryService(account) {
   }
 
   registerDiscoveryUploads(account);
-  account.addCleanup(recorder.onFixesJudged(detectArrivals));
+  account.addCleanup(recorder.onFixesJudged(handleJudgedFixes));
+  account.addCleanup(places.store.subscribe(recheckRecentFixes));
 
   return {
     store,

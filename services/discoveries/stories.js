@@ -1,29 +1,41 @@
+import { Refusal } from '../../functions/game/refusals/index.js';
 import { storyOf } from '../../functions/game/tiles.js';
+import { parseStoredJson } from '../storedJson.js';
 
 async function fetchStoryFromServer(database, placeId) {
   const place = await database.getDocument(`places/${placeId}`);
+  if (!place) throw new Refusal('unknown-place');
   return place.mergedInto ? fetchStoryFromServer(database, place.mergedInto) : storyOf(place);
 }
 
 /** Each discovered story gets its own file, because a retired place stays in the album. */
 export function createStoryLoader({ drivers, places, files, uiEvents, connectivity }) {
-  return async function loadStory({ placeId, lat, lon }) {
+  /** With `isCacheOnly`, makes no request and resolves to null when the story is not cached. */
+  return async function loadStory({ placeId, lat, lon }, { isCacheOnly = false } = {}) {
+    const place = { id: placeId, lat, lon };
     const path = `stories/${placeId}`;
-    const cachedText = await files.readText(path);
+    const savedText = await files.readText(path);
+    const savedStory = parseStoredJson(savedText);
 
-    async function refreshStory() {
-      const story =
-        (await places.findStory({ id: placeId, lat, lon })) ??
-        JSON.parse(cachedText) ??
-        (await fetchStoryFromServer(drivers.database, placeId));
+    function saveStory(story) {
       const text = JSON.stringify(story);
-      if (text !== cachedText) files.writeText(path, text).catch(uiEvents.reportStorageFull);
+      if (text !== savedText) files.writeText(path, text).catch(uiEvents.reportStorageFull);
       return story;
     }
 
-    if (!cachedText) return refreshStory();
-    // Stale-while-revalidate: an edited story appears on the next load.
-    if (connectivity.store.getState().isOnline) refreshStory().catch(console.warn);
-    return JSON.parse(cachedText);
+    async function refreshStory(findStory) {
+      const story = await findStory(place);
+      return story ? saveStory(story) : savedStory;
+    }
+
+    if (isCacheOnly) return refreshStory(places.findCachedStory);
+    if (savedStory) {
+      // Stale-while-revalidate: an edited story appears on the next load.
+      if (connectivity.store.getState().isOnline)
+        refreshStory(places.findStory).catch(console.warn);
+      return savedStory;
+    }
+    const story = await refreshStory(places.findStory);
+    return story ?? saveStory(await fetchStoryFromServer(drivers.database, placeId));
   };
 }

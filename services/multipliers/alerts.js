@@ -1,10 +1,13 @@
 import pLimit from 'p-limit';
+import { shallow } from 'zustand/vanilla/shallow';
 
 import { formatTimeOfDay } from '../../ui/format.js';
 import { createPersistedStore } from '../persistedStore.js';
 
 // iOS keeps at most 64 pending notifications per app.
 const MAX_SCHEDULED_COUNT = 42;
+
+const listIds = (windows) => windows.map(({ id }) => id);
 
 const buildNotification = ({ id, factor, endsAt }) => ({
   id,
@@ -22,8 +25,10 @@ const buildNotification = ({ id, factor, endsAt }) => ({
 export async function startMultiplierAlerts(account) {
   const { drivers, multipliers, settings, notificationPermission, addCleanup } = account;
   const { notifications, clock } = drivers;
-  // `handledIds` lists the windows whose notification has been scheduled or shown.
-  const alertStore = await createPersistedStore(account, 'multiplier-alerts', { handledIds: [] });
+  // `handledWindows` lists the windows, of any city, whose notification was scheduled or shown.
+  const alertStore = await createPersistedStore(account, 'multiplier-alerts', {
+    handledWindows: [],
+  });
   const runExclusive = pLimit(1);
 
   /** Resolves to true when the notification for `window` is now scheduled or shown. */
@@ -41,11 +46,12 @@ export async function startMultiplierAlerts(account) {
 
   async function syncAlerts(isEnabled) {
     const scheduledIds = await notifications.listScheduledIds('multipliers');
-    const previousIds = alertStore.getState().handledIds;
+    const previousWindows = alertStore.getState().handledWindows;
     const nowMs = clock.getTimeMs();
     const unexpiredWindows = multipliers.store
       .getState()
-      .windows.filter(({ endsAt }) => endsAt > nowMs);
+      .windows.filter(({ endsAt }) => endsAt > nowMs)
+      .sort((a, b) => a.startsAt - b.startsAt);
     const alertWindows = isEnabled ? unexpiredWindows.slice(0, MAX_SCHEDULED_COUNT) : [];
 
     for (const id of scheduledIds) {
@@ -53,13 +59,17 @@ export async function startMultiplierAlerts(account) {
         await notifications.cancelNotification(id);
     }
 
-    const hasFired = ({ id, startsAt }) =>
-      previousIds.includes(id) && !scheduledIds.includes(id) && startsAt <= nowMs;
-    const handledIds = unexpiredWindows.filter(hasFired).map(({ id }) => id);
-    for (const window of alertWindows.filter((candidate) => !hasFired(candidate))) {
-      if (await deliverAlert(window, scheduledIds.includes(window.id))) handledIds.push(window.id);
+    const hasFired = ({ id, startsAt, endsAt }) =>
+      !scheduledIds.includes(id) && startsAt <= nowMs && endsAt > nowMs;
+    const handledWindows = previousWindows.filter(hasFired);
+    const firedIds = listIds(handledWindows);
+    for (const window of alertWindows.filter(({ id }) => !firedIds.includes(id))) {
+      const { id, startsAt, endsAt } = window;
+      if (await deliverAlert(window, scheduledIds.includes(id)))
+        handledWindows.push({ id, startsAt, endsAt });
     }
-    if (handledIds.join() !== previousIds.join()) alertStore.setState({ handledIds });
+    if (!shallow(listIds(handledWindows), listIds(previousWindows)))
+      alertStore.setState({ handledWindows });
   }
 
   const areAlertsEnabled = () =>

@@ -2,10 +2,10 @@ import { createStore } from 'zustand/vanilla';
 
 import { boundsOf, centreOf, distanceM } from '../../functions/game/geo.js';
 import { indexPlaces } from '../../functions/game/reach.js';
-import { readMarkerTile } from '../../functions/game/tiles.js';
 import { createScopedStorage, STORAGE_FORMAT_VERSION } from '../scopedStorage.js';
+import { createMarkerLoader } from './markerLoader.js';
 import { createTileCache } from './tileCache.js';
-import { findStory, findTiles } from './tileLookup.js';
+import { findCachedStory, findListedTiles, findStory, findTiles } from './tileLookup.js';
 
 const PREFETCH_RADIUS_M = 4000;
 const PREFETCH_STEP_M = 400;
@@ -24,59 +24,41 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     hasLoadError: false,
   }));
   const regions = {};
-  const markersByTileId = new Map();
+  const markerLoader = createMarkerLoader(tileCache, store, () =>
+    Object.values(regions).flatMap(({ bounds }) => findListedTiles(tileCache, bounds, 'markers')),
+  );
   let isSyncing = false;
   let cancelRetry = null;
 
   const publishCachedFractions = () =>
     store.setState({ cachedFractions: tileCache.getCachedFractions() });
 
-  function publishMarkers() {
-    const requiredIds = new Set(
-      Object.values(regions).flatMap(({ tiles }) => tiles.map(({ id }) => id)),
-    );
-    for (const tileId of markersByTileId.keys()) {
-      if (!requiredIds.has(tileId)) markersByTileId.delete(tileId);
-    }
-    // Deduplicated by id, because overlapping cities share places.
-    const markersById = new Map(
-      [...markersByTileId.values()].flat().map((marker) => [marker.id, marker]),
-    );
-    const markers = [...markersById.values()];
-    store.setState({ markers, spatialIndex: indexPlaces(markers) });
+  /** Resolves to false when any tile in `bounds` is unavailable. */
+  async function loadMarkers(bounds) {
+    // Cached markers are published first, because a request on a weak connection can stall.
+    await markerLoader.loadCachedTiles();
+    const { tiles, isComplete } = await findTiles(tileCache, bounds, 'markers');
+    return (await markerLoader.loadTiles(tiles)) && isComplete;
   }
 
-  async function loadMarkerTile(tile) {
-    markersByTileId.set(tile.id, readMarkerTile(await tileCache.readTile(tile.cityId, tile)));
-  }
-
-  /** Resolves to false when any of the region's tiles is unavailable. */
-  async function loadMarkers(region) {
-    const { tiles, isComplete } = await findTiles(tileCache, region.bounds, 'markers');
-    region.tiles = tiles;
-    const results = await Promise.allSettled(
-      tiles.filter(({ id }) => !markersByTileId.has(id)).map(loadMarkerTile),
-    );
-    const loadedCount = results.filter(({ status }) => status === 'fulfilled').length;
-    if (loadedCount > 0) publishMarkers();
-    return isComplete && loadedCount === results.length;
-  }
-
+  /** Downloads the nearest tile first. Resolves to false when a retry is needed. */
   async function cacheStories(bounds) {
     const { tiles } = await findTiles(tileCache, bounds, 'stories');
-    const results = await Promise.allSettled(
-      tiles.map((tile) => tileCache.cacheTile(tile.cityId, tile)),
-    );
-    return results.every(({ status }) => status === 'fulfilled');
+    try {
+      for (const tile of tiles) await tileCache.cacheTile(tile.cityId, tile);
+      return true;
+    } catch (error) {
+      // On a full disk, each retry would download the same tile and discard it.
+      return error.reason === 'storage-full';
+    }
   }
 
   async function loadRegion(name, bounds) {
-    regions[name] ??= { tiles: [] };
-    const region = regions[name];
-    region.bounds = bounds;
+    const region = { ...regions[name], bounds };
+    regions[name] = region;
     if (!isSyncing) return;
 
-    const hasMarkers = await loadMarkers(region);
+    const hasMarkers = await loadMarkers(bounds);
     const hasStories = name !== 'nearby' || (await cacheStories(bounds));
     region.didFail = !hasMarkers || !hasStories;
 
@@ -93,7 +75,10 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     await loadAllRegions();
     // A failed refresh leaves the previous version intact and is repeated on the next retry trigger.
     const didChange = isSyncing && (await tileCache.refreshStaleCities().catch(() => false));
-    if (didChange) await loadAllRegions();
+    if (!didChange) return;
+    await loadAllRegions();
+    // Removes the markers of a deleted tile that no new tile replaces.
+    markerLoader.publishMarkers();
   }
 
   function prefetchNearby({ position }) {
@@ -126,10 +111,15 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
   }
 
   async function downloadCity(cityId) {
-    for (const tile of await tileCache.listTiles(cityId)) {
+    await tileCache.listTiles(cityId);
+    // The manifest is read again for each tile, because a republish can replace it meanwhile.
+    const findMissingTile = () =>
+      tileCache.getListedTiles(cityId).find((tile) => !tileCache.hasTile(tile));
+    for (let tile = findMissingTile(); tile; tile = findMissingTile()) {
       await tileCache.cacheTile(cityId, tile);
       publishCachedFractions();
     }
+    publishCachedFractions();
   }
 
   locationTracker.store.subscribe(prefetchNearby);
@@ -142,6 +132,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     downloadCity,
     evictCity: (cityId) => tileCache.evictCity(cityId).then(publishCachedFractions),
     loadViewport: (bounds) => loadRegion('viewport', bounds),
+    findCachedStory: (place) => findCachedStory(tileCache, place),
     findStory: (place) => findStory(tileCache, place),
   };
 }

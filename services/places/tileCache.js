@@ -1,5 +1,8 @@
+import pLimit from 'p-limit';
+
 import { overlaps } from '../../functions/game/geo.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
+import { parseStoredJson } from '../storedJson.js';
 
 const INDEX_PATH = 'index.json';
 const TILE_DIRECTORY = 'tiles';
@@ -22,17 +25,30 @@ function createDeduplicator() {
 
 /** File cache of city manifests and tiles. Map data is public, so all accounts share it. */
 export async function createTileCache({ database, files, uiEvents }) {
-  const index = { cities: null, manifests: {}, ...JSON.parse(await files.readText(INDEX_PATH)) };
+  const savedIndex = parseStoredJson(await files.readText(INDEX_PATH));
+  const index = { cities: null, manifests: {}, ...savedIndex };
   const cachedTileIds = new Set(await files.listDirectory(TILE_DIRECTORY));
   const deduplicate = createDeduplicator();
+  const runIndexWrite = pLimit(1);
+  const runRefresh = pLimit(1);
 
   const hasTile = (tile) => cachedTileIds.has(tile.id);
-  const saveIndex = () =>
-    files.writeText(INDEX_PATH, JSON.stringify(index)).catch(uiEvents.reportStorageFull);
+
+  /** Resolves to false when the write failed. */
+  async function saveIndex() {
+    try {
+      await runIndexWrite(() => files.writeText(INDEX_PATH, JSON.stringify(index)));
+      return true;
+    } catch {
+      uiEvents.reportStorageFull();
+      return false;
+    }
+  }
 
   async function fetchDocument(path) {
     const document = await database.getDocument(path);
-    if (!document) throw new Error(`Document "${path}" does not exist. The city was republished.`);
+    // A republish deleted the document. A retry succeeds after the manifest is refreshed.
+    if (!document) throw new Refusal('busy', { missingPath: path });
     return document;
   }
 
@@ -50,8 +66,19 @@ export async function createTileCache({ database, files, uiEvents }) {
     if (!hasTile(tile)) throw new Refusal('storage-full');
   }
 
+  /** Returns the tile's text parsed by `parseTile`. A corrupt file is downloaded again. */
+  async function readTile(cityId, tile, parseTile) {
+    const cachedText = await files.readText(getTilePath(tile.id));
+    try {
+      if (cachedText !== null) return parseTile(cachedText);
+    } catch (error) {
+      console.warn(`Cached tile "${tile.id}" is corrupt.`, error);
+      cachedTileIds.delete(tile.id);
+    }
+    return parseTile(await downloadTile(cityId, tile));
+  }
+
   async function deleteUnusedTiles() {
-    await saveIndex();
     const usedIds = new Set(
       Object.values(index.manifests).flatMap(({ tiles }) => tiles.map(({ id }) => id)),
     );
@@ -80,33 +107,36 @@ export async function createTileCache({ database, files, uiEvents }) {
 
   /** Resolves to true when at least one manifest was replaced. */
   const refreshStaleCities = () =>
-    deduplicate('stale-cities', async () => {
+    runRefresh(async () => {
       const isStale = ({ id, version }) =>
         id in index.manifests && index.manifests[id].version !== version;
       const staleCities = (index.cities ?? []).filter(isStale);
       if (staleCities.length === 0) return false;
       for (const { id } of staleCities) await refreshManifest(id);
-      await deleteUnusedTiles();
+      // Until the new index is saved, the next launch needs the previous tiles.
+      if (await saveIndex()) await deleteUnusedTiles();
       return true;
     });
 
   return {
     hasTile,
     cacheTile,
+    readTile,
     refreshStaleCities,
     getCities: () => index.cities,
+    getListedTiles: (cityId) => index.manifests[cityId]?.tiles ?? [],
     listTiles: async (cityId) => (index.manifests[cityId] ?? (await refreshManifest(cityId))).tiles,
-    readTile: async (cityId, tile) =>
-      (await files.readText(getTilePath(tile.id))) ?? downloadTile(cityId, tile),
 
     setCities(cities) {
       index.cities = cities;
       return saveIndex();
     },
 
-    evictCity(cityId) {
+    /** Deletes the tiles first, so that the index can be written on a full disk. */
+    async evictCity(cityId) {
       delete index.manifests[cityId];
-      return deleteUnusedTiles();
+      await deleteUnusedTiles();
+      await saveIndex();
     },
 
     /** Maps each city id to the cached fraction of its bytes, from 0 to 1. */

@@ -2,8 +2,8 @@ import { boundsOf, centreOf, distanceM, holds, overlaps } from '../../functions/
 import { CITY_MARGIN_M } from '../../functions/game/rules.js';
 import { readStoryTile } from '../../functions/game/tiles.js';
 
-// With the directory and the city manifest, this limits a viewport to 12 document reads.
-const MAX_TILE_COUNT = 10;
+// Manifests plus tiles. With the directory, a viewport costs at most 12 document reads.
+const MAX_DOCUMENT_COUNT = 11;
 const MAX_CITY_COUNT = 3;
 
 function selectNearest(items, position, maxCount) {
@@ -12,38 +12,58 @@ function selectNearest(items, position, maxCount) {
   return [...items].sort((a, b) => getDistanceM(a) - getDistanceM(b)).slice(0, maxCount);
 }
 
-/** Returns the `tiles` of `kind` nearest to `bounds`. `isComplete` is false if a manifest failed. */
-export async function findTiles(tileCache, bounds, kind) {
+function findCities(tileCache, bounds) {
   const center = centreOf(bounds);
   const centerArea = boundsOf([center], CITY_MARGIN_M);
   const cities = (tileCache.getCities() ?? []).filter(
     (city) => overlaps(city.bounds, bounds) || overlaps(city.bounds, centerArea),
   );
+  return selectNearest(cities, center, MAX_CITY_COUNT);
+}
 
-  const listCityTiles = async ({ id }) =>
-    (await tileCache.listTiles(id)).map((tile) => ({ ...tile, cityId: id }));
+/** Returns the tiles of `kind` nearest to `bounds` that the cached manifests list. */
+export function findListedTiles(tileCache, bounds, kind) {
+  const cities = findCities(tileCache, bounds);
+  const tiles = cities.flatMap(({ id: cityId }) =>
+    tileCache
+      .getListedTiles(cityId)
+      .filter((tile) => tile.kind === kind && overlaps(tile.bounds, bounds))
+      .map((tile) => ({ ...tile, cityId })),
+  );
+  return selectNearest(tiles, centreOf(bounds), MAX_DOCUMENT_COUNT - cities.length);
+}
+
+/** Downloads missing manifests, then returns the `tiles`. `isComplete` is false if one failed. */
+export async function findTiles(tileCache, bounds, kind) {
   // A city that fails to download must not hide another city that is cached.
   const results = await Promise.allSettled(
-    selectNearest(cities, center, MAX_CITY_COUNT).map(listCityTiles),
+    findCities(tileCache, bounds).map(({ id }) => tileCache.listTiles(id)),
   );
-  const tiles = results
-    .flatMap(({ value = [] }) => value)
-    .filter((tile) => tile.kind === kind && overlaps(tile.bounds, bounds));
-
   return {
-    tiles: selectNearest(tiles, center, MAX_TILE_COUNT),
+    tiles: findListedTiles(tileCache, bounds, kind),
     isComplete: results.every(({ status }) => status === 'fulfilled'),
   };
 }
 
-/** Returns undefined when `place` is retired or its story tile cannot be read. */
-export async function findStory(tileCache, place) {
-  const { tiles } = await findTiles(tileCache, boundsOf([place]), 'stories');
-  const cachedFirst = tiles.sort((a, b) => tileCache.hasTile(b) - tileCache.hasTile(a));
-  for (const tile of cachedFirst) {
-    const text = await tileCache.readTile(tile.cityId, tile).catch(() => null);
-    const story = text && readStoryTile(text).get(place.id);
+async function searchStoryTiles(tileCache, tiles, placeId) {
+  for (const tile of tiles) {
+    const stories = await tileCache.readTile(tile.cityId, tile, readStoryTile).catch(() => null);
+    const story = stories?.get(placeId);
     if (story) return story;
   }
   return undefined;
+}
+
+/** Reads only files. Returns undefined when no cached tile has the story of `place`. */
+export function findCachedStory(tileCache, place) {
+  const tiles = findListedTiles(tileCache, boundsOf([place]), 'stories');
+  return searchStoryTiles(tileCache, tiles.filter(tileCache.hasTile), place.id);
+}
+
+/** Returns undefined when `place` is retired or its story tile cannot be read. */
+export async function findStory(tileCache, place) {
+  const cachedStory = await findCachedStory(tileCache, place);
+  if (cachedStory) return cachedStory;
+  const { tiles } = await findTiles(tileCache, boundsOf([place]), 'stories');
+  return searchStoryTiles(tileCache, tiles, place.id);
 }

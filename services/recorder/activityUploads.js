@@ -6,11 +6,38 @@ import { modes } from '../../ui/theme.js';
 export const enqueueActivity = (uploadQueue, { id, ...payload }) =>
   uploadQueue.addItem({ id, kind: 'activity', title: modes[payload.mode].label, payload });
 
+/** Enqueues finished activities whose queue item was not saved before the process was killed. */
+export async function enqueueRecoveredActivities(uploadQueue, trackStore, activities) {
+  async function readDurationMs(id) {
+    const fixes = await trackStore.readTrack(id);
+    return fixes.length > 0 ? fixes.at(-1).t - fixes[0].t : 0;
+  }
+
+  for (const metadata of activities.filter(({ id }) => !uploadQueue.findItem(id))) {
+    const durationMs = metadata.durationMs ?? (await readDurationMs(metadata.id));
+    await enqueueActivity(uploadQueue, { ...metadata, durationMs });
+  }
+}
+
 /** `onScored` receives the server's activity and the queue items of the discoveries made on it. */
 export function registerActivityUploads(account, trackStore, onScored) {
-  const { uploadQueue, queryCache, callFunction, getProfilePath } = account;
+  const { uploadQueue, queryCache, callFunction, getProfilePath, uiEvents } = account;
+  // Offline retries would otherwise decode and encode the whole track on every attempt.
+  const encodedTracks = new Map();
+
+  async function getEncodedTrack(id) {
+    if (!encodedTracks.has(id)) encodedTracks.set(id, encodeTrack(await trackStore.readTrack(id)));
+    return encodedTracks.get(id);
+  }
+
+  function deleteTrack({ id }) {
+    encodedTracks.delete(id);
+    return trackStore.deleteActivity(id);
+  }
 
   async function sendItem({ id, payload }) {
+    // Saves chunks that a full disk left in memory, in case this attempt fails.
+    await trackStore.flushWrites().catch(uiEvents.reportStorageFull);
     const discoveryItems = uploadQueue.store
       .getState()
       .items.filter((item) => item.kind === 'discovery' && item.payload.activityId === id);
@@ -21,7 +48,7 @@ export function registerActivityUploads(account, trackStore, onScored) {
       startedAt: payload.startedAt,
       timeZone: payload.timeZone,
       goalKm: payload.goalKm,
-      track: encodeTrack(await trackStore.readTrack(id)),
+      track: await getEncodedTrack(id),
       revealed: discoveryItems.slice(0, MAX_DISCOVERIES).map((item) => item.payload.placeId),
     });
     queryCache.createDocumentSource(getProfilePath(`activities/${id}`)).setData(activity);
@@ -29,13 +56,10 @@ export function registerActivityUploads(account, trackStore, onScored) {
 
     if (activity.state === 'rejected' && activity.points === 0) {
       // The server has the track. The queue item remains only to display the reason.
-      await trackStore.deleteActivity(id);
+      await deleteTrack({ id });
       throw new Refusal(activity.reason);
     }
   }
 
-  uploadQueue.registerHandler('activity', {
-    sendItem,
-    cleanUpItem: ({ id }) => trackStore.deleteActivity(id),
-  });
+  uploadQueue.registerHandler('activity', { sendItem, cleanUpItem: deleteTrack });
 }

@@ -1,19 +1,24 @@
 import pLimit from 'p-limit';
 
+import { Refusal } from '../../functions/game/refusals/index.js';
 import { GOAL_KM, MAX_ACTIVITY_MS, MAX_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
 import { createEventEmitter } from '../eventEmitter.js';
 import { getRecordingBlocker } from '../locationTracker.js';
-import { enqueueActivity, registerActivityUploads } from './activityUploads.js';
+import {
+  enqueueActivity,
+  enqueueRecoveredActivities,
+  registerActivityUploads,
+} from './activityUploads.js';
 import { createRecording } from './recording.js';
-import { getElapsedMs } from './reducer.js';
+import { getElapsedMs, hasRelaunchGap } from './reducer.js';
 import { createTrackStore } from './trackStore.js';
-import { ensureTracking, startWatchdog } from './watchdog.js';
+import { ensureTracking, startStorageAlerts, startWatchdog } from './watchdog.js';
 
 const AUTO_FINISH_MS = MAX_ACTIVITY_MS - MINUTE_MS;
 
 /** Records activities outside React. Commands and fix batches run one at a time. */
 export async function createRecorder(account) {
-  const { drivers, storage, locationTracker, profile, uploadQueue } = account;
+  const { drivers, storage, locationTracker, profile, uploadQueue, uiEvents } = account;
   const { clock, ids } = drivers;
   const judgedEvents = createEventEmitter();
   const finishedEvents = createEventEmitter();
@@ -63,8 +68,15 @@ export async function createRecorder(account) {
   async function finishActivity({ mode = getState().mode } = {}) {
     const { id, startedAt, timeZone, goalKm } = getState();
     const durationMs = getElapsedMs(getState(), clock.getTimeMs());
-    await trackStore.endRecording();
-    await enqueueActivity(uploadQueue, { id, mode, startedAt, timeZone, goalKm, durationMs });
+    const metadata = { id, mode, startedAt, timeZone, goalKm, durationMs };
+    await trackStore.flushWrites().catch(uiEvents.reportStorageFull);
+    try {
+      await trackStore.finishRecording(metadata);
+    } catch {
+      uiEvents.reportStorageFull();
+      throw new Refusal('storage-full');
+    }
+    await enqueueActivity(uploadQueue, metadata);
     recording.dispatch({ type: 'ended' });
     await Promise.all([finishedEvents.emit(id), locationTracker.stopTracking()]);
   }
@@ -79,7 +91,14 @@ export async function createRecorder(account) {
     getState().fixCount >= MAX_FIXES || clock.getTimeMs() - getState().startedAt > AUTO_FINISH_MS;
 
   async function addFixes(batch) {
-    const { startedAt, fixCount } = getState();
+    const { startedAt, fixCount, lastFixAt } = getState();
+    const firstNewFix = batch.find(({ t }) => t > lastFixAt);
+    if (firstNewFix && hasRelaunchGap(getState(), firstNewFix.t) && !hasReachedLimit()) {
+      // On screen, the user chooses whether to resume. A fix from hours later would extend the walk.
+      if (drivers.appState.isActive()) return;
+      await recording.updateIntervals({ type: 'tracking-restarted', at: firstNewFix.t });
+    }
+
     const fixes = recording
       .filterNewFixes(batch)
       .filter(({ t }) => t - startedAt <= AUTO_FINISH_MS)
@@ -98,10 +117,11 @@ export async function createRecorder(account) {
 
   registerActivityUploads(account, trackStore, scoredEvents.emit);
   const { finishedActivities, interruptedRecording } = await trackStore.recoverActivities();
-  for (const metadata of finishedActivities) await enqueueActivity(uploadQueue, metadata);
+  await enqueueRecoveredActivities(uploadQueue, trackStore, finishedActivities);
   if (interruptedRecording) recording.loadRecording(interruptedRecording);
   else locationTracker.stopTracking().catch(console.warn);
   startWatchdog(account, recording.store, wrapCommand(checkRecording));
+  startStorageAlerts(account, recording.store);
 
   return {
     store: recording.store,

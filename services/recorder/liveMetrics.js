@@ -1,10 +1,15 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { createLiveJudge } from '../../functions/game/movement.js';
+import { isTrusted, TOP_KMH } from '../../functions/game/movement/limits.js';
+import { withoutStrays } from '../../functions/game/movement/strays.js';
 import { distancePoints } from '../../functions/game/points.js';
 
 const MIN_VERTEX_SPACING_M = 6;
 // The route is split into polylines so that a new fix redraws only the last one.
 const MAX_POLYLINE_VERTICES = 150;
+// The movement rules need this many earlier fixes as context after a checkpoint is restored.
+const CONTEXT_FIX_COUNT = 600;
+const EMPTY_TOTALS = { validM: 0, totalM: 0, multiplierBonusM: 0 };
 
 export const EMPTY_METRICS = { validM: 0, totalM: 0, distancePoints: 0, warning: null, route: [] };
 
@@ -18,14 +23,27 @@ function appendToRoute(route, fix) {
   return [...route.slice(0, -1), [...polyline, fix]];
 }
 
-/** Computes provisional metrics incrementally, in constant time per fix. */
-export function createMetricsCalculator(mode, getMultiplierFactor) {
+/**
+ * Computes provisional metrics incrementally, in constant time per fix. To continue from a checkpoint
+ * without judging the whole track again, pass its `initialTotals` and the `initialFixes` it covers.
+ */
+export function createMetricsCalculator(
+  mode,
+  getMultiplierFactor,
+  { initialTotals = EMPTY_TOTALS, initialFixes = [] } = {},
+) {
   const liveJudge = createLiveJudge(mode);
-  let route = [];
-  let multiplierBonusM = 0;
+  const context = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
+  let route = withoutStrays(initialFixes.filter(isTrusted), TOP_KMH[mode]).reduce(
+    appendToRoute,
+    [],
+  );
+  let { multiplierBonusM } = initialTotals;
 
   return function calculateMetrics(fixes) {
-    const { validM, totalM, warning, latest: judgedFixes } = liveJudge.add(fixes);
+    const { warning, latest: judgedFixes, ...judged } = liveJudge.add(fixes);
+    const validM = Math.max(0, initialTotals.validM + judged.validM - context.validM);
+    const totalM = Math.max(0, initialTotals.totalM + judged.totalM - context.totalM);
     for (const fix of judgedFixes) {
       multiplierBonusM += fix.countedM * (getMultiplierFactor(fix) - 1);
       route = appendToRoute(route, fix);
@@ -33,6 +51,10 @@ export function createMetricsCalculator(mode, getMultiplierFactor) {
     // Distance that is reclassified as vehicle travel also loses its multiplier bonus.
     multiplierBonusM = Math.min(multiplierBonusM, validM);
     const points = distancePoints(mode, validM + Math.round(multiplierBonusM));
-    return { judgedFixes, metrics: { validM, totalM, distancePoints: points, warning, route } };
+    return {
+      judgedFixes,
+      totals: { validM, totalM, multiplierBonusM },
+      metrics: { validM, totalM, distancePoints: points, warning, route },
+    };
   };
 }

@@ -1,11 +1,13 @@
 import { createStore } from 'zustand/vanilla';
 
+import { MINUTE_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
 import { createMetricsCalculator, EMPTY_METRICS } from './liveMetrics.js';
 import { findSegmentIndex, IDLE_STATE, reduceRecorderState } from './reducer.js';
 
 const RECENT_FIX_COUNT = 300;
 const LOOKAHEAD_MS = 30_000;
+const CHECKPOINT_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** The in-memory state of the current recording, kept in sync with `trackStore`. */
 export function createRecording({ drivers, multipliers }, trackStore) {
@@ -14,6 +16,7 @@ export function createRecording({ drivers, multipliers }, trackStore) {
   let calculateMetrics;
   let seenTimestamps;
   let recentFixes;
+  let lastCheckpointAt;
 
   async function trackWrite(writePromise) {
     const didFail = await writePromise.then(
@@ -27,14 +30,20 @@ export function createRecording({ drivers, multipliers }, trackStore) {
     const { lastFixAt } = store.getState();
     const newerFixes = fixes.filter(({ t }) => t > lastFixAt);
     recentFixes = [...recentFixes.slice(-RECENT_FIX_COUNT), ...newerFixes];
-    const { judgedFixes, metrics } = calculateMetrics(newerFixes);
+    const { judgedFixes, totals, metrics } = calculateMetrics(
+      newerFixes.filter(({ t }) => t > lastCheckpointAt),
+    );
     dispatch({ type: 'fixes-added', fixes, metrics, isAppActive });
-    return judgedFixes;
+    return { judgedFixes, totals };
   }
 
-  /** `savedFixes` is defined only for a recording recovered after the process was killed. */
-  function loadRecording({ metadata, intervals, source, savedFixes }) {
-    calculateMetrics = createMetricsCalculator(metadata.mode, multipliers.getFactor);
+  /** `savedFixes` and `checkpoint` belong to a recording recovered after the process was killed. */
+  function loadRecording({ metadata, intervals, source, savedFixes, checkpoint }) {
+    lastCheckpointAt = checkpoint?.lastFixAt ?? 0;
+    calculateMetrics = createMetricsCalculator(metadata.mode, multipliers.getFactor, {
+      initialTotals: checkpoint?.totals,
+      initialFixes: savedFixes?.filter(({ t }) => t <= lastCheckpointAt),
+    });
     seenTimestamps = new Set(savedFixes?.map(({ t }) => t));
     recentFixes = [];
     const isInterrupted = savedFixes !== undefined;
@@ -64,7 +73,14 @@ export function createRecording({ drivers, multipliers }, trackStore) {
   /** Persists `fixes` and returns the fixes that the movement rules have now classified. */
   async function appendFixes(fixes) {
     await trackWrite(trackStore.appendFixes(fixes));
-    return applyFixes(fixes, drivers.appState.isActive());
+    const { judgedFixes, totals } = applyFixes(fixes, drivers.appState.isActive());
+
+    const { lastFixAt, isStorageFull } = store.getState();
+    if (!isStorageFull && lastFixAt - lastCheckpointAt >= CHECKPOINT_INTERVAL_MS) {
+      lastCheckpointAt = lastFixAt;
+      await trackWrite(trackStore.saveCheckpoint({ lastFixAt, totals }));
+    }
+    return judgedFixes;
   }
 
   function updateIntervals(event) {

@@ -1,5 +1,7 @@
 export const IDLE_STATE = { status: 'idle' };
 
+const MAX_RELAUNCH_GAP_MS = 60_000;
+
 // `intervals` lists the unpaused periods as { from, to }. A fix's `segment` is its interval's index.
 
 function closeLastInterval(intervals, closeTime) {
@@ -70,6 +72,12 @@ export function reduceRecorderState(state, event) {
 /** Returns -1 when `timeMs` is before the start or inside a pause. */
 export const findSegmentIndex = ({ intervals }, timeMs) =>
   intervals.findIndex(({ from, to = Infinity }) => timeMs >= from && timeMs <= to);
+
+/** True when an interrupted recording missed too much time to continue its segment at `timeMs`. */
+export function hasRelaunchGap({ status, isInterrupted, intervals, lastFixAt }, timeMs) {
+  const gapMs = timeMs - Math.max(lastFixAt, intervals.at(-1).from);
+  return isInterrupted && status === 'recording' && gapMs > MAX_RELAUNCH_GAP_MS;
+}
 
 /** Computed from timestamps, because Android suspends JavaScript timers in the background. */
 export function getElapsedMs({ intervals, isInterrupted, lastFixAt }, nowMs) {

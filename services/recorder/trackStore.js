@@ -1,4 +1,7 @@
+import pLimit from 'p-limit';
+
 import { decodeTrack, encodeTrack } from '../../functions/game/trackCodec.js';
+import { parseStoredJson, readJsonItems } from '../storedJson.js';
 
 // A batch rewrites only the last chunk, so the write cost per fix is constant.
 const FIXES_PER_CHUNK = 60;
@@ -18,25 +21,29 @@ function decodeChunk(encodedChunk) {
 }
 
 /**
- * Persists activities on the device. An activity with metadata that CURRENT_RECORDING_KEY does not
- * reference is finished. Finishing therefore only deletes a key, which succeeds on a full disk.
+ * Persists activities on the device. An activity is being recorded while CURRENT_RECORDING_KEY
+ * references it and its metadata has no `durationMs`. Every other activity is finished.
  */
 export function createTrackStore(storage) {
-  // Failed writes stay buffered and are retried with the next batch.
+  // Failed writes stay buffered and are retried by the next flush.
   const writeBuffer = new Map();
+  const runExclusive = pLimit(1);
+  let currentRecording;
   let openChunk;
 
-  async function flushWrites() {
-    for (const [key, value] of [...writeBuffer]) {
-      await storage.setItem(key, value);
-      writeBuffer.delete(key);
-    }
-  }
+  const flushWrites = () =>
+    runExclusive(async () => {
+      for (const [key, value] of [...writeBuffer]) {
+        await storage.setItem(key, value);
+        if (writeBuffer.get(key) === value) writeBuffer.delete(key);
+      }
+    });
 
-  async function removeKeys(keys) {
-    await storage.removeItems(keys);
-    for (const key of keys) writeBuffer.delete(key);
-  }
+  const removeKeys = (keys) =>
+    runExclusive(async () => {
+      await storage.removeItems(keys);
+      for (const key of keys) writeBuffer.delete(key);
+    });
 
   async function listChunkKeys(activityId) {
     const prefix = getChunkPrefix(activityId);
@@ -54,26 +61,32 @@ export function createTrackStore(storage) {
     return fixes.sort((a, b) => a.t - b.t);
   }
 
+  const saveMetadata = (metadata) =>
+    storage.setItem(METADATA_PREFIX + metadata.id, JSON.stringify(metadata));
+
   async function beginRecording(metadata, intervals) {
-    await storage.setItem(CURRENT_RECORDING_KEY, JSON.stringify({ id: metadata.id, intervals }));
-    await storage.setItem(METADATA_PREFIX + metadata.id, JSON.stringify(metadata));
+    currentRecording = { id: metadata.id };
+    await updateCurrentRecording({ intervals });
+    await saveMetadata(metadata);
     openChunk = { activityId: metadata.id, index: 0, fixes: [] };
   }
 
-  async function removeOrphanedChunks(activities) {
-    const hasActivity = (key) => activities.some(({ id }) => key.startsWith(getChunkPrefix(id)));
-    const chunkKeys = await storage.listKeys(TRACK_PREFIX);
-    await storage.removeItems(chunkKeys.filter((key) => !hasActivity(key)));
+  async function removeOrphanedChunks() {
+    const metadataKeys = await storage.listKeys(METADATA_PREFIX);
+    const prefixes = metadataKeys.map((key) => getChunkPrefix(key.slice(METADATA_PREFIX.length)));
+    const isOrphaned = (key) => !prefixes.some((prefix) => key.startsWith(prefix));
+    await storage.removeItems((await storage.listKeys(TRACK_PREFIX)).filter(isOrphaned));
   }
 
   /** Returns the metadata of `finishedActivities` and the `interruptedRecording`, if any. */
   async function recoverActivities() {
-    const current = JSON.parse(await storage.getItem(CURRENT_RECORDING_KEY));
-    const values = await storage.getItems(await storage.listKeys(METADATA_PREFIX));
-    const activities = values.map((value) => JSON.parse(value));
-    await removeOrphanedChunks(activities).catch(console.warn);
+    currentRecording = parseStoredJson(await storage.getItem(CURRENT_RECORDING_KEY));
+    const activities = await readJsonItems(storage, METADATA_PREFIX);
+    await removeOrphanedChunks().catch(console.warn);
 
-    const metadata = activities.find(({ id }) => id === current?.id);
+    const metadata = activities.find(
+      ({ id, durationMs }) => id === currentRecording?.id && durationMs === undefined,
+    );
     const finishedActivities = activities.filter((activity) => activity !== metadata);
     if (!metadata) return { finishedActivities };
 
@@ -82,14 +95,16 @@ export function createTrackStore(storage) {
     );
     openChunk = { activityId: metadata.id, index: Math.max(-1, ...chunkIndexes) + 1, fixes: [] };
     const savedFixes = await readTrack(metadata.id);
+    const { intervals, checkpoint } = currentRecording;
     return {
       finishedActivities,
-      interruptedRecording: { metadata, intervals: current.intervals, savedFixes },
+      interruptedRecording: { metadata, intervals, checkpoint, savedFixes },
     };
   }
 
-  function saveIntervals(intervals) {
-    writeBuffer.set(CURRENT_RECORDING_KEY, JSON.stringify({ id: openChunk.activityId, intervals }));
+  function updateCurrentRecording(fields) {
+    currentRecording = { ...currentRecording, ...fields };
+    writeBuffer.set(CURRENT_RECORDING_KEY, JSON.stringify(currentRecording));
     return flushWrites();
   }
 
@@ -119,10 +134,17 @@ export function createTrackStore(storage) {
 
   const endRecording = () => removeKeys([CURRENT_RECORDING_KEY]);
 
+  /** Either operation marks the activity as finished. The removal also succeeds on a full disk. */
+  const finishRecording = (finalMetadata) =>
+    saveMetadata(finalMetadata).then(() => endRecording().catch(console.warn), endRecording);
+
   return {
     beginRecording,
     endRecording,
-    saveIntervals,
+    finishRecording,
+    flushWrites,
+    saveIntervals: (intervals) => updateCurrentRecording({ intervals }),
+    saveCheckpoint: (checkpoint) => updateCurrentRecording({ checkpoint }),
     appendFixes,
     readTrack,
     recoverActivities,

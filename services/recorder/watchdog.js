@@ -1,3 +1,5 @@
+import { sentenceFor } from '../../functions/game/refusals/index.js';
+
 const CHECK_INTERVAL_MS = 5000;
 
 /** Restarts the location task if the OS stopped it, and notifies the user when that fails. */
@@ -18,6 +20,26 @@ export async function ensureTracking({ drivers, locationTracker }, recording) {
       route: { screen: 'Live' },
     });
   }
+}
+
+/** Shows one notification per activity when writes fail and no screen can display the notice. */
+export function startStorageAlerts({ drivers, addCleanup }, recorderStore) {
+  let notifiedActivityId = null;
+
+  function notifyIfStorageFull({ id, isStorageFull }) {
+    if (!isStorageFull || id === notifiedActivityId || drivers.appState.isActive()) return;
+    notifiedActivityId = id;
+    const notification = {
+      id: 'storage-full',
+      channel: 'recording',
+      title: 'Your route isn’t being saved',
+      body: sentenceFor('storage-full'),
+      route: { screen: 'Live' },
+    };
+    drivers.notifications.showNotification(notification).catch(console.warn);
+  }
+
+  addCleanup(recorderStore.subscribe(notifyIfStorageFull));
 }
 
 /** While recording, calls `checkRecording` periodically and on each return to the foreground. */

@@ -1,0 +1,147 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { boundsOf, moveBy } from '../../../functions/game/geo.js';
+import { HOUR_MS, MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
+import { CITY_CENTER, createWalk, publishTestCity } from '../../support/device.js';
+import {
+  getRecorderState,
+  launchDeviceInCity,
+  startRecording,
+} from '../../support/device/scenarios.js';
+
+const WINDOW_ID = 'window-1';
+
+const listShownIds = (device) => device.notifications.shown.map(({ id }) => id);
+const listScheduledIds = (device) => [...device.notifications.scheduled.keys()];
+
+async function saveWindow(device, id, fields) {
+  const window = { cityId: 'testwick', factor: 2, endsAt: fields.startsAt + WINDOW_MS, ...fields };
+  await device.database.setDocument(`multiplierWindows/${id}`, window);
+  await device.waitUntilIdle();
+}
+
+/** Returns a device with one window that opens in an hour. */
+async function launchWithWindow(options) {
+  const device = await launchDeviceInCity([], options);
+  const startsAt = device.clock.timeMs + HOUR_MS;
+  await saveWindow(device, WINDOW_ID, { startsAt });
+
+  async function openAndAnnounceWindow() {
+    await device.advanceTime(HOUR_MS);
+    await saveWindow(device, WINDOW_ID, { startsAt, announcedAt: startsAt });
+  }
+  return { device, startsAt, openAndAnnounceWindow };
+}
+
+async function setAlertsEnabled(device, multiplierAlerts) {
+  device.account.settings.setState({ multiplierAlerts });
+  await device.waitUntilIdle();
+}
+
+test('a future window is scheduled for its start time', async () => {
+  const { device, startsAt } = await launchWithWindow();
+
+  assert.equal(device.notifications.scheduled.get(WINDOW_ID).timeMs, startsAt);
+  assert.deepEqual(listShownIds(device), []);
+});
+
+test('the announcement does not repeat a delivered alert', async () => {
+  const { device, openAndAnnounceWindow } = await launchWithWindow();
+
+  await openAndAnnounceWindow();
+
+  assert.deepEqual(listShownIds(device), [WINDOW_ID]);
+});
+
+test('a launch does not repeat an alert delivered while the app was closed', async () => {
+  const { device, openAndAnnounceWindow } = await launchWithWindow();
+  device.killApp();
+  await openAndAnnounceWindow();
+
+  await device.launchApp();
+
+  assert.deepEqual(listShownIds(device), [WINDOW_ID]);
+});
+
+test('the announcement replaces an alarm that is late', async () => {
+  const device = await launchDeviceInCity([]);
+  const startsAt = device.clock.timeMs + HOUR_MS;
+  device.notifications.alarmDelayMs = 20 * MINUTE_MS;
+  await saveWindow(device, WINDOW_ID, { startsAt });
+
+  await device.advanceTime(HOUR_MS);
+  await saveWindow(device, WINDOW_ID, { startsAt, announcedAt: startsAt });
+
+  assert.deepEqual(listShownIds(device), [WINDOW_ID]);
+  assert.deepEqual(listScheduledIds(device), []);
+});
+
+test('leaving and re-entering the city does not repeat an alert', async () => {
+  const { device, openAndAnnounceWindow } = await launchWithWindow();
+  const otherCenter = moveBy(CITY_CENTER, 12_000, 90);
+  await publishTestCity(device, [], { id: 'other-city', bounds: boundsOf([otherCenter], 2000) });
+  await openAndAnnounceWindow();
+
+  await device.deliverFixes(createWalk(device, 0, otherCenter));
+  await device.deliverFixes(createWalk(device, 0, CITY_CENTER));
+
+  assert.deepEqual(listShownIds(device), [WINDOW_ID]);
+});
+
+test('disabling alerts cancels the scheduled notifications', async () => {
+  const { device, openAndAnnounceWindow } = await launchWithWindow();
+
+  await setAlertsEnabled(device, false);
+  await openAndAnnounceWindow();
+
+  assert.deepEqual(listShownIds(device), []);
+});
+
+test('enabling alerts again schedules the notifications again', async () => {
+  const { device } = await launchWithWindow();
+  await setAlertsEnabled(device, false);
+
+  await setAlertsEnabled(device, true);
+
+  assert.deepEqual(listScheduledIds(device), [WINDOW_ID]);
+});
+
+test('signing out cancels the scheduled notifications', async () => {
+  const { device } = await launchWithWindow();
+
+  await device.services.session.signOut();
+
+  assert.deepEqual(listScheduledIds(device), []);
+});
+
+test('notifications are scheduled only after the permission is granted', async () => {
+  const { device } = await launchWithWindow({ notificationPermission: 'denied' });
+  assert.deepEqual(listScheduledIds(device), []);
+
+  await device.services.notificationPermission.requestPermission();
+  await device.waitUntilIdle();
+
+  assert.deepEqual(listScheduledIds(device), [WINDOW_ID]);
+});
+
+test('only the 42 earliest windows are scheduled', async () => {
+  const device = await launchDeviceInCity([]);
+  const windowIds = Array.from({ length: 50 }, (_, index) => `window-${index}`);
+
+  for (const [index, id] of windowIds.entries())
+    await saveWindow(device, id, { startsAt: device.clock.timeMs + (index + 1) * HOUR_MS });
+
+  assert.deepEqual(new Set(listScheduledIds(device)), new Set(windowIds.slice(0, 42)));
+});
+
+test('a cached window multiplies provisional points after an offline launch', async () => {
+  const { device } = await launchWithWindow();
+  await device.setOnline(false);
+  await device.advanceTime(HOUR_MS);
+  await device.launchApp();
+
+  await startRecording(device, createWalk(device, 1020));
+
+  assert.equal(getRecorderState(device).distancePoints, 20);
+});
