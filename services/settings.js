@@ -5,7 +5,6 @@ const DEFAULT_SETTINGS = {
   arrivalAlerts: true,
   multiplierAlerts: true,
   voice: false,
-  hasSeenIntro: false,
   hasSeenPocketPrompt: false,
 };
 

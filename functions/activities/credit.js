@@ -2,6 +2,7 @@ import { judgeDiscoveries, settleDiscoveries } from '../discoveries/settle.js';
 import { badgesDue } from '../game/badges.js';
 import { partsOf, priceDistance } from '../game/distanceScore.js';
 import { levelFor, settledPoints } from '../game/levels.js';
+import { buildPointLines } from '../game/pointLines.js';
 import { factorAt } from '../game/points.js';
 import { CATEGORIES, GOAL_BONUS } from '../game/rules.js';
 import { dayMetres } from '../game/streak.js';
@@ -48,17 +49,6 @@ function awardBadges(call, tx, profile) {
   });
 }
 
-const linesOf = ({ earningM, points, boost }, discoveries, goals) => [
-  ...(earningM ? [{ kind: 'distance', metres: earningM, points: points - boost.points }] : []),
-  ...(boost.metres ? [{ kind: 'multiplier', ...boost }] : []),
-  ...discoveries.map(({ placeId, name, category, lat, lon, factor, points: earned }) => ({
-    kind: 'discovery',
-    ...{ placeId, name, category, lat, lon, factor },
-    points: earned,
-  })),
-  ...goals.map((date) => ({ kind: 'goal', date, points: GOAL_BONUS })),
-];
-
 /** Credits judged fixes to `profile`, which the caller saves, and gives the activity's figures. */
 export async function credit(call, tx, profile, { fixes, area, indexes }) {
   const { mode, timeZone } = call.input;
@@ -77,7 +67,7 @@ export async function credit(call, tx, profile, { fixes, area, indexes }) {
   diary.save(profile);
 
   const discoveries = judged.won.map(({ discovery }) => discovery);
-  const lines = linesOf(distance, discoveries, goals);
+  const lines = buildPointLines(distance, discoveries, goals);
   const factor = Math.max(1, ...lines.map((line) => line.factor ?? 1));
   updateStats(profile.stats, mode, { validM: distance.validM, discoveries, goals, factor });
   const levelBefore = profile.level;

@@ -19,8 +19,8 @@ function lineOf(fixes, stride) {
 /** The judged stretches as the summary shows them, each with a line to draw. */
 export function drawnStretches({ fixes, stretches }) {
   const stride = Math.ceil(fixes.length / MOST_POINTS);
-  return stretches
-    .toSorted((a, b) => b.metres - a.metres)
+  return [...stretches]
+    .sort((a, b) => b.metres - a.metres)
     .slice(0, MOST_STRETCHES)
     .sort((a, b) => a.from - b.from)
     .map(({ verdict, startT, endT, metres, from, to }) => ({

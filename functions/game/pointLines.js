@@ -1,0 +1,15 @@
+import { GOAL_BONUS } from './rules.js';
+
+/** Itemises an activity's points. `distance` is the result of priceDistance. */
+export function buildPointLines(distance, discoveries, goalDates) {
+  const { earningM, boost } = distance;
+  const lines = [];
+  if (earningM > 0)
+    lines.push({ kind: 'distance', metres: earningM, points: distance.points - boost.points });
+  if (boost.metres > 0) lines.push({ kind: 'multiplier', ...boost });
+  for (const { placeId, name, category, lat, lon, factor, points } of discoveries) {
+    lines.push({ kind: 'discovery', placeId, name, category, lat, lon, factor, points });
+  }
+  for (const date of goalDates) lines.push({ kind: 'goal', date, points: GOAL_BONUS });
+  return lines;
+}

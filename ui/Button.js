@@ -1,0 +1,64 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from './Icon.js';
+import { Spinner } from './Spinner.js';
+import { Text } from './Text.js';
+import { colors, radius, space, tint, TOUCH } from './theme.js';
+import { Touchable } from './Touchable.js';
+
+const VARIANTS = {
+  primary: { backgroundColor: colors.action, textColor: 'text' },
+  go: { backgroundColor: colors.go, textColor: 'ink' },
+  points: { backgroundColor: colors.points, textColor: 'ink' },
+  secondary: { backgroundColor: colors.raised, textColor: 'text' },
+  danger: { backgroundColor: tint(colors.danger), textColor: 'dangerText' },
+  link: { backgroundColor: colors.clear, textColor: 'link' },
+};
+
+/** `label` replaces `title` for screen readers. `onPress` is called with no arguments. */
+export function Button({
+  title,
+  label = title,
+  icon,
+  variant = 'primary',
+  isCompact,
+  isLoading,
+  disabled,
+  onPress,
+  style,
+}) {
+  const { backgroundColor, textColor } = VARIANTS[variant];
+  return (
+    <Touchable
+      label={label}
+      aria-busy={isLoading}
+      disabled={disabled || isLoading}
+      onPress={() => onPress()}
+      style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+    >
+      {isLoading ? (
+        <Spinner color={colors[textColor]} />
+      ) : (
+        icon && <Icon name={icon} color={colors[textColor]} />
+      )}
+      <Text variant="strong" color={textColor} isCentered style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.tight,
+    paddingHorizontal: space.pad,
+    paddingVertical: space.tight,
+    borderRadius: radius.control,
+  },
+  compact: { minHeight: TOUCH, paddingHorizontal: space.gap },
+  title: { flexShrink: 1 },
+});

@@ -1,0 +1,31 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Chip } from './Chip.js';
+import { categories, space } from './theme.js';
+
+/** A scrolling row of category chips. A `value` of null selects all categories. */
+export function CategoryFilter({ value, onChange }) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
+      <View role="radiogroup" aria-label="Kind of place" style={styles.row}>
+        <Chip role="radio" title="All" isSelected={value === null} onPress={() => onChange(null)} />
+        {Object.entries(categories).map(([category, { plural, icon, color }]) => (
+          <Chip
+            key={category}
+            role="radio"
+            title={plural}
+            icon={icon}
+            iconColor={color}
+            isSelected={value === category}
+            onPress={() => onChange(value === category ? null : category)}
+          />
+        ))}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  row: { flexDirection: 'row', gap: space.tight, paddingHorizontal: space.pad },
+});

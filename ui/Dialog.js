@@ -1,0 +1,79 @@
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Button } from './Button.js';
+import { Card } from './Card.js';
+import { IconTile } from './IconTile.js';
+import { Notice } from './Notice.js';
+import { Text } from './Text.js';
+import { colors, space } from './theme.js';
+
+/**
+ * A modal dialog, visible while mounted. `actions` are Button props. The dismiss button, omitted when
+ * `dismissTitle` is null, and the Android back button call `onDismiss`.
+ */
+export function Dialog({
+  icon,
+  iconColor,
+  title,
+  text,
+  errorText,
+  actions = [],
+  dismissTitle = 'Cancel',
+  onDismiss,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const safeAreaPadding = {
+    paddingTop: insets.top + space.pad,
+    paddingBottom: insets.bottom + space.pad,
+  };
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, safeAreaPadding]}
+        >
+          <Card style={styles.card}>
+            {icon && <IconTile icon={icon} color={iconColor} size={52} />}
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {text ? <Text color="muted">{text}</Text> : null}
+            {children}
+            <Notice tone="danger" text={errorText} />
+            <View style={styles.actions}>
+              {actions.map((action) => (
+                <Button key={action.title} {...action} />
+              ))}
+              {dismissTitle && (
+                <Button title={dismissTitle} variant="secondary" onPress={onDismiss} />
+              )}
+            </View>
+          </Card>
+        </ScrollView>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.pad,
+  },
+  card: { width: '100%', maxWidth: 400, padding: 20 },
+  actions: { gap: space.tight, marginTop: space.hair },
+});

@@ -1,0 +1,48 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from './Icon.js';
+import { IconTile } from './IconTile.js';
+import { Text } from './Text.js';
+import { colors, space } from './theme.js';
+import { Touchable } from './Touchable.js';
+
+/** A list item. With `onPress` it is a button and shows a chevron; `trailing` must then be static. */
+export function ListRow({
+  icon,
+  iconColor,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  onPress,
+  hasChevron = Boolean(onPress),
+  ...props
+}) {
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container onPress={onPress} style={styles.row} {...props}>
+      {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
+      <View style={styles.texts}>
+        <Text variant="strong">{title}</Text>
+        {subtitle ? (
+          <Text variant="caption" color="muted">
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {trailing}
+      {hasChevron && <Icon name="chevron-right" color={colors.muted} />}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    paddingVertical: space.tight,
+  },
+  texts: { flex: 1 },
+});

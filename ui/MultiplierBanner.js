@@ -1,0 +1,54 @@
+import { useCallback } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAccount } from '../services/hooks/context.js';
+import { useClock, useTimeMs } from '../services/hooks/time.js';
+import { formatStopwatch } from './format.js';
+import { Icon } from './Icon.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+import { colors, radius, space } from './theme.js';
+
+function Countdown({ endsAt }) {
+  const nowMs = useTimeMs();
+  return (
+    <Text variant="strong" color="ink" style={styles.countdown}>
+      {formatStopwatch(endsAt - nowMs)} left
+    </Text>
+  );
+}
+
+/** Renders only while a multiplier window is open at the user's position. */
+export function MultiplierBanner() {
+  const { multipliers, locationTracker } = useAccount();
+  const findOpenWindow = useCallback(
+    (timeMs) => {
+      const { position } = locationTracker.store.getState();
+      return position && multipliers.findWindow(position, timeMs);
+    },
+    [multipliers, locationTracker],
+  );
+  const openWindow = useClock(findOpenWindow);
+  if (!openWindow) return null;
+
+  return (
+    <Row accessible role="timer" gap={space.tight} style={styles.banner}>
+      <Icon name="bolt" color={colors.ink} />
+      <Text variant="strong" color="ink" style={styles.title}>
+        ×{openWindow.factor} points
+      </Text>
+      <Countdown endsAt={openWindow.endsAt} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    paddingHorizontal: space.gap,
+    paddingVertical: space.tight,
+    borderRadius: radius.control,
+    backgroundColor: colors.points,
+  },
+  title: { flex: 1 },
+  countdown: { fontVariant: ['tabular-nums'] },
+});

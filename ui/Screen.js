@@ -1,0 +1,82 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { IconButton } from './IconButton.js';
+import { Text } from './Text.js';
+import { colors, space } from './theme.js';
+
+function Header({ title, hasBackButton, headerRight }) {
+  const navigation = useContext(NavigationContext);
+  return (
+    <View style={[styles.header, hasBackButton && styles.headerWithBack]}>
+      {hasBackButton && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
+      <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+        {title}
+      </Text>
+      {headerRight}
+    </View>
+  );
+}
+
+/**
+ * The frame of a screen: safe area, header, keyboard avoidance, scrolling body and fixed `footer`.
+ * Pass `isScrollable={false}` when `children` is a FlatList.
+ */
+export function Screen({
+  title,
+  hasBackButton = true,
+  headerRight,
+  footer,
+  isScrollable = true,
+  contentStyle,
+  children,
+}) {
+  const insets = useSafeAreaInsets();
+  const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+
+  return (
+    <View style={[styles.screen, { paddingBottom: isInsideTabs ? 0 : insets.bottom }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
+        {title ? (
+          <Header title={title} hasBackButton={hasBackButton} headerRight={headerRight} />
+        ) : null}
+        {isScrollable ? (
+          <ScrollView
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={[styles.content, contentStyle]}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, contentStyle]}>{children}</View>
+        )}
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.screen },
+  fill: { flex: 1 },
+  header: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.hair,
+    paddingHorizontal: space.pad,
+  },
+  headerWithBack: { paddingLeft: space.hair },
+  content: { flexGrow: 1, gap: space.gap, padding: space.pad, paddingTop: space.hair },
+  footer: {
+    gap: space.tight,
+    paddingHorizontal: space.pad,
+    paddingVertical: space.gap,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from './Text.js';
+import { colors, radius, space, TOUCH } from './theme.js';
+import { Touchable } from './Touchable.js';
+
+/** `options` is a list of `{ value, title }`. */
+export function SegmentedControl({ label, options, value, onChange }) {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            label={option.title}
+            aria-checked={isSelected}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isSelected && styles.selected]}
+          >
+            <Text variant="label" color={isSelected ? 'text' : 'muted'} isCentered>
+              {option.title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 2,
+    borderRadius: radius.control + 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.bar,
+  },
+  segment: {
+    flexGrow: 1,
+    minHeight: TOUCH,
+    justifyContent: 'center',
+    paddingHorizontal: space.tight,
+    borderRadius: radius.control,
+  },
+  selected: { backgroundColor: colors.action },
+});

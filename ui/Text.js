@@ -1,0 +1,21 @@
+import { Text as NativeText, StyleSheet } from 'react-native';
+
+import { colors, type } from './theme.js';
+
+// Large variants scale less with the system font size, as the platforms' own text styles do.
+const MAX_FONT_SCALE = { hero: 1.2, display: 1.4, figure: 1.4, title: 1.5, section: 1.7 };
+
+/** `variant` is a key of `type` and `color` is a key of `colors` in ui/theme.js. */
+export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      style={[type[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+});

@@ -1,0 +1,38 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { boundsOf, distanceM } from '../../functions/game/geo.js';
+import { colors, radius } from '../theme.js';
+import { BaseMap } from './BaseMap.js';
+
+const MIN_MARGIN_M = 120;
+const MARGIN_FRACTION = 0.1;
+
+/** Bounds that contain `positions` with a margin proportional to their extent. */
+export function getPaddedBounds(positions) {
+  const { south, west, north, east } = boundsOf(positions);
+  const diagonalM = distanceM({ lat: south, lon: west }, { lat: north, lon: east });
+  return boundsOf(positions, Math.max(MIN_MARGIN_M, diagonalM * MARGIN_FRACTION));
+}
+
+/** A static map in a rounded card, fitted once to `positions`. */
+export function MiniMap({ positions, label, height = 200, children }) {
+  const bounds = useMemo(() => getPaddedBounds(positions), [positions]);
+  return (
+    <View accessible role="img" aria-label={label} style={[styles.frame, { height }]}>
+      <BaseMap initialBounds={bounds} isInteractive={false}>
+        {children}
+      </BaseMap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    overflow: 'hidden',
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderColor: colors.border,
+    pointerEvents: 'none',
+  },
+});
