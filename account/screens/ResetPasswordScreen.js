@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { resetForm } from '../../functions/game/inputs/signIn.js';
+import { useDrivers } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { FormField } from '../../ui/FormField.js';
+import { Notice } from '../../ui/Notice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { useSchemaForm } from '../../ui/useSchemaForm.js';
+
+export function ResetPasswordScreen({ navigation, route }) {
+  const { auth } = useDrivers();
+  const [recipient, setRecipient] = useState(null);
+
+  async function sendResetLink({ email }) {
+    await auth.sendPasswordReset(email);
+    setRecipient(email);
+  }
+  const form = useSchemaForm({
+    schema: resetForm,
+    defaultValues: { email: route.params.email },
+    onSubmit: sendResetLink,
+  });
+
+  return (
+    <Screen title="Reset password">
+      {recipient ? (
+        <EmptyState
+          icon="mark-email-read"
+          title="Check your inbox"
+          text={`If ${recipient} has an account, a link to choose a new password is on its way.`}
+          actionTitle="Back to sign in"
+          onAction={navigation.goBack}
+        />
+      ) : (
+        <Card>
+          <Text color="muted">We’ll e-mail you a link to choose a new password.</Text>
+          <FormField
+            control={form.control}
+            name="email"
+            label="E-mail"
+            inputMode="email"
+            autoComplete="email"
+            enterKeyHint="send"
+            onSubmitEditing={form.submitForm}
+          />
+          <Notice tone="danger" text={form.submitError} />
+          <Button title="Send the link" isLoading={form.isSubmitting} onPress={form.submitForm} />
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { signInForm, signUpForm } from '../../functions/game/inputs/signIn.js';
+import { useDrivers } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
+import { FormField } from '../../ui/FormField.js';
+import { Logo } from '../../ui/Logo.js';
+import { Notice } from '../../ui/Notice.js';
+import { Screen } from '../../ui/Screen.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
+import { Text } from '../../ui/Text.js';
+import { space } from '../../ui/theme.js';
+import { useSchemaForm } from '../../ui/useSchemaForm.js';
+
+const FORM_MODES = [
+  { value: 'sign-in', title: 'I have an account' },
+  { value: 'sign-up', title: 'I’m new here' },
+];
+
+export function SignInScreen({ navigation }) {
+  const { auth } = useDrivers();
+  const [formMode, setFormMode] = useState('sign-in');
+  const isSignUp = formMode === 'sign-up';
+  const authenticate = isSignUp ? auth.signUpWithEmail : auth.signInWithEmail;
+
+  const form = useSchemaForm({
+    schema: isSignUp ? signUpForm : signInForm,
+    defaultValues: { email: '', password: '' },
+    onSubmit: ({ email, password }) => authenticate(email, password),
+  });
+
+  function changeFormMode(nextMode) {
+    form.clearErrors();
+    setFormMode(nextMode);
+  }
+
+  return (
+    <Screen contentStyle={styles.content}>
+      <View style={styles.brand}>
+        <Logo size={72} />
+        <Text role="heading" variant="display">
+          Cobblehop
+        </Text>
+        <Text color="muted" isCentered>
+          Walk or ride to the city’s hidden places, and hear what they have to tell.
+        </Text>
+      </View>
+      <Card>
+        <SegmentedControl
+          label="Account"
+          options={FORM_MODES}
+          value={formMode}
+          onChange={changeFormMode}
+        />
+        <FormField
+          control={form.control}
+          name="email"
+          label="E-mail"
+          inputMode="email"
+          autoComplete="email"
+          enterKeyHint="next"
+          onSubmitEditing={() => form.setFocus('password')}
+        />
+        <FormField
+          control={form.control}
+          name="password"
+          label="Password"
+          hint={isSignUp ? 'At least 8 characters.' : null}
+          isPassword
+          autoComplete={isSignUp ? 'new-password' : 'current-password'}
+          enterKeyHint="done"
+          onSubmitEditing={form.submitForm}
+        />
+        <Notice tone="danger" text={form.submitError} />
+        <Button
+          title={isSignUp ? 'Create account' : 'Sign in'}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
+        {!isSignUp && (
+          <Button
+            title="Forgot your password?"
+            variant="link"
+            isCompact
+            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+          />
+        )}
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { justifyContent: 'center' },
+  brand: { alignItems: 'center', gap: space.tight, paddingVertical: space.pad },
+});

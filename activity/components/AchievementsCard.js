@@ -1,0 +1,49 @@
+import { StyleSheet } from 'react-native';
+
+import { BADGES } from '../../functions/game/badges.js';
+import { useUnits } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { formatBadgeRule } from '../../ui/formatBadgeRule.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { colors } from '../../ui/theme.js';
+
+/** The level, badges and daily goal that an activity completed, if any. */
+export function AchievementsCard({ activity }) {
+  const units = useUnits();
+  const badges = BADGES.filter(({ id }) => activity.newBadges.includes(id));
+  const hasMetGoal = activity.lines.some(({ kind }) => kind === 'goal');
+  if (!activity.newLevel && !hasMetGoal && badges.length === 0) return null;
+
+  return (
+    <Card title="Well done!" isList style={styles.card}>
+      {activity.newLevel ? (
+        <ListRow
+          icon="military-tech"
+          iconColor={colors.goText}
+          title={`You reached level ${activity.newLevel}`}
+        />
+      ) : null}
+      {hasMetGoal && (
+        <ListRow
+          icon="track-changes"
+          iconColor={colors.goText}
+          title="Daily goal met"
+          subtitle={`${units.formatDistance(activity.goalKm * 1000)} in a day`}
+        />
+      )}
+      {badges.map((badge) => (
+        <ListRow
+          key={badge.id}
+          icon={badge.icon}
+          iconColor={colors.goText}
+          title={`New badge: ${badge.title}`}
+          subtitle={formatBadgeRule(badge, units)}
+        />
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { borderColor: colors.go },
+});

@@ -1,0 +1,107 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { looksLikeRide } from '../../functions/game/movement.js';
+import { useAccount, useRecorder } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { ButtonRow } from '../../ui/ButtonRow.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { Notice } from '../../ui/Notice.js';
+import { colors, modes } from '../../ui/theme.js';
+
+export function LiveControls({ activityId, mode }) {
+  const navigation = useNavigation();
+  const { recorder, discoveries, uiEvents } = useAccount();
+  const isPaused = useRecorder((state) => state.status === 'paused' || state.isInterrupted);
+  const isInterrupted = useRecorder((state) => state.isInterrupted);
+  const [openDialog, setOpenDialog] = useState(null);
+  const { noun, icon } = modes[mode];
+  const closeDialog = () => setOpenDialog(null);
+
+  async function finishOrOfferRide() {
+    if (mode === 'walk' && looksLikeRide(await recorder.readTrack(activityId)))
+      setOpenDialog('score-as-ride');
+    else await recorder.finishActivity();
+  }
+  const finishMutation = useMutation({
+    mutationFn: finishOrOfferRide,
+    onError: () =>
+      uiEvents.showToast('That didn’t work. Your recording is safe, so try again.', 'danger'),
+  });
+
+  async function discardActivity() {
+    await recorder.discardActivity();
+    navigation.goBack();
+  }
+
+  // An activity with a discovery must be finished, because its upload settles the discovery.
+  const canDiscard = isPaused && discoveries.listForActivity(activityId).length === 0;
+
+  return (
+    <>
+      {isInterrupted && (
+        <Notice
+          icon="restore"
+          text={`Cobblehop was closed during this ${noun}. What you recorded is safe: resume it or finish it.`}
+        />
+      )}
+      <ButtonRow>
+        {isPaused ? (
+          <Button title="Resume" icon="play-arrow" variant="go" onPress={recorder.resumeActivity} />
+        ) : (
+          <Button title="Pause" icon="pause" variant="secondary" onPress={recorder.pauseActivity} />
+        )}
+        <Button
+          title="Finish"
+          icon="flag"
+          isLoading={finishMutation.isPending}
+          onPress={finishMutation.mutate}
+        />
+      </ButtonRow>
+      {canDiscard && (
+        <Button
+          title="Discard"
+          icon="delete-outline"
+          variant="danger"
+          isCompact
+          onPress={() => setOpenDialog('discard')}
+        />
+      )}
+
+      {openDialog === 'discard' && (
+        <Dialog
+          icon="delete-outline"
+          iconColor={colors.dangerText}
+          title={`Discard this ${noun}?`}
+          text="Its route is deleted and it earns no points. This can’t be undone."
+          actions={[{ title: `Discard ${noun}`, variant: 'danger', onPress: discardActivity }]}
+          dismissTitle="Keep it"
+          onDismiss={closeDialog}
+        />
+      )}
+      {openDialog === 'score-as-ride' && (
+        <Dialog
+          icon={modes.bike.icon}
+          title="Were you cycling?"
+          text="This was recorded as a walk, but most of it is too fast to count as one."
+          actions={[
+            {
+              title: 'Score it as a ride',
+              icon: modes.bike.icon,
+              onPress: () => recorder.finishActivity({ mode: 'bike' }),
+            },
+            {
+              title: 'Keep it as a walk',
+              icon,
+              variant: 'secondary',
+              onPress: recorder.finishActivity,
+            },
+          ]}
+          dismissTitle={null}
+          onDismiss={closeDialog}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,67 @@
+import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+
+import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { MINUTE_MS } from '../../functions/game/rules.js';
+import { useRecorder, useServices } from '../../services/hooks/context.js';
+import { useClock } from '../../services/hooks/time.js';
+import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
+import { Notice } from '../../ui/Notice.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+
+const RESTART_NOTICE_MS = 2 * MINUTE_MS;
+
+const WARNING_TEXTS = {
+  'weak-signal': 'Weak GPS signal. Distance counts again once it clears.',
+  'too-fast': 'You’re moving too fast for this to count.',
+  vehicle: 'Vehicle speed detected. This stretch won’t count.',
+  mocked: 'Your phone reports a simulated location, which doesn’t count.',
+};
+
+export function LiveNotices() {
+  const { locationTracker } = useServices();
+  const { warning, source, isStorageFull, restartedAt } = useRecorder(
+    useShallow((state) => ({
+      warning: state.warning,
+      source: state.source,
+      isStorageFull: state.isStorageFull,
+      restartedAt: state.restartedAt,
+    })),
+  );
+  const wasJustRestarted = useClock(
+    useCallback(
+      (timeMs) => Boolean(restartedAt) && timeMs - restartedAt < RESTART_NOTICE_MS,
+      [restartedAt],
+    ),
+  );
+
+  return (
+    <>
+      <MultiplierBanner />
+      {isStorageFull && <Notice tone="danger" text={sentenceFor('storage-full')} />}
+      {source === 'none' && (
+        <Notice
+          tone="danger"
+          text="Precise location is off, so nothing is being recorded."
+          actionTitle="Turn it on"
+          onPress={() => locationTracker.requestPermission('foreground')}
+        />
+      )}
+      <Notice tone="caution" text={WARNING_TEXTS[warning]} />
+      {wasJustRestarted && (
+        <Notice
+          tone="caution"
+          text="Your phone stopped the recording for a while. It’s running again, with a gap in the route."
+        />
+      )}
+      {source === 'foreground' && (
+        <Notice
+          text="Recording continues only while Cobblehop is open."
+          actionTitle="Allow it in the background"
+          onPress={() => locationTracker.requestPermission('background')}
+        />
+      )}
+      <OfflineNotice text="Offline. Everything is saved on your phone." />
+    </>
+  );
+}

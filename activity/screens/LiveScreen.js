@@ -1,0 +1,90 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useRecorder } from '../../services/hooks/context.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { BaseMap } from '../../ui/map/BaseMap.js';
+import { LocateButton } from '../../ui/map/LocateButton.js';
+import { MapOverlay } from '../../ui/map/MapOverlay.js';
+import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
+import { PositionMarker } from '../../ui/map/PositionMarker.js';
+import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
+import { colors, radius, space } from '../../ui/theme.js';
+import { LiveControls } from '../components/LiveControls.js';
+import { LiveNotices } from '../components/LiveNotices.js';
+import { LiveStats } from '../components/LiveStats.js';
+import { TargetBanner } from '../components/TargetBanner.js';
+import { LiveRouteLayer } from '../layers/LiveRouteLayer.js';
+import { TargetLayer } from '../layers/TargetLayer.js';
+
+const CAMERA_RADIUS_M = { walk: 220, bike: 450 };
+
+function LiveActivity({ activityId, mode, onMinimize }) {
+  const safeArea = useSafeAreaInsets();
+  const camera = useFollowCamera(CAMERA_RADIUS_M[mode]);
+  const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
+
+  return (
+    <MapOverlay
+      renderMap={(insets) => (
+        <BaseMap
+          ref={mapRef}
+          initialBounds={initialBounds}
+          insets={insets}
+          onUserPan={stopFollowing}
+        >
+          <LiveRouteLayer />
+          <PlacesLayer onClusterPress={showBounds} />
+          <TargetLayer />
+          <PositionMarker />
+        </BaseMap>
+      )}
+      header={<TargetBanner />}
+      notices={<LiveNotices />}
+      buttons={
+        <>
+          <IconButton
+            icon="close-fullscreen"
+            label="Minimise and keep recording"
+            isFloating
+            onPress={onMinimize}
+          />
+          <LocateButton camera={camera} />
+        </>
+      }
+      footer={
+        <View style={[styles.panel, { paddingBottom: safeArea.bottom + space.pad }]}>
+          <LiveStats />
+          <LiveControls activityId={activityId} mode={mode} />
+        </View>
+      }
+    />
+  );
+}
+
+export function LiveScreen({ navigation }) {
+  const activityId = useRecorder((state) => state.id);
+  const mode = useRecorder((state) => state.mode);
+  return activityId ? (
+    <LiveActivity
+      key={activityId}
+      activityId={activityId}
+      mode={mode}
+      onMinimize={navigation.goBack}
+    />
+  ) : null;
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    gap: space.gap,
+    padding: space.pad,
+    paddingTop: space.gap,
+    borderTopLeftRadius: radius.chip,
+    borderTopRightRadius: radius.chip,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

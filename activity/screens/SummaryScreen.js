@@ -1,0 +1,67 @@
+import { useEffect } from 'react';
+
+import { useAccount } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { formatDateTime } from '../../ui/format.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { modes } from '../../ui/theme.js';
+import { AchievementsCard } from '../components/AchievementsCard.js';
+import { PointLinesCard } from '../components/PointLinesCard.js';
+import { RouteMap } from '../components/RouteMap.js';
+import { ScoreCard } from '../components/ScoreCard.js';
+import { UncountedCard } from '../components/UncountedCard.js';
+import { useActivity } from '../hooks/useActivity.js';
+
+function SummaryContent({ activity, queueItem }) {
+  if (!activity)
+    return (
+      <EmptyState
+        icon="route"
+        title="Nothing to show"
+        text="This walk or ride isn’t in your history."
+      />
+    );
+  return (
+    <>
+      <ScoreCard activity={activity} queueItem={queueItem} />
+      <AchievementsCard activity={activity} />
+      <RouteMap key={activity.id} activity={activity} />
+      {!queueItem?.refusalReason && <PointLinesCard activity={activity} />}
+      <UncountedCard activity={activity} />
+    </>
+  );
+}
+
+export function SummaryScreen({ navigation, route }) {
+  const { activityId } = route.params;
+  const { uploadQueue } = useAccount();
+  const { query, queueItem } = useActivity(activityId);
+  const activity = query.data;
+
+  // The server has stored a rejected activity, so its queue item is obsolete once it was displayed.
+  const hasShownRejection = activity?.state === 'rejected' && Boolean(queueItem?.refusalReason);
+  useEffect(() => {
+    if (hasShownRejection) uploadQueue.removeItem(activityId).catch(console.warn);
+  }, [hasShownRejection, uploadQueue, activityId]);
+
+  return (
+    <Screen
+      title={activity ? `Your ${modes[activity.mode].noun}` : 'Summary'}
+      headerRight={
+        activity && (
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
+            {formatDateTime(activity.startedAt)}
+          </Text>
+        )
+      }
+      footer={<Button title="Done" onPress={navigation.goBack} />}
+    >
+      <QueryBoundary query={query}>
+        {() => <SummaryContent activity={activity} queueItem={queueItem} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}

@@ -1,0 +1,98 @@
+import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
+import { isPendingUpload } from '../../services/uploadQueue.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { formatDateTime } from '../../ui/format.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Spinner } from '../../ui/Spinner.js';
+import { colors, modes } from '../../ui/theme.js';
+
+function getItemIcon({ kind, payload }) {
+  if (kind === 'activity') return modes[payload.mode].icon;
+  return kind === 'discovery' ? 'place' : 'photo-camera';
+}
+
+function describePendingItem({ createdAt, lastFailureReason }) {
+  const hasSpecificReason = lastFailureReason && lastFailureReason !== 'unreachable';
+  return hasSpecificReason ? sentenceFor(lastFailureReason) : formatDateTime(createdAt);
+}
+
+export function UploadsScreen({ navigation }) {
+  const { uploadQueue } = useAccount();
+  const { items, sendingId } = useUploadQueue((state) => state);
+  const pendingItems = items.filter(isPendingUpload);
+  const refusedItems = items.filter((item) => !isPendingUpload(item));
+  const hasPendingItems = pendingItems.length > 0;
+
+  return (
+    <Screen
+      title="Uploads"
+      footer={
+        hasPendingItems && (
+          <Button
+            title="Try again now"
+            icon="sync"
+            isLoading={Boolean(sendingId)}
+            onPress={uploadQueue.retryAll}
+          />
+        )
+      }
+    >
+      {items.length === 0 && (
+        <EmptyState
+          icon="cloud-done"
+          iconColor={colors.goText}
+          title="Everything is uploaded"
+          text="Walks, discoveries and photos wait here when there’s no signal."
+        />
+      )}
+      {hasPendingItems && (
+        <OfflineNotice text="You’re offline. These are safe on your phone, and go up by themselves when you reconnect." />
+      )}
+      {hasPendingItems && (
+        <Card title="Waiting" isList>
+          {pendingItems.map((item) => (
+            <ListRow
+              key={item.id}
+              icon={getItemIcon(item)}
+              title={item.title}
+              subtitle={describePendingItem(item)}
+              trailing={item.id === sendingId && <Spinner label="Uploading" />}
+              onPress={
+                item.kind === 'activity'
+                  ? () => navigation.push('Summary', { activityId: item.id })
+                  : undefined
+              }
+            />
+          ))}
+        </Card>
+      )}
+      {refusedItems.length > 0 && (
+        <Card title="Didn’t count" isList>
+          {refusedItems.map((item) => (
+            <ListRow
+              key={item.id}
+              icon={getItemIcon(item)}
+              iconColor={colors.caution}
+              title={item.title}
+              subtitle={sentenceFor(item.refusalReason)}
+              trailing={
+                <IconButton
+                  icon="close"
+                  label={`Dismiss ${item.title}`}
+                  color={colors.muted}
+                  onPress={() => uploadQueue.removeItem(item.id)}
+                />
+              }
+            />
+          ))}
+        </Card>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+
+import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { useAlbumEntries, useUploadQueue } from '../../services/hooks/context.js';
+import { formatPoints } from '../../ui/format.js';
+import { Notice } from '../../ui/Notice.js';
+import { Tag } from '../../ui/Tag.js';
+import { Text } from '../../ui/Text.js';
+import { categories, space } from '../../ui/theme.js';
+
+function DiscoveryStatus({ placeId }) {
+  const albumEntry = useAlbumEntries()[placeId];
+  const refusalReason = useUploadQueue(
+    ({ items }) =>
+      items.find((item) => item.kind === 'discovery' && item.payload.placeId === placeId)
+        ?.refusalReason,
+  );
+
+  if (!albumEntry) {
+    const explanation = refusalReason ? sentenceFor(refusalReason) : 'Your summary says why.';
+    return (
+      <Notice
+        tone="caution"
+        text={`This discovery wasn’t confirmed. ${explanation}`}
+        style={styles.notice}
+      />
+    );
+  }
+  if (albumEntry.isPending) return <Tag title="Awaiting confirmation" icon="schedule" />;
+  return <Text variant="figure" color="points">{`+${formatPoints(albumEntry.points)}`}</Text>;
+}
+
+export function RevealHeading({ entry }) {
+  return (
+    <View style={styles.heading}>
+      <Text variant="label" color="points" isCentered>
+        You discovered a {categories[entry.category].label.toLowerCase()}
+      </Text>
+      <Text role="heading" variant="display" isCentered style={styles.name}>
+        {entry.name}
+      </Text>
+      <View aria-live="polite" style={styles.status}>
+        <DiscoveryStatus placeId={entry.placeId} />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.tight, marginBottom: space.tight },
+  name: { alignSelf: 'stretch' },
+  status: { minHeight: 32, alignItems: 'center', justifyContent: 'center' },
+  notice: { alignSelf: 'stretch' },
+});

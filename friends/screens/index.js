@@ -1,0 +1,3 @@
+export const friendsTabScreens = {};
+
+export const friendsRootScreens = {};

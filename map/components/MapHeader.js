@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+
+import { streakOn } from '../../functions/game/streak.js';
+import { useProfile } from '../../services/hooks/context.js';
+import { useToday } from '../../services/hooks/time.js';
+import { formatPoints } from '../../ui/format.js';
+import { Icon } from '../../ui/Icon.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radius, space, TOUCH } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
+
+function Counter({ icon, iconColor, text }) {
+  return (
+    <Row gap={space.hair}>
+      <Icon name={icon} size={18} color={iconColor} />
+      <Text variant="label" maxFontSizeMultiplier={1.5}>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+export function MapHeader() {
+  const navigation = useNavigation();
+  const profile = useProfile();
+  const streakDays = streakOn(profile, useToday());
+
+  return (
+    <Row isSpread gap={space.hair} style={styles.header}>
+      <Touchable onPress={() => navigation.navigate('ProgressTab')} style={styles.counters}>
+        <Counter icon="stars" iconColor={colors.points} text={formatPoints(profile.totalPoints)} />
+        <Counter
+          icon="local-fire-department"
+          iconColor={streakDays > 0 ? colors.caution : colors.muted}
+          text={`${streakDays}-day streak`}
+        />
+      </Touchable>
+      <IconButton
+        icon="settings"
+        label="Settings"
+        isFloating
+        onPress={() => navigation.navigate('Settings')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.pad, marginBottom: space.hair, pointerEvents: 'box-none' },
+  counters: {
+    minHeight: TOUCH,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    columnGap: 10,
+    paddingHorizontal: space.gap,
+    paddingVertical: 2,
+    borderRadius: radius.chip + 2,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+});

@@ -1,0 +1,82 @@
+import { useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { boundsOf } from '../../functions/game/geo.js';
+import { useServices } from '../../services/hooks/context.js';
+import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
+import { CategoryFilter } from '../../ui/CategoryFilter.js';
+import { BaseMap } from '../../ui/map/BaseMap.js';
+import { LocateButton } from '../../ui/map/LocateButton.js';
+import { MapOverlay } from '../../ui/map/MapOverlay.js';
+import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
+import { PositionMarker } from '../../ui/map/PositionMarker.js';
+import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
+import { MapHeader } from '../components/MapHeader.js';
+import { MapNotices } from '../components/MapNotices.js';
+import { PlaceSheet } from '../components/PlaceSheet.js';
+import { StartBar } from '../components/StartBar.js';
+import { StartPromptDialog } from '../components/StartPromptDialog.js';
+import { useActivityStarter } from '../hooks/useActivityStarter.js';
+
+const STREET_VIEW_RADIUS_M = 380;
+const CITY_VIEW_RADIUS_M = 900;
+
+export function MapScreen({ route }) {
+  const { locationTracker } = useServices();
+  const hasPosition = useStore(locationTracker.store, (state) => Boolean(state.position));
+  const cityCenter = useCurrentCity()?.centre;
+  const camera = useFollowCamera(STREET_VIEW_RADIUS_M);
+  const starter = useActivityStarter();
+  const [category, setCategory] = useState(null);
+  const [selectedPlace, setSelectedPlace] = useState(null);
+  const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
+  const requestedCenter = route.params?.center;
+
+  useEffect(() => {
+    if (!hasPosition && cityCenter)
+      mapRef.current?.fitBounds(boundsOf([cityCenter], CITY_VIEW_RADIUS_M));
+  }, [hasPosition, cityCenter, mapRef]);
+
+  useEffect(() => {
+    if (requestedCenter) showBounds(boundsOf([requestedCenter], CITY_VIEW_RADIUS_M));
+  }, [requestedCenter, showBounds]);
+
+  return (
+    <>
+      <MapOverlay
+        renderMap={(insets) => (
+          <BaseMap
+            ref={mapRef}
+            initialBounds={initialBounds}
+            insets={insets}
+            onUserPan={stopFollowing}
+          >
+            <PlacesLayer
+              category={category}
+              onPlacePress={setSelectedPlace}
+              onClusterPress={showBounds}
+            />
+            <PositionMarker />
+          </BaseMap>
+        )}
+        header={
+          <>
+            <MapHeader />
+            <CategoryFilter value={category} onChange={setCategory} />
+          </>
+        }
+        notices={<MapNotices />}
+        buttons={<LocateButton camera={camera} />}
+        footer={<StartBar onStart={starter.startActivity} />}
+      />
+      {selectedPlace && (
+        <PlaceSheet
+          key={selectedPlace.id}
+          place={selectedPlace}
+          onDismiss={() => setSelectedPlace(null)}
+        />
+      )}
+      <StartPromptDialog starter={starter} />
+    </>
+  );
+}

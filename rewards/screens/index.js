@@ -1,0 +1,4 @@
+export const rewardsTabScreens = {};
+
+/** Available with and without an account. */
+export const partnerScreens = {};

@@ -1,0 +1,62 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, useState } from 'react';
+import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { iconFont } from '../ui/Icon.js';
+import { colors } from '../ui/theme.js';
+import { CrashScreen } from './CrashScreen.js';
+import { LaunchScreen } from './LaunchScreen.js';
+import { RootNavigator } from './RootNavigator.js';
+import { ServiceProviders } from './ServiceProviders.js';
+import { ToastHost } from './ToastHost.js';
+
+const FONTS = {
+  Inter_400Regular,
+  Inter_600SemiBold,
+  Inter_700Bold,
+  Inter_800ExtraBold,
+  ...iconFont,
+};
+
+function AppContent({ servicesPromise }) {
+  const { showBoundary } = useErrorBoundary();
+  const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [services, setServices] = useState(null);
+
+  useEffect(() => {
+    servicesPromise.then(setServices, showBoundary);
+  }, [servicesPromise, showBoundary]);
+
+  if (!services || !(areFontsLoaded || fontError)) return <LaunchScreen />;
+  return (
+    <ServiceProviders services={services}>
+      <RootNavigator />
+      <ToastHost />
+    </ServiceProviders>
+  );
+}
+
+export function AppRoot({ servicesPromise }) {
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <StatusBar style="light" />
+        <ErrorBoundary FallbackComponent={CrashScreen}>
+          <AppContent servicesPromise={servicesPromise} />
+        </ErrorBoundary>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.screen },
+});

@@ -1,0 +1,30 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { EmptyState } from '../ui/EmptyState.js';
+import { Screen } from '../ui/Screen.js';
+import { colors } from '../ui/theme.js';
+
+export function CrashScreen({ resetErrorBoundary }) {
+  const navigation = useContext(NavigationContext);
+  const canGoBack = navigation?.getState().index > 0;
+
+  return (
+    <Screen>
+      <EmptyState
+        icon="construction"
+        iconColor={colors.caution}
+        title="This screen stumbled"
+        text="Your walks are safe, and a recording carries on in the meantime."
+        actionTitle={canGoBack ? 'Go back' : 'Try again'}
+        onAction={canGoBack ? navigation.goBack : resetErrorBoundary}
+      />
+    </Screen>
+  );
+}
+
+/** A navigator's `screenLayout` that confines a render error to its own screen. */
+export const wrapInErrorBoundary = ({ children }) => (
+  <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+);

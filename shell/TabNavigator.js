@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { albumTabScreens } from '../album/screens/index.js';
+import { friendsTabScreens } from '../friends/screens/index.js';
+import { mapTabScreens } from '../map/screens/index.js';
+import { progressTabScreens } from '../progress/screens/index.js';
+import { rewardsTabScreens } from '../rewards/screens/index.js';
+import { Icon } from '../ui/Icon.js';
+import { colors, fonts } from '../ui/theme.js';
+import { StackNavigator } from './StackNavigator.js';
+
+const Tab = createBottomTabNavigator();
+const TAB_BAR_HEIGHT = 58;
+
+const TABS = [
+  { name: 'MapTab', title: 'Map', icon: 'map', screens: mapTabScreens },
+  { name: 'AlbumTab', title: 'Album', icon: 'photo-library', screens: albumTabScreens },
+  { name: 'ProgressTab', title: 'Progress', icon: 'insights', screens: progressTabScreens },
+  { name: 'RewardsTab', title: 'Rewards', icon: 'redeem', screens: rewardsTabScreens },
+  { name: 'FriendsTab', title: 'Friends', icon: 'group', screens: friendsTabScreens },
+].filter(({ screens }) => Object.keys(screens).length > 0);
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  const screenOptions = {
+    headerShown: false,
+    tabBarActiveTintColor: colors.link,
+    tabBarInactiveTintColor: colors.muted,
+    tabBarAllowFontScaling: false,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      {TABS.map(({ name, title, icon, screens }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+          }}
+        >
+          {() => <StackNavigator screens={screens} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: fonts.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
+});
