@@ -1,0 +1,41 @@
+import { DeviceSelect, Section } from './controls.js';
+
+const PERMISSION_OPTIONS = { Allowed: 'granted', 'Not asked yet': 'denied', Refused: 'blocked' };
+
+const DEVICE_FIELDS = [
+  { field: 'isOnline', label: 'Network', options: { Online: true, 'Airplane mode': false } },
+  { field: 'isAppActive', label: 'App', options: { 'On screen': true, 'In a pocket': false } },
+  { field: 'accuracyM', label: 'GPS signal', options: { Good: 5, Weak: 60 } },
+  {
+    field: 'isPrecise',
+    label: 'Location accuracy',
+    options: { Precise: true, Approximate: false },
+  },
+  { field: 'locationPermission', label: 'Location permission', options: PERMISSION_OPTIONS },
+  { field: 'backgroundPermission', label: 'Background permission', options: PERMISSION_OPTIONS },
+  {
+    field: 'notificationPermission',
+    label: 'Notification permission',
+    options: PERMISSION_OPTIONS,
+  },
+  { field: 'cameraPermission', label: 'Camera permission', options: PERMISSION_OPTIONS },
+  {
+    field: 'promptResponse',
+    label: 'Answer to system prompts',
+    options: { Allow: 'granted', Refuse: 'blocked' },
+  },
+];
+
+export function DeviceSection({ device, drivers }) {
+  return (
+    <Section title="Phone">
+      {DEVICE_FIELDS.map((props) => (
+        <DeviceSelect key={props.field} device={device} {...props} />
+      ))}
+      <form action={(formData) => drivers.camera.presentQrCode(formData.get('text'))}>
+        <input name="text" aria-label="QR content" placeholder="QR content" required />
+        <button>Show to camera</button>
+      </form>
+    </Section>
+  );
+}

@@ -1,0 +1,81 @@
+import { distanceM } from '../../functions/game/geo.js';
+import { parseGpxSteps } from './gpx.js';
+import { sampleLegs } from './legs.js';
+
+const TRAVEL_KMH = { walk: 5, bike: 17 };
+const MAX_ROUTE_JOIN_M = 2000;
+
+/** Drives the GPS simulator in step with the app's recorder. */
+export function createRoutePlayer({ gps, device, routes, session }) {
+  const getRecorder = () => session.store.getState().account?.recorder;
+  const getActiveMode = () => getRecorder()?.store.getState().mode;
+
+  /** Continues a sample route from its nearest point. Sample routes are closed loops. */
+  function joinRoute({ mode, legs }) {
+    const position = gps.getPosition();
+    const steps = sampleLegs(legs[0].path[0], legs);
+    const distances = steps.map((step) => distanceM(step, position));
+    const nearestM = Math.min(...distances);
+    if (nearestM > MAX_ROUTE_JOIN_M) return;
+    const joinIndex = distances.findIndex((metres) => metres <= nearestM + 5);
+    const approachSteps = sampleLegs(position, [
+      { path: [steps[joinIndex]], kmh: TRAVEL_KMH[mode] },
+    ]);
+    gps.playSteps([...approachSteps, ...steps.slice(joinIndex)]);
+  }
+
+  function connectToAccount({ recorder, discoveries }) {
+    function updateSuspension() {
+      const { status, isInterrupted } = recorder.store.getState();
+      const isRevealOpen =
+        device.getState().isAppActive && discoveries.store.getState().unseenEntries.length > 0;
+      gps.playbackStore.setState({
+        isSuspended: status === 'paused' || Boolean(isInterrupted) || isRevealOpen,
+      });
+    }
+
+    function updatePlayback(state, previousState) {
+      const hasStarted =
+        previousState.status === 'idle' || (previousState.isInterrupted && !state.isInterrupted);
+      if (state.status === 'idle') gps.playSteps([]);
+      else if (hasStarted && device.getState().isAutoplayEnabled) joinRoute(routes[state.mode]);
+    }
+
+    recorder.store.subscribe(updatePlayback);
+    recorder.store.subscribe(updateSuspension);
+    discoveries.store.subscribe(updateSuspension);
+  }
+
+  session.store.subscribe(({ account }, previousState) => {
+    if (account && account !== previousState.account) connectToAccount(account);
+  });
+  if (getRecorder()) connectToAccount(session.store.getState().account);
+
+  return {
+    /** Moves at the activity's speed while recording, and teleports otherwise. */
+    travelTo(position) {
+      const mode = getActiveMode();
+      if (mode)
+        gps.playSteps(sampleLegs(gps.getPosition(), [{ path: [position], kmh: TRAVEL_KMH[mode] }]));
+      else gps.teleportTo(position);
+    },
+
+    /** Starts an activity in the route's mode if none is running. */
+    async playRoute({ mode, legs }) {
+      if (!getActiveMode()) gps.teleportTo(legs[0].path[0]);
+      await getRecorder()?.startActivity(mode);
+      gps.playSteps(sampleLegs(gps.getPosition(), legs));
+    },
+
+    async playGpx(gpxText, mode) {
+      const { start, steps } = parseGpxSteps(gpxText, TRAVEL_KMH[mode]);
+      if (getActiveMode())
+        throw new Error('Finish the current activity before replaying a GPX file.');
+      gps.teleportTo(start);
+      await getRecorder()?.startActivity(mode);
+      gps.playSteps(steps);
+    },
+
+    fastForwardLegs: (legs) => gps.fastForwardSteps(sampleLegs(gps.getPosition(), legs)),
+  };
+}

@@ -1,0 +1,35 @@
+import { ids } from '../../drivers/ids.js';
+import { storage } from '../../drivers/storage.js';
+import { createCameraStandIn } from './camera.js';
+import { files } from './files.js';
+import { createEmulatorDrivers } from './firebase.js';
+import { createImagesStandIn } from './images.js';
+import { createCompassStandIn, createLocationStandIn } from './location.js';
+import { createMapStandIn } from './map/index.js';
+import { createNotificationsStandIn } from './notifications.js';
+import { createHapticsStandIn, createSharingStandIn, createSpeechStandIn } from './outputs.js';
+import { createSocialAuthStandIn } from './socialAuth.js';
+import { createAppStateStandIn, createNetworkStandIn } from './system.js';
+import { createWatchStandIn } from './watch.js';
+
+/** Implements drivers/README.md for a browser. `simulator` is `{ world, device, clock, gps, outputLog }`. */
+export const createStandInDrivers = (simulator) => ({
+  ...createEmulatorDrivers(simulator),
+  clock: simulator.clock,
+  ids,
+  storage,
+  files,
+  appState: createAppStateStandIn(simulator),
+  camera: createCameraStandIn(simulator),
+  compass: createCompassStandIn(simulator),
+  haptics: createHapticsStandIn(simulator),
+  images: createImagesStandIn(simulator),
+  location: createLocationStandIn(simulator),
+  map: createMapStandIn(simulator),
+  network: createNetworkStandIn(simulator),
+  notifications: createNotificationsStandIn(simulator),
+  sharing: createSharingStandIn(simulator),
+  socialAuth: createSocialAuthStandIn(simulator),
+  speech: createSpeechStandIn(simulator),
+  watch: createWatchStandIn(simulator),
+});

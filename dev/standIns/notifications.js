@@ -1,0 +1,55 @@
+import { createEventEmitter } from '../../services/eventEmitter.js';
+import { createLocalStore } from '../localStore.js';
+import { answerPermissionPrompt } from '../simulator/device.js';
+
+export function createNotificationsStandIn({ device, clock, outputLog }) {
+  const store = createLocalStore('notifications', { scheduled: [] });
+  const openEvents = createEventEmitter();
+  const getScheduled = () => store.getState().scheduled;
+
+  async function showNotification(notification) {
+    if (device.getState().notificationPermission !== 'granted') return;
+    outputLog.addEntry({
+      ...notification,
+      kind: 'notification',
+      text: `${notification.title}: ${notification.body}`,
+    });
+  }
+
+  async function cancelNotification(id) {
+    store.setState({ scheduled: getScheduled().filter((notification) => notification.id !== id) });
+  }
+
+  function deliverDueNotifications() {
+    for (const notification of getScheduled().filter(({ timeMs }) => timeMs <= clock.getTimeMs())) {
+      cancelNotification(notification.id);
+      showNotification(notification);
+    }
+  }
+  setInterval(deliverDueNotifications, 500);
+
+  return {
+    showNotification,
+    cancelNotification,
+    getPermission: async () => device.getState().notificationPermission,
+    requestPermission: async () => answerPermissionPrompt(device, 'notificationPermission'),
+    async scheduleNotification(notification, timeMs) {
+      await cancelNotification(notification.id);
+      store.setState({ scheduled: [...getScheduled(), { ...notification, timeMs }] });
+    },
+    listScheduledIds: async (channel) =>
+      getScheduled()
+        .filter((notification) => notification.channel === channel)
+        .map(({ id }) => id),
+    onNotificationOpen: openEvents.subscribe,
+    hasExactAlarmSetting: true,
+    openExactAlarmSettings: async () =>
+      outputLog.addEntry({ kind: 'system', text: 'Opened the exact alarm setting' }),
+
+    /** Simulates a tap on a delivered notification. */
+    tapNotification({ route }) {
+      device.setState({ isAppActive: true });
+      return openEvents.emit(route);
+    },
+  };
+}

@@ -1,0 +1,19 @@
+export const createHapticsStandIn = ({ outputLog }) => ({
+  playFeedback: async (pattern) => outputLog.addEntry({ kind: 'haptic', text: pattern }),
+});
+
+export const createSpeechStandIn = ({ outputLog }) => ({
+  speakText: async (text, options) =>
+    outputLog.addEntry({ kind: 'speech', text, language: options?.language }),
+  stopSpeech: async () => outputLog.addEntry({ kind: 'system', text: 'Stopped speech' }),
+});
+
+export const createSharingStandIn = ({ outputLog }) => ({
+  copyText: async (text) => outputLog.addEntry({ kind: 'clipboard', text }),
+  shareText: async (text) => outputLog.addEntry({ kind: 'share', text }),
+  async shareFile({ fileName, mimeType, text }) {
+    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: fileName }).click();
+    URL.revokeObjectURL(href);
+  },
+});

@@ -1,0 +1,29 @@
+import { subscribeToKey } from '../localStore.js';
+
+// On a phone these change in the system settings, and the app then returns to the foreground.
+const APP_STATE_KEYS = [
+  'isAppActive',
+  'locationPermission',
+  'backgroundPermission',
+  'notificationPermission',
+  'isPrecise',
+];
+
+export const createAppStateStandIn = ({ device, outputLog }) => ({
+  isActive: () => device.getState().isAppActive,
+  onActiveChange: (listener) =>
+    device.subscribe((state, previousState) => {
+      if (APP_STATE_KEYS.some((key) => state[key] !== previousState[key]))
+        listener(state.isAppActive);
+    }),
+  openSystemSettings: async () =>
+    outputLog.addEntry({ kind: 'system', text: 'Opened the system settings' }),
+  openUrl: async (url) => outputLog.addEntry({ kind: 'system', text: `Opened ${url}` }),
+});
+
+export const createNetworkStandIn = ({ device }) => ({
+  onOnlineChange(listener) {
+    listener(device.getState().isOnline);
+    return subscribeToKey(device, 'isOnline', listener);
+  },
+});

@@ -1,0 +1,58 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { createCredentials, createUser, openApp } from '../support/browser.js';
+
+test('acceptance 1: a first sign-in shows the Map with 0 points and a 0-day streak', async (t) => {
+  const app = await openApp(t);
+  const { email, password } = createCredentials();
+  await app.waitForRole('button', 'Sign in');
+  await app.checkScreen('sign-in');
+  await app.getByRole('radio', 'I’m new here').click();
+  await app.fillField('E-mail', email);
+  await app.fillField('Password', password);
+  await app.pressButton('Create account');
+  await app.fillField('Display name', '散歩する人');
+  await app.checkScreen('choose name');
+  await app.pressButton('Start exploring');
+
+  await app.waitForText('0 points');
+  await app.waitForText('0-day streak');
+  await app.waitForRole('button', 'Undiscovered museum');
+  await app.checkScreen('map');
+});
+
+test('a wrong password shows an error and keeps the typed values', async (t) => {
+  const user = await createUser();
+  const app = await openApp(t);
+  await app.fillField('E-mail', user.email);
+  await app.fillField('Password', 'not the password');
+  await app.pressButton('Sign in');
+
+  await app.waitForText('That e-mail address and password don’t match.');
+  assert.equal(await app.getByRole('textbox', 'E-mail').inputValue(), user.email);
+  await app.checkScreen('sign-in error');
+});
+
+test('the sign-in survives a restart', async (t) => {
+  const app = await openApp(t, { user: await createUser() });
+  await app.restartApp();
+
+  await app.waitForRole('button', 'Walk');
+  assert.equal(await app.getByRole('button', 'Sign in').count(), 0);
+});
+
+test('a password reset link sets a password that signs in', async (t) => {
+  const user = await createUser();
+  const app = await openApp(t, { hasPanel: true });
+  await app.fillField('E-mail', user.email);
+  await app.pressButton('Forgot your password?');
+  await app.pressButton('Send the link');
+  await app.pressButton('Back to sign in');
+  await app.fillField('New password', 'a brand new one');
+  await app.pressButton('Open the reset link');
+  await app.waitForText(/was changed/);
+
+  await app.signIn({ email: user.email, password: 'a brand new one' });
+  await app.waitForText('0 points');
+});
