@@ -3,7 +3,7 @@ import Flatbush from 'flatbush';
 import { boundsOf, distanceM, fromPair, rulerAt, toPair } from './geo.js';
 import { DISCOVERY_RADIUS_M } from './rules.js';
 
-function isInside(outline, { lat, lon }) {
+export function isInside(outline, { lat, lon }) {
   let inside = false;
   for (const ring of outline) {
     ring.forEach((a, i) => {
