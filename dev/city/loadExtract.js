@@ -39,9 +39,9 @@ export async function loadExtract(file, options = {}) {
     timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
     cacheDirectory = CACHE_DIRECTORY,
   } = options;
-  const cityOptions = parseCityOptions({ name, timeZone });
   const { bounds, places } = await placesFromFile(file, { recall: () => DEMO_EDITS });
   if (places.length === 0) throw new InputError(`${file} contains no places.`);
+  const cityOptions = parseCityOptions({ name, timeZone });
 
   const backdrop = await loadBackdrop(file, cacheDirectory);
   return {
