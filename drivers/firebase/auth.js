@@ -33,6 +33,13 @@ function throwAsRefusal(error) {
   throw new Refusal(REASON_BY_ERROR_CODE[error.code] ?? 'sign-in-failed', { authCode: error.code });
 }
 
+// For a provider, this code means a rejected token, not a wrong e-mail address or password.
+function throwAsProviderRefusal(error) {
+  if (error.code === 'auth/invalid-credential')
+    throw new Refusal('sign-in-failed', { authCode: error.code });
+  throwAsRefusal(error);
+}
+
 const toFirebaseCredential = ({ providerId, idToken, rawNonce }) =>
   new OAuthProvider(providerId).credential({ idToken, rawNonce });
 
@@ -53,7 +60,7 @@ export function createAuthDriver(auth) {
     signUpWithEmail: (email, password) =>
       createUserWithEmailAndPassword(auth, email, password).catch(throwAsRefusal),
     signInWithProvider: (credential) =>
-      signInWithCredential(auth, toFirebaseCredential(credential)).catch(throwAsRefusal),
+      signInWithCredential(auth, toFirebaseCredential(credential)).catch(throwAsProviderRefusal),
     reauthenticateWithPassword: (password) =>
       reauthenticate(EmailAuthProvider.credential(auth.currentUser.email, password)),
     reauthenticateWithProvider: (credential) => reauthenticate(toFirebaseCredential(credential)),
