@@ -1,1 +1,3 @@
-export const photos = { callables: {} };
+import { deletePhoto, savePhoto } from './changePhoto.js';
+
+export const photos = { callables: { savePhoto, deletePhoto } };

@@ -1,1 +1,3 @@
-export const reports = { callables: {} };
+import { reportPlace } from './reportPlace.js';
+
+export const reports = { callables: { reportPlace } };

@@ -1,0 +1,65 @@
+import { StyleSheet, View } from 'react-native';
+
+import { formatCount, formatNumber } from './format.js';
+import { Icon } from './Icon.js';
+import { ProgressBar } from './ProgressBar.js';
+import { Row } from './Row.js';
+import { Text } from './Text.js';
+import { categories, space } from './theme.js';
+
+/** Rounds down, so that '100%' means every place. A share between 0 and 1% is '<1%'. */
+export function formatDiscoveredPercent({ discoveredCount, totalCount }) {
+  if (discoveredCount === 0) return '0%';
+  const percent = Math.floor((100 * discoveredCount) / totalCount);
+  return percent === 0 ? '<1%' : `${percent}%`;
+}
+
+function CategoryProgress({ category, discoveredCount, totalCount, fraction }) {
+  const { plural, icon, color } = categories[category];
+  return (
+    <View style={styles.category}>
+      <Row aria-hidden gap={space.hair}>
+        <Icon name={icon} size={18} color={color} />
+        <Text variant="label">
+          {formatNumber(discoveredCount)}
+          <Text variant="caption" color="muted">{`/${formatNumber(totalCount)}`}</Text>
+        </Text>
+      </Row>
+      <ProgressBar
+        fraction={fraction}
+        color={color}
+        label={`${plural}: ${discoveredCount} of ${totalCount}`}
+      />
+    </View>
+  );
+}
+
+/** The share of a city discovered, overall and by category. `progress` is from useCityProgress. */
+export function CityProgress({ progress }) {
+  const { city, discoveredCount, totalCount, fraction, byCategory } = progress;
+  return (
+    <View style={styles.container}>
+      <Row>
+        <View style={styles.titles}>
+          <Text variant="section">{city.name}</Text>
+          <Text variant="caption" color="muted">
+            {`${formatNumber(discoveredCount)} of ${formatCount(totalCount, 'place')} discovered`}
+          </Text>
+        </View>
+        <Text variant="figure">{formatDiscoveredPercent(progress)}</Text>
+      </Row>
+      <ProgressBar fraction={fraction} label={`${city.name} discovered`} />
+      <Row isWrapping>
+        {byCategory.map((categoryProgress) => (
+          <CategoryProgress key={categoryProgress.category} {...categoryProgress} />
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: space.gap },
+  titles: { flex: 1 },
+  category: { flexGrow: 1, minWidth: '28%', gap: space.hair },
+});
