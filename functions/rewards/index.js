@@ -1,1 +1,9 @@
-export const rewards = { callables: {} };
+import { checkVoucher } from './checkVoucher.js';
+import { confirmVoucher } from './confirmVoucher.js';
+import { endShift } from './endShift.js';
+import { openShift } from './openShift.js';
+import { redeemOffer } from './redeemOffer.js';
+
+export const rewards = {
+  callables: { redeemOffer, openShift, checkVoucher, confirmVoucher, endShift },
+};

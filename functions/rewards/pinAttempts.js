@@ -1,0 +1,72 @@
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { Refusal } from '../game/refusals/index.js';
+import { DAY_MS, MINUTE_MS } from '../game/rules.js';
+import { readAll } from '../platform/paths.js';
+import { countCall } from '../platform/rateLimit.js';
+import { getVoucherId, hashSha256 } from './paths.js';
+
+const MAX_FAILURES_PER_PIN = 5;
+const MAX_FAILURES_PER_CODE = 10;
+const LOCK_MS = 15 * MINUTE_MS;
+const ADDRESS_LIMIT = { most: 30, perMs: MINUTE_MS };
+const RETENTION_MS = 45 * DAY_MS;
+
+const getCounterRef = (db, key) => db.collection('pinAttempts').doc(key);
+
+/** An unknown code has no `partner`. It gets a lock of its own, so it responds like a real code. */
+function getCounterRefs({ db, input }, partner) {
+  const voucherId = getVoucherId(input.code);
+  return {
+    lockRef: getCounterRef(db, `pin_${partner?.pinId ?? voucherId}`),
+    codeRef: getCounterRef(db, `code_${voucherId}`),
+  };
+}
+
+/** Throws 'too-many-requests' when the caller's IP address exceeds ADDRESS_LIMIT. */
+export async function enforceAddressLimit({ db, ip, now }) {
+  if (!ip) return;
+  const counterRef = getCounterRef(db, `address_${hashSha256(ip)}`);
+  await db.runTransaction(async (transaction) => {
+    const [counter] = await readAll(transaction, [counterRef]);
+    const nextCounter = countCall(counter, ADDRESS_LIMIT, now);
+    transaction.set(counterRef, { ...nextCounter, purgeAt: new Date(nextCounter.until) });
+  });
+}
+
+/**
+ * Records the attempt as a failure before the PIN is verified, so concurrent guesses cannot exceed
+ * the limits. Throws a Refusal when the PIN must not be verified.
+ */
+export function reservePinAttempt(call, partner) {
+  const { db, now, input } = call;
+  const { lockRef, codeRef } = getCounterRefs(call, partner);
+  const attemptId = hashSha256(input.requestId);
+  const purgeAt = new Date(now + RETENTION_MS);
+
+  return db.runTransaction(async (transaction) => {
+    const [lock, codeCounter] = await readAll(transaction, [lockRef, codeRef]);
+    const failedAttemptIds = codeCounter?.failedAttemptIds ?? [];
+    if (failedAttemptIds.includes(attemptId)) throw new Refusal('wrong-pin-or-code');
+    if (failedAttemptIds.length >= MAX_FAILURES_PER_CODE) throw new Refusal('voucher-pin-limit');
+    if (lock?.lockedUntil > now) throw new Refusal('pin-locked', { retryAt: lock.lockedUntil });
+
+    const failureCount = (lock?.failureCount ?? 0) + 1;
+    const nextLock =
+      failureCount < MAX_FAILURES_PER_PIN ? { failureCount } : { lockedUntil: now + LOCK_MS };
+    transaction.set(lockRef, { ...nextLock, purgeAt });
+    transaction.set(codeRef, {
+      failedAttemptIds: [...failedAttemptIds, attemptId],
+      // The limit of a real voucher is permanent.
+      purgeAt: partner ? null : purgeAt,
+    });
+  });
+}
+
+/** Adds the writes to `batch` that undo `reservePinAttempt` after a correct PIN. */
+export function releasePinAttempt(call, partner, batch) {
+  const { lockRef, codeRef } = getCounterRefs(call, partner);
+  const attemptId = hashSha256(call.input.requestId);
+  batch.delete(lockRef);
+  batch.update(codeRef, { failedAttemptIds: FieldValue.arrayRemove(attemptId) });
+}
