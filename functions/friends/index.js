@@ -1,1 +1,23 @@
-export const friends = { callables: {} };
+import {
+  blockExplorer,
+  cancelFriendRequest,
+  removeFriend,
+  respondFriendRequest,
+  unblockExplorer,
+} from './friendshipChanges.js';
+import { getFriendProfile } from './getFriendProfile.js';
+import { getLeaderboard } from './getLeaderboard.js';
+import { sendFriendRequest } from './sendFriendRequest.js';
+
+export const friends = {
+  callables: {
+    sendFriendRequest,
+    respondFriendRequest,
+    cancelFriendRequest,
+    removeFriend,
+    blockExplorer,
+    unblockExplorer,
+    getFriendProfile,
+    getLeaderboard,
+  },
+};

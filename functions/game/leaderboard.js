@@ -1,0 +1,17 @@
+/**
+ * Sorts leaderboard `entries` by their points in the week of `monday`, and adds `points` and `rank`.
+ * Ties share a rank and the following ranks are skipped: 1, 2, 2, 4.
+ */
+export function rankEntries(entries, monday) {
+  const sortedEntries = entries
+    .map((entry) => ({ ...entry, points: entry.weekPoints[monday] ?? 0 }))
+    .sort(
+      (first, second) =>
+        second.points - first.points || first.displayName.localeCompare(second.displayName),
+    );
+
+  return sortedEntries.map((entry) => ({
+    ...entry,
+    rank: sortedEntries.findIndex(({ points }) => points === entry.points) + 1,
+  }));
+}
