@@ -29,6 +29,7 @@ export const READERS = {
   'friendCodes/c': 'nobody',
   'friendships/f': 'nobody',
   'partners/p': 'nobody',
+  'pinAttempts/a': 'nobody',
   'placeEdits/e': 'nobody',
   'placeReports/r': 'nobody',
   'shifts/s': 'nobody',
