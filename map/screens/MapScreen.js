@@ -18,7 +18,7 @@ import { StartBar } from '../components/StartBar.js';
 import { StartPromptDialog } from '../components/StartPromptDialog.js';
 import { useActivityStarter } from '../hooks/useActivityStarter.js';
 
-const STREET_VIEW_RADIUS_M = 380;
+const STREET_VIEW_RADIUS_M = 320;
 const CITY_VIEW_RADIUS_M = 900;
 
 export function MapScreen({ route }) {

@@ -34,13 +34,13 @@ test('acceptance 3: reaching a museum reveals its name, history and facts for 50
   await app.waitForText(MUSEUM.history);
   await app.waitForText(MUSEUM.facts[0]);
   await app.waitForText('+50 points');
+  assert.equal((await user.profile()).totalPoints, 50);
   await app.checkScreen('reveal');
   await app.pressButton('Keep exploring');
   await app.checkScreen('live');
   await app.pressButton('Finish');
   await app.waitForText('Confirmed');
   await app.checkScreen('summary');
-  assert.equal((await user.profile()).totalPoints, 50);
 });
 
 test('acceptance 4: three minutes at 55 km/h earn nothing, and the summary names the reason', async (t) => {

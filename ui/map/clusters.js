@@ -5,7 +5,7 @@ import { boundsOf, fromPair, toPair } from '../../functions/game/geo.js';
 // Leaves room under the 150-marker budget for the position, target and outing stop markers.
 export const MAX_PLACE_MARKERS = 125;
 const TILE_SIZE_PX = 256;
-const CLUSTER_RADIUS_PX = 36;
+const CLUSTER_RADIUS_PX = 28;
 const CLUSTER_MARGIN_M = 60;
 
 function toMarkerItem({ properties, geometry }) {
@@ -33,7 +33,7 @@ export function createClusterIndex(places) {
   /** Returns at most MAX_PLACE_MARKERS places and clusters for a viewport. */
   function listMarkerItems({ bounds: { west, south, east, north }, width }) {
     const longitudeSpan = east > west ? east - west : east - west + 360;
-    let zoom = Math.floor(Math.log2((360 * width) / (longitudeSpan * TILE_SIZE_PX)));
+    let zoom = Math.round(Math.log2((360 * width) / (longitudeSpan * TILE_SIZE_PX)));
     let items;
     do {
       items = index.getClusters([west, south, east, north], zoom);

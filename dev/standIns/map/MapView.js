@@ -38,6 +38,7 @@ export function MapLibreView({
 }) {
   const containerRef = useRef(null);
   const mapRef = useRef(null);
+  const easeTargetRef = useRef(null);
   const [loadedMap, setLoadedMap] = useState(null);
 
   const handleMoveEnd = useEffectEvent(({ target }) => onBoundsChange?.(getVisibleBounds(target)));
@@ -56,8 +57,20 @@ export function MapLibreView({
         attributionControl: false,
         dragRotate: false,
         maxZoom: 19,
+        trackResize: false,
       }),
   );
+
+  const applyLayout = useEffectEvent(() => {
+    const map = mapRef.current;
+    // A screen hidden by the navigator has no size.
+    if (!containerRef.current?.clientWidth) return;
+    // A layout change cancels a camera animation, so the camera jumps to that animation's target.
+    const center =
+      map.isEasing() && easeTargetRef.current ? easeTargetRef.current : map.getCenter();
+    map.resize().jumpTo({ center, padding: insets });
+    if (!isInteractive) map.fitBounds(toBoundingBox(initialBounds), { animate: false });
+  });
 
   useEffect(() => {
     const map = createMap();
@@ -69,16 +82,24 @@ export function MapLibreView({
       setLoadedMap(map);
       handleMoveEnd({ target: map });
     });
-    return () => map.remove();
+    const resizeObserver = new ResizeObserver(() => applyLayout());
+    resizeObserver.observe(containerRef.current);
+    return () => {
+      resizeObserver.disconnect();
+      map.remove();
+    };
   }, []);
 
   useEffect(() => {
-    mapRef.current.setPadding(insets);
+    applyLayout();
   }, [insets]);
 
   useImperativeHandle(ref, () => ({
     fitBounds: (bounds) => mapRef.current.fitBounds(toBoundingBox(bounds), { animate: false }),
-    centerOn: (position) => mapRef.current.easeTo({ center: toPair(position), duration: 400 }),
+    centerOn(position) {
+      easeTargetRef.current = toPair(position);
+      mapRef.current.easeTo({ center: easeTargetRef.current, duration: 400 });
+    },
   }));
 
   return (
