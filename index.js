@@ -1,0 +1,48 @@
+import { registerRootComponent } from 'expo';
+
+import { appState } from './drivers/appState.js';
+import { camera } from './drivers/camera.js';
+import { clock } from './drivers/clock.js';
+import { compass } from './drivers/compass.js';
+import { files } from './drivers/files.js';
+import { createFirebaseDrivers } from './drivers/firebase/index.js';
+import { initializeFirebase } from './drivers/firebase/initialize.js';
+import { readFirebaseSettings } from './drivers/firebase/settings.js';
+import { haptics } from './drivers/haptics.js';
+import { ids } from './drivers/ids.js';
+import { images } from './drivers/images.js';
+import { location } from './drivers/location.js';
+import { map } from './drivers/map/index.js';
+import { network } from './drivers/network.js';
+import { notifications } from './drivers/notifications.js';
+import { sharing } from './drivers/sharing.js';
+import { socialAuth } from './drivers/socialAuth.js';
+import { speech } from './drivers/speech.js';
+import { storage } from './drivers/storage.js';
+import { watch } from './drivers/watch.js';
+import { startApp } from './shell/startApp.js';
+
+const drivers = {
+  ...createFirebaseDrivers(initializeFirebase(readFirebaseSettings())),
+  appState,
+  camera,
+  clock,
+  compass,
+  files,
+  haptics,
+  ids,
+  images,
+  location,
+  map,
+  network,
+  notifications,
+  sharing,
+  socialAuth,
+  speech,
+  storage,
+  watch,
+};
+
+// The services start at module load, because a background launch mounts no component.
+const { App } = startApp(drivers);
+registerRootComponent(App);
