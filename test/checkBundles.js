@@ -39,14 +39,14 @@ async function readBundle(outputDirectory, platform) {
   };
 }
 
-function listLargestPackages({ sources, sourcesContent }) {
+function listPackageSizes({ sources, sourcesContent }) {
   const bytesByPackage = new Map();
   sources.forEach((source, index) => {
     const packagePath = source.match(PACKAGE_PATH_PATTERN)?.[1] ?? 'app code';
     const byteCount = Buffer.byteLength(sourcesContent[index] ?? '');
     bytesByPackage.set(packagePath, (bytesByPackage.get(packagePath) ?? 0) + byteCount);
   });
-  return [...bytesByPackage].sort((a, b) => b[1] - a[1]).slice(0, LISTED_PACKAGE_COUNT);
+  return [...bytesByPackage].sort((a, b) => b[1] - a[1]);
 }
 
 function printSizes(platform, { codeBytes, assetBytes, sourceMap }) {
@@ -54,8 +54,14 @@ function printSizes(platform, { codeBytes, assetBytes, sourceMap }) {
   console.log(
     `${platform}: ${formatMegabytes(codeBytes)} of ${codeFormat}, ${formatMegabytes(assetBytes)} of assets`,
   );
+  const packageSizes = listPackageSizes(sourceMap);
+  const packageNames = packageSizes.map(([packagePath]) =>
+    packagePath.split('node_modules/').at(-1),
+  );
+  const duplicateNames = packageNames.filter((name, index) => packageNames.indexOf(name) < index);
+  console.log(`  Packages bundled more than once: ${duplicateNames.join(', ') || 'none'}`);
   console.log('  Largest packages, by source size before minification:');
-  for (const [packagePath, byteCount] of listLargestPackages(sourceMap))
+  for (const [packagePath, byteCount] of packageSizes.slice(0, LISTED_PACKAGE_COUNT))
     console.log(`  ${formatMegabytes(byteCount)}  ${packagePath}`);
 }
 

@@ -38,36 +38,45 @@ export function MapView({
   const nativeMapRef = useRef(null);
   // Android drops a camera command before `onMapReady`, and throws on one before the first layout.
   const pendingEventsRef = useRef(new Set(['layout', 'mapReady']));
-  const pendingCommandsRef = useRef([]);
+  const isReady = () => pendingEventsRef.current.size === 0;
+  // The region that the camera has yet to reach, or null when it is at rest.
+  const targetRegionRef = useRef(toRegion(initialBounds));
 
-  useImperativeHandle(ref, () => {
-    function runWhenReady(command) {
-      if (pendingEventsRef.current.size === 0) command(nativeMapRef.current);
-      else pendingCommandsRef.current.push(command);
-    }
-    return {
-      fitBounds: (bounds) =>
-        runWhenReady((nativeMap) => nativeMap.animateToRegion(toRegion(bounds), ANIMATION_MS)),
-      centerOn: (position) =>
-        runWhenReady((nativeMap) =>
-          nativeMap.animateCamera({ center: toCoordinate(position) }, { duration: ANIMATION_MS }),
-        ),
-    };
-  }, []);
+  function moveToRegion(region) {
+    targetRegionRef.current = region;
+    if (isReady()) nativeMapRef.current.animateToRegion(region, ANIMATION_MS);
+  }
+
+  function centerOn(position) {
+    const center = toCoordinate(position);
+    // `animateCamera` would interrupt an unfinished `fitBounds` and keep its intermediate zoom.
+    if (targetRegionRef.current) moveToRegion({ ...targetRegionRef.current, ...center });
+    else nativeMapRef.current.animateCamera({ center }, { duration: ANIMATION_MS });
+  }
+
+  useImperativeHandle(ref, () => ({
+    fitBounds: (bounds) => moveToRegion(toRegion(bounds)),
+    centerOn,
+  }));
 
   function initializeCamera() {
     const nativeMap = nativeMapRef.current;
-    // Android applies `initialRegion` before `mapPadding`, so the bounds are fitted again.
-    nativeMap.animateToRegion(toRegion(initialBounds), 0);
-    for (const command of pendingCommandsRef.current.splice(0)) command(nativeMap);
+    // Also needed with no camera command: Android applies `initialRegion` before `mapPadding`.
+    nativeMap.animateToRegion(targetRegionRef.current, 0);
     if (onBoundsChange)
       nativeMap.getMapBoundaries().then(getCornerBounds).then(onBoundsChange).catch(console.warn);
+  }
+
+  function handleRegionChangeComplete(region) {
+    if (!isReady()) return;
+    targetRegionRef.current = null;
+    onBoundsChange?.(getRegionBounds(region));
   }
 
   // Only the first event of each name counts: Android repeats `onMapReady` after a tab switch.
   function handleStartupEvent(eventName) {
     const wasPending = pendingEventsRef.current.delete(eventName);
-    if (wasPending && pendingEventsRef.current.size === 0) initializeCamera();
+    if (wasPending && isReady()) initializeCamera();
   }
 
   function handleLayout({ nativeEvent: { layout } }) {
@@ -86,7 +95,7 @@ export function MapView({
         zoomEnabled={isInteractive}
         onLayout={handleLayout}
         onMapReady={() => handleStartupEvent('mapReady')}
-        onRegionChangeComplete={(region) => onBoundsChange?.(getRegionBounds(region))}
+        onRegionChangeComplete={handleRegionChangeComplete}
         // Apple Maps does not report `isGesture` with a region change.
         onPanDrag={onUserPan && (() => onUserPan())}
         onPress={() => onPress?.()}

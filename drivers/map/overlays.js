@@ -6,6 +6,7 @@ import {
   Polyline as NativePolyline,
 } from 'react-native-maps';
 
+import { isInside } from '../../functions/game/reach.js';
 import { TOUCH } from '../../ui/theme.js';
 import { toCoordinate } from './coordinates.js';
 
@@ -81,11 +82,28 @@ export const Polylines = memo(function Polylines({ lines, ...strokeProps }) {
   ));
 });
 
+/** `rings` follow the even-odd rule, while a native polygon is one outer ring with its holes. */
+function groupRings(rings) {
+  const isHole = (ring) =>
+    isInside(
+      rings.filter((other) => other !== ring),
+      ring[0],
+    );
+  const holes = rings.filter(isHole);
+  return rings
+    .filter((ring) => !holes.includes(ring))
+    .map((outerRing) => ({
+      outerRing,
+      holes: holes.filter((hole) => isInside([outerRing], hole[0])),
+    }));
+}
+
 export const Polygon = memo(function Polygon({ rings, fillColor, strokeColor }) {
-  return rings.map((ring, index) => (
+  return groupRings(rings).map(({ outerRing, holes }, index) => (
     <NativePolygon
       key={index}
-      coordinates={ring.map(toCoordinate)}
+      coordinates={outerRing.map(toCoordinate)}
+      holes={holes.map((hole) => hole.map(toCoordinate))}
       fillColor={fillColor}
       strokeColor={strokeColor}
       strokeWidth={POLYGON_STROKE_WIDTH}
