@@ -1,1 +1,93 @@
-export const createHistoryService = () => null;
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { decodeTrack } from '../functions/game/trackCodec.js';
+import { MEMORY_ONLY } from './queryCache.js';
+import { createRouteLineCache } from './routeLines.js';
+
+export const HISTORY_PAGE_SIZE = 20;
+const SYNCED_MONTH_COUNT = 2;
+const PAGE_QUERY = { orderBy: ['startedAt', 'desc'], limit: HISTORY_PAGE_SIZE };
+const OLDER_PAGES_KEY = [MEMORY_ONLY, 'older-activities'];
+
+/** The `startAfter` value of the page that follows `page`, or null if `page` is the last one. */
+export const getNextCursor = (page) =>
+  page.length === HISTORY_PAGE_SIZE ? page.at(-1).startedAt : null;
+
+/** `profile.activeDays` has a key for each month document, so other months need no read. */
+export const listRecordedMonths = (profile) => Object.keys(profile?.activeDays ?? {}).sort();
+
+function syncLatestMonths({ profile, queryCache, getProfilePath, addCleanup }) {
+  let syncedMonths = [];
+  let stopFunctions = [];
+  const stopSync = () => stopFunctions.forEach((stop) => stop());
+
+  function updateSubscriptions() {
+    const months = listRecordedMonths(profile.getData()).slice(-SYNCED_MONTH_COUNT);
+    if (shallow(months, syncedMonths)) return;
+    stopSync();
+    syncedMonths = months;
+    stopFunctions = months.map((month) =>
+      queryCache.createDocumentSource(getProfilePath(`months/${month}`)).startSync(),
+    );
+  }
+
+  updateSubscriptions();
+  addCleanup(profile.subscribe(updateSubscriptions));
+  addCleanup(stopSync);
+}
+
+/** Keeps the latest months and the first page of activities in the offline cache. */
+export function createHistoryService(account) {
+  const { drivers, queryCache, getProfilePath, callFunction, addCleanup } = account;
+  const activitiesPath = getProfilePath('activities');
+  const firstPageSource = queryCache.createQuerySource(activitiesPath, PAGE_QUERY);
+  const routeLineCache = createRouteLineCache(account);
+  addCleanup(firstPageSource.startSync());
+  syncLatestMonths(account);
+
+  /** Copies a listed activity to its own cache entry, so that its summary opens offline. */
+  function cacheActivity(activity) {
+    queryCache.createDocumentSource(`${activitiesPath}/${activity.id}`).setData(activity);
+  }
+
+  function replaceCachedActivity(activity) {
+    const replaceInPage = (page) => page.map((item) => (item.id === activity.id ? activity : item));
+    cacheActivity(activity);
+    if (firstPageSource.getData())
+      firstPageSource.setData(replaceInPage(firstPageSource.getData()));
+    queryCache.queryClient.setQueriesData(
+      { queryKey: OLDER_PAGES_KEY },
+      (data) => data && { ...data, pages: data.pages.map(replaceInPage) },
+    );
+  }
+
+  return {
+    firstPageSource,
+    routeLinesQuery: routeLineCache.queryOptions,
+    cacheActivity,
+
+    /** Options of the infinite query for the activities that started before `cursor`. */
+    getOlderPagesQuery: (cursor) => ({
+      queryKey: [...OLDER_PAGES_KEY, cursor],
+      queryFn: ({ pageParam }) =>
+        drivers.database.listDocuments(activitiesPath, { ...PAGE_QUERY, startAfter: pageParam }),
+      initialPageParam: cursor,
+      getNextPageParam: getNextCursor,
+      gcTime: 0,
+    }),
+
+    /** Downloads the recorded fixes of an uploaded activity. */
+    async fetchTrack(activityId) {
+      const chunksPath = `${activitiesPath}/${activityId}/trackPoints`;
+      const chunks = await drivers.database.listDocuments(chunksPath);
+      return chunks.flatMap(({ track }) => decodeTrack(track));
+    },
+
+    /** Deletes an activity's positions on the server and in every copy on the device. */
+    async deleteTrack(activityId) {
+      const requestId = drivers.ids.createUuid();
+      replaceCachedActivity(await callFunction('deleteTrack', { requestId, activityId }));
+      await routeLineCache.removeActivity(activityId);
+    },
+  };
+}

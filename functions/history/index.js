@@ -1,1 +1,3 @@
-export const history = { callables: {} };
+import { deleteTrack } from './deleteTrack.js';
+
+export const history = { callables: { deleteTrack } };

@@ -1,0 +1,42 @@
+import { change, id } from '../game/inputs/fields.js';
+import { Refusal } from '../game/refusals/index.js';
+import { HOUR_MS } from '../game/rules.js';
+import { ownedRef, profileRef } from '../platform/paths.js';
+import { transact } from '../platform/transact.js';
+import { incrementTrackRevision } from './trackRevision.js';
+
+const RATE_LIMIT = { most: 200, perMs: HOUR_MS };
+
+/** Stretches keep their verdicts and lengths, so that the summary can still explain the score. */
+const removePositions = (activity) => ({
+  ...activity,
+  hasTrack: false,
+  stretches: activity.stretches.map((stretch) => ({ ...stretch, line: '' })),
+  lines: activity.lines.map(({ lat, lon, ...pointLine }) => pointLine),
+});
+
+/**
+ * Deletes every position of an activity and returns the updated activity. Its points remain, and so
+ * do the coverage documents that enforce the overlap rule.
+ */
+export const deleteTrack = {
+  input: change({ activityId: id }),
+  run(call) {
+    const activityRef = ownedRef(call, 'activities', call.input.activityId);
+    const options = { limit: RATE_LIMIT, remember: false, reading: [activityRef] };
+
+    return transact(call, options, async (tx, profile, [activity]) => {
+      if (!activity) throw new Refusal('unknown-activity');
+      if (!activity.hasTrack) return activity;
+
+      const chunks = await tx.query(activityRef.collection('trackPoints').select());
+      for (const chunk of chunks) tx.delete(chunk.ref);
+
+      const trackRevision = incrementTrackRevision(profile);
+      const updatedActivity = { ...removePositions(activity), trackRevision };
+      tx.set(activityRef, updatedActivity);
+      tx.update(profileRef(call.db, call.uid), { trackRevision });
+      return updatedActivity;
+    });
+  },
+};
