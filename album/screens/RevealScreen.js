@@ -3,11 +3,28 @@ import { useStore } from 'zustand';
 
 import { useAccount, useAlbumEntries } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
-import { EmptyState } from '../../ui/EmptyState.js';
 import { Screen } from '../../ui/Screen.js';
+import { MissingEntryScreen } from '../components/MissingEntryScreen.js';
+import { PhotoControls } from '../components/PhotoControls.js';
+import { PlacePhoto } from '../components/PlacePhoto.js';
 import { PlaceStory } from '../components/PlaceStory.js';
 import { RevealEmblem } from '../components/RevealEmblem.js';
 import { RevealHeading } from '../components/RevealHeading.js';
+import { usePhoto } from '../hooks/usePhoto.js';
+
+function RevealPhoto({ entry }) {
+  const photo = usePhoto(entry);
+  return (
+    <>
+      {photo && <PlacePhoto entry={entry} photo={photo} />}
+      <PhotoControls
+        placeId={entry.placeId}
+        hasPhoto={Boolean(photo)}
+        addButtonVariant="secondary"
+      />
+    </>
+  );
+}
 
 /** Shows the unseen discoveries in order, or the discovery `route.params.placeId` if there are none. */
 export function RevealScreen({ navigation, route }) {
@@ -25,36 +42,35 @@ export function RevealScreen({ navigation, route }) {
   // Runs on unmount so that every way of leaving, including Android's back button, is covered.
   useEffect(() => () => discoveries.markRevealsSeen([placeId]), [discoveries, placeId]);
 
-  if (!entry) {
-    return (
-      <Screen>
-        <EmptyState
-          icon="place"
-          title="Not in your album"
-          text="This discovery wasn’t confirmed. You can make it another time."
-          actionTitle="Go back"
-          onAction={navigation.goBack}
-        />
-      </Screen>
-    );
-  }
+  if (!entry) return <MissingEntryScreen />;
 
-  const footer =
-    remainingCount > 0 ? (
-      <Button
-        title={`Next discovery (${remainingCount} more)`}
-        variant="points"
-        onPress={() => discoveries.markRevealsSeen([placeId])}
-      />
-    ) : (
-      <Button title="Keep exploring" variant="points" onPress={navigation.goBack} />
-    );
+  // Undefined once the server has refused the discovery.
+  const albumEntry = albumEntries[placeId];
+  const hasNextEntry = remainingCount > 0;
+  const footer = hasNextEntry ? (
+    <Button
+      title={`Next discovery (${remainingCount} more)`}
+      variant="points"
+      onPress={() => discoveries.markRevealsSeen([placeId])}
+    />
+  ) : (
+    <Button title="Keep exploring" variant="points" onPress={navigation.goBack} />
+  );
 
   return (
     <Screen key={placeId} footer={footer}>
       <RevealEmblem category={entry.category} />
       <RevealHeading entry={entry} />
+      {albumEntry && <RevealPhoto entry={albumEntry} />}
       <PlaceStory entry={entry} />
+      {albumEntry && !hasNextEntry && (
+        <Button
+          title="See it in your album"
+          icon="photo-library"
+          variant="link"
+          onPress={() => navigation.popTo('Tabs', { screen: 'AlbumTab' })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,5 +1,14 @@
+import { AlbumScreen } from './AlbumScreen.js';
+import { PhotoScreen } from './PhotoScreen.js';
+import { PlaceDetailScreen } from './PlaceDetailScreen.js';
+import { ReportPlaceScreen } from './ReportPlaceScreen.js';
 import { RevealScreen } from './RevealScreen.js';
 
-export const albumTabScreens = {};
+export const albumTabScreens = { Album: AlbumScreen };
 
-export const albumRootScreens = { Reveal: RevealScreen };
+export const albumRootScreens = {
+  Reveal: RevealScreen,
+  PlaceDetail: PlaceDetailScreen,
+  Photo: PhotoScreen,
+  ReportPlace: ReportPlaceScreen,
+};

@@ -1,1 +1,93 @@
-export const createPhotoService = () => null;
+import pLimit from 'p-limit';
+
+import { PHOTO_VARIANTS, readPhotoBase64 } from '../../functions/game/photo.js';
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { createChangeStore, resolvePhotoId } from './changeStore.js';
+import { createPhotoFiles } from './photoFiles.js';
+import { pickPhoto } from './pickPhoto.js';
+import { registerPhotoUploads } from './uploads.js';
+
+/** Adds, replaces, deletes and loads photos. Every change applies at once and uploads later. */
+export async function createPhotoService(account) {
+  const { drivers, album, uiEvents, getProfilePath } = account;
+  const changeStore = await createChangeStore(account);
+  const photoFiles = createPhotoFiles(account.files);
+  const syncQueue = registerPhotoUploads(account, changeStore, photoFiles);
+  // Prevents a cleanup from deleting files whose change is not yet recorded.
+  const runExclusive = pLimit(1);
+
+  function getUsedPhotoIds() {
+    const displayedIds = Object.values(album.store.getState().entries).map((entry) =>
+      resolvePhotoId(entry, changeStore.findChange(entry.placeId)),
+    );
+    return new Set([...displayedIds, ...changeStore.listChanges().map(({ photoId }) => photoId)]);
+  }
+
+  const deleteUnusedFiles = () => photoFiles.deleteUnusedJpegs(getUsedPhotoIds).catch(console.warn);
+
+  async function recordChange(placeId, photoId) {
+    const requestId = drivers.ids.createUuid();
+    const previousChangedAt = changeStore.findChange(placeId)?.changedAt ?? 0;
+    // The server ignores an earlier `changedAt`, and the device clock can be set back.
+    const changedAt = Math.max(Math.round(drivers.clock.getTimeMs()), previousChangedAt + 1);
+    changeStore.setChange({ placeId, requestId, photoId, changedAt, isSent: false });
+    await syncQueue();
+    await deleteUnusedFiles();
+  }
+
+  async function savePhoto(placeId, jpegs) {
+    const photoId = drivers.ids.createUuid();
+    try {
+      await photoFiles.writeJpeg(photoId, 'full', jpegs.full);
+      await photoFiles.writeJpeg(photoId, 'thumbnail', jpegs.thumbnail);
+    } catch (cause) {
+      await deleteUnusedFiles();
+      throw new Refusal('storage-full', { cause });
+    }
+    await recordChange(placeId, photoId);
+  }
+
+  /** Adds or replaces the photo of `placeId` from `source`, 'camera' or 'gallery'. */
+  async function addPhoto(placeId, source) {
+    const jpegs = await pickPhoto(drivers, source);
+    if (jpegs) await runExclusive(savePhoto, placeId, jpegs);
+  }
+
+  const deletePhoto = (placeId) => runExclusive(recordChange, placeId, null);
+
+  async function downloadJpeg(placeId, variant) {
+    const path = getProfilePath(`${PHOTO_VARIANTS[variant].collection}/${placeId}`);
+    const photoDocument = await drivers.database.getDocument(path);
+    if (!photoDocument) throw new Refusal('photo-not-found');
+
+    const { photoId } = photoDocument;
+    const base64 = readPhotoBase64(photoDocument);
+    // The photo may have been deleted during the download.
+    if (getUsedPhotoIds().has(photoId)) {
+      await photoFiles.writeJpeg(photoId, variant, base64).catch(uiEvents.reportStorageFull);
+    }
+    return base64;
+  }
+
+  /** Resolves to a data URI, from a file if possible. `variant` is 'full' or 'thumbnail'. */
+  async function loadPhotoUri({ placeId, photoId }, variant) {
+    const cachedBase64 = await photoFiles.readJpeg(photoId, variant);
+    return `data:image/jpeg;base64,${cachedBase64 ?? (await downloadJpeg(placeId, variant))}`;
+  }
+
+  // Runs only at launch, because a snapshot that predates an upload also looks like a newer change.
+  function removeChangesSupersededRemotely() {
+    const { entries } = album.store.getState();
+    for (const { placeId, photoId, isSent } of changeStore.listChanges()) {
+      const isSuperseded = isSent && placeId in entries && entries[placeId].photoId !== photoId;
+      if (isSuperseded) changeStore.removeChange(placeId);
+    }
+  }
+
+  removeChangesSupersededRemotely();
+  await syncQueue().catch(console.warn);
+  runExclusive(deleteUnusedFiles);
+  account.addCleanup(album.store.subscribe(() => syncQueue().catch(console.warn)));
+
+  return { store: changeStore.store, addPhoto, deletePhoto, loadPhotoUri };
+}

@@ -17,5 +17,5 @@ export const photos = {
   // Raised only by the app.
   'photo-not-found': { text: 'This photo can’t be found any more.' },
   'camera-denied': { text: 'Cobblehop isn’t allowed to use the camera.' },
-  'picker-failed': { text: 'Your phone couldn’t hand over that photo. Try again.' },
+  'photo-change-failed': { text: 'Something went wrong with that photo. Try again.' },
 };

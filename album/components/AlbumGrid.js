@@ -1,0 +1,66 @@
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { space } from '../../ui/theme.js';
+import { AlbumCell } from './AlbumCell.js';
+
+const COLUMN_COUNT = 2;
+const CELL_PADDING = space.gap / 2;
+
+// `minimumViewTime` skips the thumbnails of cells that only pass by in a fast scroll.
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
+
+const getEntryKey = (entry) => entry.placeId;
+
+/** A virtualised grid of album `entries` below `header`. Shows `emptyState` when there are none. */
+export function AlbumGrid({ entries, header, emptyState }) {
+  const navigation = useNavigation();
+  const listRef = useRef(null);
+  const [visiblePlaceIds, setVisiblePlaceIds] = useState([]);
+  useScrollToTop(listRef);
+
+  const handleViewableItemsChanged = useCallback(
+    ({ viewableItems }) => setVisiblePlaceIds(viewableItems.map(({ item }) => item.placeId)),
+    [],
+  );
+  const openPlaceDetail = useCallback(
+    ({ placeId }) => navigation.navigate('PlaceDetail', { placeId }),
+    [navigation],
+  );
+
+  const renderCell = ({ item }) => (
+    <View style={styles.cell}>
+      <AlbumCell
+        entry={item}
+        isVisible={visiblePlaceIds.includes(item.placeId)}
+        onPress={openPlaceDetail}
+      />
+    </View>
+  );
+
+  return (
+    <FlatList
+      ref={listRef}
+      data={entries}
+      extraData={visiblePlaceIds}
+      keyExtractor={getEntryKey}
+      renderItem={renderCell}
+      numColumns={COLUMN_COUNT}
+      initialNumToRender={4}
+      windowSize={7}
+      viewabilityConfig={VIEWABILITY_CONFIG}
+      onViewableItemsChanged={handleViewableItemsChanged}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyState}
+      columnWrapperStyle={styles.row}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingBottom: space.gap },
+  row: { paddingHorizontal: space.pad - CELL_PADDING },
+  cell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
+});

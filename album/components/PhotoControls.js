@@ -1,0 +1,102 @@
+import { useState } from 'react';
+
+import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { useDrivers } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { ButtonRow } from '../../ui/ButtonRow.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { Notice } from '../../ui/Notice.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { colors } from '../../ui/theme.js';
+import { usePhotoActions } from '../hooks/usePhoto.js';
+
+// A Sheet is not a native modal, so iOS can present the system picker while it closes.
+function PhotoSourceSheet({ title, onSelect, onDismiss }) {
+  return (
+    <Sheet title={title} subtitle="Only you can see it." onDismiss={onDismiss}>
+      <ListRow icon="photo-camera" title="Take a photo" onPress={() => onSelect('camera')} />
+      <ListRow
+        icon="photo-library"
+        title="Choose from gallery"
+        onPress={() => onSelect('gallery')}
+      />
+    </Sheet>
+  );
+}
+
+function PhotoErrorNotice({ error }) {
+  const { appState } = useDrivers();
+  if (error.reason === 'camera-denied') {
+    return (
+      <Notice
+        tone="caution"
+        text={error.message}
+        actionTitle="Open settings"
+        onPress={appState.openSystemSettings}
+      />
+    );
+  }
+  return <Notice tone="danger" text={sentenceFor(error.reason ?? 'photo-change-failed')} />;
+}
+
+/** "Add photo", drawn as `addButtonVariant`, or "Replace" and "Delete" when `hasPhoto`. */
+export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
+  const { addPhoto, deletePhoto, isPending, error } = usePhotoActions(placeId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+
+  function handleSourceSelect(source) {
+    setIsSheetOpen(false);
+    addPhoto(source);
+  }
+
+  function handleDeleteConfirm() {
+    setIsDialogOpen(false);
+    deletePhoto();
+  }
+
+  const pickButtonProps = {
+    icon: 'add-a-photo',
+    isLoading: isPending,
+    onPress: () => setIsSheetOpen(true),
+  };
+
+  return (
+    <>
+      {error && <PhotoErrorNotice error={error} />}
+      {hasPhoto ? (
+        <ButtonRow>
+          <Button title="Replace" label="Replace photo" variant="secondary" {...pickButtonProps} />
+          <Button
+            title="Delete"
+            label="Delete photo"
+            icon="delete-outline"
+            variant="secondary"
+            disabled={isPending}
+            onPress={() => setIsDialogOpen(true)}
+          />
+        </ButtonRow>
+      ) : (
+        <Button title="Add photo" variant={addButtonVariant} {...pickButtonProps} />
+      )}
+      {isSheetOpen && (
+        <PhotoSourceSheet
+          title={hasPhoto ? 'Replace your photo' : 'Add your photo'}
+          onSelect={handleSourceSelect}
+          onDismiss={() => setIsSheetOpen(false)}
+        />
+      )}
+      {isDialogOpen && (
+        <Dialog
+          icon="delete-outline"
+          iconColor={colors.dangerText}
+          title="Delete this photo?"
+          text="The place stays in your album, and you keep its points."
+          actions={[{ title: 'Delete photo', variant: 'danger', onPress: handleDeleteConfirm }]}
+          onDismiss={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { Image, StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../services/hooks/context.js';
+import { Notice } from '../../ui/Notice.js';
+import { Spinner } from '../../ui/Spinner.js';
+import { Tag } from '../../ui/Tag.js';
+import { colors, radius, space } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
+import { usePhotoUri } from '../hooks/usePhoto.js';
+
+function LoadFailureNotice({ onRetry }) {
+  const isOnline = useIsOnline();
+  return isOnline ? (
+    <Notice
+      tone="caution"
+      text="Your photo didn’t load."
+      actionTitle="Try again"
+      onPress={onRetry}
+    />
+  ) : (
+    <Notice tone="offline" text="Your photo will load when you’re back online." />
+  );
+}
+
+/** The user's `photo` of the album `entry`. Shows the thumbnail until the full size has loaded. */
+export function PlacePhoto({ entry, photo }) {
+  const navigation = useNavigation();
+  const thumbnailQuery = usePhotoUri(photo, 'thumbnail');
+  const fullQuery = usePhotoUri(photo, 'full');
+  const uri = fullQuery.data ?? thumbnailQuery.data;
+
+  if (!uri && fullQuery.isError) return <LoadFailureNotice onRetry={fullQuery.refetch} />;
+  if (!uri) {
+    return (
+      <View style={styles.frame}>
+        <Spinner size="large" label="Loading your photo" />
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      label={`View your photo of ${entry.name}`}
+      onPress={() => navigation.navigate('Photo', { photo, placeName: entry.name })}
+      style={styles.frame}
+    >
+      <Image aria-hidden source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+      {photo.isUnsent && (
+        <Tag title="Waiting to upload" icon="cloud-upload" color="text" style={styles.status} />
+      )}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {
+    width: '100%',
+    aspectRatio: 4 / 3,
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.card,
+  },
+  status: {
+    position: 'absolute',
+    left: space.gap,
+    bottom: space.gap,
+    backgroundColor: colors.scrim,
+  },
+});

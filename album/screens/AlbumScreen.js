@@ -1,0 +1,111 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAccount } from '../../services/hooks/context.js';
+import { useSource } from '../../services/hooks/serverData.js';
+import { useCityProgress } from '../../services/hooks/useCityProgress.js';
+import { Card } from '../../ui/Card.js';
+import { CategoryFilter } from '../../ui/CategoryFilter.js';
+import { CityProgress } from '../../ui/CityProgress.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { formatCount } from '../../ui/format.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { Tag } from '../../ui/Tag.js';
+import { categories, space } from '../../ui/theme.js';
+import { AlbumGrid } from '../components/AlbumGrid.js';
+
+function AlbumHeader({ children }) {
+  const cityProgress = useCityProgress();
+  return (
+    <View style={styles.header}>
+      <OfflineNotice style={styles.inset} />
+      {cityProgress && (
+        <Card style={styles.inset}>
+          <CityProgress progress={cityProgress} />
+        </Card>
+      )}
+      {children}
+    </View>
+  );
+}
+
+function getEmptyStateProps(category) {
+  if (!category) {
+    return {
+      icon: 'photo-library',
+      title: 'Your album is waiting',
+      text: 'Walk or ride up to a grey marker. Its story is kept here, with your own photo.',
+    };
+  }
+  const { icon, color, plural } = categories[category];
+  return {
+    icon,
+    iconColor: color,
+    title: `No ${plural.toLowerCase()} yet`,
+    text: 'Look for this icon on a grey marker, then walk or ride up to it.',
+  };
+}
+
+export function AlbumScreen({ navigation }) {
+  const { album } = useAccount();
+  const { entries, isLoaded } = useStore(album.store);
+  // The album service already syncs the pages. This listener only reports a failed first load.
+  const pageQuery = useSource(album.pageSource, !isLoaded);
+  const [category, setCategory] = useState(null);
+
+  const entryCount = Object.keys(entries).length;
+  const filteredEntries = useMemo(
+    () =>
+      Object.values(entries)
+        .filter((entry) => !category || entry.category === category)
+        .sort((a, b) => b.discoveredAt - a.discoveredAt),
+    [entries, category],
+  );
+
+  const hasEntries = entryCount > 0;
+  const renderGrid = () => (
+    <AlbumGrid
+      entries={filteredEntries}
+      header={
+        <AlbumHeader>
+          {hasEntries && <CategoryFilter value={category} onChange={setCategory} />}
+        </AlbumHeader>
+      }
+      emptyState={
+        <EmptyState
+          {...getEmptyStateProps(hasEntries ? category : null)}
+          actionTitle="Find a place"
+          onAction={() => navigation.navigate('MapTab')}
+        />
+      }
+    />
+  );
+
+  return (
+    <Screen
+      title="Album"
+      hasBackButton={false}
+      isScrollable={false}
+      headerRight={hasEntries && <Tag title={formatCount(entryCount, 'place')} />}
+    >
+      {isLoaded || hasEntries ? (
+        renderGrid()
+      ) : (
+        <QueryBoundary
+          query={pageQuery}
+          offlineText="Your album will load when you’re back online."
+        >
+          {renderGrid}
+        </QueryBoundary>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { gap: space.tight, paddingTop: space.hair },
+  inset: { marginHorizontal: space.pad },
+});

@@ -1,0 +1,77 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAlbumEntries } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { formatDateTime, formatPoints } from '../../ui/format.js';
+import { MiniMap } from '../../ui/map/MiniMap.js';
+import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
+import { Row } from '../../ui/Row.js';
+import { Screen } from '../../ui/Screen.js';
+import { Tag } from '../../ui/Tag.js';
+import { Text } from '../../ui/Text.js';
+import { categories, radius, space } from '../../ui/theme.js';
+import { CategoryArtwork } from '../components/CategoryArtwork.js';
+import { MissingEntryScreen } from '../components/MissingEntryScreen.js';
+import { PhotoControls } from '../components/PhotoControls.js';
+import { PlacePhoto } from '../components/PlacePhoto.js';
+import { PlaceStory } from '../components/PlaceStory.js';
+import { usePhoto } from '../hooks/usePhoto.js';
+
+function PlaceHeading({ entry }) {
+  return (
+    <View style={styles.heading}>
+      <Text role="heading" aria-level={2} variant="display">
+        {entry.name}
+      </Text>
+      <Row isWrapping gap={space.tight}>
+        {entry.isPending ? (
+          <Tag title="Awaiting confirmation" icon="schedule" />
+        ) : (
+          <Tag title={`+${formatPoints(entry.points)}`} color="points" />
+        )}
+        <Text variant="caption" color="muted">
+          {`Discovered ${formatDateTime(entry.discoveredAt)}`}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+function PlaceDetail({ entry, onReport }) {
+  const photo = usePhoto(entry);
+  const positions = useMemo(() => [entry], [entry]);
+
+  return (
+    <Screen title={categories[entry.category].label}>
+      {photo ? (
+        <PlacePhoto entry={entry} photo={photo} />
+      ) : (
+        <View style={styles.artworkFrame}>
+          <CategoryArtwork category={entry.category} iconSize={88} />
+        </View>
+      )}
+      <PhotoControls placeId={entry.placeId} hasPhoto={Boolean(photo)} />
+      <PlaceHeading entry={entry} />
+      <PlaceStory entry={entry} />
+      <MiniMap positions={positions} label={`Map of ${entry.name}`} height={180}>
+        <PlaceMarker place={entry} state="found" />
+      </MiniMap>
+      <Button title="Report a problem" icon="outlined-flag" variant="link" onPress={onReport} />
+    </Screen>
+  );
+}
+
+export function PlaceDetailScreen({ navigation, route }) {
+  const { placeId } = route.params;
+  const entry = useAlbumEntries()[placeId];
+  if (!entry) return <MissingEntryScreen />;
+  return (
+    <PlaceDetail entry={entry} onReport={() => navigation.navigate('ReportPlace', { placeId })} />
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: { gap: space.tight, paddingVertical: space.tight },
+  artworkFrame: { height: 148, overflow: 'hidden', borderRadius: radius.card },
+});

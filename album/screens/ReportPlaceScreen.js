@@ -1,0 +1,99 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { reportForm } from '../../functions/game/inputs/report.js';
+import { useAlbumEntries } from '../../services/hooks/context.js';
+import { useFunctionMutation } from '../../services/hooks/serverData.js';
+import { Button } from '../../ui/Button.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { FormField } from '../../ui/FormField.js';
+import { Notice } from '../../ui/Notice.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { ProblemField } from '../components/ProblemField.js';
+
+const TITLE = 'Report a problem';
+
+/** Asks for confirmation before any navigation removes the screen while `hasNote`. */
+function DiscardNoteGuard({ navigation, hasNote }) {
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(hasNote, ({ data }) => setBlockedAction(data.action));
+  if (!blockedAction) return null;
+
+  function discardReport() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return (
+    <Dialog
+      title="Discard this report?"
+      text="It hasn’t been sent yet."
+      actions={[{ title: 'Discard', variant: 'danger', onPress: discardReport }]}
+      dismissTitle="Keep writing"
+      onDismiss={() => setBlockedAction(null)}
+    />
+  );
+}
+
+export function ReportPlaceScreen({ navigation, route }) {
+  const { placeId } = route.params;
+  // The name comes only from the album, so an undiscovered place stays anonymous.
+  const placeName = useAlbumEntries()[placeId]?.name ?? 'this place';
+  const { mutateAsync: reportPlace, isSuccess } = useFunctionMutation('reportPlace');
+  const { control, submitForm, isSubmitting, submitError } = useSchemaForm({
+    schema: reportForm,
+    defaultValues: { problem: null, note: '' },
+    onSubmit: (values) => reportPlace({ placeId, ...values }),
+  });
+  const note = useWatch({ control, name: 'note' });
+
+  if (isSuccess) {
+    return (
+      <Screen title={TITLE} footer={<Button title="Done" onPress={navigation.goBack} />}>
+        <EmptyState
+          icon="check"
+          iconColor={colors.goText}
+          title="Thanks for telling us"
+          text="Your report has gone to the people who look after this city’s map."
+        />
+      </Screen>
+    );
+  }
+
+  const footer = (
+    <>
+      <Notice tone="danger" text={submitError} />
+      <Button title="Send report" isLoading={isSubmitting} onPress={submitForm} />
+    </>
+  );
+
+  return (
+    <Screen title={TITLE} footer={footer}>
+      <OfflineNotice text="You’re offline. A report needs a connection." />
+      <Text variant="section">{`What’s the matter with ${placeName}?`}</Text>
+      <ProblemField control={control} />
+      <FormField
+        control={control}
+        name="note"
+        label="Details (optional)"
+        placeholder="What did you find there?"
+        multiline
+        autoCapitalize="sentences"
+        autoCorrect
+        style={styles.note}
+      />
+      <DiscardNoteGuard navigation={navigation} hasNote={note.trim() !== ''} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  note: { minHeight: 104, paddingTop: space.gap, paddingBottom: space.gap, verticalAlign: 'top' },
+});

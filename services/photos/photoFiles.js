@@ -1,0 +1,19 @@
+const PHOTO_DIRECTORY = 'photos';
+
+const getPath = (photoId, variant) => `${PHOTO_DIRECTORY}/${photoId}.${variant}`;
+
+/** Stores base64 JPEGs by relative path, because iOS moves the documents directory on an update. */
+export const createPhotoFiles = (files) => ({
+  readJpeg: (photoId, variant) => files.readText(getPath(photoId, variant)),
+  writeJpeg: (photoId, variant, base64) => files.writeText(getPath(photoId, variant), base64),
+
+  /** `getUsedPhotoIds` returns a Set. It is called after the listing, so that it is current. */
+  async deleteUnusedJpegs(getUsedPhotoIds) {
+    const fileNames = await files.listDirectory(PHOTO_DIRECTORY);
+    const usedPhotoIds = getUsedPhotoIds();
+    for (const fileName of fileNames) {
+      const [photoId, variant] = fileName.split('.');
+      if (!usedPhotoIds.has(photoId)) await files.deletePath(getPath(photoId, variant));
+    }
+  },
+});

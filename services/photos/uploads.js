@@ -1,0 +1,81 @@
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { isPendingUpload } from '../uploadQueue.js';
+
+/** Registers the 'photo' queue handler. Returns `syncQueue`, to be called after each change. */
+export function registerPhotoUploads(account, changeStore, photoFiles) {
+  const { drivers, album, uploadQueue, uiEvents, callFunction } = account;
+
+  const findEntry = (placeId) => album.store.getState().entries[placeId];
+  const isLatestChange = ({ placeId, requestId }) =>
+    changeStore.findChange(placeId)?.requestId === requestId;
+
+  async function sendChange({ requestId, placeId, photoId, changedAt }) {
+    if (!photoId) return callFunction('deletePhoto', { requestId, placeId, changedAt });
+    const full = await photoFiles.readJpeg(photoId, 'full');
+    const thumbnail = await photoFiles.readJpeg(photoId, 'thumbnail');
+    if (!full || !thumbnail) throw new Refusal('photo-not-found');
+    return callFunction('savePhoto', { requestId, placeId, changedAt, photoId, full, thumbnail });
+  }
+
+  // The callable's response can arrive before the album listener's snapshot.
+  function setAlbumPhotoId(placeId, photoId) {
+    const updatePage = (page) =>
+      page.entries?.[placeId] ? { ...page, photos: { ...page.photos, [placeId]: photoId } } : page;
+    album.pageSource.setData(album.pageSource.getData().map(updatePage));
+  }
+
+  async function sendItem({ title, payload: change }) {
+    try {
+      const { photoId } = await sendChange(change);
+      setAlbumPhotoId(change.placeId, photoId);
+      if (isLatestChange(change)) changeStore.setChange({ ...change, isSent: true });
+    } catch (error) {
+      if (error.passing === false && isLatestChange(change)) {
+        changeStore.removeChange(change.placeId);
+        uiEvents.showToast(`${title} wasn’t saved. ${error.message}`, 'caution');
+      }
+      throw error;
+    }
+  }
+
+  /** The server deletes a photo with its discovery, so the change must be sent again. */
+  function resetOrphanedChanges() {
+    const orphanedChanges = changeStore
+      .listChanges()
+      .filter(({ placeId, isSent }) => isSent && !findEntry(placeId));
+    for (const change of orphanedChanges) {
+      changeStore.setChange({ ...change, requestId: drivers.ids.createUuid(), isSent: false });
+    }
+  }
+
+  function enqueueChange(change) {
+    const { name } = findEntry(change.placeId);
+    const title = change.photoId ? `Photo of ${name}` : `Deleting the photo of ${name}`;
+    return uploadQueue.addItem({ id: change.requestId, kind: 'photo', title, payload: change });
+  }
+
+  /** Leaves exactly one pending queue item for each unsent change whose place is in the album. */
+  async function syncQueue() {
+    if (album.store.getState().isLoaded) resetOrphanedChanges();
+    const unsentChanges = changeStore
+      .listChanges()
+      .filter(({ placeId, isSent }) => !isSent && findEntry(placeId));
+    const obsoleteItems = uploadQueue.store
+      .getState()
+      .items.filter((item) => item.kind === 'photo' && isPendingUpload(item))
+      .filter((item) => !unsentChanges.some(({ requestId }) => requestId === item.id));
+
+    await Promise.all([
+      ...obsoleteItems.map(({ id }) => uploadQueue.removeItem(id)),
+      ...unsentChanges.map(enqueueChange),
+    ]);
+  }
+
+  function isItemReady({ payload: change }) {
+    const entry = findEntry(change.placeId);
+    return Boolean(entry) && !entry.isPending && isLatestChange(change);
+  }
+
+  uploadQueue.registerHandler('photo', { sendItem, isItemReady });
+  return syncQueue;
+}
