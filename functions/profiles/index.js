@@ -1,3 +1,4 @@
 import { createProfile } from './createProfile.js';
+import { updateDisplayName } from './updateDisplayName.js';
 
-export const profiles = { callables: { createProfile } };
+export const profiles = { callables: { createProfile, updateDisplayName } };

@@ -1,0 +1,110 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+
+import { Refusal } from '../functions/game/refusals/index.js';
+import { createAccountStorage, STORAGE_FORMAT_VERSION } from './scopedStorage.js';
+import { parseStoredJson } from './storedJson.js';
+
+const PENDING_REQUEST_KEY = `${STORAGE_FORMAT_VERSION}/pending-deletion`;
+
+async function deleteDeviceData(drivers, uid) {
+  const { notifications, sharing } = drivers;
+  await createAccountStorage(drivers, uid).deleteAllData();
+  await sharing.deleteSharedFiles();
+  // 'multipliers' is the only channel whose notifications are scheduled in advance.
+  const notificationIds = await notifications.listScheduledIds('multipliers');
+  await Promise.all(notificationIds.map((id) => notifications.cancelNotification(id)));
+}
+
+/**
+ * Deletes an account on the server, then on the device. `pendingRequest` is persisted before it is
+ * sent and removed last, so the deletion resumes after a lost response or a terminated process.
+ * `outcome` is then 'deleted', 'deleted-without-apple-revocation' or 'unconfirmed'.
+ */
+export async function createAccountDeletion({ drivers, connectivity, uiEvents }, session) {
+  const { storage, server, ids } = drivers;
+  const savedRequest = parseStoredJson(await storage.getItem(PENDING_REQUEST_KEY));
+  const store = createStore(() => ({
+    pendingRequest: savedRequest,
+    hasFailed: false,
+    outcome: null,
+  }));
+  const runExclusive = pLimit(1);
+
+  async function clearRequest(outcome) {
+    await storage.removeItems([PENDING_REQUEST_KEY]);
+    store.setState({ pendingRequest: null, outcome });
+  }
+
+  /** Resolves to the outcome of `request`. */
+  async function sendRequest({ uid, input, hasAppleProvider }) {
+    // Auth signs out a user whom the server has deleted, and the request can then never be repeated.
+    if (session.store.getState().user?.uid !== uid) return 'unconfirmed';
+    const response = await server.callFunction('deleteAccount', { ...input, as: uid });
+    const needsAppleRevocation = hasAppleProvider && !response.isAppleTokenRevoked;
+    return needsAppleRevocation ? 'deleted-without-apple-revocation' : 'deleted';
+  }
+
+  async function processRequest(request) {
+    await session.syncAccountServices();
+    let outcome;
+    try {
+      outcome = await sendRequest(request);
+    } catch (error) {
+      if (!(error instanceof Refusal) || error.passing) throw error;
+      await clearRequest(null);
+      await session.syncAccountServices();
+      uiEvents.showToast(error.message, 'danger');
+      return;
+    }
+    await deleteDeviceData(drivers, request.uid);
+    if (session.store.getState().user?.uid === request.uid) await session.signOut();
+    await clearRequest(outcome);
+  }
+
+  const resumeDeletion = () =>
+    runExclusive(async () => {
+      const { pendingRequest } = store.getState();
+      if (!pendingRequest || !session.store.getState().isAuthResolved) return;
+      store.setState({ hasFailed: false });
+      try {
+        await processRequest(pendingRequest);
+      } catch (error) {
+        if (!(error instanceof Refusal))
+          console.warn('Account deletion failed on the device.', error);
+        store.setState({ hasFailed: true });
+      }
+    });
+
+  /** Deletes the signed-in account. The user must have reauthenticated just before. */
+  async function requestDeletion({ appleAuthorizationCode } = {}) {
+    const { uid, providerIds } = session.store.getState().user;
+    const request = {
+      uid,
+      input: { requestId: ids.createUuid(), appleAuthorizationCode },
+      hasAppleProvider: providerIds.includes('apple.com'),
+    };
+    try {
+      await storage.setItem(PENDING_REQUEST_KEY, JSON.stringify(request));
+    } catch {
+      throw new Refusal('storage-full');
+    }
+    store.setState({ pendingRequest: request });
+    await resumeDeletion();
+  }
+
+  connectivity.onRetryTrigger(resumeDeletion);
+  session.store.subscribe((state, previousState) => {
+    const hasAuthChanged =
+      state.user !== previousState.user || state.isAuthResolved !== previousState.isAuthResolved;
+    if (hasAuthChanged) resumeDeletion();
+  });
+
+  return {
+    store,
+    requestDeletion,
+    resumeDeletion,
+    isDeleting: (uid) => store.getState().pendingRequest?.uid === uid,
+    dismissOutcome: () => store.setState({ outcome: null }),
+  };
+}
