@@ -27,7 +27,7 @@ service cloud.firestore {
       match /{owned}/{id} {
         allow read: if isOwner(uid) && owned in [
           'activities', 'album', 'discoveries', 'earnedBadges', 'ledger', 'months', 'photos',
-          'thumbnails'
+          'relations', 'thumbnails'
         ];
       }
 

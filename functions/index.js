@@ -2,6 +2,14 @@ import { buildFunctions } from './platform/deploy.js';
 
 export const {
   createProfile,
+  sendFriendRequest,
+  respondFriendRequest,
+  cancelFriendRequest,
+  removeFriend,
+  blockExplorer,
+  unblockExplorer,
+  getFriendProfile,
+  getLeaderboard,
   submitActivity,
   confirmDiscovery,
   createMultiplierWindows,

@@ -12,6 +12,7 @@ export const READERS = {
   'profiles/me/ledger/l': 'owner',
   'profiles/me/months/2027-01': 'owner',
   'profiles/me/photos/p': 'owner',
+  'profiles/me/relations/all': 'owner',
   'profiles/me/thumbnails/p': 'owner',
   'profiles/me/coverage/1': 'nobody',
   'profiles/me/limits/l': 'nobody',
