@@ -4,6 +4,7 @@ import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
 import { drawnStretches, mainFault } from '../game/stretches.js';
 import { encodeTrack } from '../game/trackCodec.js';
+import { incrementTrackRevision } from '../history/trackRevision.js';
 import { ownedRef, profileRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from './coverage.js';
@@ -64,6 +65,7 @@ export const submitActivity = {
         takenBack: figures.takenBack.map((lost) => ({ ...lost, reason: fault ?? lost.reason })),
         stretches: drawnStretches(judged),
         hasTrack: points.length > 0,
+        trackRevision: incrementTrackRevision(profile),
       };
       tx.create(ref, activity);
       saveTrack(tx, ref, points);

@@ -1,7 +1,5 @@
-import simplify from 'simplify-js';
-
-import { rulerAt } from './geo.js';
 import { encodeLine } from './lines.js';
+import { simplifyLine } from './simplifyLine.js';
 
 // These keep an activity's document small whatever its track looks like.
 const MOST_STRETCHES = 300;
@@ -9,11 +7,8 @@ const MOST_POINTS = 6000;
 const TOLERANCE_M = 3;
 
 function lineOf(fixes, stride) {
-  const { kx, ky } = rulerAt(fixes[0].lat);
-  const flat = fixes
-    .filter((fix, i) => i % stride === 0 || i === fixes.length - 1)
-    .map(({ lat, lon }) => ({ lat, lon, x: lon * kx, y: lat * ky }));
-  return encodeLine(simplify(flat, TOLERANCE_M));
+  const sampledFixes = fixes.filter((fix, i) => i % stride === 0 || i === fixes.length - 1);
+  return encodeLine(simplifyLine(sampledFixes, TOLERANCE_M));
 }
 
 /** The judged stretches as the summary shows them, each with a line to draw. */
