@@ -3,19 +3,30 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
+const getExportDirectory = () => new Directory(Paths.cache, 'export');
+
+async function deleteSharedFiles() {
+  const exportDirectory = getExportDirectory();
+  if (exportDirectory.exists) exportDirectory.delete();
+}
+
+async function shareStreamedFile({ fileName, mimeType, writeContent }) {
+  // On Android the receiving app may read the file after `shareAsync` resolves, so each call
+  // deletes the previous export instead of its own.
+  await deleteSharedFiles();
+  getExportDirectory().create();
+
+  const file = new File(getExportDirectory(), fileName);
+  file.create();
+  await writeContent((text) => file.write(text, { append: true }));
+  await shareAsync(file.uri, { mimeType });
+}
+
 export const sharing = {
   copyText: (text) => setStringAsync(text),
   shareText: (text) => Share.share({ message: text }),
-
-  async shareFile({ fileName, mimeType, text }) {
-    // On Android the receiving app may read the file after `shareAsync` resolves, so each call
-    // deletes the previous export instead of its own.
-    const exportDirectory = new Directory(Paths.cache, 'export');
-    if (exportDirectory.exists) exportDirectory.delete();
-    exportDirectory.create();
-
-    const file = new File(exportDirectory, fileName);
-    file.write(text);
-    await shareAsync(file.uri, { mimeType });
-  },
+  shareFile: ({ fileName, mimeType, text }) =>
+    shareStreamedFile({ fileName, mimeType, writeContent: (appendText) => appendText(text) }),
+  shareStreamedFile,
+  deleteSharedFiles,
 };

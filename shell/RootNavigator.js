@@ -6,6 +6,7 @@ import {
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
+import { DeletionStatusScreen } from '../account/screens/DeletionStatusScreen.js';
 import { accountScreens, onboardingScreens, signInScreens } from '../account/screens/index.js';
 import { activityScreens } from '../activity/screens/index.js';
 import { albumRootScreens } from '../album/screens/index.js';
@@ -69,7 +70,10 @@ function SignedInNavigator() {
 
 export function RootNavigator() {
   const account = useAccount();
-  const isAuthResolved = useStore(useServices().session.store, (state) => state.isAuthResolved);
+  const { session } = useServices();
+  const isAuthResolved = useStore(session.store, (state) => state.isAuthResolved);
+  const { pendingRequest, outcome } = useStore(session.deletion.store);
+  if (pendingRequest || outcome) return <DeletionStatusScreen />;
   if (account) return <SignedInNavigator />;
   return isAuthResolved ? <RootStack screens={SIGNED_OUT_SCREENS} /> : <LaunchScreen />;
 }

@@ -11,15 +11,20 @@ const VARIANTS = {
   go: { backgroundColor: colors.go, textColor: 'ink' },
   points: { backgroundColor: colors.points, textColor: 'ink' },
   secondary: { backgroundColor: colors.raised, textColor: 'text' },
+  light: { backgroundColor: colors.text, textColor: 'ink' },
   danger: { backgroundColor: tint(colors.danger), textColor: 'dangerText' },
   link: { backgroundColor: colors.clear, textColor: 'link' },
 };
 
-/** `label` replaces `title` for screen readers. `onPress` is called with no arguments. */
+/**
+ * `label` replaces `title` for screen readers. `leading` is an element to show instead of `icon`.
+ * `onPress` is called with no arguments.
+ */
 export function Button({
   title,
   label = title,
   icon,
+  leading,
   variant = 'primary',
   isCompact,
   isLoading,
@@ -28,6 +33,7 @@ export function Button({
   style,
 }) {
   const { backgroundColor, textColor } = VARIANTS[variant];
+  const iconElement = icon ? <Icon name={icon} color={colors[textColor]} /> : leading;
   return (
     <Touchable
       label={label}
@@ -36,11 +42,7 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
     >
-      {isLoading ? (
-        <Spinner color={colors[textColor]} />
-      ) : (
-        icon && <Icon name={icon} color={colors[textColor]} />
-      )}
+      {isLoading ? <Spinner color={colors[textColor]} /> : iconElement}
       <Text variant="strong" color={textColor} isCentered style={styles.title}>
         {title}
       </Text>

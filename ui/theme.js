@@ -32,6 +32,14 @@ export const mapColors = {
   water: '#12283F',
 };
 
+/** Fixed by Google's branding guidelines for its sign-in button. */
+export const googleLogoColors = {
+  red: '#EA4335',
+  blue: '#4285F4',
+  yellow: '#FBBC05',
+  green: '#34A853',
+};
+
 export const categories = {
   castle: { label: 'Castle', plural: 'Castles', icon: 'castle', color: '#FB7185' },
   palace: { label: 'Palace', plural: 'Palaces', icon: 'account-balance', color: '#C084FC' },

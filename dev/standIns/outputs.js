@@ -8,12 +8,21 @@ export const createSpeechStandIn = ({ outputLog }) => ({
   stopSpeech: async () => outputLog.addEntry({ kind: 'system', text: 'Stopped speech' }),
 });
 
+async function downloadFile({ fileName, mimeType, text }) {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+  URL.revokeObjectURL(href);
+}
+
 export const createSharingStandIn = ({ outputLog }) => ({
   copyText: async (text) => outputLog.addEntry({ kind: 'clipboard', text }),
   shareText: async (text) => outputLog.addEntry({ kind: 'share', text }),
-  async shareFile({ fileName, mimeType, text }) {
-    const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
-    Object.assign(document.createElement('a'), { href, download: fileName }).click();
-    URL.revokeObjectURL(href);
+  shareFile: downloadFile,
+  async shareStreamedFile({ fileName, mimeType, writeContent }) {
+    const chunks = [];
+    await writeContent((text) => chunks.push(text));
+    await downloadFile({ fileName, mimeType, text: chunks.join('') });
   },
+  deleteSharedFiles: async () =>
+    outputLog.addEntry({ kind: 'system', text: 'Deleted shared files' }),
 });

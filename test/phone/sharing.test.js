@@ -38,3 +38,27 @@ test('shareFile deletes the previous export', async () => {
 
   expect(file.exists).toBe(false);
 });
+
+test('shareStreamedFile shares the appended chunks in order', async () => {
+  async function writeContent(appendText) {
+    appendText('[1,');
+    appendText('2]');
+  }
+
+  await sharing.shareStreamedFile({
+    fileName: 'a.json',
+    mimeType: 'application/json',
+    writeContent,
+  });
+
+  const [uri] = getNativeModule('ExpoSharing').shareAsync.mock.lastCall;
+  expect(await new File(uri).text()).toBe('[1,2]');
+});
+
+test('deleteSharedFiles deletes the last export', async () => {
+  const { file } = await shareGpxFile('walk.gpx');
+
+  await sharing.deleteSharedFiles();
+
+  expect(file.exists).toBe(false);
+});

@@ -6,7 +6,12 @@ import { createFakeClock } from './device/clock.js';
 import { createFakeFiles, createFakeStorage } from './device/disk.js';
 import { createEmulatorBackend } from './device/emulatorBackend.js';
 import { createMemoryBackend } from './device/memoryBackend.js';
-import { createFakeHaptics, createFakeNotifications, createFakeSpeech } from './device/outputs.js';
+import {
+  createFakeHaptics,
+  createFakeNotifications,
+  createFakeSharing,
+  createFakeSpeech,
+} from './device/outputs.js';
 import { createProcess } from './device/process.js';
 import { createFakeDatabase, createFakeServer } from './device/remote.js';
 import { createFakeCompass, createFakeLocation } from './device/sensors.js';
@@ -37,6 +42,7 @@ function createFakes(options, clock, backend) {
     location: createFakeLocation(options, appState),
     compass: createFakeCompass(),
     notifications: createFakeNotifications(options, clock),
+    sharing: createFakeSharing(),
     speech: createFakeSpeech(),
     haptics: createFakeHaptics(),
   };

@@ -72,3 +72,20 @@ export function createFakeHaptics() {
       appProcess.wrapMethods({ playFeedback: (kind) => void played.push(kind) }),
   };
 }
+
+/** `files` lists each shared `{ fileName, mimeType, text }` that is still on the device. */
+export function createFakeSharing() {
+  const files = [];
+
+  async function shareStreamedFile({ fileName, mimeType, writeContent }) {
+    const chunks = [];
+    await writeContent((text) => chunks.push(text));
+    files.push({ fileName, mimeType, text: chunks.join('') });
+  }
+
+  return {
+    files,
+    createDriver: (appProcess) =>
+      appProcess.wrapMethods({ shareStreamedFile, deleteSharedFiles: () => void files.splice(0) }),
+  };
+}
