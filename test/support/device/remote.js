@@ -1,6 +1,7 @@
 import { Refusal } from '../../../functions/game/refusals/index.js';
 
-const copyAsJson = (value) => JSON.parse(JSON.stringify(value ?? null));
+const reviveBuffer = (key, value) => (value?.type === 'Buffer' ? Buffer.from(value.data) : value);
+const copyAsJson = (value) => JSON.parse(JSON.stringify(value ?? null), reviveBuffer);
 
 async function requireConnection(network) {
   if (!network.isOnline) throw new Refusal('unreachable');
