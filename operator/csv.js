@@ -61,9 +61,10 @@ function valuesOf(cells, { headings, columns, delimiter }, schema, where) {
 /**
  * Reads a table as spreadsheets save it. `schema` is a zod object with one key a column, which is
  * given trimmed text, or undefined for an empty cell. `aliases` maps other headings to columns.
- * Gives `{ rows: [{ row, values }], unknownColumns }`, with rows numbered as a spreadsheet does.
+ * Returns `{ rows: [{ row, values }], rowErrors: [{ row, message }], unknownColumns }`, with rows
+ * numbered as a spreadsheet does. `rows` holds only the valid rows.
  */
-export async function readCsv(path, schema, aliases = {}) {
+export async function validateCsv(path, schema, aliases = {}) {
   const text = await readText(path, LIMIT_MB);
   if (text.includes('\0')) {
     throw new InputError(`${path} is not a CSV file. In the spreadsheet, save it as CSV.`);
@@ -81,16 +82,30 @@ export async function readCsv(path, schema, aliases = {}) {
   if (twice) throw new InputError(`${path}, row ${header.index + 1}: two columns are ${twice}.`);
 
   const repeatsHeader = (cells) => header.headings.every((name, at) => textOf(name) === cells[at]);
-  const rows = recordsOf(path, text, header.delimiter)
+  const records = recordsOf(path, text, header.delimiter)
     .map((record, index) => ({ row: index + 1, cells: record.map(textOf) }))
     .slice(header.index + 1)
-    .filter(({ cells }) => cells.some(Boolean) && !repeatsHeader(cells))
-    .map(({ row, cells }) => ({
-      row,
-      values: valuesOf(cells, header, schema, `${path}, row ${row}`),
-    }));
+    .filter(({ cells }) => cells.some(Boolean) && !repeatsHeader(cells));
+
+  const rows = [];
+  const rowErrors = [];
+  for (const { row, cells } of records) {
+    try {
+      rows.push({ row, values: valuesOf(cells, header, schema, `${path}, row ${row}`) });
+    } catch (error) {
+      if (!(error instanceof InputError)) throw error;
+      rowErrors.push({ row, message: error.message });
+    }
+  }
   const unknownColumns = header.headings.filter((name) => !columnOf(name)).map(oneLine);
-  return { rows, unknownColumns: unknownColumns.filter(Boolean) };
+  return { rows, rowErrors, unknownColumns: unknownColumns.filter(Boolean) };
+}
+
+/** Like `validateCsv`, but throws an InputError for the first invalid row. */
+export async function readCsv(path, schema, aliases) {
+  const { rowErrors, ...table } = await validateCsv(path, schema, aliases);
+  if (rowErrors.length > 0) throw new InputError(rowErrors[0].message);
+  return table;
 }
 
 /** A table that opens in a spreadsheet with its accents intact and no cell run as a formula. */
