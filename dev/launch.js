@@ -4,6 +4,7 @@ import { InputError } from '../operator/InputError.js';
 import { urlOf } from './addresses.js';
 import { loadExtract } from './city/loadExtract.js';
 import { logins } from './logins.js';
+import { samplePartners } from './partners.js';
 import { seedMunich, seedWorld } from './seed/city.js';
 import { startBackend } from './stack/backend.js';
 import { checkPrerequisites } from './stack/prerequisites.js';
@@ -28,11 +29,15 @@ function welcome({ city }) {
   const rows = Object.values(logins).map(
     ({ email, password, about }) => `  ${email.padEnd(24)}${password.padEnd(15)}${about}`,
   );
+  const pinRows = samplePartners.map(({ name, pin }) => `  ${name.padEnd(24)}${pin}`);
   return `
 Cobblehop is running in ${city.name}: ${urlOf('web')}
 
 Sign up there, or use a test login:
 ${rows.join('\n')}
+
+The sample shops' PINs, for Voucher check:
+${pinRows.join('\n')}
 
 Press Ctrl-C to stop.`;
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { PROJECT, urlOf } from '../addresses.js';
 import { logins } from '../logins.js';
+import { samplePartners } from '../partners.js';
 import { Section, useActionRunner } from './controls.js';
 
 /** Follows the latest password reset link from the Auth emulator. Returns the account's address. */
@@ -50,6 +51,7 @@ export function AccountsSection({ drivers }) {
         <button>Open the reset link</button>
       </form>
       {resetEmail && <p>The password of {resetEmail} was changed.</p>}
+      <p>Shop PINs: {samplePartners.map(({ name, pin }) => `${name} ${pin}`).join(', ')}</p>
     </Section>
   );
 }
