@@ -42,12 +42,18 @@ export function createHistoryService(account) {
   const activitiesPath = getProfilePath('activities');
   const firstPageSource = queryCache.createQuerySource(activitiesPath, PAGE_QUERY);
   const routeLineCache = createRouteLineCache(account);
-  addCleanup(firstPageSource.startSync());
-  syncLatestMonths(account);
+  const createActivitySource = (id) => queryCache.createDocumentSource(`${activitiesPath}/${id}`);
 
   /** Copies a listed activity to its own cache entry, so that its summary opens offline. */
   function cacheActivity(activity) {
-    queryCache.createDocumentSource(`${activitiesPath}/${activity.id}`).setData(activity);
+    createActivitySource(activity.id).setData(activity);
+  }
+
+  /** Covers a deletion that was made on another device, or whose response was lost. */
+  function evictDeletedTracks(activities) {
+    for (const activity of activities.filter(({ hasTrack }) => !hasTrack)) {
+      if (createActivitySource(activity.id).getData()?.hasTrack) cacheActivity(activity);
+    }
   }
 
   function replaceCachedActivity(activity) {
@@ -60,6 +66,10 @@ export function createHistoryService(account) {
       (data) => data && { ...data, pages: data.pages.map(replaceInPage) },
     );
   }
+
+  addCleanup(firstPageSource.subscribe(evictDeletedTracks));
+  addCleanup(firstPageSource.startSync());
+  syncLatestMonths(account);
 
   return {
     firstPageSource,

@@ -1,0 +1,26 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { space } from '../../ui/theme.js';
+
+/** Names the colour of each verdict in `groups`, the result of groupByVerdict. */
+export function RouteLegend({ groups }) {
+  return (
+    <Row isWrapping style={styles.legend}>
+      {groups.map(({ verdict, title, color }) => (
+        <Row key={verdict} gap={6}>
+          <View style={[styles.swatch, { backgroundColor: color }]} />
+          <Text variant="caption" color="muted">
+            {title}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  legend: { rowGap: 0, paddingHorizontal: space.hair },
+  swatch: { width: 14, height: 4, borderRadius: 2 },
+});

@@ -1,0 +1,48 @@
+import { formatIsoDate, formatTimeOfDay } from '../ui/format.js';
+import { modes } from '../ui/theme.js';
+
+const TRACK_TYPES = { walk: 'walking', bike: 'cycling' };
+
+/** Sorts `fixes` by time, drops repeated timestamps, and splits where `segment` changes. */
+function splitIntoSegments(fixes) {
+  const segments = [];
+  let previousFix = null;
+  for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
+    if (fix.t === previousFix?.t) continue;
+    if (!previousFix || fix.segment !== previousFix.segment) segments.push([]);
+    segments.at(-1).push(fix);
+    previousFix = fix;
+  }
+  return segments;
+}
+
+function formatTrackPoint({ t, lat, lon }) {
+  // The GPX longitude range includes -180 and excludes 180.
+  const longitude = lon === 180 ? -180 : lon;
+  const time = new Date(t).toISOString();
+  return `      <trkpt lat="${lat.toFixed(6)}" lon="${longitude.toFixed(6)}"><time>${time}</time></trkpt>`;
+}
+
+const formatSegment = (fixes) =>
+  ['    <trkseg>', fixes.map(formatTrackPoint).join('\n'), '    </trkseg>'].join('\n');
+
+/** Builds the GPX 1.1 argument of `sharing.shareFile`. It contains no user text, so nothing is escaped. */
+export function buildGpxFile({ mode, startedAt }, fixes) {
+  const date = formatIsoDate(startedAt);
+  const time = formatTimeOfDay(startedAt);
+  const lines = [
+    '<?xml version="1.0" encoding="UTF-8"?>',
+    '<gpx version="1.1" creator="Cobblehop" xmlns="http://www.topografix.com/GPX/1/1">',
+    '  <trk>',
+    `    <name>${modes[mode].label}, ${date} ${time}</name>`,
+    `    <type>${TRACK_TYPES[mode]}</type>`,
+    ...splitIntoSegments(fixes).map(formatSegment),
+    '  </trk>',
+    '</gpx>',
+  ];
+  return {
+    fileName: `cobblehop-${modes[mode].noun}-${date}-${time.replace(':', '')}.gpx`,
+    mimeType: 'application/gpx+xml',
+    text: `${lines.join('\n')}\n`,
+  };
+}

@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useUnits } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { formatDateTime, formatDuration } from '../../ui/format.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { BaseMap } from '../../ui/map/BaseMap.js';
+import { MapOverlay } from '../../ui/map/MapOverlay.js';
+import { getPaddedBounds } from '../../ui/map/MiniMap.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { modes, space } from '../../ui/theme.js';
+import { RouteLegend } from '../components/RouteLegend.js';
+import { useActivity } from '../hooks/useActivity.js';
+import { useDecodedRoute } from '../hooks/useDecodedRoute.js';
+import { RecordedRouteLayer } from '../layers/RecordedRouteLayer.js';
+
+function InteractiveRouteMap({ activity }) {
+  const navigation = useNavigation();
+  const safeArea = useSafeAreaInsets();
+  const units = useUnits();
+  const mapRef = useRef(null);
+  const decodedRoute = useDecodedRoute(activity);
+  const bounds = getPaddedBounds(decodedRoute.positions);
+  const countedDistance = units.formatDistance(activity.validKm * 1000);
+
+  return (
+    <MapOverlay
+      renderMap={(insets) => (
+        <BaseMap ref={mapRef} initialBounds={bounds} insets={insets}>
+          <RecordedRouteLayer
+            decodedRoute={decodedRoute}
+            onPlacePress={({ placeId }) => navigation.navigate('PlaceDetail', { placeId })}
+          />
+        </BaseMap>
+      )}
+      header={
+        <IconButton
+          icon="arrow-back"
+          label="Back"
+          isFloating
+          onPress={navigation.goBack}
+          style={styles.backButton}
+        />
+      }
+      buttons={
+        <IconButton
+          icon="center-focus-strong"
+          label="Show the whole route"
+          isFloating
+          onPress={() => mapRef.current.fitBounds(bounds)}
+        />
+      }
+      footer={
+        <View style={[styles.footer, { paddingBottom: safeArea.bottom + space.pad }]}>
+          <Card isList>
+            <ListRow
+              icon={modes[activity.mode].icon}
+              title={formatDateTime(activity.startedAt)}
+              subtitle={`${countedDistance} counted · ${formatDuration(activity.durationMs)}`}
+            />
+            {decodedRoute.groups.length > 1 && <RouteLegend groups={decodedRoute.groups} />}
+          </Card>
+        </View>
+      }
+    />
+  );
+}
+
+export function RouteScreen({ route }) {
+  const { query } = useActivity(route.params.activityId);
+  const hasPositions = query.data?.stretches.some(({ line }) => line);
+  if (hasPositions) return <InteractiveRouteMap activity={query.data} />;
+
+  return (
+    <Screen title="Your route">
+      <QueryBoundary query={query}>
+        {() => <EmptyState icon="route" title="No map to show" text="This track was deleted." />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  backButton: { marginLeft: space.pad },
+  footer: { paddingHorizontal: space.pad, pointerEvents: 'box-none' },
+});
