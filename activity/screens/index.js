@@ -1,5 +1,11 @@
 import { LiveScreen } from './LiveScreen.js';
+import { RouteScreen } from './RouteScreen.js';
 import { SummaryScreen } from './SummaryScreen.js';
 import { UploadsScreen } from './UploadsScreen.js';
 
-export const activityScreens = { Live: LiveScreen, Summary: SummaryScreen, Uploads: UploadsScreen };
+export const activityScreens = {
+  Live: LiveScreen,
+  Route: RouteScreen,
+  Summary: SummaryScreen,
+  Uploads: UploadsScreen,
+};

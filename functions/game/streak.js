@@ -2,7 +2,7 @@ import { addDays, monthOf } from './calendar.js';
 
 // Active days are kept as { 'YYYY-MM': a bit for each day }, so years of them fit in the profile.
 
-const ACTIVE_DAY_M = 1000;
+export const ACTIVE_DAY_M = 1000;
 const bitOf = (date) => 1 << (Number(date.slice(8)) - 1);
 
 export const EMPTY_DAY = { walkM: 0, bikeM: 0, points: 0, discoveries: 0, goalMet: false };
