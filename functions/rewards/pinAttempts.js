@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { Refusal } from '../game/refusals/index.js';
 import { DAY_MS, MINUTE_MS } from '../game/rules.js';
+import { createKeyedMutex } from '../platform/keyedMutex.js';
 import { readAll } from '../platform/paths.js';
 import { countCall } from '../platform/rateLimit.js';
 import { getVoucherId, hashSha256 } from './paths.js';
@@ -11,6 +12,11 @@ const MAX_FAILURES_PER_CODE = 10;
 const LOCK_MS = 15 * MINUTE_MS;
 const ADDRESS_LIMIT = { most: 30, perMs: MINUTE_MS };
 const RETENTION_MS = 45 * DAY_MS;
+
+const runExclusive = createKeyedMutex();
+
+const runCounterTransaction = (counterRef, update) =>
+  runExclusive(counterRef.id, () => counterRef.firestore.runTransaction(update));
 
 const getCounterRef = (db, key) => db.collection('pinAttempts').doc(key);
 
@@ -27,7 +33,7 @@ function getCounterRefs({ db, input }, partner) {
 export async function enforceAddressLimit({ db, ip, now }) {
   if (!ip) return;
   const counterRef = getCounterRef(db, `address_${hashSha256(ip)}`);
-  await db.runTransaction(async (transaction) => {
+  await runCounterTransaction(counterRef, async (transaction) => {
     const [counter] = await readAll(transaction, [counterRef]);
     const nextCounter = countCall(counter, ADDRESS_LIMIT, now);
     transaction.set(counterRef, { ...nextCounter, purgeAt: new Date(nextCounter.until) });
@@ -39,12 +45,12 @@ export async function enforceAddressLimit({ db, ip, now }) {
  * the limits. Throws a Refusal when the PIN must not be verified.
  */
 export function reservePinAttempt(call, partner) {
-  const { db, now, input } = call;
+  const { now, input } = call;
   const { lockRef, codeRef } = getCounterRefs(call, partner);
   const attemptId = hashSha256(input.requestId);
   const purgeAt = new Date(now + RETENTION_MS);
 
-  return db.runTransaction(async (transaction) => {
+  return runCounterTransaction(lockRef, async (transaction) => {
     const [lock, codeCounter] = await readAll(transaction, [lockRef, codeRef]);
     const failedAttemptIds = codeCounter?.failedAttemptIds ?? [];
     if (failedAttemptIds.includes(attemptId)) throw new Refusal('wrong-pin-or-code');

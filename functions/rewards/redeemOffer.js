@@ -3,6 +3,7 @@ import { redeemOfferInput } from '../game/inputs/rewards.js';
 import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS } from '../game/rules.js';
 import { MAX_DAILY_REDEMPTIONS, VOUCHER_VALIDITY_MS } from '../game/vouchers.js';
+import { createKeyedMutex } from '../platform/keyedMutex.js';
 import { ownedRef, profileRef } from '../platform/paths.js';
 import { randomCode } from '../platform/randomCode.js';
 import { transact } from '../platform/transact.js';
@@ -11,6 +12,7 @@ import { localDate } from '../profiles/localDate.js';
 import { getOfferRef, getVoucherId, getVoucherRef } from './paths.js';
 
 const CALL_LIMIT = { most: 60, perMs: HOUR_MS };
+const runExclusive = createKeyedMutex();
 
 /** The counter resets only on a later date, so switching time zones back and forth gains nothing. */
 function getDailyCounter(storedCounter, profile, now) {
@@ -50,37 +52,39 @@ function createVoucher({ uid, now }, offer) {
   };
 }
 
+function issueVoucher(call) {
+  const { db, uid, now } = call;
+  const { offerId, expectedCost } = call.input;
+  const offerRef = getOfferRef(db, offerId);
+  const dailyCounterRef = ownedRef(call, 'limits', 'dailyRedemptions');
+  const offerCounterRef = ownedRef(call, 'limits', `offer_${offerId}`);
+  const reading = [offerRef, dailyCounterRef, offerCounterRef];
+
+  return transact(call, { limit: CALL_LIMIT, reading }, (tx, profile, documents) => {
+    const [offer, storedDailyCounter, offerCounter] = documents;
+    const { date, count: dailyCount } = getDailyCounter(storedDailyCounter, profile, now);
+    const offerCount = offerCounter?.count ?? 0;
+    const reason = findRefusalReason({ offer, profile, expectedCost, dailyCount, offerCount });
+    if (reason) throw new Refusal(reason);
+
+    const voucher = createVoucher(call, offer);
+    // On a code collision, `create` fails the whole transaction and the request can be retried.
+    tx.create(getVoucherRef(db, voucher.code), voucher);
+    tx.update(offerRef, { stock: offer.stock - 1, issuedCount: offer.issuedCount + 1 });
+    tx.set(dailyCounterRef, { date, count: dailyCount + 1 });
+    tx.set(offerCounterRef, { count: offerCount + 1 });
+    post(call, tx, profile, {
+      kind: 'redemption',
+      voucherId: voucher.id,
+      spendable: -offer.cost,
+    });
+    tx.update(profileRef(db, uid), { spendablePoints: profile.spendablePoints });
+    return voucher;
+  });
+}
+
 /** Exchanges spendable points for a voucher, which it returns. */
 export const redeemOffer = {
   input: redeemOfferInput,
-  run(call) {
-    const { db, uid, now } = call;
-    const { offerId, expectedCost } = call.input;
-    const offerRef = getOfferRef(db, offerId);
-    const dailyCounterRef = ownedRef(call, 'limits', 'dailyRedemptions');
-    const offerCounterRef = ownedRef(call, 'limits', `offer_${offerId}`);
-    const reading = [offerRef, dailyCounterRef, offerCounterRef];
-
-    return transact(call, { limit: CALL_LIMIT, reading }, (tx, profile, documents) => {
-      const [offer, storedDailyCounter, offerCounter] = documents;
-      const { date, count: dailyCount } = getDailyCounter(storedDailyCounter, profile, now);
-      const offerCount = offerCounter?.count ?? 0;
-      const reason = findRefusalReason({ offer, profile, expectedCost, dailyCount, offerCount });
-      if (reason) throw new Refusal(reason);
-
-      const voucher = createVoucher(call, offer);
-      // On a code collision, `create` fails the whole transaction and the request can be retried.
-      tx.create(getVoucherRef(db, voucher.code), voucher);
-      tx.update(offerRef, { stock: offer.stock - 1, issuedCount: offer.issuedCount + 1 });
-      tx.set(dailyCounterRef, { date, count: dailyCount + 1 });
-      tx.set(offerCounterRef, { count: offerCount + 1 });
-      post(call, tx, profile, {
-        kind: 'redemption',
-        voucherId: voucher.id,
-        spendable: -offer.cost,
-      });
-      tx.update(profileRef(db, uid), { spendablePoints: profile.spendablePoints });
-      return voucher;
-    });
-  },
+  run: (call) => runExclusive(call.input.offerId, () => issueVoucher(call)),
 };
