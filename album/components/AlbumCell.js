@@ -17,7 +17,7 @@ export const AlbumCell = memo(function AlbumCell({ entry, isVisible, onPress }) 
   const photo = usePhoto(entry);
   const { data: uri } = usePhotoUri(photo, 'thumbnail', { enabled: isVisible });
   const caption = isPending ? 'Pending' : formatDate(entry.discoveredAt);
-  const labelParts = [name, label, caption, photo && 'with your photo'];
+  const labelParts = [name, caption, label, photo && 'with your photo'];
 
   return (
     <Card

@@ -39,16 +39,18 @@ export function PlacePhoto({ entry, photo }) {
     );
   }
   return (
-    <Touchable
-      label={`View your photo of ${entry.name}`}
-      onPress={() => navigation.navigate('Photo', { photo, placeName: entry.name })}
-      style={styles.frame}
-    >
-      <Image aria-hidden source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+    <View>
+      <Touchable
+        label={`View your photo of ${entry.name}`}
+        onPress={() => navigation.navigate('Photo', { photo, placeName: entry.name })}
+        style={styles.frame}
+      >
+        <Image aria-hidden source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
+      </Touchable>
       {photo.isUnsent && (
         <Tag title="Waiting to upload" icon="cloud-upload" color="text" style={styles.status} />
       )}
-    </Touchable>
+    </View>
   );
 }
 
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   },
   status: {
     position: 'absolute',
+    pointerEvents: 'none',
     left: space.gap,
     bottom: space.gap,
     backgroundColor: colors.scrim,
