@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { getOfferId } from '../../functions/rewards/paths.js';
+import { validateCsv } from '../csv.js';
+import { InputError } from '../InputError.js';
+import { createIntegerSchema, createTextSchema, partnerName } from './fields.js';
+
+// The import is one transaction, so the number of rows is limited.
+const MAX_OFFER_COUNT = 1000;
+
+const offerRow = z.object({
+  partner: partnerName,
+  title: createTextSchema(100),
+  cost: createIntegerSchema(1, 100_000),
+  stock: createIntegerSchema(0, 100_000),
+  terms: createTextSchema(500).default(''),
+  limitPerExplorer: createIntegerSchema(1, 1000).default(null),
+});
+
+const COLUMN_ALIASES = {
+  'partner name': 'partner',
+  offer: 'title',
+  points: 'cost',
+  quantity: 'stock',
+  conditions: 'terms',
+  limit: 'limitPerExplorer',
+  'per explorer': 'limitPerExplorer',
+  'per explorer limit': 'limitPerExplorer',
+  'max per explorer': 'limitPerExplorer',
+};
+
+export const createRowError = (path, row, cause) => ({
+  row,
+  message: `${path}, row ${row}: ${cause}`,
+});
+
+function findDuplicateRows(path, rows) {
+  const firstRowByOfferId = new Map();
+  const rowErrors = [];
+  for (const { row, values } of rows) {
+    const offerId = getOfferId(values.partner, values.title);
+    const firstRow = firstRowByOfferId.get(offerId);
+    if (firstRow) {
+      rowErrors.push(createRowError(path, row, `row ${firstRow} has the same partner and title.`));
+    } else {
+      firstRowByOfferId.set(offerId, row);
+    }
+  }
+  return rowErrors;
+}
+
+/** Returns `{ path, rows, rowErrors, unknownColumns }`. See `validateCsv`. */
+export async function readOfferFile(path) {
+  const { rows, rowErrors, unknownColumns } = await validateCsv(path, offerRow, COLUMN_ALIASES);
+  const rowCount = rows.length + rowErrors.length;
+  if (rowCount === 0) throw new InputError(`${path} has no offers below its header row.`);
+  if (rowCount > MAX_OFFER_COUNT) {
+    throw new InputError(`${path} has ${rowCount} offers. The limit is ${MAX_OFFER_COUNT} a file.`);
+  }
+  return {
+    path,
+    rows,
+    rowErrors: [...rowErrors, ...findDuplicateRows(path, rows)],
+    unknownColumns,
+  };
+}
+
+/** Throws one InputError that lists every error in row order. */
+export function assertNoRowErrors(rowErrors) {
+  if (rowErrors.length === 0) return;
+  const messages = rowErrors.toSorted((a, b) => a.row - b.row).map(({ message }) => message);
+  throw new InputError([...messages, 'No offers were imported.'].join('\n'));
+}

@@ -1,0 +1,101 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { readAll } from '../../functions/platform/paths.js';
+import {
+  getOfferId,
+  getOfferRef,
+  getPartnerId,
+  getPartnerRef,
+} from '../../functions/rewards/paths.js';
+import { InputError } from '../InputError.js';
+import { oneLine } from '../textFile.js';
+import { assertNoRowErrors, createRowError } from './offerFile.js';
+import { describeUnknownPartner } from './partners.js';
+
+/** `values.stock` is the total ever offered, so the vouchers already issued are subtracted. */
+function buildOffer(values, partner, storedOffer) {
+  const { title, terms, cost, limitPerExplorer } = values;
+  const { issuedCount = 0, active = true } = storedOffer ?? {};
+  return {
+    id: getOfferId(partner.name, title),
+    partnerId: partner.id,
+    partnerName: partner.name,
+    cityId: partner.cityId,
+    address: partner.address,
+    lat: partner.lat,
+    lon: partner.lon,
+    title,
+    terms,
+    cost,
+    limitPerExplorer,
+    stock: Math.max(0, values.stock - issuedCount),
+    issuedCount,
+    active,
+  };
+}
+
+/** Saves every row of a `readOfferFile` result or none. Returns `{ added, changed, unchanged }`. */
+export function importOffers(db, { path, rows, rowErrors = [] }) {
+  const partnerRefs = rows.map(({ values }) => getPartnerRef(db, getPartnerId(values.partner)));
+  const offerRefs = rows.map(({ values }) =>
+    getOfferRef(db, getOfferId(values.partner, values.title)),
+  );
+
+  return db.runTransaction(async (transaction) => {
+    const partners = await readAll(transaction, partnerRefs);
+    const partnerErrors = rows
+      .filter((_, index) => !partners[index])
+      .map(({ row, values }) => createRowError(path, row, describeUnknownPartner(values.partner)));
+    assertNoRowErrors([...rowErrors, ...partnerErrors]);
+
+    const storedOffers = await readAll(transaction, offerRefs);
+    const counts = { added: 0, changed: 0, unchanged: 0 };
+    for (const [index, storedOffer] of storedOffers.entries()) {
+      const offer = buildOffer(rows[index].values, partners[index], storedOffer);
+      if (isDeepStrictEqual(offer, storedOffer)) {
+        counts.unchanged += 1;
+      } else {
+        counts[storedOffer ? 'changed' : 'added'] += 1;
+        transaction.set(offerRefs[index], offer);
+      }
+    }
+    return counts;
+  });
+}
+
+/** Returns `{ name, cityId, offers }` for `partner`, or for every partner when it is undefined. */
+export async function listOffersByPartner(db, partner) {
+  const readQuery = async (query) => (await query.get()).docs.map((document) => document.data());
+  const partners = partner ? [partner] : await readQuery(db.collection('partners').orderBy('name'));
+  return Promise.all(
+    partners.map(async ({ id, name, cityId }) => {
+      const offers = await readQuery(db.collection('offers').where('partnerId', '==', id));
+      return { name, cityId, offers: offers.toSorted((a, b) => a.cost - b.cost) };
+    }),
+  );
+}
+
+function formatOffer({ title, cost, stock, issuedCount, active }) {
+  const status = active ? '' : ' (paused)';
+  return `  ${title}${status}: cost ${cost}, ${stock} left, ${issuedCount} redeemed`;
+}
+
+export function formatOfferList(partners) {
+  if (partners.length === 0) return 'There are no partners yet. Add one with add-partner.';
+  const sections = partners.map(({ name, cityId, offers }) => {
+    const offerLines = offers.length > 0 ? offers.map(formatOffer) : ['  No offers'];
+    return [`${name} (${cityId})`, ...offerLines].join('\n');
+  });
+  return sections.join('\n\n');
+}
+
+/** Pauses or resumes an offer, and returns its stored title. */
+export async function setOfferActive(db, partner, typedTitle, active) {
+  const title = oneLine(typedTitle);
+  const document = await getOfferRef(db, getOfferId(partner.name, title)).get();
+  if (!document.exists) {
+    throw new InputError(`${partner.name} has no offer titled "${title}". See list-offers.`);
+  }
+  await document.ref.update({ active });
+  return document.get('title');
+}

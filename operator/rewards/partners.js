@@ -1,0 +1,75 @@
+import { z } from 'zod';
+
+import { listCities } from '../../functions/cities/area.js';
+import { cityAt } from '../../functions/game/points.js';
+import { getPartnerId, getPartnerRef } from '../../functions/rewards/paths.js';
+import { createCredentials, generatePin } from '../../functions/rewards/pins.js';
+import { InputError } from '../InputError.js';
+import { oneLine } from '../textFile.js';
+import { createTextSchema, partnerName } from './fields.js';
+
+function createDegreesSchema(maxDegrees) {
+  const message = `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, such as 48.1372`;
+  return z
+    .string()
+    .trim()
+    .regex(/^-?\d+(\.\d+)?$/, message)
+    .transform(Number)
+    .refine((degrees) => Math.abs(degrees) <= maxDegrees, message);
+}
+
+const partnerOptions = z.object({
+  name: partnerName,
+  lat: createDegreesSchema(90),
+  lon: createDegreesSchema(180),
+  address: createTextSchema(120).optional(),
+});
+
+export const describeUnknownPartner = (name) =>
+  `there is no partner named "${name}". See list-offers for the names, or use add-partner.`;
+
+/** Validates the arguments of add-partner, and returns them with the `city` that contains them. */
+export async function parsePartnerOptions(db, options) {
+  const { data, error } = partnerOptions.safeParse(options);
+  if (error) {
+    const [{ path, message }] = error.issues;
+    throw new InputError(`${path[0]} "${oneLine(options[path[0]])}": ${message}.`);
+  }
+  const city = cityAt(await listCities(db), data);
+  if (!city) {
+    throw new InputError(
+      `No imported city contains --lat ${data.lat} --lon ${data.lon}. Check that they are not swapped, or run import-city first.`,
+    );
+  }
+  return { ...data, city };
+}
+
+/** Stores a new partner and returns its PIN, which cannot be read back later. */
+export async function addPartner(db, { name, city, lat, lon, address = '', pin = generatePin() }) {
+  const id = getPartnerId(name);
+  const credentials = await createCredentials(pin);
+  await db.runTransaction(async (transaction) => {
+    const { exists, ref } = await transaction.get(getPartnerRef(db, id));
+    if (exists) {
+      throw new InputError(
+        `A partner named "${name}" already exists. Give each branch its own name, or use change-pin.`,
+      );
+    }
+    transaction.create(ref, { id, name, cityId: city.id, lat, lon, address, ...credentials });
+  });
+  return pin;
+}
+
+export async function getPartner(db, typedName) {
+  const name = oneLine(typedName);
+  const partner = (await getPartnerRef(db, getPartnerId(name)).get()).data();
+  if (!partner) throw new InputError(`partner: ${describeUnknownPartner(name)}`);
+  return partner;
+}
+
+/** Replaces the PIN of `partner`, which ends its shifts and its lock. Returns the new PIN. */
+export async function changePin(db, partner) {
+  const pin = generatePin();
+  await getPartnerRef(db, partner.id).update(await createCredentials(pin));
+  return pin;
+}
