@@ -1,1 +1,44 @@
-export const createVoucherService = () => null;
+import { DAY_MS } from '../functions/game/rules.js';
+
+export const VOUCHER_PAGE_SIZE = 10;
+
+/**
+ * Keeps every unused voucher and the latest page of the history in the offline copy, so the number
+ * of reads does not grow with the history.
+ */
+export function createVoucherService({ uid, drivers, queryCache, addCleanup }) {
+  const ownerFilter = ['profileId', '==', uid];
+  const pageQuery = {
+    where: [ownerFilter],
+    orderBy: ['issuedAt', 'desc'],
+    limit: VOUCHER_PAGE_SIZE,
+  };
+  const unusedQuery = {
+    where: [
+      ownerFilter,
+      ['state', '==', 'issued'],
+      // The margin allows for a device clock that runs ahead.
+      ['expiresAt', '>', drivers.clock.getTimeMs() - DAY_MS],
+    ],
+  };
+
+  const unusedSource = queryCache.createQuerySource('vouchers', unusedQuery, ['unused-vouchers']);
+  const latestSource = queryCache.createQuerySource('vouchers', pageQuery);
+  addCleanup(unusedSource.startSync());
+  addCleanup(latestSource.startSync());
+
+  return {
+    unusedSource,
+    latestSource,
+
+    /** Stores a voucher from redeemOffer, in case the connection drops before a listener has it. */
+    addVoucher(voucher) {
+      const vouchers = unusedSource.getData() ?? [];
+      if (!vouchers.some(({ id }) => id === voucher.id))
+        unusedSource.setData([...vouchers, voucher]);
+    },
+
+    fetchPageBefore: (issuedAt) =>
+      drivers.database.listDocuments('vouchers', { ...pageQuery, startAfter: issuedAt }),
+  };
+}

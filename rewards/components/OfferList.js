@@ -1,0 +1,73 @@
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { useIsOnline, usePlaces, useProfile } from '../../services/hooks/context.js';
+import { useCollection } from '../../services/hooks/serverData.js';
+import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { space } from '../../ui/theme.js';
+import { sortOffers } from '../ordering.js';
+import { BalanceCard } from './BalanceCard.js';
+import { OfferCard } from './OfferCard.js';
+
+function useOffers(city) {
+  const hasNoCities = usePlaces((state) => state.cities?.length === 0);
+  const where = [
+    ['cityId', '==', city?.id],
+    ['active', '==', true],
+  ];
+  const query = useCollection('offers', { where, enabled: Boolean(city) });
+  return hasNoCities ? { data: [] } : query;
+}
+
+export function OfferList({ onRedeem }) {
+  const profile = useProfile();
+  const isOnline = useIsOnline();
+  const city = useCurrentCity();
+  const offersQuery = useOffers(city);
+  const offers = sortOffers(offersQuery.data ?? []);
+
+  return (
+    <FlatList
+      tabIndex={0}
+      data={offers}
+      contentContainerStyle={styles.content}
+      renderItem={({ item }) => (
+        <OfferCard
+          offer={item}
+          spendablePoints={profile.spendablePoints}
+          isOnline={isOnline}
+          onRedeem={onRedeem}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <BalanceCard profile={profile} />
+          {offers.length > 0 && (
+            <OfflineNotice text="You’re offline. Redeeming needs a connection, but your vouchers still work." />
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <QueryBoundary
+          query={offersQuery}
+          offlineText="Offers need a connection. Your vouchers still work."
+        >
+          {() => (
+            <EmptyState
+              icon="storefront"
+              title={`No offers ${city ? `in ${city.name}` : 'here'} yet`}
+              text="Keep exploring. Your points will be waiting when local shops join."
+            />
+          )}
+        </QueryBoundary>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.gap, padding: space.pad, paddingTop: space.hair },
+  header: { gap: space.gap },
+});

@@ -1,0 +1,50 @@
+import { VOUCHER_VALIDITY_DAYS } from '../../functions/game/vouchers.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { formatNumber, formatPoints } from '../../ui/format.js';
+import { Stat, StatRow } from '../../ui/Stat.js';
+import { Text } from '../../ui/Text.js';
+import { colors } from '../../ui/theme.js';
+
+const UNREACHABLE_TEXT =
+  'Redeeming needs a connection. Check yours and try again: you won’t be charged twice.';
+
+/** Confirms spending on `offer`. `spendablePoints` is the balance before the redemption. */
+export function RedeemDialog({ offer, spendablePoints, isPending, error, onConfirm, onDismiss }) {
+  const isRefused = Boolean(error) && !error.passing;
+  const confirmAction = {
+    title: `Spend ${formatPoints(offer.cost)}`,
+    variant: 'points',
+    isLoading: isPending,
+    onPress: onConfirm,
+  };
+
+  return (
+    <Dialog
+      icon="redeem"
+      iconColor={colors.points}
+      title={offer.title}
+      text={[offer.partnerName, offer.terms].filter(Boolean).join('\n')}
+      errorText={error?.reason === 'unreachable' ? UNREACHABLE_TEXT : error?.message}
+      actions={isRefused ? [] : [confirmAction]}
+      // A request that was sent cannot be cancelled.
+      dismissTitle={isPending || error ? 'Close' : 'Not now'}
+      onDismiss={onDismiss}
+    >
+      {!isRefused && (
+        <>
+          <StatRow>
+            <Stat label="You have" value={formatNumber(spendablePoints)} />
+            <Stat
+              label="You’ll keep"
+              value={formatNumber(spendablePoints - offer.cost)}
+              color="points"
+            />
+          </StatRow>
+          <Text variant="caption" color="muted">
+            {`Use it within ${VOUCHER_VALIDITY_DAYS} days: an expired voucher isn’t refunded. Spending never lowers your level.`}
+          </Text>
+        </>
+      )}
+    </Dialog>
+  );
+}

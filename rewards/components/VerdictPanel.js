@@ -1,0 +1,100 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { useDrivers } from '../../services/hooks/context.js';
+import { formatDateTime } from '../../ui/format.js';
+import { Icon } from '../../ui/Icon.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radius, space, tint } from '../../ui/theme.js';
+
+const TONES = {
+  valid: { backgroundColor: tint(colors.go), color: 'goText', detailColor: 'text', haptic: 'tap' },
+  confirmed: { backgroundColor: colors.go, color: 'ink', detailColor: 'ink', haptic: 'success' },
+  refused: {
+    backgroundColor: tint(colors.danger),
+    color: 'dangerText',
+    detailColor: 'text',
+    haptic: 'warning',
+  },
+};
+
+const VERDICTS = {
+  valid: {
+    tone: 'valid',
+    icon: 'verified',
+    title: 'Valid',
+    formatDetail: () => 'Press Confirm, then hand it over.',
+  },
+  confirmed: {
+    tone: 'confirmed',
+    icon: 'check-circle',
+    title: 'Confirmed',
+    formatDetail: () => 'Hand it over. The voucher is now used.',
+  },
+  used: {
+    tone: 'refused',
+    icon: 'block',
+    title: 'Already used',
+    formatDetail: ({ usedAt }) => `Used on ${formatDateTime(usedAt)}.`,
+  },
+  expired: {
+    tone: 'refused',
+    icon: 'event-busy',
+    title: 'Expired',
+    formatDetail: () => 'This voucher can no longer be used.',
+  },
+  'other-partner': {
+    tone: 'refused',
+    icon: 'wrong-location',
+    title: 'Another shop’s',
+    formatDetail: () => 'The customer’s voucher says where to use it.',
+  },
+  unknown: {
+    tone: 'refused',
+    icon: 'help-outline',
+    title: 'Unknown code',
+    formatDetail: () => 'No voucher has this code. Check it and try again.',
+  },
+};
+
+/** The verdict at a size that reads across a counter, with a haptic and a spoken announcement. */
+export function VerdictPanel({ verdict, voucher }) {
+  const { haptics } = useDrivers();
+  const { tone, icon, title, formatDetail } = VERDICTS[verdict];
+  const { backgroundColor, color, detailColor, haptic } = TONES[tone];
+
+  useEffect(() => {
+    haptics.playFeedback(haptic);
+    AccessibilityInfo.announceForAccessibility(title);
+  }, [haptics, haptic, title]);
+
+  return (
+    <View style={[styles.panel, { backgroundColor }]}>
+      <Icon name={icon} size={72} color={colors[color]} />
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="hero"
+        color={color}
+        isCentered
+        maxFontSizeMultiplier={1}
+      >
+        {title}
+      </Text>
+      <Text variant="strong" color={detailColor} isCentered>
+        {formatDetail(voucher)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.hair,
+    padding: space.pad,
+    borderRadius: radius.card,
+  },
+});

@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount, useProfile } from '../../services/hooks/context.js';
+import { useFunctionMutation } from '../../services/hooks/serverData.js';
+import { Screen } from '../../ui/Screen.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
+import { space } from '../../ui/theme.js';
+import { OfferList } from '../components/OfferList.js';
+import { RedeemDialog } from '../components/RedeemDialog.js';
+import { VoucherList } from '../components/VoucherList.js';
+
+const SECTIONS = [
+  { value: 'offers', title: 'Offers' },
+  { value: 'vouchers', title: 'My vouchers' },
+];
+
+export function RewardsScreen({ navigation }) {
+  const { vouchers, drivers } = useAccount();
+  const { spendablePoints } = useProfile();
+  const [section, setSection] = useState('offers');
+  // A snapshot: after a lost response the live stock and balance already include this redemption.
+  const [selection, setSelection] = useState(null);
+
+  const openVoucher = (voucher) => navigation.navigate('Voucher', { voucher });
+
+  // Declared above the dialog, so that an unanswered requestId survives closing and reopening it.
+  const redemption = useFunctionMutation('redeemOffer', {
+    onSuccess(voucher) {
+      vouchers.addVoucher(voucher);
+      drivers.haptics.playFeedback('success');
+      setSelection(null);
+      openVoucher(voucher);
+    },
+  });
+
+  function selectOffer(offer) {
+    redemption.reset();
+    setSelection({ offer, spendablePoints });
+  }
+
+  function redeemSelectedOffer() {
+    redemption.mutate({ offerId: selection.offer.id, expectedCost: selection.offer.cost });
+  }
+
+  return (
+    <Screen title="Rewards" hasBackButton={false} isScrollable={false}>
+      <View style={styles.sections}>
+        <SegmentedControl label="Show" options={SECTIONS} value={section} onChange={setSection} />
+      </View>
+      {section === 'offers' ? (
+        <OfferList onRedeem={selectOffer} />
+      ) : (
+        <VoucherList onOpenVoucher={openVoucher} onShowOffers={() => setSection('offers')} />
+      )}
+      {selection && (
+        <RedeemDialog
+          {...selection}
+          isPending={redemption.isPending}
+          error={redemption.error}
+          onConfirm={redeemSelectedOffer}
+          onDismiss={() => setSelection(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sections: { paddingHorizontal: space.pad, paddingBottom: space.tight },
+});

@@ -1,0 +1,65 @@
+import { useEffect, useMemo } from 'react';
+import { View } from 'react-native';
+
+import { useDrivers } from '../../services/hooks/context.js';
+import { useDocument } from '../../services/hooks/serverData.js';
+import { Card } from '../../ui/Card.js';
+import { formatDate, formatPoints } from '../../ui/format.js';
+import { pins } from '../../ui/map/markerImages.js';
+import { MiniMap } from '../../ui/map/MiniMap.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { PartnerCaption } from '../components/PartnerCaption.js';
+import { VoucherTicket } from '../components/VoucherTicket.js';
+import { useMinuteTimeMs } from '../hooks/useMinuteTimeMs.js';
+import { getVoucherStatus } from '../voucherStatus.js';
+
+function PartnerCard({ voucher: { partnerName, address, lat, lon } }) {
+  const { Marker } = useDrivers().map;
+  const positions = useMemo(() => [{ lat, lon }], [lat, lon]);
+  return (
+    <Card title="Where to go">
+      <View>
+        <Text variant="strong">{partnerName}</Text>
+        <PartnerCaption text={address} partnerPosition={positions[0]} />
+      </View>
+      <MiniMap positions={positions} label={`Map of ${partnerName}`} height={160}>
+        <Marker position={positions[0]} image={pins.finish} label={partnerName} />
+      </MiniMap>
+    </Card>
+  );
+}
+
+export function VoucherScreen({ route }) {
+  const { haptics } = useDrivers();
+  const initialVoucher = route.params.voucher;
+  const wasUnused = initialVoucher.state === 'issued';
+  const { data: liveVoucher } = useDocument(`vouchers/${initialVoucher.id}`, {
+    enabled: wasUnused,
+  });
+  const isNewlyUsed = wasUnused && liveVoucher?.state === 'used';
+  const voucher = isNewlyUsed ? liveVoucher : initialVoucher;
+  const status = getVoucherStatus(voucher, useMinuteTimeMs());
+  const isUsable = status.state === 'issued';
+
+  useEffect(() => {
+    if (isNewlyUsed) haptics.playFeedback('success');
+  }, [isNewlyUsed, haptics]);
+
+  return (
+    <Screen title="Voucher">
+      <VoucherTicket voucher={voucher} status={status} />
+      {isUsable && <OfflineNotice text="You’re offline. The shop can still scan this." />}
+      {voucher.terms ? (
+        <Card title="Terms">
+          <Text color="muted">{voucher.terms}</Text>
+        </Card>
+      ) : null}
+      {isUsable && <PartnerCard voucher={voucher} />}
+      <Text variant="caption" color="muted" isCentered>
+        {`Redeemed for ${formatPoints(voucher.cost)} on ${formatDate(voucher.issuedAt)}`}
+      </Text>
+    </Screen>
+  );
+}

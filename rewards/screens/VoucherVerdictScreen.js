@@ -1,0 +1,72 @@
+import { StyleSheet } from 'react-native';
+
+import { spacedCode } from '../../functions/game/codes.js';
+import { Button } from '../../ui/Button.js';
+import { ButtonRow } from '../../ui/ButtonRow.js';
+import { Card } from '../../ui/Card.js';
+import { Notice } from '../../ui/Notice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { space } from '../../ui/theme.js';
+import { VerdictPanel } from '../components/VerdictPanel.js';
+import { useShift, useShiftMutation } from '../hooks/useShift.js';
+
+const UNREACHABLE_TEXT =
+  'No answer yet. Check the connection and press Confirm again: it can’t count twice.';
+
+/** `route.params` is `{ code, verdict, voucher }` from the check that opened this screen. */
+export function VoucherVerdictScreen({ route, navigation }) {
+  const { code } = route.params;
+  const { shift } = useShift();
+  const { data: confirmation, error, isPending, mutate } = useShiftMutation('confirmVoucher');
+  // A refused confirmation carries a newer verdict, as when another till was first.
+  const refusal = error?.details?.verdict ? error.details : null;
+  const { verdict, voucher } = confirmation ?? refusal ?? route.params;
+  const errorText = error?.reason === 'unreachable' ? UNREACHABLE_TEXT : error?.message;
+
+  const footer = (
+    <>
+      {!refusal && <Notice tone="danger" text={errorText} />}
+      {verdict === 'valid' && shift ? (
+        <ButtonRow>
+          <Button
+            title="Not now"
+            variant="secondary"
+            disabled={isPending}
+            onPress={navigation.goBack}
+          />
+          <Button
+            title="Confirm"
+            icon="check"
+            isLoading={isPending}
+            onPress={() => mutate({ shiftToken: shift.token, code })}
+          />
+        </ButtonRow>
+      ) : (
+        <Button title={shift ? 'Next voucher' : 'Enter the PIN'} onPress={navigation.goBack} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title="Voucher check" footer={footer}>
+      <VerdictPanel verdict={verdict} voucher={voucher} />
+      <Card style={styles.offer}>
+        {voucher && (
+          <Text variant="title" isCentered>
+            {voucher.title}
+          </Text>
+        )}
+        {voucher?.terms ? <Text isCentered>{voucher.terms}</Text> : null}
+        <Text variant={voucher ? 'label' : 'title'} color="muted" isCentered style={styles.code}>
+          {spacedCode(code)}
+        </Text>
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  offer: { gap: space.hair },
+  code: { letterSpacing: 1 },
+});

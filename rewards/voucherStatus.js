@@ -1,0 +1,26 @@
+import { DAY_MS } from '../functions/game/rules.js';
+import { getVoucherState } from '../functions/game/vouchers.js';
+import { formatDateTime } from '../ui/format.js';
+
+const EXPIRY_WARNING_MS = 3 * DAY_MS;
+
+/** Returns `{ state, title, detail, icon, color }` for showing `voucher` to its owner. */
+export function getVoucherStatus(voucher, timeMs) {
+  const state = getVoucherState(voucher, timeMs);
+  if (state === 'used') {
+    const detail = formatDateTime(voucher.usedAt);
+    return { state, title: 'Used', detail, icon: 'check-circle', color: 'link' };
+  }
+
+  const expiryText = formatDateTime(voucher.expiresAt);
+  if (state === 'expired') {
+    return { state, title: 'Expired', detail: expiryText, icon: 'event-busy', color: 'muted' };
+  }
+  return {
+    state,
+    title: 'Issued',
+    detail: `Valid until ${expiryText}`,
+    icon: 'confirmation-number',
+    color: voucher.expiresAt - timeMs < EXPIRY_WARNING_MS ? 'caution' : 'goText',
+  };
+}

@@ -1,0 +1,57 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { VOUCHER_VALIDITY_MS } from '../../../functions/game/vouchers.js';
+import { deduplicateVouchers } from '../../../rewards/ordering.js';
+import { createTestDevice } from '../../support/device.js';
+
+function createVoucher(device, id, overrides) {
+  const issuedAt = device.clock.timeMs;
+  const expiresAt = issuedAt + VOUCHER_VALIDITY_MS;
+  return { id, profileId: 'explorer-1', state: 'issued', issuedAt, expiresAt, ...overrides };
+}
+
+/** Launches with one unused voucher, followed by `usedCount` newer used ones. */
+async function launchWithHistory(usedCount) {
+  const device = createTestDevice();
+  await device.database.setDocument('vouchers/unused', createVoucher(device, 'unused'));
+  for (let index = 1; index <= usedCount; index += 1) {
+    const overrides = { state: 'used', issuedAt: device.clock.timeMs + index };
+    const voucher = createVoucher(device, `used-${index}`, overrides);
+    await device.database.setDocument(`vouchers/${voucher.id}`, voucher);
+  }
+  await device.launchApp();
+  return device;
+}
+
+function listSyncedIds(device) {
+  const { unusedSource, latestSource } = device.account.vouchers;
+  return [...unusedSource.getData(), ...latestSource.getData()].map(({ id }) => id);
+}
+
+test('an unused voucher behind a long history is available after an offline restart', async () => {
+  const device = await launchWithHistory(50);
+  await device.setOnline(false);
+  await device.launchApp();
+  assert.ok(listSyncedIds(device).includes('unused'));
+});
+
+test('ten times the history syncs the same number of vouchers', async () => {
+  const expectedCount = listSyncedIds(await launchWithHistory(10)).length;
+  assert.equal(listSyncedIds(await launchWithHistory(100)).length, expectedCount);
+});
+
+test('a voucher that no listener delivered is available after an offline restart', async () => {
+  const device = await launchWithHistory(0);
+  await device.setOnline(false);
+  device.account.vouchers.addVoucher(createVoucher(device, 'new'));
+  await device.advanceTime(0);
+  await device.launchApp();
+  assert.ok(listSyncedIds(device).includes('new'));
+});
+
+test('deduplicateVouchers keeps the used copy in either order', () => {
+  const used = { id: 'v', state: 'used' };
+  const stale = { id: 'v', state: 'issued' };
+  assert.deepEqual(deduplicateVouchers([stale, used, stale]), [used]);
+});
