@@ -3,14 +3,14 @@ import { useAccount, useServices } from '../../services/hooks/context.js';
 import { useSource } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { FormField } from '../../ui/FormField.js';
 import { Notice } from '../../ui/Notice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { DisplayNameField } from '../components/DisplayNameField.js';
 import { HowItWorksCard } from '../components/HowItWorksCard.js';
 
-function NewProfileForm() {
+function NewProfileForm({ onDeleteAccount }) {
   const { profile, callFunction, drivers } = useAccount();
 
   async function createProfile({ displayName }) {
@@ -27,26 +27,18 @@ function NewProfileForm() {
   return (
     <>
       <Card title="What shall we call you?">
-        <FormField
-          control={form.control}
-          name="displayName"
-          label="Display name"
-          hint="3 to 20 characters. Only friends see it."
-          autoCapitalize="words"
-          autoComplete="nickname"
-          enterKeyHint="done"
-          onSubmitEditing={form.submitForm}
-        />
+        <DisplayNameField form={form} />
         <Notice tone="danger" text={form.submitError} />
         <Button title="Start exploring" isLoading={form.isSubmitting} onPress={form.submitForm} />
       </Card>
       <HowItWorksCard />
+      <Button title="Delete account" variant="link" isCompact onPress={onDeleteAccount} />
     </>
   );
 }
 
 /** Shown until the account has a profile. The form appears only once the server reports none. */
-export function ChooseNameScreen() {
+export function ChooseNameScreen({ navigation }) {
   const { session } = useServices();
   const profileQuery = useSource(useAccount().profile);
 
@@ -60,7 +52,7 @@ export function ChooseNameScreen() {
         query={profileQuery}
         offlineText="Connect once to fetch your profile. After that, Cobblehop works offline."
       >
-        {() => <NewProfileForm />}
+        {() => <NewProfileForm onDeleteAccount={() => navigation.navigate('DeleteAccount')} />}
       </QueryBoundary>
     </Screen>
   );

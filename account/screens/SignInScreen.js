@@ -11,8 +11,10 @@ import { Notice } from '../../ui/Notice.js';
 import { Screen } from '../../ui/Screen.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { Text } from '../../ui/Text.js';
-import { space } from '../../ui/theme.js';
+import { space, TOUCH } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { ProviderButtons } from '../components/ProviderButtons.js';
 
 const FORM_MODES = [
   { value: 'sign-in', title: 'I have an account' },
@@ -20,7 +22,7 @@ const FORM_MODES = [
 ];
 
 export function SignInScreen({ navigation }) {
-  const { auth } = useDrivers();
+  const { auth, socialAuth } = useDrivers();
   const [formMode, setFormMode] = useState('sign-in');
   const isSignUp = formMode === 'sign-up';
   const authenticate = isSignUp ? auth.signUpWithEmail : auth.signInWithEmail;
@@ -88,6 +90,18 @@ export function SignInScreen({ navigation }) {
           />
         )}
       </Card>
+      <ProviderButtons
+        providerIds={socialAuth.providerIds}
+        onCredential={auth.signInWithProvider}
+      />
+      <Touchable onPress={() => navigation.navigate('VoucherCheck')} style={styles.partnerLink}>
+        <Text variant="caption" color="muted" isCentered>
+          Partner staff?{' '}
+          <Text variant="label" color="link">
+            Check a voucher
+          </Text>
+        </Text>
+      </Touchable>
     </Screen>
   );
 }
@@ -95,4 +109,5 @@ export function SignInScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   brand: { alignItems: 'center', gap: space.tight, paddingVertical: space.pad },
+  partnerLink: { minHeight: TOUCH, justifyContent: 'center' },
 });

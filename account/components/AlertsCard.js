@@ -1,0 +1,59 @@
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useAccount, useSetting } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { Notice } from '../../ui/Notice.js';
+import { space } from '../../ui/theme.js';
+import { SettingSwitchRow } from './SettingSwitchRow.js';
+
+export function AlertsCard() {
+  const { notificationPermission, drivers } = useAccount();
+  const permissionStatus = useStore(notificationPermission.store, (state) => state.status);
+  const hasArrivalAlerts = useSetting('arrivalAlerts');
+  const hasMultiplierAlerts = useSetting('multiplierAlerts');
+  const needsPermission =
+    permissionStatus !== 'granted' && (hasArrivalAlerts || hasMultiplierAlerts);
+
+  return (
+    <Card title="Notifications" isList>
+      {needsPermission && (
+        <Notice
+          tone="caution"
+          icon="notifications-off"
+          text="Your phone isn’t showing Cobblehop’s notifications."
+          actionTitle={permissionStatus === 'blocked' ? 'Open phone settings' : 'Allow them'}
+          onPress={notificationPermission.requestPermission}
+          style={styles.permissionNotice}
+        />
+      )}
+      <SettingSwitchRow
+        settingName="arrivalAlerts"
+        title="Arrivals"
+        subtitle="When you reach a place with your phone in your pocket"
+      />
+      <SettingSwitchRow
+        settingName="multiplierAlerts"
+        title="Extra points"
+        subtitle="When a multiplier starts in your city"
+      />
+      {hasMultiplierAlerts && drivers.notifications.hasExactAlarmSetting && (
+        <ListRow
+          title="On-time alerts"
+          subtitle="Allow alarms and reminders, or Android may tell you too late"
+          onPress={() => drivers.notifications.openExactAlarmSettings()}
+        />
+      )}
+      <SettingSwitchRow
+        settingName="voice"
+        title="Spoken guidance"
+        subtitle="Hear where the next place is while you’re out"
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  permissionNotice: { marginVertical: space.tight },
+});

@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+
+import { GOAL_BONUS } from '../../functions/game/rules.js';
+import { useAccount, useIsOnline, useProfile, useUnits } from '../../services/hooks/context.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { Notice } from '../../ui/Notice.js';
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { colors } from '../../ui/theme.js';
+import { findAdjacentGoals, formatGoal } from '../goalSteps.js';
+
+export function DailyGoalStepper() {
+  const { drivers, profile, uid } = useAccount();
+  const savedGoalKm = useProfile().dailyGoalKm;
+  const units = useUnits();
+  const isOnline = useIsOnline();
+
+  const goalUpdate = useMutation({
+    // Mutations in one scope run in order, so the last of several quick taps is the one saved.
+    scope: { id: 'daily-goal' },
+    mutationFn: (dailyGoalKm) =>
+      drivers.database.updateDocument(`profiles/${uid}`, { dailyGoalKm }),
+    onSuccess: (_, dailyGoalKm) => profile.setData({ ...profile.getData(), dailyGoalKm }),
+  });
+  const goalKm = goalUpdate.isPending ? goalUpdate.variables : savedGoalKm;
+  const { lowerGoalKm, higherGoalKm } = findAdjacentGoals(goalKm, units);
+
+  function changeGoal(nextGoalKm) {
+    goalUpdate.mutate(nextGoalKm);
+    AccessibilityInfo.announceForAccessibility(formatGoal(nextGoalKm, units));
+  }
+
+  return (
+    <>
+      <Row>
+        <IconButton
+          icon="remove"
+          label="Lower the daily goal"
+          disabled={!isOnline || !lowerGoalKm}
+          onPress={() => changeGoal(lowerGoalKm)}
+          style={styles.stepButton}
+        />
+        <View style={styles.value}>
+          <Text variant="figure" isCentered>
+            {formatGoal(goalKm, units)}
+          </Text>
+          <Text variant="caption" color="muted" isCentered>
+            {isOnline ? `Earns ${GOAL_BONUS} bonus points` : 'Connect to change it'}
+          </Text>
+        </View>
+        <IconButton
+          icon="add"
+          label="Raise the daily goal"
+          disabled={!isOnline || !higherGoalKm}
+          onPress={() => changeGoal(higherGoalKm)}
+          style={styles.stepButton}
+        />
+      </Row>
+      {goalUpdate.isError && (
+        <Notice tone="danger" text={`Your goal wasn’t saved. ${goalUpdate.error.message}`} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepButton: { backgroundColor: colors.raised },
+  value: { flex: 1 },
+});

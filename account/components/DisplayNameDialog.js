@@ -1,0 +1,34 @@
+import { nameForm } from '../../functions/game/inputs/profile.js';
+import { useAccount, useProfile } from '../../services/hooks/context.js';
+import { useFunctionMutation } from '../../services/hooks/serverData.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { DisplayNameField } from './DisplayNameField.js';
+
+export function DisplayNameDialog({ onDismiss }) {
+  const { profile } = useAccount();
+  const savedName = useProfile().displayName;
+  const nameUpdate = useFunctionMutation('updateDisplayName');
+
+  async function saveName(values) {
+    const { displayName } = await nameUpdate.mutateAsync(values);
+    profile.setData({ ...profile.getData(), displayName });
+    onDismiss();
+  }
+  const form = useSchemaForm({
+    schema: nameForm,
+    defaultValues: { displayName: savedName },
+    onSubmit: saveName,
+  });
+
+  return (
+    <Dialog
+      title="Change your name"
+      errorText={form.submitError}
+      actions={[{ title: 'Save', isLoading: form.isSubmitting, onPress: form.submitForm }]}
+      onDismiss={onDismiss}
+    >
+      <DisplayNameField form={form} autoFocus />
+    </Dialog>
+  );
+}

@@ -1,0 +1,75 @@
+import { passwordForm } from '../../functions/game/inputs/account.js';
+import { useDrivers } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
+import { FormField } from '../../ui/FormField.js';
+import { Notice } from '../../ui/Notice.js';
+import { Text } from '../../ui/Text.js';
+import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { ProviderButtons } from './ProviderButtons.js';
+
+// Apple is first because its token can be revoked only with a new authorization code.
+const PROVIDER_PRIORITY = ['apple.com', 'google.com', 'password'];
+
+function PasswordForm({ onReauthenticated }) {
+  const { auth } = useDrivers();
+
+  async function submitPassword({ password }) {
+    await auth.reauthenticateWithPassword(password);
+    onReauthenticated({});
+  }
+  const form = useSchemaForm({
+    schema: passwordForm,
+    defaultValues: { password: '' },
+    onSubmit: submitPassword,
+  });
+
+  return (
+    <>
+      <FormField
+        control={form.control}
+        name="password"
+        label="Password"
+        isPassword
+        autoComplete="current-password"
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+      />
+      <Notice tone="danger" text={form.submitError} />
+      <Button title="Continue" isLoading={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
+}
+
+/** Signs `user` in again, then calls `onReauthenticated({ appleAuthorizationCode? })`. */
+export function ReauthenticationCard({ user, onReauthenticated }) {
+  const { auth, socialAuth } = useDrivers();
+  const availableIds = [...socialAuth.providerIds, 'password'];
+  const providerId = PROVIDER_PRIORITY.find(
+    (id) => user.providerIds.includes(id) && availableIds.includes(id),
+  );
+
+  async function submitCredential(credential) {
+    await auth.reauthenticateWithProvider(credential);
+    onReauthenticated({ appleAuthorizationCode: credential.authorizationCode });
+  }
+
+  if (!providerId) {
+    return (
+      <Notice
+        tone="caution"
+        text="The way you signed in isn’t available on this phone. Sign out, set a password with “Forgot your password?”, and come back."
+      />
+    );
+  }
+  return (
+    <Card title="Confirm it’s you">
+      {user.email ? <Text color="muted">{user.email}</Text> : null}
+      {providerId === 'password' ? (
+        <PasswordForm onReauthenticated={onReauthenticated} />
+      ) : (
+        <ProviderButtons providerIds={[providerId]} onCredential={submitCredential} />
+      )}
+    </Card>
+  );
+}

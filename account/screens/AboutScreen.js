@@ -1,0 +1,86 @@
+import { useDrivers } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { Icon } from '../../ui/Icon.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { colors } from '../../ui/theme.js';
+import { HowItWorksCard } from '../components/HowItWorksCard.js';
+
+const CREDITS = [
+  {
+    title: 'Places',
+    subtitle: '© OpenStreetMap contributors, under the Open Database License',
+    url: 'https://www.openstreetmap.org/copyright',
+  },
+  {
+    title: 'Stories',
+    subtitle: 'Shortened from Wikipedia, under CC BY-SA 4.0, unless a story names another source',
+    url: 'https://creativecommons.org/licenses/by-sa/4.0/',
+  },
+  {
+    title: 'Facts',
+    subtitle: 'From Wikidata, under CC0, and from OpenStreetMap',
+    url: 'https://www.wikidata.org/wiki/Wikidata:Licensing',
+  },
+  {
+    title: 'Typeface',
+    subtitle: 'Inter, under the SIL Open Font License 1.1',
+    url: 'https://openfontlicense.org',
+  },
+  {
+    title: 'Icons',
+    subtitle: 'Material Icons, under the Apache License 2.0',
+    url: 'https://www.apache.org/licenses/LICENSE-2.0',
+  },
+];
+
+export function AboutScreen() {
+  const { appState } = useDrivers();
+
+  return (
+    <Screen title="About Cobblehop">
+      <HowItWorksCard />
+      <Card title="What we store">
+        <Text color="muted">
+          Your e-mail address and name, the route of each walk and ride, and your discoveries,
+          photos, points, badges, friends, vouchers and reports. They’re kept on Google’s Firebase
+          servers, with a copy on this phone, until you delete them.
+        </Text>
+        <Text color="muted">
+          Your route is recorded only between Start and Finish. There are no ads and no analytics.
+        </Text>
+      </Card>
+      <Card title="Who sees it" isList>
+        <ListRow
+          icon="group"
+          title="Friends"
+          subtitle="Your name, your weekly points and what you choose under Privacy. Never a route, position, photo or e-mail address."
+        />
+        <ListRow
+          icon="storefront"
+          title="Shops"
+          subtitle="The voucher you show them, and nothing about you."
+        />
+        <ListRow
+          icon="build"
+          title="The Cobblehop team"
+          subtitle="The problems you report. Those who run the service can also access its database."
+        />
+      </Card>
+      <Card title="Credits and licences" isList>
+        {CREDITS.map(({ title, subtitle, url }) => (
+          <ListRow
+            key={title}
+            role="link"
+            title={title}
+            subtitle={subtitle}
+            trailing={<Icon name="open-in-new" size={18} color={colors.muted} />}
+            hasChevron={false}
+            onPress={() => appState.openUrl(url)}
+          />
+        ))}
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,76 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { useProfile, useServices } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Spinner } from '../../ui/Spinner.js';
+import { Text } from '../../ui/Text.js';
+import { colors } from '../../ui/theme.js';
+import { ReauthenticationCard } from '../components/ReauthenticationCard.js';
+import { useAuthUser } from '../hooks/useAuthUser.js';
+
+function ConfirmDeletionDialog({ reauthentication, onDismiss }) {
+  const { session } = useServices();
+  const deletion = useMutation({
+    mutationFn: () => session.deletion.requestDeletion(reauthentication),
+  });
+
+  return (
+    <Dialog
+      icon="delete-forever"
+      iconColor={colors.dangerText}
+      title="Delete your account?"
+      text="This can’t be undone."
+      errorText={deletion.error?.message}
+      actions={[
+        {
+          title: 'Delete for good',
+          variant: 'danger',
+          isLoading: deletion.isPending,
+          onPress: deletion.mutate,
+        },
+      ]}
+      dismissTitle="Keep my account"
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+/** Also opens before the account has a profile. */
+export function DeleteAccountScreen({ navigation }) {
+  const user = useAuthUser();
+  const hasProfile = Boolean(useProfile());
+  const [reauthentication, setReauthentication] = useState(null);
+
+  return (
+    <Screen title="Delete account">
+      <OfflineNotice text="You’re offline. Connect to delete your account." />
+      <Text>
+        Your routes, album, photos, points, badges, vouchers and friends will be erased from
+        Cobblehop and from this phone, along with anything still recording or waiting to upload.
+      </Text>
+      {user ? (
+        <ReauthenticationCard user={user} onReauthenticated={setReauthentication} />
+      ) : (
+        <Spinner size="large" />
+      )}
+      {hasProfile && (
+        <Button
+          title="Export my data first"
+          variant="link"
+          isCompact
+          onPress={() => navigation.navigate('ExportData')}
+        />
+      )}
+      {reauthentication && (
+        <ConfirmDeletionDialog
+          reauthentication={reauthentication}
+          onDismiss={() => setReauthentication(null)}
+        />
+      )}
+    </Screen>
+  );
+}
