@@ -12,6 +12,7 @@ const CHANNEL_NAMES = {
   recording: 'Recording problems',
   discoveries: 'Places you discover',
   multipliers: 'Extra points',
+  guide: 'The way to your next place',
 };
 
 // Without a handler, a notification is dropped while the app is on screen.
@@ -80,6 +81,7 @@ export const notifications = {
       date: timeMs,
     }),
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
+  dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
 
   async listScheduledIds(channel) {
     const requests = await Notifications.getAllScheduledNotificationsAsync();

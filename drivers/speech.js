@@ -9,6 +9,9 @@ const toNativeLanguage = (language) =>
   Platform.OS === 'android' ? language?.split('-')[0] : language;
 
 export const speech = {
+  // iOS requires the `audio` background mode, which the app does not declare.
+  canSpeakInBackground: Platform.OS === 'android',
+
   async speakText(text, { language } = {}) {
     for (const utterance of text.match(UTTERANCE_PATTERN) ?? []) {
       // With its own audio session, iOS ducks other audio and restores it afterwards.

@@ -5,6 +5,7 @@ const DEFAULT_SETTINGS = {
   arrivalAlerts: true,
   multiplierAlerts: true,
   voice: false,
+  showAllRoutes: false,
   hasSeenPocketPrompt: false,
 };
 

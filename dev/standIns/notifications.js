@@ -31,6 +31,8 @@ export function createNotificationsStandIn({ device, clock, outputLog }) {
   return {
     showNotification,
     cancelNotification,
+    dismissNotification: async (id) =>
+      outputLog.addEntry({ kind: 'system', text: `Dismissed notification ${id}` }),
     getPermission: async () => device.getState().notificationPermission,
     requestPermission: async () => answerPermissionPrompt(device, 'notificationPermission'),
     async scheduleNotification(notification, timeMs) {

@@ -3,6 +3,7 @@ export const createHapticsStandIn = ({ outputLog }) => ({
 });
 
 export const createSpeechStandIn = ({ outputLog }) => ({
+  canSpeakInBackground: false,
   speakText: async (text, options) =>
     outputLog.addEntry({ kind: 'speech', text, language: options?.language }),
   stopSpeech: async () => outputLog.addEntry({ kind: 'system', text: 'Stopped speech' }),

@@ -41,6 +41,13 @@ test('cancelNotification cancels by id', async () => {
   expect(scheduler.cancelScheduledNotificationAsync).toHaveBeenCalledWith('window-1');
 });
 
+test('dismissNotification removes a delivered notification by id', async () => {
+  await notifications.dismissNotification('window-1');
+
+  const presenter = getNativeModule('ExpoNotificationPresenter');
+  expect(presenter.dismissNotificationAsync).toHaveBeenCalledWith('window-1');
+});
+
 test('listScheduledIds returns the ids of one channel', async () => {
   const createContent = (data) =>
     Platform.select({ ios: { data }, android: { dataString: JSON.stringify(data) } });
@@ -122,7 +129,7 @@ if (Platform.OS === 'android') {
 
     await notifications.requestPermission();
 
-    expect(channelsAtPrompt).toEqual(['recording', 'discoveries', 'multipliers']);
+    expect(channelsAtPrompt).toEqual(['recording', 'discoveries', 'multipliers', 'guide']);
   });
 
   test("openExactAlarmSettings opens this app's page", async () => {

@@ -29,6 +29,10 @@ test('the language keeps its region only on iOS', async () => {
   expect(options.language).toBe(Platform.select({ ios: 'en-GB', android: 'en' }));
 });
 
+test('only Android can speak in the background', () => {
+  expect(speech.canSpeakInBackground).toBe(Platform.select({ ios: false, android: true }));
+});
+
 test('stopSpeech stops the synthesiser', async () => {
   await speech.stopSpeech();
 

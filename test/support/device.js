@@ -43,7 +43,7 @@ function createFakes(options, clock, backend) {
     compass: createFakeCompass(),
     notifications: createFakeNotifications(options, clock),
     sharing: createFakeSharing(),
-    speech: createFakeSpeech(),
+    speech: createFakeSpeech(options),
     haptics: createFakeHaptics(),
   };
 }
@@ -55,6 +55,7 @@ function createFakes(options, clock, backend) {
  * Options:
  * - `uid` (null for signed out), `timeMs`, `timeZone`, `isOnline`
  * - `locationPermissions`, `notificationPermission`: granted by default
+ * - `canSpeakInBackground`: false by default, as on iOS
  * - `maxValueBytes`, `maxTotalBytes`: storage caps
  * - `emulator`: the result of `openServer()`, to use the real callables and the Firestore emulator
  * - `createExtraDrivers(appProcess)`: returns further drivers, such as `images` or `watch`

@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { boundsOf, distanceM } from '../../functions/game/geo.js';
@@ -15,12 +15,19 @@ export function getPaddedBounds(positions) {
   return boundsOf(positions, Math.max(MIN_MARGIN_M, diagonalM * MARGIN_FRACTION));
 }
 
-/** A static map in a rounded card, fitted once to `positions`. */
+/** A static map in a rounded card, fitted to `positions`. */
 export function MiniMap({ positions, label, height = 200, children }) {
   const bounds = useMemo(() => getPaddedBounds(positions), [positions]);
+  const { south, west, north, east } = bounds;
+  const mapRef = useRef(null);
+
+  useEffect(() => {
+    mapRef.current.fitBounds({ south, west, north, east });
+  }, [south, west, north, east]);
+
   return (
     <View accessible role="img" aria-label={label} style={[styles.frame, { height }]}>
-      <BaseMap initialBounds={bounds} isInteractive={false}>
+      <BaseMap ref={mapRef} initialBounds={bounds} isInteractive={false}>
         {children}
       </BaseMap>
     </View>

@@ -5,6 +5,7 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
   const openListeners = new Set();
   const scheduled = new Map();
   const shown = [];
+  const dismissedIds = [];
 
   function showNotification(notification) {
     if (notifications.permission === 'granted') shown.push(notification);
@@ -31,6 +32,7 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
     alarmDelayMs: 0,
     scheduled,
     shown,
+    dismissedIds,
     openNotification: ({ route }) => callListeners(openListeners, route),
 
     createDriver: (appProcess) => ({
@@ -42,6 +44,7 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
         showNotification,
         scheduleNotification,
         cancelNotification,
+        dismissNotification: (id) => void dismissedIds.push(id),
         listScheduledIds: (channel) =>
           [...scheduled.values()].filter((entry) => entry.channel === channel).map(({ id }) => id),
       }),
@@ -51,15 +54,17 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
 }
 
 /** `utterances` lists `{ text, language }` in the order spoken. */
-export function createFakeSpeech() {
+export function createFakeSpeech({ canSpeakInBackground = false }) {
   const speech = {
     utterances: [],
     stopCount: 0,
-    createDriver: (appProcess) =>
-      appProcess.wrapMethods({
+    createDriver: (appProcess) => ({
+      canSpeakInBackground,
+      ...appProcess.wrapMethods({
         speakText: (text, options) => void speech.utterances.push({ text, ...options }),
         stopSpeech: () => void (speech.stopCount += 1),
       }),
+    }),
   };
   return speech;
 }
