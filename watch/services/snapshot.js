@@ -1,0 +1,88 @@
+import { getProvisionalPoints } from '../../services/provisionalPoints.js';
+import { getElapsedMs } from '../../services/recorder/reducer.js';
+import { isPendingUpload } from '../../services/uploadQueue.js';
+import { formatNumber, formatPoints } from '../../ui/format.js';
+import { categories, modes } from '../../ui/theme.js';
+import { formatCompassPoint, UNIT_SYSTEMS } from '../../ui/units.js';
+import { PROTOCOL_VERSION } from './protocol.js';
+
+const WARNING_TEXTS = {
+  'weak-signal': 'Weak GPS signal',
+  'too-fast': 'Too fast to count',
+  vehicle: 'Vehicle speed',
+  mocked: 'Simulated location',
+};
+
+/** Returns 'signed-out', 'idle', 'recording' or 'paused'. `account` is null when signed out. */
+export function getWatchState(account) {
+  // A null profile means that sign-up is incomplete. An undefined one has not been loaded yet.
+  if (!account || account.profile.getData() === null) return 'signed-out';
+  const { status, isInterrupted } = account.recorder.store.getState();
+  return isInterrupted ? 'paused' : status;
+}
+
+function getNotice({ source, isStorageFull, warning }) {
+  if (source === 'none') return 'Not recording. Open the phone app.';
+  if (isStorageFull) return 'Phone storage is full';
+  return WARNING_TEXTS[warning] ?? null;
+}
+
+// Only the category of `place` is sent, because its name stays hidden until arrival.
+const formatTarget = ({ place, distanceM, bearingDeg }, units) => ({
+  category: place.category,
+  label: categories[place.category].label,
+  distance: units.formatDistance(distanceM),
+  bearingDeg: Math.round(bearingDeg) % 360,
+  direction: formatCompassPoint(bearingDeg),
+});
+
+const formatDiscovery = ({ placeId, name, category, points }) => ({
+  id: placeId,
+  name,
+  category,
+  points: `+${formatPoints(points)}`,
+});
+
+function formatActivity(account, timeMs) {
+  const recording = account.recorder.store.getState();
+  const { id, mode, totalM, lastFixAt } = recording;
+  const units = UNIT_SYSTEMS[account.settings.getState().units];
+  const elapsedMs = Math.round(getElapsedMs(recording, Math.max(timeMs, lastFixAt)));
+  const { nearestTargets } = account.guide.store.getState();
+  const latestDiscovery = account.discoveries.listForActivity(id).at(-1);
+  return {
+    id,
+    mode,
+    elapsedMs,
+    distance: { label: 'Distance', ...units.getDistanceStat(totalM) },
+    pace: units.getPaceStat(mode, totalM, elapsedMs),
+    points: formatNumber(getProvisionalPoints(account)),
+    notice: getNotice(recording),
+    targets: nearestTargets.map((target) => formatTarget(target, units)),
+    discovery: latestDiscovery ? formatDiscovery(latestDiscovery) : null,
+  };
+}
+
+function formatSummary({ uploadQueue }, scoredActivity) {
+  const pendingItem = uploadQueue.store
+    .getState()
+    .items.filter((item) => item.kind === 'activity' && isPendingUpload(item))
+    .at(-1);
+  if (pendingItem)
+    return { title: `${modes[pendingItem.payload.mode].label} saved`, points: 'Points to follow' };
+  if (!scoredActivity) return null;
+  const { mode, points } = scoredActivity;
+  return { title: `Last ${modes[mode].noun}`, points: formatPoints(points) };
+}
+
+/** `scoredActivity` is the server's result for the last finished activity, or null. */
+export function createSnapshot({ account, scoredActivity, timeMs }) {
+  const state = getWatchState(account);
+  return {
+    version: PROTOCOL_VERSION,
+    sentAt: Math.round(timeMs),
+    state,
+    activity: ['recording', 'paused'].includes(state) ? formatActivity(account, timeMs) : null,
+    summary: state === 'idle' ? formatSummary(account, scoredActivity) : null,
+  };
+}

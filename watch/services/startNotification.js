@@ -1,0 +1,35 @@
+import { modes } from '../../ui/theme.js';
+import { REFUSAL_TEXTS } from './protocol.js';
+
+export const showStartNotification = ({ notifications }, mode) =>
+  notifications.showNotification({
+    id: 'watch-start',
+    channel: 'recording',
+    title: `Tap to start your ${modes[mode].noun}`,
+    body: 'Your phone can only start recording while Cobblehop is open.',
+    route: { screen: 'Live', startMode: mode },
+  });
+
+/** Starts the activity that a tapped start notification names, once the app is in the foreground. */
+export function subscribeToStartNotifications({ drivers: { appState }, session, uiEvents }) {
+  let pendingMode = null;
+
+  async function startPendingActivity() {
+    if (!pendingMode || !appState.isActive()) return;
+    const mode = pendingMode;
+    pendingMode = null;
+    const reason = await session.store.getState().account?.recorder.startActivity(mode);
+    if (reason) uiEvents.showToast(REFUSAL_TEXTS[reason], 'danger');
+  }
+
+  function handleRoute({ pendingRoute }, previousState) {
+    if (!pendingRoute?.startMode || pendingRoute === previousState?.pendingRoute) return;
+    pendingMode = pendingRoute.startMode;
+    startPendingActivity().catch(console.error);
+  }
+
+  // A tap that launches the app is reported before this call, and `uiEvents` retains its route.
+  handleRoute(uiEvents.store.getState());
+  uiEvents.store.subscribe(handleRoute);
+  appState.onActiveChange(() => startPendingActivity().catch(console.error));
+}
