@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacedCode } from '../../functions/game/codes.js';
+import { useProfile } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { Icon } from '../../ui/Icon.js';
+import { IconTile } from '../../ui/IconTile.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+import { FriendCodePanel } from './FriendCodePanel.js';
+
+/** A one-line card that opens the user's full-size code in a sheet. */
+export function FriendCodeCard() {
+  const { friendCode } = useProfile();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  return (
+    <>
+      <Card onPress={() => setIsSheetOpen(true)} style={styles.card}>
+        <IconTile icon="qr-code-2" />
+        <View style={styles.texts}>
+          <Text variant="caption" color="muted">
+            Your code and QR
+          </Text>
+          <Text variant="section">{spacedCode(friendCode)}</Text>
+        </View>
+        <Icon name="chevron-right" color={colors.muted} />
+      </Card>
+      {isSheetOpen && (
+        <Sheet
+          title="Your code"
+          subtitle="A friend can scan it or type it."
+          onDismiss={() => setIsSheetOpen(false)}
+        >
+          <FriendCodePanel />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.gap },
+  texts: { flex: 1 },
+});

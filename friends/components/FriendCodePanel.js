@@ -1,0 +1,47 @@
+import { StyleSheet, View } from 'react-native';
+
+import { spacedCode } from '../../functions/game/codes.js';
+import { formatInvitation, formatQrText } from '../../functions/game/friendCodeText.js';
+import { useProfile, useServices } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { ButtonRow } from '../../ui/ButtonRow.js';
+import { QrCode } from '../../ui/QrCode.js';
+import { Text } from '../../ui/Text.js';
+import { space } from '../../ui/theme.js';
+
+/** The user's friend code as a QR code and as text, with Copy and Share. */
+export function FriendCodePanel() {
+  const { friendCode } = useProfile();
+  const { drivers, uiEvents } = useServices();
+
+  function copyCode() {
+    drivers.sharing
+      .copyText(friendCode)
+      .then(() => uiEvents.showToast('Code copied.', 'success'))
+      .catch(() => uiEvents.showToast('Your code couldn’t be copied.', 'danger'));
+  }
+
+  function shareCode() {
+    drivers.sharing
+      .shareText(formatInvitation(friendCode))
+      .catch(() => uiEvents.showToast('Sharing didn’t open. Copy your code instead.', 'danger'));
+  }
+
+  return (
+    <View style={styles.panel}>
+      <QrCode value={formatQrText(friendCode)} label="Your friend code as a QR code" />
+      <Text variant="figure" isCentered aria-label={[...friendCode].join(' ')} style={styles.code}>
+        {spacedCode(friendCode)}
+      </Text>
+      <ButtonRow>
+        <Button title="Copy" icon="content-copy" variant="secondary" onPress={copyCode} />
+        <Button title="Share" icon="share" variant="secondary" onPress={shareCode} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: space.gap },
+  code: { letterSpacing: 2 },
+});

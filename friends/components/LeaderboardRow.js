@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '../../ui/Card.js';
+import { formatNumber, formatPoints } from '../../ui/format.js';
+import { Icon } from '../../ui/Icon.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radius, space, tint } from '../../ui/theme.js';
+import { Avatar } from './Avatar.js';
+
+/** `entry` comes from `rankEntries`. */
+export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
+  const { rank, displayName, level, points } = entry;
+  const hasPoints = points > 0;
+
+  return (
+    <Card onPress={onPress} style={[styles.row, isOwnEntry && styles.ownRow]}>
+      <Text
+        aria-label={`Rank ${rank}`}
+        variant="strong"
+        color={rank === 1 ? 'text' : 'muted'}
+        isCentered
+        style={styles.rank}
+      >
+        {rank}
+      </Text>
+      <View>
+        <Avatar displayName={displayName} />
+        {rank === 1 && hasPoints && (
+          <View style={styles.trophy}>
+            <Icon name="emoji-events" size={13} color={colors.ink} />
+          </View>
+        )}
+      </View>
+      <View style={styles.texts}>
+        <Text variant="strong">{displayName}</Text>
+        <Text variant="caption" color={isOwnEntry ? 'link' : 'muted'}>
+          {isOwnEntry ? `You · Level ${level}` : `Level ${level}`}
+        </Text>
+      </View>
+      <Text
+        aria-label={formatPoints(points)}
+        variant="section"
+        color={hasPoints ? 'points' : 'muted'}
+        style={styles.points}
+      >
+        {formatNumber(points)}
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingVertical: 10,
+    paddingLeft: 10,
+  },
+  ownRow: { borderColor: colors.action, backgroundColor: tint(colors.action) },
+  rank: { minWidth: 22, fontVariant: ['tabular-nums'] },
+  trophy: {
+    position: 'absolute',
+    right: -space.hair,
+    bottom: -2,
+    padding: 3,
+    borderRadius: radius.round,
+    backgroundColor: colors.points,
+  },
+  texts: { flex: 1 },
+  points: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,32 @@
+import { spacedCode } from '../../functions/game/codes.js';
+import { Card } from '../../ui/Card.js';
+import { formatDate } from '../../ui/format.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { useRelations } from '../hooks/useRelations.js';
+import { RelationActionButton } from './RelationActionButton.js';
+
+/** A sent request shows the recipient's code, because their name is shared only after they accept. */
+export function SentRequestsCard() {
+  const requests = useRelations('sent').data ?? [];
+  if (requests.length === 0) return null;
+
+  return (
+    <Card title="Waiting for an answer" isList>
+      {requests.map(({ profileId, friendCode, createdAt }) => (
+        <ListRow
+          key={profileId}
+          title={spacedCode(friendCode)}
+          subtitle={`Sent ${formatDate(createdAt)}`}
+          trailing={
+            <RelationActionButton
+              functionName="cancelFriendRequest"
+              profileId={profileId}
+              title="Cancel"
+              label={`Cancel request to ${spacedCode(friendCode)}`}
+            />
+          }
+        />
+      ))}
+    </Card>
+  );
+}

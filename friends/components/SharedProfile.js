@@ -1,0 +1,83 @@
+import { StyleSheet, View } from 'react-native';
+
+import { BADGES } from '../../functions/game/badges.js';
+import { useUnits } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { formatCount, formatNumber } from '../../ui/format.js';
+import { IconTile } from '../../ui/IconTile.js';
+import { Stat } from '../../ui/Stat.js';
+import { Tag } from '../../ui/Tag.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+import { Avatar } from './Avatar.js';
+
+function BadgesCard({ badgeIds }) {
+  const badges = BADGES.filter(({ id }) => badgeIds.includes(id));
+  return (
+    <Card title="Badges">
+      {badges.length === 0 ? (
+        <Text color="muted">None earned yet.</Text>
+      ) : (
+        <View style={styles.grid}>
+          {badges.map(({ id, icon, title }) => (
+            <View key={id} style={styles.badgeCell}>
+              <IconTile icon={icon} color={colors.goText} size={48} />
+              <Text variant="caption" isCentered>
+                {title}
+              </Text>
+            </View>
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+function StatisticsCard({ stats }) {
+  const units = useUnits();
+  const statProps = [
+    { label: 'Total points', value: formatNumber(stats.totalPoints), color: 'points' },
+    { label: 'Places found', value: formatNumber(stats.discoveries) },
+    { label: 'Walked', ...units.getDistanceStat(stats.walkM) },
+    { label: 'Cycled', ...units.getDistanceStat(stats.bikeM) },
+    { label: 'Streak', value: formatCount(stats.streakDays, 'day') },
+    { label: 'Best streak', value: formatCount(stats.bestStreak, 'day') },
+  ];
+
+  return (
+    <Card title="Statistics">
+      <View style={styles.grid}>
+        {statProps.map((props) => (
+          <View key={props.label} style={styles.statCell}>
+            <Stat {...props} />
+          </View>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+/** Renders the output of `buildSharedProfile`, for a friend and for the Privacy preview. */
+export function SharedProfile({ sharedProfile }) {
+  const { displayName, level, badgeIds, stats } = sharedProfile;
+  return (
+    <>
+      <Card style={styles.identity}>
+        <Avatar displayName={displayName} size={72} />
+        <Text role="heading" aria-level={2} variant="title" isCentered>
+          {displayName}
+        </Text>
+        <Tag title={`Level ${level}`} icon="military-tech" color="link" />
+      </Card>
+      {badgeIds && <BadgesCard badgeIds={badgeIds} />}
+      {stats && <StatisticsCard stats={stats} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  identity: { alignItems: 'center', gap: space.tight, paddingVertical: space.wide },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.pad },
+  badgeCell: { minWidth: '33%', maxWidth: '100%', alignItems: 'center', gap: space.hair },
+  statCell: { minWidth: '50%' },
+});

@@ -1,0 +1,70 @@
+import { FlatList, StyleSheet } from 'react-native';
+
+import { spacedCode } from '../../functions/game/codes.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { formatDate } from '../../ui/format.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { colors, space } from '../../ui/theme.js';
+import { RelationActionButton } from '../components/RelationActionButton.js';
+import { useRelations } from '../hooks/useRelations.js';
+
+/** A relation has neither field when the other user ended it just before the block. */
+function getRelationTitle({ displayName, friendCode }) {
+  if (displayName) return displayName;
+  return friendCode ? spacedCode(friendCode) : 'Explorer';
+}
+
+function renderRelation({ item: relation }) {
+  const title = getRelationTitle(relation);
+  return (
+    <ListRow
+      title={title}
+      subtitle={`Blocked ${formatDate(relation.createdAt)}`}
+      trailing={
+        <RelationActionButton
+          functionName="unblockExplorer"
+          profileId={relation.profileId}
+          title="Unblock"
+          label={`Unblock ${title}`}
+        />
+      }
+    />
+  );
+}
+
+export function BlockedExplorersScreen() {
+  const blockedQuery = useRelations('blocked');
+
+  return (
+    <Screen title="Blocked explorers" isScrollable={false}>
+      <QueryBoundary query={blockedQuery}>
+        {(relations) => (
+          <FlatList
+            data={relations}
+            keyExtractor={(relation) => relation.profileId}
+            renderItem={renderRelation}
+            ListHeaderComponent={
+              <OfflineNotice text="You’re offline. Unblocking needs a connection." />
+            }
+            ListEmptyComponent={
+              <EmptyState
+                icon="block"
+                iconColor={colors.muted}
+                title="Nobody is blocked"
+                text="You can block someone from their request or their profile. They won’t be told."
+              />
+            }
+            contentContainerStyle={styles.list}
+          />
+        )}
+      </QueryBoundary>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, padding: space.pad, paddingTop: space.hair },
+});

@@ -1,0 +1,117 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useIsOnline } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { ButtonRow } from '../../ui/ButtonRow.js';
+import { EmptyState } from '../../ui/EmptyState.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+import { ConfirmChangeDialog } from '../components/ConfirmChangeDialog.js';
+import { SharedProfile } from '../components/SharedProfile.js';
+import { useFriendProfile } from '../hooks/useFriendProfile.js';
+import { useRelations } from '../hooks/useRelations.js';
+
+function describePrivateFields({ displayName, badgeIds }) {
+  return `${displayName} keeps their ${badgeIds ? 'statistics' : 'badges and statistics'} private.`;
+}
+
+function FriendDetails({ relation, onOpenDialog }) {
+  const profileQuery = useFriendProfile(relation.profileId);
+  const isOnline = useIsOnline();
+
+  function openDialog(changeType) {
+    // `relation.displayName` dates from the start of the friendship.
+    const { displayName } = profileQuery.data ?? relation;
+    onOpenDialog({ changeType, relation: { ...relation, displayName } });
+  }
+
+  return (
+    <>
+      <QueryBoundary
+        query={profileQuery}
+        offlineText="A friend’s profile isn’t kept on your phone. Connect to see it or to make changes."
+      >
+        {(sharedProfile) => (
+          <>
+            <SharedProfile sharedProfile={sharedProfile} />
+            {!sharedProfile.stats && (
+              <Text variant="caption" color="muted" isCentered>
+                {describePrivateFields(sharedProfile)}
+              </Text>
+            )}
+          </>
+        )}
+      </QueryBoundary>
+      <View style={styles.actions}>
+        <ButtonRow>
+          <Button
+            title="Remove"
+            label="Remove friend"
+            icon="person-remove"
+            variant="secondary"
+            isCompact
+            disabled={!isOnline}
+            onPress={() => openDialog('remove')}
+          />
+          <Button
+            title="Block"
+            label="Block friend"
+            icon="block"
+            variant="secondary"
+            isCompact
+            disabled={!isOnline}
+            onPress={() => openDialog('block')}
+          />
+        </ButtonRow>
+      </View>
+    </>
+  );
+}
+
+export function FriendScreen({ navigation, route }) {
+  const { profileId } = route.params;
+  const friendsQuery = useRelations('friend');
+  // Holds its own `relation`, because the listener can remove that before the change responds.
+  const [dialogProps, setDialogProps] = useState(null);
+
+  function handleChangeSuccess() {
+    setDialogProps(null);
+    navigation.popTo('Friends');
+  }
+
+  function renderFriend(friends) {
+    const relation = friends.find((friend) => friend.profileId === profileId);
+    if (!relation)
+      return (
+        <EmptyState
+          icon="person-off"
+          iconColor={colors.muted}
+          title="No longer friends"
+          text="Only friends can see each other’s profiles."
+          actionTitle="Back to friends"
+          onAction={navigation.goBack}
+        />
+      );
+    return <FriendDetails relation={relation} onOpenDialog={setDialogProps} />;
+  }
+
+  return (
+    <Screen title="Friend">
+      <QueryBoundary query={friendsQuery}>{renderFriend}</QueryBoundary>
+      {dialogProps && (
+        <ConfirmChangeDialog
+          {...dialogProps}
+          onSuccess={handleChangeSuccess}
+          onDismiss={() => setDialogProps(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { marginTop: 'auto', paddingTop: space.gap },
+});

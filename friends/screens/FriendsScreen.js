@@ -1,0 +1,149 @@
+import { useState } from 'react';
+import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
+
+import { useAccount, useIsOnline } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { Notice } from '../../ui/Notice.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+import { FriendCodeCard } from '../components/FriendCodeCard.js';
+import { FriendCodePanel } from '../components/FriendCodePanel.js';
+import { IncomingRequestsCard } from '../components/IncomingRequestsCard.js';
+import { LeaderboardHeader } from '../components/LeaderboardHeader.js';
+import { LeaderboardRow } from '../components/LeaderboardRow.js';
+import { SentRequestsCard } from '../components/SentRequestsCard.js';
+import { describeStanding } from '../describeStanding.js';
+import { useLeaderboard } from '../hooks/useLeaderboard.js';
+
+function NoFriendsCard({ onAddFriend }) {
+  return (
+    <Card>
+      <Text role="heading" aria-level={2} variant="section" isCentered>
+        Better with company
+      </Text>
+      <Text color="muted" isCentered>
+        Swap codes with a friend and see who earns the most points each week.
+      </Text>
+      <FriendCodePanel />
+      <Button title="Enter a friend’s code" onPress={onAddFriend} />
+    </Card>
+  );
+}
+
+export function FriendsScreen({ navigation }) {
+  const { uid } = useAccount();
+  const isOnline = useIsOnline();
+  const [week, setWeek] = useState('thisWeek');
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const leaderboard = useLeaderboard(week);
+  // The entries always include the user's own. Both flags are false until they have loaded.
+  const hasFriends = leaderboard.data?.length > 1;
+  const hasNoFriends = leaderboard.data?.length === 1;
+
+  const openAddFriend = () => navigation.navigate('AddFriend');
+  const openPrivacy = () => navigation.navigate('Privacy');
+
+  async function handleRefresh() {
+    setIsRefreshing(true);
+    await leaderboard.refetch();
+    setIsRefreshing(false);
+  }
+
+  function renderEntry({ item: entry }) {
+    const isOwnEntry = entry.profileId === uid;
+    const openFriend = () => navigation.navigate('Friend', { profileId: entry.profileId });
+    return (
+      <LeaderboardRow
+        entry={entry}
+        isOwnEntry={isOwnEntry}
+        onPress={isOwnEntry ? openPrivacy : openFriend}
+      />
+    );
+  }
+
+  const listHeader = (
+    <View style={styles.section}>
+      <OfflineNotice text="You’re offline. This is what your phone last saw, and changes need a connection." />
+      {isOnline && leaderboard.data && leaderboard.error && (
+        <Notice
+          tone="caution"
+          text="The leaderboard couldn’t be updated."
+          actionTitle="Try again"
+          onPress={handleRefresh}
+        />
+      )}
+      <IncomingRequestsCard />
+      {!hasNoFriends && <FriendCodeCard />}
+      <QueryBoundary
+        query={leaderboard}
+        offlineText="The leaderboard will load when you’re back online."
+      >
+        {(entries) =>
+          hasFriends && (
+            <LeaderboardHeader
+              week={week}
+              monday={leaderboard.monday}
+              standingText={describeStanding(entries, uid)}
+              onWeekChange={setWeek}
+            />
+          )
+        }
+      </QueryBoundary>
+    </View>
+  );
+
+  const listFooter = (
+    <View style={styles.section}>
+      <SentRequestsCard />
+      {hasNoFriends && <NoFriendsCard onAddFriend={openAddFriend} />}
+    </View>
+  );
+
+  return (
+    <Screen
+      title="Friends"
+      hasBackButton={false}
+      isScrollable={false}
+      headerRight={
+        <>
+          <IconButton icon="lock-outline" label="Privacy" onPress={openPrivacy} />
+          <Button
+            title="Add"
+            label="Add a friend"
+            icon="person-add"
+            isCompact
+            onPress={openAddFriend}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={hasFriends ? leaderboard.data : []}
+        keyExtractor={(entry) => entry.profileId}
+        renderItem={renderEntry}
+        ListHeaderComponent={listHeader}
+        ListFooterComponent={listFooter}
+        ListFooterComponentStyle={styles.footer}
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={handleRefresh}
+            tintColor={colors.muted}
+          />
+        }
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: space.tight, padding: space.pad, paddingTop: space.hair },
+  section: { gap: space.gap },
+  footer: { marginTop: space.hair },
+});

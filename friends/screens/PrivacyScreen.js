@@ -1,0 +1,98 @@
+import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
+
+import { buildSharedProfile } from '../../functions/game/sharedProfile.js';
+import { useAccount, useIsOnline, useProfile } from '../../services/hooks/context.js';
+import { useToday } from '../../services/hooks/time.js';
+import { Card } from '../../ui/Card.js';
+import { Icon } from '../../ui/Icon.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { Notice } from '../../ui/Notice.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { Screen } from '../../ui/Screen.js';
+import { Spinner } from '../../ui/Spinner.js';
+import { Text } from '../../ui/Text.js';
+import { colors, radius, space } from '../../ui/theme.js';
+import { SharedProfile } from '../components/SharedProfile.js';
+import { ALWAYS_SHARED_TEXT } from '../sharingText.js';
+
+const SHARE_LEVEL_OPTIONS = [
+  { value: 'level', title: 'Level only', subtitle: 'No badges or statistics' },
+  { value: 'badges', title: 'Level and badges', subtitle: 'Adds the badges you’ve earned' },
+  { value: 'full', title: 'Full statistics', subtitle: 'Adds your totals and streaks' },
+];
+
+function useShareLevelMutation() {
+  const { uid, drivers, profile } = useAccount();
+  return useMutation({
+    // Mutations in one scope run in order, so the last selection is the one that is stored.
+    scope: { id: 'shareLevel' },
+    mutationFn: (shareLevel) => drivers.database.updateDocument(`profiles/${uid}`, { shareLevel }),
+    onSuccess: (_, shareLevel) => profile.setData({ ...profile.getData(), shareLevel }),
+  });
+}
+
+function RadioIndicator({ isSelected, isSaving }) {
+  if (!isSelected) return <Icon name="radio-button-unchecked" color={colors.muted} />;
+  return isSaving ? <Spinner label="Saving" /> : <Icon name="check-circle" color={colors.link} />;
+}
+
+export function PrivacyScreen({ navigation }) {
+  const profile = useProfile();
+  const today = useToday();
+  const isOnline = useIsOnline();
+  const { mutate, isPending, variables: pendingShareLevel, error } = useShareLevelMutation();
+  const shareLevel = isPending ? pendingShareLevel : profile.shareLevel;
+
+  return (
+    <Screen title="Privacy">
+      <OfflineNotice text="You’re offline. Changing what you share needs a connection." />
+      <Notice tone="danger" text={error && `Your choice wasn’t saved. ${error.message}`} />
+      <Card title="Share with friends" isList>
+        <View role="radiogroup" aria-label="Share with friends">
+          {SHARE_LEVEL_OPTIONS.map(({ value, title, subtitle }) => (
+            <ListRow
+              key={value}
+              role="radio"
+              aria-checked={value === shareLevel}
+              title={title}
+              subtitle={subtitle}
+              trailing={<RadioIndicator isSelected={value === shareLevel} isSaving={isPending} />}
+              hasChevron={false}
+              disabled={!isOnline}
+              onPress={() => mutate(value)}
+            />
+          ))}
+        </View>
+      </Card>
+      <Text variant="caption" color="muted">
+        {`${ALWAYS_SHARED_TEXT} They never see your routes, position, photos or e-mail address.`}
+      </Text>
+      <View style={styles.preview}>
+        <Text role="heading" aria-level={2} variant="label" color="muted" isCentered>
+          What a friend sees
+        </Text>
+        <SharedProfile sharedProfile={buildSharedProfile({ ...profile, shareLevel }, today)} />
+      </View>
+      <Card isList>
+        <ListRow
+          icon="block"
+          iconColor={colors.muted}
+          title="Blocked explorers"
+          onPress={() => navigation.navigate('BlockedExplorers')}
+        />
+      </Card>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  preview: {
+    gap: space.tight,
+    padding: space.tight,
+    borderRadius: radius.card + space.tight,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+});
