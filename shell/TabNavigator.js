@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { albumTabScreens } from '../album/screens/index.js';
+import { useRelations } from '../friends/hooks/useRelations.js';
 import { friendsTabScreens } from '../friends/screens/index.js';
 import { mapTabScreens } from '../map/screens/index.js';
 import { progressTabScreens } from '../progress/screens/index.js';
@@ -24,11 +25,13 @@ const TABS = [
 
 export function TabNavigator() {
   const insets = useSafeAreaInsets();
+  const badgeCountByTab = { FriendsTab: useRelations('incoming').data?.length };
   const screenOptions = {
     headerShown: false,
     tabBarActiveTintColor: colors.link,
     tabBarInactiveTintColor: colors.muted,
     tabBarAllowFontScaling: false,
+    tabBarBadgeStyle: styles.badge,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
     tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
@@ -42,6 +45,7 @@ export function TabNavigator() {
           name={name}
           options={{
             title,
+            tabBarBadge: badgeCountByTab[name] || undefined,
             tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
           }}
         >
@@ -53,5 +57,6 @@ export function TabNavigator() {
 }
 
 const styles = StyleSheet.create({
+  badge: { backgroundColor: colors.action, color: colors.text, fontFamily: fonts.medium },
   label: { fontFamily: fonts.medium, fontWeight: 'normal', fontSize: 11, lineHeight: 15 },
 });
