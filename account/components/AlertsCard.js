@@ -6,7 +6,7 @@ import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Notice } from '../../ui/Notice.js';
 import { space } from '../../ui/theme.js';
-import { SettingSwitchRow } from './SettingSwitchRow.js';
+import { SettingSwitchRow } from '../../ui/SettingSwitchRow.js';
 
 export function AlertsCard() {
   const { notificationPermission, drivers } = useAccount();

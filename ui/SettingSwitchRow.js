@@ -1,17 +1,18 @@
 import { Switch } from 'react-native';
 
-import { useAccount, useSetting } from '../../services/hooks/context.js';
-import { ListRow } from '../../ui/ListRow.js';
-import { colors } from '../../ui/theme.js';
+import { useAccount, useSetting } from '../services/hooks/context.js';
+import { ListRow } from './ListRow.js';
+import { colors } from './theme.js';
 
 /** Toggles the boolean `settingName`. The whole row is the touch target of its native switch. */
-export function SettingSwitchRow({ settingName, title, subtitle }) {
+export function SettingSwitchRow({ settingName, icon, title, subtitle }) {
   const { settings } = useAccount();
   const isEnabled = useSetting(settingName);
   const setEnabled = (value) => settings.setState({ [settingName]: value });
 
   return (
     <ListRow
+      icon={icon}
       title={title}
       subtitle={subtitle}
       role="none"
