@@ -8,7 +8,7 @@ const CLEARANCE_M = DISCOVERY_RADIUS_M + 10;
 const MAX_START_OFFSET_M = 30;
 const MAX_WAYPOINT_DISTANCE_M = 1400;
 const MAX_WAYPOINT_COUNT = 20;
-const SECTOR_DEG = 170;
+const SECTOR_DEG = 230;
 
 const findNearestNode = (nodes, position) =>
   nodes.reduce((a, b) => (distanceM(b, position) < distanceM(a, position) ? b : a));
@@ -29,7 +29,7 @@ function buildRoutingGraph({ backdrop, home }, avoidedPlace) {
 
 /**
  * Returns `planLoop(lengthM, sectorFraction)`, which plans a path of about `lengthM` from
- * `world.home` and back. Loops cover the half of the city that faces away from `avoidedPlace`.
+ * `world.home` and back. Loops cover the side of the city that faces away from `avoidedPlace`.
  * Raising `sectorFraction` from 0 to 1 widens the covered sector, so late loops still find places.
  */
 export function createLoopPlanner(world, avoidedPlace) {

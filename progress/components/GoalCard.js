@@ -1,0 +1,82 @@
+import { StyleSheet, View } from 'react-native';
+
+import { GOAL_BONUS } from '../../functions/game/rules.js';
+import { dayMetres } from '../../functions/game/streak.js';
+import { useProfile, useUnits } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { Icon } from '../../ui/Icon.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+import { useDayTotals } from '../hooks/useDayTotals.js';
+import { ProgressRing } from './ProgressRing.js';
+
+// A smaller remainder would be formatted as zero.
+const MIN_REMAINING_M = 5;
+
+function describeGoalStatus(day, remainingM, units) {
+  if (day.goalMet) return `Goal met. You earned ${GOAL_BONUS} bonus points.`;
+  // The goal was lowered after the last activity, and the server checks it only when scoring.
+  if (remainingM <= 0) return `Your next walk or ride today earns ${GOAL_BONUS} bonus points.`;
+  const remaining = units.formatDistance(Math.max(remainingM, MIN_REMAINING_M));
+  return `${remaining} to go for ${GOAL_BONUS} bonus points`;
+}
+
+function GoalProgress({ day }) {
+  const units = useUnits();
+  const goalM = Math.round(useProfile().dailyGoalKm * 1000);
+  const distanceM = dayMetres(day);
+  const fraction = day.goalMet ? 1 : Math.min(1, distanceM / goalM);
+  const percent = Math.floor(fraction * 100);
+
+  return (
+    <Row gap={space.pad}>
+      <ProgressRing
+        accessible
+        role="progressbar"
+        aria-label="Today’s goal"
+        aria-valuemin={0}
+        aria-valuemax={100}
+        aria-valuenow={percent}
+        fraction={fraction}
+        size={100}
+        strokeWidth={10}
+        color={day.goalMet ? colors.goText : colors.link}
+      >
+        {day.goalMet ? (
+          <Icon name="check" size={44} color={colors.goText} />
+        ) : (
+          <Text variant="title" maxFontSizeMultiplier={1.1}>{`${percent}%`}</Text>
+        )}
+      </ProgressRing>
+      <View style={styles.texts}>
+        <Text role="heading" aria-level={2} variant="label" color="muted">
+          Today’s goal
+        </Text>
+        <Text variant="display">
+          {units.getDistanceStat(distanceM).value}
+          <Text variant="strong" color="muted">{` of ${units.formatDistance(goalM)}`}</Text>
+        </Text>
+        <Text variant="caption" color={day.goalMet ? 'goText' : 'muted'}>
+          {describeGoalStatus(day, goalM - distanceM, units)}
+        </Text>
+      </View>
+    </Row>
+  );
+}
+
+export function GoalCard({ today }) {
+  const query = useDayTotals([today]);
+  return (
+    <Card>
+      <QueryBoundary query={query} offlineText="Today’s goal will load when you’re back online.">
+        {([day]) => <GoalProgress day={day} />}
+      </QueryBoundary>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  texts: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '../../ui/IconButton.js';
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { colors, space } from '../../ui/theme.js';
+
+/** A card heading with previous and next buttons. `periodName` is 'week' or 'month'. */
+export function PeriodPager({ title, periodName, hasPrevious, hasNext, onPrevious, onNext }) {
+  return (
+    <Row gap={0} style={styles.row}>
+      <Text role="heading" aria-level={2} aria-live="polite" variant="section" style={styles.title}>
+        {title}
+      </Text>
+      <IconButton
+        icon="chevron-left"
+        label={`Previous ${periodName}`}
+        color={hasPrevious ? colors.text : colors.outline}
+        disabled={!hasPrevious}
+        onPress={onPrevious}
+      />
+      <IconButton
+        icon="chevron-right"
+        label={`Next ${periodName}`}
+        color={hasNext ? colors.text : colors.outline}
+        disabled={!hasNext}
+        onPress={onNext}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: -space.tight, marginRight: -space.tight, marginBottom: -space.hair },
+  title: { flex: 1 },
+});

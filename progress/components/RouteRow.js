@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { useAccount, useUnits } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { formatDateTime, formatDuration, formatPoints } from '../../ui/format.js';
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { modes, space } from '../../ui/theme.js';
+import { RouteThumbnail } from './RouteThumbnail.js';
+
+const STATUS_BY_STATE = {
+  uploading: { text: 'Waiting to upload', color: 'link' },
+  rejected: { text: 'No distance counted', color: 'caution' },
+};
+
+/** A history entry that opens the activity's summary. */
+export function RouteRow({ activity }) {
+  const navigation = useNavigation();
+  const { history } = useAccount();
+  const units = useUnits();
+  const { id, mode, state, points } = activity;
+  const status = STATUS_BY_STATE[state];
+  const title =
+    state === 'scored'
+      ? `${units.formatDistance(activity.validKm * 1000)} ${modes[mode].noun}`
+      : modes[mode].label;
+
+  function openSummary() {
+    if (!activity.isQueued) history.cacheActivity(activity);
+    navigation.navigate('Summary', { activityId: id });
+  }
+
+  return (
+    <Card onPress={openSummary} style={styles.card}>
+      <RouteThumbnail activity={activity} />
+      <View style={styles.texts}>
+        <Row isSpread isWrapping gap={0}>
+          <Text variant="strong" style={styles.title}>
+            {title}
+          </Text>
+          {state !== 'uploading' && (
+            <Text variant="label" color={points > 0 ? 'points' : 'muted'}>
+              {formatPoints(points)}
+            </Text>
+          )}
+        </Row>
+        <Text variant="caption" color="muted">
+          {`${formatDateTime(activity.startedAt)} · ${formatDuration(activity.durationMs)}`}
+        </Text>
+        {status && (
+          <Text variant="label" color={status.color}>
+            {status.text}
+          </Text>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.tight,
+    paddingRight: space.gap,
+  },
+  texts: { flex: 1, gap: 2 },
+  title: { marginRight: space.tight },
+});

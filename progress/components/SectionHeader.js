@@ -1,0 +1,38 @@
+import { StyleSheet } from 'react-native';
+
+import { Button } from '../../ui/Button.js';
+import { Row } from '../../ui/Row.js';
+import { Text } from '../../ui/Text.js';
+import { space, TOUCH } from '../../ui/theme.js';
+
+/** A heading between cards. With `onSeeAll` it has a link to the full list. */
+export function SectionHeader({ title, detail, onSeeAll }) {
+  return (
+    <Row gap={space.tight} isWrapping style={styles.row}>
+      <Text role="heading" aria-level={2} variant="section">
+        {title}
+      </Text>
+      {detail ? <Text color="muted">{detail}</Text> : null}
+      {onSeeAll && (
+        <Button
+          title="See all"
+          label={`See all ${title.toLowerCase()}`}
+          variant="link"
+          isCompact
+          onPress={onSeeAll}
+          style={styles.link}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH,
+    alignContent: 'center',
+    marginBottom: -space.tight,
+    paddingLeft: space.hair,
+  },
+  link: { marginLeft: 'auto', paddingHorizontal: space.hair },
+});

@@ -1,0 +1,45 @@
+import { useState } from 'react';
+
+import { addDays, mondayOf } from '../../functions/game/calendar.js';
+import { useProfile } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { formatIsoDate } from '../../ui/format.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
+import { formatWeek, listWeekDates } from '../dates.js';
+import { useDayTotals } from '../hooks/useDayTotals.js';
+import { WEEK_METRICS } from '../weekMetrics.js';
+import { PeriodPager } from './PeriodPager.js';
+import { WeekChart } from './WeekChart.js';
+
+const METRIC_OPTIONS = Object.entries(WEEK_METRICS).map(([value, { title }]) => ({ value, title }));
+
+export function WeekCard({ today }) {
+  const { createdAt } = useProfile();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const [metricName, setMetricName] = useState('distance');
+  const monday = addDays(mondayOf(today), -7 * weeksAgo);
+  const query = useDayTotals(listWeekDates(monday));
+
+  return (
+    <Card>
+      <PeriodPager
+        title={formatWeek(monday, today)}
+        periodName="week"
+        hasPrevious={monday > formatIsoDate(createdAt)}
+        hasNext={weeksAgo > 0}
+        onPrevious={() => setWeeksAgo(weeksAgo + 1)}
+        onNext={() => setWeeksAgo(weeksAgo - 1)}
+      />
+      <SegmentedControl
+        label="Weekly figure"
+        options={METRIC_OPTIONS}
+        value={metricName}
+        onChange={setMetricName}
+      />
+      <QueryBoundary query={query} offlineText="This week will load when you’re back online.">
+        {(days) => <WeekChart days={days} metric={WEEK_METRICS[metricName]} today={today} />}
+      </QueryBoundary>
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { addDays, mondayOf, monthOf } from '../functions/game/calendar.js';
+import { formatDate } from '../ui/format.js';
+
+// A date is 'YYYY-MM-DD' and a month is 'YYYY-MM', both on the user's local calendar.
+
+export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+
+export const listWeekDates = (monday) => WEEKDAY_INITIALS.map((_, index) => addDays(monday, index));
+
+export const getPreviousMonth = (month) => monthOf(addDays(`${month}-01`, -1));
+
+export const getNextMonth = (month) => monthOf(addDays(`${month}-01`, 31));
+
+// A date-time without an offset is parsed in the device's time zone.
+const formatLocalDate = (date, options) => formatDate(Date.parse(`${date}T12:00:00`), options);
+
+export const formatLongDate = (date) =>
+  formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'long' });
+
+export const formatMonth = (month) =>
+  formatLocalDate(`${month}-01`, { month: 'long', year: 'numeric' });
+
+export function formatWeek(monday, today) {
+  if (monday === mondayOf(today)) return 'This week';
+  if (monday === addDays(mondayOf(today), -7)) return 'Last week';
+  const start = formatLocalDate(monday, { day: 'numeric', month: 'short' });
+  return `${start} – ${formatLocalDate(addDays(monday, 6))}`;
+}

@@ -1,0 +1,23 @@
+import { monthOf } from '../../functions/game/calendar.js';
+import { EMPTY_DAY } from '../../functions/game/streak.js';
+import { listRecordedMonths } from '../../services/history.js';
+import { useAccount, useProfile } from '../../services/hooks/context.js';
+import { useDocument } from '../../services/hooks/serverData.js';
+
+function useMonth(month) {
+  const { getProfilePath } = useAccount();
+  const hasDocument = listRecordedMonths(useProfile()).includes(month);
+  const query = useDocument(getProfilePath(`months/${month}`), { enabled: hasDocument });
+  return hasDocument ? query : { ...query, data: null };
+}
+
+/** A query for the `{ date, ...totals }` of ascending `dates`, which span at most two months. */
+export function useDayTotals(dates) {
+  const firstMonth = useMonth(monthOf(dates[0]));
+  const lastMonth = useMonth(monthOf(dates.at(-1)));
+  const pendingQuery = [firstMonth, lastMonth].find(({ data }) => data === undefined);
+  if (pendingQuery) return pendingQuery;
+
+  const totalsByDate = { ...firstMonth.data?.days, ...lastMonth.data?.days };
+  return { data: dates.map((date) => ({ date, ...EMPTY_DAY, ...totalsByDate[date] })) };
+}

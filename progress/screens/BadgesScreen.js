@@ -1,0 +1,25 @@
+import { useProfile } from '../../services/hooks/context.js';
+import { Screen } from '../../ui/Screen.js';
+import { groupBadges } from '../badgeProgress.js';
+import { BadgeGrid } from '../components/BadgeGrid.js';
+import { SectionHeader } from '../components/SectionHeader.js';
+
+function BadgeSection({ title, badges }) {
+  if (badges.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title={title} detail={String(badges.length)} />
+      <BadgeGrid badges={badges} />
+    </>
+  );
+}
+
+export function BadgesScreen() {
+  const { earned, locked } = groupBadges(useProfile());
+  return (
+    <Screen title="Badges">
+      <BadgeSection title="Earned" badges={earned} />
+      <BadgeSection title="Still to earn" badges={locked} />
+    </Screen>
+  );
+}

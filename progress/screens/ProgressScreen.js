@@ -1,0 +1,92 @@
+import { useProfile, useUploadQueue } from '../../services/hooks/context.js';
+import { useToday } from '../../services/hooks/time.js';
+import { isPendingUpload } from '../../services/uploadQueue.js';
+import { Card } from '../../ui/Card.js';
+import { formatCount } from '../../ui/format.js';
+import { Notice } from '../../ui/Notice.js';
+import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { QueryBoundary } from '../../ui/QueryBoundary.js';
+import { Screen } from '../../ui/Screen.js';
+import { groupBadges } from '../badgeProgress.js';
+import { BadgeGrid } from '../components/BadgeGrid.js';
+import { GoalCard } from '../components/GoalCard.js';
+import { LevelCard } from '../components/LevelCard.js';
+import { NoRoutesState } from '../components/NoRoutesState.js';
+import { RouteRow } from '../components/RouteRow.js';
+import { SectionHeader } from '../components/SectionHeader.js';
+import { StreakCard } from '../components/StreakCard.js';
+import { WeekCard } from '../components/WeekCard.js';
+import { useRecentRoutes } from '../hooks/useRouteHistory.js';
+
+const PREVIEW_COUNT = 3;
+
+function SyncNotice() {
+  const pendingCount = useUploadQueue(
+    ({ items }) => items.filter((item) => item.kind === 'activity' && isPendingUpload(item)).length,
+  );
+  if (pendingCount === 0) return <OfflineNotice />;
+  return (
+    <Notice
+      icon="cloud-upload"
+      text={`${formatCount(pendingCount, 'route')} will be added to these figures once uploaded.`}
+    />
+  );
+}
+
+/** The newest badges, followed by the locked ones that are closest to completion. */
+function BadgesPreview({ onSeeAll }) {
+  const { earned, locked } = groupBadges(useProfile());
+  return (
+    <>
+      <SectionHeader
+        title="Badges"
+        detail={`${earned.length} of ${earned.length + locked.length}`}
+        onSeeAll={onSeeAll}
+      />
+      <BadgeGrid badges={[...earned.slice(0, PREVIEW_COUNT), ...locked.slice(0, PREVIEW_COUNT)]} />
+    </>
+  );
+}
+
+function RoutesPreview({ onSeeAll }) {
+  const query = useRecentRoutes();
+
+  function renderRoutes(activities) {
+    if (activities.length === 0)
+      return (
+        <Card>
+          <NoRoutesState />
+        </Card>
+      );
+    return activities
+      .slice(0, PREVIEW_COUNT)
+      .map((activity) => <RouteRow key={activity.id} activity={activity} />);
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title="Routes"
+        onSeeAll={query.data?.length > PREVIEW_COUNT ? onSeeAll : undefined}
+      />
+      <QueryBoundary query={query} offlineText="Your routes will load when you’re back online.">
+        {renderRoutes}
+      </QueryBoundary>
+    </>
+  );
+}
+
+export function ProgressScreen({ navigation }) {
+  const today = useToday();
+  return (
+    <Screen title="Progress" hasBackButton={false}>
+      <SyncNotice />
+      <GoalCard today={today} />
+      <StreakCard today={today} onPress={() => navigation.navigate('Streak')} />
+      <LevelCard />
+      <WeekCard today={today} />
+      <RoutesPreview onSeeAll={() => navigation.navigate('RouteHistory')} />
+      <BadgesPreview onSeeAll={() => navigation.navigate('Badges')} />
+    </Screen>
+  );
+}
