@@ -4,6 +4,7 @@ import { useAccount } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { formatDateTime } from '../../ui/format.js';
+import { Notice } from '../../ui/Notice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
@@ -12,10 +13,14 @@ import { AchievementsCard } from '../components/AchievementsCard.js';
 import { PointLinesCard } from '../components/PointLinesCard.js';
 import { RouteMap } from '../components/RouteMap.js';
 import { ScoreCard } from '../components/ScoreCard.js';
+import { TrackActionsCard } from '../components/TrackActionsCard.js';
 import { UncountedCard } from '../components/UncountedCard.js';
 import { useActivity } from '../hooks/useActivity.js';
 
-function SummaryContent({ activity, queueItem }) {
+// A provisional activity has no `hasTrack` field, and one recorded without fixes has no stretches.
+const isTrackDeleted = ({ hasTrack, stretches }) => hasTrack === false && stretches.length > 0;
+
+function SummaryContent({ activity, queueItem, onExpandMap }) {
   if (!activity)
     return (
       <EmptyState
@@ -28,9 +33,13 @@ function SummaryContent({ activity, queueItem }) {
     <>
       <ScoreCard activity={activity} queueItem={queueItem} />
       <AchievementsCard activity={activity} />
-      <RouteMap key={activity.id} activity={activity} />
+      <RouteMap key={activity.id} activity={activity} onExpand={onExpandMap} />
+      {isTrackDeleted(activity) && (
+        <Notice icon="location-off" text="You deleted this track, so it has no map." />
+      )}
       {!queueItem?.refusalReason && <PointLinesCard activity={activity} />}
       <UncountedCard activity={activity} />
+      {activity.hasTrack && <TrackActionsCard activity={activity} />}
     </>
   );
 }
@@ -60,7 +69,13 @@ export function SummaryScreen({ navigation, route }) {
       footer={<Button title="Done" onPress={navigation.goBack} />}
     >
       <QueryBoundary query={query}>
-        {() => <SummaryContent activity={activity} queueItem={queueItem} />}
+        {() => (
+          <SummaryContent
+            activity={activity}
+            queueItem={queueItem}
+            onExpandMap={() => navigation.navigate('Route', { activityId })}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   );
