@@ -129,6 +129,7 @@ describe('refusals', () => {
   test('a finish with full storage is refused and keeps the recording', async () => {
     const { device, watch } = await launchAndWalk(50);
     device.storage.shouldFailWrite = () => true;
+    device.storage.shouldFailRemove = () => true;
     const { refusal, snapshot } = await watch.sendCommand('finish');
 
     assert.deepEqual([refusal.reason, snapshot.state], ['storage-full', 'recording']);
