@@ -1,46 +1,37 @@
 import { createStore } from 'zustand/vanilla';
 
-import { bearingDeg } from '../../functions/game/geo.js';
-import { distanceToPlace, nearestSpot } from '../../functions/game/reach.js';
+import { startCues } from './cues.js';
+import { createItinerary } from './itinerary.js';
+import { NO_TARGETS, selectTargets } from './targets.js';
 
-// Another place must be this much nearer to replace the current target.
-const TARGET_HYSTERESIS_M = 30;
+/**
+ * During an activity, `store` holds `target` and three `nearestTargets`, each
+ * `{ place, distanceM, bearingDeg }`. On the way back to an outing's start, `target` is null and
+ * `returnLeg` is `{ distanceM, bearingDeg }`.
+ */
+export async function createGuide(account) {
+  const { recorder, locationTracker, places, album, addCleanup } = account;
+  const itinerary = await createItinerary(account);
+  const store = createStore(() => NO_TARGETS);
 
-const measureTarget = (place, position) => ({
-  place,
-  distanceM: distanceToPlace(place, position),
-  bearingDeg: bearingDeg(position, nearestSpot(place, position)),
-});
-
-/** During an activity, tracks `target` and three `nearestTargets`, each `{ place, distanceM, bearingDeg }`. */
-export async function createGuide({ recorder, locationTracker, places, album, addCleanup }) {
-  const store = createStore(() => ({ target: null, nearestTargets: [] }));
-  const isUndiscovered = (place) => !album.isDiscovered(place);
-
-  function updateTargets() {
+  function computeTargets() {
     const { position } = locationTracker.store.getState();
-    if (!position || recorder.store.getState().status === 'idle') {
-      if (store.getState().target) store.setState({ target: null, nearestTargets: [] });
-      return;
-    }
-    const nearestTargets = places.store
-      .getState()
-      .spatialIndex.nearest(position, 3, isUndiscovered)
-      .map(({ place }) => measureTarget(place, position));
-    const previousPlace = store.getState().target?.place;
-    const previousTarget =
-      previousPlace && isUndiscovered(previousPlace) && measureTarget(previousPlace, position);
-    const keepsPrevious =
-      previousTarget &&
-      previousTarget.distanceM <= nearestTargets[0]?.distanceM + TARGET_HYSTERESIS_M;
-    store.setState({
-      target: keepsPrevious ? previousTarget : (nearestTargets[0] ?? null),
-      nearestTargets,
+    if (!position || recorder.store.getState().status === 'idle') return NO_TARGETS;
+    return selectTargets({
+      position,
+      itinerary: itinerary.store.getState(),
+      spatialIndex: places.store.getState().spatialIndex,
+      isDiscovered: album.isDiscovered,
+      previousPlace: store.getState().target?.place,
     });
   }
 
-  for (const service of [recorder, places, album])
+  const updateTargets = () => store.setState(computeTargets(), true);
+  for (const service of [itinerary, recorder, locationTracker, places, album])
     addCleanup(service.store.subscribe(updateTargets));
   updateTargets();
-  return { store };
+
+  const guide = { store, itinerary };
+  startCues(account, guide);
+  return guide;
 }

@@ -1,0 +1,46 @@
+const INTERFACE_LANGUAGE = 'en-GB';
+// Every cue uses the same id, so each notification replaces the previous one.
+const NOTIFICATION_ID = 'guide';
+
+/**
+ * Outputs cues while the `voice` setting is on. A cue is
+ * `{ text, language?, hasHaptic?, hasOwnNotification? }`.
+ */
+export function createCuePlayer({ drivers, settings }) {
+  const { speech, haptics, notifications, appState } = drivers;
+
+  async function speakCues(cues) {
+    // Queued synchronously, so that a later cue cannot separate a name from its story.
+    const outputs = cues.map(({ text, language }) =>
+      speech.speakText(text, { language: language || INTERFACE_LANGUAGE }),
+    );
+    if (cues.some(({ hasHaptic }) => hasHaptic)) outputs.push(haptics.playFeedback('warning'));
+    await Promise.all(outputs);
+  }
+
+  async function showCueNotification(cues) {
+    const texts = cues.filter((cue) => !cue.hasOwnNotification).map(({ text }) => text);
+    if (texts.length === 0) return;
+    await notifications.showNotification({
+      id: NOTIFICATION_ID,
+      channel: 'guide',
+      title: 'Your guide',
+      body: texts.join(' '),
+      route: { screen: 'Live' },
+    });
+  }
+
+  /** Never rejects, because a failed cue must not interrupt the recording. */
+  async function playCues(cues) {
+    if (!settings.getState().voice) return;
+    const canSpeak = appState.isActive() || speech.canSpeakInBackground;
+    await (canSpeak ? speakCues(cues) : showCueNotification(cues)).catch(console.warn);
+  }
+
+  return {
+    playCues,
+    stopSpeech: () => speech.stopSpeech().catch(console.warn),
+    dismissNotification: () =>
+      notifications.dismissNotification(NOTIFICATION_ID).catch(console.warn),
+  };
+}
