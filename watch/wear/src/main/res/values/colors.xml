@@ -1,0 +1,3 @@
+<resources>
+  <color name="screen">#101014</color>
+</resources>
