@@ -1,8 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
-import { useIsOnline, usePlaces, useProfile } from '../../services/hooks/context.js';
-import { useCollection } from '../../services/hooks/serverData.js';
-import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
+import { useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
@@ -11,21 +9,9 @@ import { sortOffers } from '../ordering.js';
 import { BalanceCard } from './BalanceCard.js';
 import { OfferCard } from './OfferCard.js';
 
-function useOffers(city) {
-  const hasNoCities = usePlaces((state) => state.cities?.length === 0);
-  const where = [
-    ['cityId', '==', city?.id],
-    ['active', '==', true],
-  ];
-  const query = useCollection('offers', { where, enabled: Boolean(city) });
-  return hasNoCities ? { data: [] } : query;
-}
-
-export function OfferList({ onRedeem }) {
+export function OfferList({ city, offersQuery, onRedeem }) {
   const profile = useProfile();
   const isOnline = useIsOnline();
-  const city = useCurrentCity();
-  const offersQuery = useOffers(city);
   const offers = sortOffers(offersQuery.data ?? []);
 
   return (

@@ -21,15 +21,15 @@ const TONES = {
 const VERDICTS = {
   valid: {
     tone: 'valid',
-    icon: 'verified',
+    icon: 'confirmation-number',
     title: 'Valid',
-    formatDetail: () => 'Press Confirm, then hand it over.',
+    formatDetail: () => 'Press Confirm to use it.',
   },
   confirmed: {
     tone: 'confirmed',
     icon: 'check-circle',
     title: 'Confirmed',
-    formatDetail: () => 'Hand it over. The voucher is now used.',
+    formatDetail: () => 'Hand over the reward.',
   },
   used: {
     tone: 'refused',
@@ -58,7 +58,7 @@ const VERDICTS = {
 };
 
 /** The verdict at a size that reads across a counter, with a haptic and a spoken announcement. */
-export function VerdictPanel({ verdict, voucher }) {
+export function VerdictPanel({ verdict, voucher, children }) {
   const { haptics } = useDrivers();
   const { tone, icon, title, formatDetail } = VERDICTS[verdict];
   const { backgroundColor, color, detailColor, haptic } = TONES[tone];
@@ -84,6 +84,7 @@ export function VerdictPanel({ verdict, voucher }) {
       <Text variant="strong" color={detailColor} isCentered>
         {formatDetail(voucher)}
       </Text>
+      {children}
     </View>
   );
 }

@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
@@ -35,15 +34,13 @@ export function VoucherCodeForm({ shift, onVerdict }) {
       const { verdict, voucher } = shift
         ? await checkVoucher.mutateAsync({ shiftToken: shift.token, code })
         : await openShift.mutateAsync({ pin, code });
+      form.setValue('pin', '');
+      // An unknown code is usually a typing error, so it stays in the field for correction.
+      if (verdict !== 'unknown') form.setValue('code', '');
       Keyboard.dismiss();
       onVerdict({ code, verdict, voucher });
     },
   });
-
-  const { reset: resetForm, formState } = form;
-  useEffect(() => {
-    if (formState.isSubmitSuccessful) resetForm();
-  }, [formState.isSubmitSuccessful, resetForm]);
 
   function submitScannedText(text) {
     const { data: code } = voucherCode.safeParse(text);
@@ -51,6 +48,7 @@ export function VoucherCodeForm({ shift, onVerdict }) {
       form.setValue('code', spacedCode(code));
       form.submitForm();
     } else {
+      openShift.reset();
       form.setError('root', { message: 'That QR code isn’t a Cobblehop voucher.' });
     }
   }

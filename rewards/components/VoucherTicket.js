@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.screen,
   },
   dash: { width: 7, height: 1, backgroundColor: colors.outline },
-  code: { letterSpacing: 2 },
+  code: { letterSpacing: 1 },
   validity: { justifyContent: 'center' },
   finalStatus: { alignItems: 'center', gap: space.tight, paddingVertical: space.wide },
   spentCode: { letterSpacing: 1, textDecorationLine: 'line-through' },

@@ -3,12 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { useAccount, useProfile } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
+import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
 import { Screen } from '../../ui/Screen.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { space } from '../../ui/theme.js';
 import { OfferList } from '../components/OfferList.js';
 import { RedeemDialog } from '../components/RedeemDialog.js';
 import { VoucherList } from '../components/VoucherList.js';
+import { useOffers } from '../hooks/useOffers.js';
 
 const SECTIONS = [
   { value: 'offers', title: 'Offers' },
@@ -16,8 +18,10 @@ const SECTIONS = [
 ];
 
 export function RewardsScreen({ navigation }) {
-  const { vouchers, drivers } = useAccount();
+  const { vouchers, drivers, uiEvents } = useAccount();
   const { spendablePoints } = useProfile();
+  const city = useCurrentCity();
+  const offersQuery = useOffers(city);
   const [section, setSection] = useState('offers');
   // A snapshot: after a lost response the live stock and balance already include this redemption.
   const [selection, setSelection] = useState(null);
@@ -31,6 +35,10 @@ export function RewardsScreen({ navigation }) {
       drivers.haptics.playFeedback('success');
       setSelection(null);
       openVoucher(voucher);
+    },
+    onError(error) {
+      const isDialogClosed = selection === null;
+      if (isDialogClosed) uiEvents.showToast(error.message, 'danger');
     },
   });
 
@@ -49,7 +57,7 @@ export function RewardsScreen({ navigation }) {
         <SegmentedControl label="Show" options={SECTIONS} value={section} onChange={setSection} />
       </View>
       {section === 'offers' ? (
-        <OfferList onRedeem={selectOffer} />
+        <OfferList city={city} offersQuery={offersQuery} onRedeem={selectOffer} />
       ) : (
         <VoucherList onOpenVoucher={openVoucher} onShowOffers={() => setSection('offers')} />
       )}

@@ -14,6 +14,11 @@ import { useShift, useShiftMutation } from '../hooks/useShift.js';
 const UNREACHABLE_TEXT =
   'No answer yet. Check the connection and press Confirm again: it can’t count twice.';
 
+function getBackTitle(shift, verdict) {
+  if (!shift) return 'Enter the PIN';
+  return verdict === 'unknown' ? 'Try again' : 'Next voucher';
+}
+
 /** `route.params` is `{ code, verdict, voucher }` from the check that opened this screen. */
 export function VoucherVerdictScreen({ route, navigation }) {
   const { code } = route.params;
@@ -43,30 +48,31 @@ export function VoucherVerdictScreen({ route, navigation }) {
           />
         </ButtonRow>
       ) : (
-        <Button title={shift ? 'Next voucher' : 'Enter the PIN'} onPress={navigation.goBack} />
+        <Button title={getBackTitle(shift, verdict)} onPress={navigation.goBack} />
       )}
     </>
   );
 
   return (
     <Screen title="Voucher check" footer={footer}>
-      <VerdictPanel verdict={verdict} voucher={voucher} />
-      <Card style={styles.offer}>
-        {voucher && (
-          <Text variant="title" isCentered>
-            {voucher.title}
+      <VerdictPanel verdict={verdict} voucher={voucher}>
+        <Card style={styles.offer}>
+          {voucher && (
+            <Text variant="title" isCentered>
+              {voucher.title}
+            </Text>
+          )}
+          {voucher?.terms ? <Text isCentered>{voucher.terms}</Text> : null}
+          <Text variant={voucher ? 'label' : 'title'} color="muted" isCentered style={styles.code}>
+            {spacedCode(code)}
           </Text>
-        )}
-        {voucher?.terms ? <Text isCentered>{voucher.terms}</Text> : null}
-        <Text variant={voucher ? 'label' : 'title'} color="muted" isCentered style={styles.code}>
-          {spacedCode(code)}
-        </Text>
-      </Card>
+        </Card>
+      </VerdictPanel>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  offer: { gap: space.hair },
+  offer: { alignSelf: 'stretch', gap: space.hair, marginTop: space.pad },
   code: { letterSpacing: 1 },
 });
