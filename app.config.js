@@ -1,5 +1,6 @@
 import { readFirebaseSettings } from './drivers/firebase/settings.js';
 import { colors } from './ui/theme.js';
+import { applyWatchConfig } from './watch/config.cjs';
 
 const APPLICATION_ID = 'com.cobblehop.app';
 // Both stores require a higher number for each upload. The version is read from package.json.
@@ -63,7 +64,7 @@ export default function createExpoConfig() {
   // Throws on a missing setting, so the build fails instead of the installed app.
   readFirebaseSettings();
 
-  return {
+  return applyWatchConfig({
     name: 'Cobblehop',
     slug: 'cobblehop',
     platforms: ['ios', 'android'],
@@ -95,5 +96,5 @@ export default function createExpoConfig() {
       blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
     },
     plugins: listPlugins(process.env.ANDROID_MAPS_API_KEY),
-  };
+  });
 }
