@@ -12,6 +12,11 @@ export const {
   getLeaderboard,
   submitActivity,
   confirmDiscovery,
+  redeemOffer,
+  openShift,
+  checkVoucher,
+  confirmVoucher,
+  endShift,
   createMultiplierWindows,
   announceMultiplierWindows,
 } = buildFunctions({ now: Date.now });
