@@ -2,33 +2,31 @@ import { randomUUID } from 'node:crypto';
 
 import { DAY_MS } from '../../functions/game/rules.js';
 import { profileRef } from '../../functions/platform/paths.js';
-import { sampleLegs } from '../simulator/legs.js';
-import { activityInput, callerFor } from './inProcess.js';
+import { submitEntry } from './history.js';
+import { callerFor } from './inProcess.js';
 
-const FIX_INTERVAL_S = 5;
-
-// These profiles have no login. Each activity covers `fraction` of one of the world's sample routes.
+// These profiles have no login. `routeName` is a key of `world.routes`.
 const SAMPLE_FRIENDS = [
   {
     uid: 'sample-early-bird',
     displayName: 'Early Bird',
     shareLevel: 'full',
     activities: [
-      { routeId: 'walk', fraction: 0.6, daysAgo: 7 },
-      { routeId: 'ride', fraction: 1, daysAgo: 0 },
+      { routeName: 'walk', daysAgo: 7, hour: 8 },
+      { routeName: 'ride', daysAgo: 0, hour: 8 },
     ],
   },
   {
     uid: 'sample-freewheeler',
     displayName: 'Freewheeler',
     shareLevel: 'badges',
-    activities: [{ routeId: 'ride', fraction: 0.5, daysAgo: 0 }],
+    activities: [{ routeName: 'ride', daysAgo: 0, hour: 8 }],
   },
   {
     uid: 'sample-sunday-stroller',
     displayName: 'Sunday Stroller',
     shareLevel: 'level',
-    activities: [{ routeId: 'walk', fraction: 1, daysAgo: 7 }],
+    activities: [{ routeName: 'walk', daysAgo: 7, hour: 8 }],
   },
 ];
 
@@ -39,37 +37,15 @@ const SAMPLE_REQUESTER = {
   activities: [],
 };
 
-function buildTrack({ legs }, fraction, endTime) {
-  const steps = sampleLegs(legs[0].path[0], legs);
-  const durationS = Math.floor(steps.length * fraction);
-  return steps
-    .slice(0, durationS)
-    .map(({ lat, lon }, index) => ({
-      t: endTime - (durationS - index) * 1000,
-      lat,
-      lon,
-      accuracyM: 5,
-    }))
-    .filter((_, index) => index % FIX_INTERVAL_S === 0);
-}
-
-async function seedSampleExplorer(
-  backend,
-  { city, routes },
-  { uid, displayName, shareLevel, activities },
-) {
-  const { timeZone } = city;
+async function seedSampleExplorer(backend, world, { uid, displayName, shareLevel, activities }) {
+  const { timeZone } = world.city;
   const earlierBackend = { ...backend, now: () => backend.now() - 30 * DAY_MS };
   await callerFor(earlierBackend, uid)('createProfile', { displayName, timeZone });
   await profileRef(backend.db, uid).update({ shareLevel });
 
-  for (const { routeId, fraction, daysAgo } of activities) {
-    const route = routes[routeId];
-    const track = buildTrack(route, fraction, backend.now() - daysAgo * DAY_MS);
-    await callerFor(backend, uid)(
-      'submitActivity',
-      activityInput(track, { mode: route.mode, timeZone }),
-    );
+  for (const { routeName, daysAgo, hour } of activities) {
+    const { mode, legs } = world.routes[routeName];
+    await submitEntry(backend, world, uid, { daysAgo, hour, mode, legs });
   }
 }
 

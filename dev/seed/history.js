@@ -66,7 +66,7 @@ function createFixes(steps, startTimeMs) {
     .filter((_, second) => second % FIX_INTERVAL_S === 0);
 }
 
-async function submitEntry(backend, { city }, uid, { daysAgo, hour, mode, legs, factor }) {
+export async function submitEntry(backend, { city }, uid, { daysAgo, hour, mode, legs, factor }) {
   const { timeZone } = city;
   const steps = sampleLegs(legs[0].path[0], legs);
   const date = addDays(localDate(backend.now(), timeZone), -daysAgo);
