@@ -1,6 +1,10 @@
 import { File } from 'expo-file-system';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
+import {
+  getPendingResultAsync,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+} from 'expo-image-picker';
 
 // Quality 1 skips the picker's own compression, so the photo is encoded only once.
 const PICKER_OPTIONS = { mediaTypes: ['images'], quality: 1 };
@@ -9,6 +13,11 @@ async function pickImage(source) {
   const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
   const { canceled, assets } = await launchPicker(PICKER_OPTIONS);
   return canceled ? null : assets[0].uri;
+}
+
+async function recoverImage() {
+  const result = await getPendingResultAsync();
+  return result?.assets?.[0].uri ?? null;
 }
 
 // Contexts and images hold native bitmaps, which garbage collection frees too late.
@@ -41,9 +50,11 @@ async function decodeImage(uri) {
 /**
  * - `pickImage('camera' or 'gallery')` resolves to the URI of a temporary file, or null if
  *   cancelled. 'camera' needs the permission of the camera driver; 'gallery' needs none.
+ * - `recoverImage()` resolves, once, to the URI that `pickImage` could not return because Android
+ *   destroyed the app's activity behind the picker. Otherwise it resolves to null.
  * - `decodeImage(uri)` deletes that file, and rejects if it is not an image. It resolves to the
  *   upright bitmap: `{ width, height, encodeJpeg, releaseBitmap }`.
  * - `encodeJpeg({ width, height, quality })` resolves to base64 with none of the file's metadata.
  *   `quality` is from 0 to 1. Call the synchronous `releaseBitmap()` after the last encoding.
  */
-export const images = { pickImage, decodeImage };
+export const images = { pickImage, recoverImage, decodeImage };

@@ -11,7 +11,8 @@ const CELL_PADDING = space.gap / 2;
 // `minimumViewTime` skips the thumbnails of cells that only pass by in a fast scroll.
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 1, minimumViewTime: 80 };
 
-const getEntryKey = (entry) => entry.placeId;
+// The index remounts a row that moves, so that its viewability is computed from a new measurement.
+const getEntryKey = (entry, index) => `${index}/${entry.placeId}`;
 
 /** A virtualised grid of album `entries` below `header`. Shows `emptyState` when there are none. */
 export function AlbumGrid({ entries, header, emptyState }) {

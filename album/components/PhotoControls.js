@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
+import { describePhotoError } from '../../services/photos/picker.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Dialog } from '../../ui/Dialog.js';
@@ -37,7 +37,7 @@ function PhotoErrorNotice({ error }) {
       />
     );
   }
-  return <Notice tone="danger" text={sentenceFor(error.reason ?? 'photo-change-failed')} />;
+  return <Notice tone="danger" text={describePhotoError(error)} />;
 }
 
 /** "Add photo", drawn as `addButtonVariant`, or "Replace" and "Delete" when `hasPhoto`. */

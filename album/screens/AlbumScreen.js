@@ -37,7 +37,7 @@ function getEmptyStateProps(category) {
     return {
       icon: 'photo-library',
       title: 'Your album is waiting',
-      text: 'Walk or ride up to a grey marker. Its story is kept here, with your own photo.',
+      text: 'Walk or ride up to a grey marker to collect your first story.',
     };
   }
   const { icon, color, plural } = categories[category];

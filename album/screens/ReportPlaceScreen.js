@@ -76,7 +76,7 @@ export function ReportPlaceScreen({ navigation, route }) {
 
   return (
     <Screen title={TITLE} footer={footer}>
-      <OfflineNotice text="You’re offline. A report needs a connection." />
+      {!submitError && <OfflineNotice text="You’re offline. A report needs a connection." />}
       <Text variant="section">{`What’s the matter with ${placeName}?`}</Text>
       <ProblemField control={control} />
       <FormField

@@ -29,4 +29,8 @@ async function decodeImage(uri) {
   };
 }
 
-export const createImagesStandIn = () => ({ pickImage, decodeImage });
+export const createImagesStandIn = () => ({
+  pickImage,
+  decodeImage,
+  recoverImage: async () => null,
+});

@@ -4,7 +4,7 @@ import { PHOTO_VARIANTS, readPhotoBase64 } from '../../functions/game/photo.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { createChangeStore, resolvePhotoId } from './changeStore.js';
 import { createPhotoFiles } from './photoFiles.js';
-import { pickPhoto } from './pickPhoto.js';
+import { createPhotoPicker } from './picker.js';
 import { registerPhotoUploads } from './uploads.js';
 
 /** Adds, replaces, deletes and loads photos. Every change applies at once and uploads later. */
@@ -47,12 +47,6 @@ export async function createPhotoService(account) {
     await recordChange(placeId, photoId);
   }
 
-  /** Adds or replaces the photo of `placeId` from `source`, 'camera' or 'gallery'. */
-  async function addPhoto(placeId, source) {
-    const jpegs = await pickPhoto(drivers, source);
-    if (jpegs) await runExclusive(savePhoto, placeId, jpegs);
-  }
-
   const deletePhoto = (placeId) => runExclusive(recordChange, placeId, null);
 
   async function downloadJpeg(placeId, variant) {
@@ -88,6 +82,9 @@ export async function createPhotoService(account) {
   await syncQueue().catch(console.warn);
   runExclusive(deleteUnusedFiles);
   account.addCleanup(album.store.subscribe(() => syncQueue().catch(console.warn)));
+  const { addPhoto } = await createPhotoPicker(account, (placeId, jpegs) =>
+    runExclusive(savePhoto, placeId, jpegs),
+  );
 
   return { store: changeStore.store, addPhoto, deletePhoto, loadPhotoUri };
 }

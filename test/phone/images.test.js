@@ -47,6 +47,16 @@ test('a cancelled camera resolves to null', async () => {
   expect(await images.pickImage('camera')).toBeNull();
 });
 
+test.each([
+  [{ canceled: false, assets: [{ uri: 'file:///picked.jpg' }] }, 'file:///picked.jpg'],
+  [{ code: 'ERR_PICKER', message: 'Failed' }, null],
+  [null, null],
+])('recoverImage converts the pending result %j to %j', async (pendingResult, expected) => {
+  nativePicker.getPendingResultAsync = async () => pendingResult;
+
+  expect(await images.recoverImage()).toBe(expected);
+});
+
 test('encodeJpeg resolves to base64 at the requested size and quality', async () => {
   const { pickedFile, nativeImage, context } = mockManipulator();
   const image = await images.decodeImage(pickedFile.uri);

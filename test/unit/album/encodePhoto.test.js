@@ -2,11 +2,11 @@ import assert from 'node:assert/strict';
 import { mock, test } from 'node:test';
 
 import { countBase64Bytes } from '../../../functions/game/photo.js';
-import { pickPhoto } from '../../../services/photos/pickPhoto.js';
+import { encodePhoto } from '../../../services/photos/encodePhoto.js';
 
-function createDrivers({ width = 4000, height = 3000, bytesPerPixel = 0.1 } = {}) {
+function createImage({ width = 4000, height = 3000, bytesPerPixel = 0.1 } = {}) {
   const countBytes = (options) => options.width * options.height * options.quality * bytesPerPixel;
-  const image = {
+  return {
     width,
     height,
     encodeJpeg: mock.fn(async (options) =>
@@ -14,12 +14,9 @@ function createDrivers({ width = 4000, height = 3000, bytesPerPixel = 0.1 } = {}
     ),
     releaseBitmap: mock.fn(),
   };
-  const drivers = {
-    camera: { requestPermission: async () => 'blocked' },
-    images: { pickImage: async () => 'file:///picked', decodeImage: async () => image },
-  };
-  return { drivers, image };
 }
+
+const encodeImage = (image) => encodePhoto({ decodeImage: async () => image }, 'file:///picked');
 
 const RESIZE_CASES = [
   { source: [4000, 3000], expected: [1600, 1200] },
@@ -30,30 +27,20 @@ const RESIZE_CASES = [
 
 for (const { source, expected } of RESIZE_CASES) {
   test(`an image of ${source.join('×')} is encoded at ${expected.join('×')}`, async () => {
-    const { drivers, image } = createDrivers({ width: source[0], height: source[1] });
-    await pickPhoto(drivers, 'gallery');
+    const image = createImage({ width: source[0], height: source[1] });
+    await encodeImage(image);
     const [{ width, height }] = image.encodeJpeg.mock.calls[0].arguments;
     assert.deepEqual([width, height], expected);
   });
 }
 
 test('a detailed image is compressed until it fits 1,000,000 bytes', async () => {
-  const { full } = await pickPhoto(createDrivers({ bytesPerPixel: 1 }).drivers, 'gallery');
+  const { full } = await encodeImage(createImage({ bytesPerPixel: 1 }));
   assert.ok(countBase64Bytes(full) <= 1_000_000);
 });
 
 test('the bitmap is released when no encoding fits', async () => {
-  const { drivers, image } = createDrivers({ bytesPerPixel: 5 });
-  await assert.rejects(pickPhoto(drivers, 'gallery'), { reason: 'photo-too-large' });
+  const image = createImage({ bytesPerPixel: 5 });
+  await assert.rejects(encodeImage(image), { reason: 'photo-too-large' });
   assert.equal(image.releaseBitmap.mock.callCount(), 1);
-});
-
-test('cancelling the picker resolves to null', async () => {
-  const { drivers } = createDrivers();
-  drivers.images.pickImage = async () => null;
-  assert.equal(await pickPhoto(drivers, 'gallery'), null);
-});
-
-test('the camera is refused without its permission', async () => {
-  await assert.rejects(pickPhoto(createDrivers().drivers, 'camera'), { reason: 'camera-denied' });
 });

@@ -25,17 +25,8 @@ async function encodeVariant(image, { maxEdgePx, maxBytes }) {
   throw new Refusal('photo-too-large');
 }
 
-/**
- * Opens the picker for `source`, 'camera' or 'gallery'. Resolves to the base64 JPEGs
- * `{ full, thumbnail }`, or to null when the user cancels.
- */
-export async function pickPhoto({ camera, images }, source) {
-  if (source === 'camera' && (await camera.requestPermission()) !== 'granted') {
-    throw new Refusal('camera-denied');
-  }
-  const uri = await images.pickImage(source);
-  if (!uri) return null;
-
+/** Converts the picked file at `uri` to the base64 JPEGs `{ full, thumbnail }`. */
+export async function encodePhoto(images, uri) {
   const image = await images.decodeImage(uri).catch((cause) => {
     throw new Refusal('invalid-image', { cause });
   });
