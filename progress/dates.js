@@ -23,6 +23,10 @@ export const formatMonth = (month) =>
 export function formatWeek(monday, today) {
   if (monday === mondayOf(today)) return 'This week';
   if (monday === addDays(mondayOf(today), -7)) return 'Last week';
-  const start = formatLocalDate(monday, { day: 'numeric', month: 'short' });
-  return `${start} – ${formatLocalDate(addDays(monday, 6))}`;
+  const sunday = addDays(monday, 6);
+  const month = monthOf(monday) === monthOf(sunday) ? undefined : 'short';
+  const year = sunday.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+  const start = formatLocalDate(monday, { day: 'numeric', month });
+  const end = formatLocalDate(sunday, { day: 'numeric', month: 'short', year });
+  return `${start} – ${end}`;
 }

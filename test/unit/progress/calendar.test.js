@@ -35,5 +35,9 @@ test('on a Sunday, the current week is the one that began on the previous Monday
 });
 
 test('a week before the last is titled by its dates', () => {
-  assert.equal(formatWeek('2026-12-28', '2027-01-20'), '28 Dec – 3 Jan 2027');
+  assert.equal(formatWeek('2026-12-28', '2027-01-20'), '28 Dec – 3 Jan');
+});
+
+test('the title of a week in an earlier year includes the year', () => {
+  assert.equal(formatWeek('2026-12-21', '2027-01-20'), '21 – 27 Dec 2026');
 });
