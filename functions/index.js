@@ -1,7 +1,11 @@
 import { buildFunctions } from './platform/deploy.js';
 
 export const {
-  createProfile,
+  deleteAccount,
+  exportAccountPage,
+  exportAccountSummary,
+  submitActivity,
+  confirmDiscovery,
   sendFriendRequest,
   respondFriendRequest,
   cancelFriendRequest,
@@ -10,13 +14,18 @@ export const {
   unblockExplorer,
   getFriendProfile,
   getLeaderboard,
-  submitActivity,
-  confirmDiscovery,
+  deleteTrack,
+  savePhoto,
+  deletePhoto,
+  createProfile,
+  updateDisplayName,
+  reportPlace,
   redeemOffer,
   openShift,
   checkVoucher,
   confirmVoucher,
   endShift,
+  finishAccountDeletions,
   createMultiplierWindows,
   announceMultiplierWindows,
 } = buildFunctions({ now: Date.now });
