@@ -19,21 +19,33 @@ export function LiveControls({ activityId, mode }) {
   const { noun, icon } = modes[mode];
   const closeDialog = () => setOpenDialog(null);
 
-  async function finishOrOfferRide() {
-    if (mode === 'walk' && looksLikeRide(await recorder.readTrack(activityId)))
-      setOpenDialog('score-as-ride');
-    else await recorder.finishActivity();
+  function showFailure(error) {
+    // A toast is not visible below an open dialog.
+    closeDialog();
+    const text = error.reason
+      ? error.message
+      : 'That didn’t work. Your recording is safe, so try again.';
+    uiEvents.showToast(text, 'danger');
   }
-  const finishMutation = useMutation({
-    mutationFn: finishOrOfferRide,
-    onError: () =>
-      uiEvents.showToast('That didn’t work. Your recording is safe, so try again.', 'danger'),
-  });
 
-  async function discardActivity() {
-    await recorder.discardActivity();
-    navigation.goBack();
+  /** Without a `confirmedMode`, a walk at cycling speed opens the dialog that asks for one. */
+  async function finishActivity(confirmedMode) {
+    const needsConfirmation =
+      !confirmedMode && mode === 'walk' && looksLikeRide(await recorder.readTrack(activityId));
+    if (needsConfirmation) {
+      setOpenDialog('score-as-ride');
+      return;
+    }
+    closeDialog();
+    await recorder.finishActivity({ mode: confirmedMode });
   }
+
+  const finishMutation = useMutation({ mutationFn: finishActivity, onError: showFailure });
+  const discardMutation = useMutation({
+    mutationFn: recorder.discardActivity,
+    onSuccess: () => navigation.goBack(),
+    onError: showFailure,
+  });
 
   // An activity with a discovery must be finished, because its upload settles the discovery.
   const canDiscard = isPaused && discoveries.listForActivity(activityId).length === 0;
@@ -75,7 +87,9 @@ export function LiveControls({ activityId, mode }) {
           iconColor={colors.dangerText}
           title={`Discard this ${noun}?`}
           text="Its route is deleted and it earns no points. This can’t be undone."
-          actions={[{ title: `Discard ${noun}`, variant: 'danger', onPress: discardActivity }]}
+          actions={[
+            { title: `Discard ${noun}`, variant: 'danger', onPress: discardMutation.mutate },
+          ]}
           dismissTitle="Keep it"
           onDismiss={closeDialog}
         />
@@ -89,13 +103,13 @@ export function LiveControls({ activityId, mode }) {
             {
               title: 'Score it as a ride',
               icon: modes.bike.icon,
-              onPress: () => recorder.finishActivity({ mode: 'bike' }),
+              onPress: () => finishMutation.mutate('bike'),
             },
             {
               title: 'Keep it as a walk',
               icon,
               variant: 'secondary',
-              onPress: recorder.finishActivity,
+              onPress: () => finishMutation.mutate('walk'),
             },
           ]}
           dismissTitle={null}

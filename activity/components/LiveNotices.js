@@ -3,7 +3,10 @@ import { useShallow } from 'zustand/react/shallow';
 
 import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
+import { OUTING_COMPLETE_TEXT } from '../../services/guide/cueTexts.js';
+import { isOutingComplete } from '../../services/guide/outing.js';
 import { useRecorder, useServices } from '../../services/hooks/context.js';
+import { useOuting } from '../../services/hooks/guide.js';
 import { useClock } from '../../services/hooks/time.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
 import { Notice } from '../../ui/Notice.js';
@@ -20,6 +23,7 @@ const WARNING_TEXTS = {
 
 export function LiveNotices() {
   const { locationTracker } = useServices();
+  const outing = useOuting();
   const { warning, source, isStorageFull, restartedAt } = useRecorder(
     useShallow((state) => ({
       warning: state.warning,
@@ -48,6 +52,7 @@ export function LiveNotices() {
         />
       )}
       <Notice tone="caution" text={WARNING_TEXTS[warning]} />
+      {isOutingComplete(outing) && <Notice tone="success" text={OUTING_COMPLETE_TEXT} />}
       {wasJustRestarted && (
         <Notice
           tone="caution"

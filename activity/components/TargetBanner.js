@@ -1,39 +1,117 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { useAccount, useUnits } from '../../services/hooks/context.js';
+import { useAccount, useSetting, useUnits } from '../../services/hooks/context.js';
+import { useGuide } from '../../services/hooks/guide.js';
 import { Card } from '../../ui/Card.js';
-import { CategoryIcon } from '../../ui/IconTile.js';
-import { Row } from '../../ui/Row.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';
-import { categories, space } from '../../ui/theme.js';
+import { categories, colors, space } from '../../ui/theme.js';
 import { formatCompassPoint } from '../../ui/units.js';
+import { ARROW_SIZE, DirectionArrow } from './DirectionArrow.js';
+import { SkipButton } from './SkipButton.js';
+
+function Direction({ leg, title, color, skipLabel, onSkip }) {
+  const units = useUnits();
+  return (
+    <>
+      <DirectionArrow bearingDeg={leg.bearingDeg} color={color} />
+      <View accessible style={styles.texts}>
+        <Text variant="label" maxFontSizeMultiplier={1.4} style={{ color }}>
+          {title}
+        </Text>
+        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+          {units.formatDistance(leg.distanceM)}
+        </Text>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+          {`to the ${formatCompassPoint(leg.bearingDeg)}`}
+        </Text>
+      </View>
+      <SkipButton label={skipLabel} onPress={onSkip} />
+    </>
+  );
+}
+
+function NoDirection() {
+  const { locationTracker } = useAccount();
+  const hasPosition = useStore(locationTracker.store, (state) => Boolean(state.position));
+  return (
+    <>
+      <IconTile
+        icon={hasPosition ? 'explore' : 'location-searching'}
+        color={colors.muted}
+        size={ARROW_SIZE}
+      />
+      <View accessible style={styles.texts}>
+        <Text variant="strong" maxFontSizeMultiplier={1.4}>
+          {hasPosition ? 'No more places nearby' : 'Finding your position'}
+        </Text>
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+          {hasPosition ? 'Distance still counts.' : 'It’s quicker outdoors.'}
+        </Text>
+      </View>
+    </>
+  );
+}
+
+function CurrentDirection() {
+  const { itinerary } = useAccount().guide;
+  const target = useGuide((state) => state.target);
+  const returnLeg = useGuide((state) => state.returnLeg);
+
+  if (target) {
+    const { label, color } = categories[target.place.category];
+    return (
+      <Direction
+        leg={target}
+        title={label}
+        color={color}
+        skipLabel="Skip this place"
+        onSkip={() => itinerary.skipPlace(target.place.id)}
+      />
+    );
+  }
+  if (returnLeg) {
+    return (
+      <Direction
+        leg={returnLeg}
+        title="Your start"
+        color={colors.text}
+        skipLabel="Skip the way back"
+        onSkip={itinerary.skipReturn}
+      />
+    );
+  }
+  return <NoDirection />;
+}
 
 export function TargetBanner() {
-  const units = useUnits();
-  const target = useStore(useAccount().guide.store, (state) => state.target);
+  const { settings } = useAccount();
+  const isVoiceOn = useSetting('voice');
 
   return (
-    <Card style={styles.banner}>
-      {target ? (
-        <Row>
-          <CategoryIcon category={target.place.category} />
-          <View style={styles.texts}>
-            <Text variant="figure">{units.formatDistance(target.distanceM)}</Text>
-            <Text variant="caption" color="muted">
-              Next: {categories[target.place.category].label.toLowerCase()} to the{' '}
-              {formatCompassPoint(target.bearingDeg)}
-            </Text>
-          </View>
-        </Row>
-      ) : (
-        <Text color="muted">No undiscovered places nearby.</Text>
-      )}
+    <Card role="region" aria-label="Next target" style={styles.banner}>
+      <CurrentDirection />
+      <IconButton
+        icon={isVoiceOn ? 'volume-up' : 'volume-off'}
+        label={isVoiceOn ? 'Mute the guide' : 'Unmute the guide'}
+        color={isVoiceOn ? colors.link : colors.muted}
+        onPress={() => settings.setState({ voice: !isVoiceOn })}
+      />
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.pad, padding: space.gap },
-  texts: { flex: 1 },
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 0,
+    marginHorizontal: space.pad,
+    paddingVertical: space.tight,
+    paddingLeft: space.gap,
+    paddingRight: space.hair,
+  },
+  texts: { flex: 1, marginLeft: space.gap },
 });

@@ -5,16 +5,21 @@ import { useRecorder } from '../../services/hooks/context.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { BaseMap } from '../../ui/map/BaseMap.js';
 import { LocateButton } from '../../ui/map/LocateButton.js';
+import { MapButtonRow } from '../../ui/map/MapButtonRow.js';
 import { MapOverlay } from '../../ui/map/MapOverlay.js';
 import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
 import { PositionMarker } from '../../ui/map/PositionMarker.js';
 import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
+import { PlaceSheet } from '../../ui/PlaceSheet.js';
 import { colors, radius, space } from '../../ui/theme.js';
+import { useSheet } from '../../ui/useSheet.js';
 import { LiveControls } from '../components/LiveControls.js';
 import { LiveNotices } from '../components/LiveNotices.js';
 import { LiveStats } from '../components/LiveStats.js';
+import { StopsButton } from '../components/StopsButton.js';
 import { TargetBanner } from '../components/TargetBanner.js';
 import { LiveRouteLayer } from '../layers/LiveRouteLayer.js';
+import { OutingLayer } from '../layers/OutingLayer.js';
 import { TargetLayer } from '../layers/TargetLayer.js';
 
 const CAMERA_RADIUS_M = { walk: 220, bike: 450 };
@@ -23,42 +28,50 @@ function LiveActivity({ activityId, mode, onMinimize }) {
   const safeArea = useSafeAreaInsets();
   const camera = useFollowCamera(CAMERA_RADIUS_M[mode]);
   const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
+  const [selectedPlace, openPlaceSheet, closePlaceSheet] = useSheet();
 
   return (
-    <MapOverlay
-      renderMap={(insets) => (
-        <BaseMap
-          ref={mapRef}
-          initialBounds={initialBounds}
-          insets={insets}
-          onUserPan={stopFollowing}
-        >
-          <LiveRouteLayer />
-          <PlacesLayer onClusterPress={showBounds} />
-          <TargetLayer />
-          <PositionMarker />
-        </BaseMap>
+    <>
+      <MapOverlay
+        renderMap={(insets) => (
+          <BaseMap
+            ref={mapRef}
+            initialBounds={initialBounds}
+            insets={insets}
+            onUserPan={stopFollowing}
+          >
+            <LiveRouteLayer />
+            <PlacesLayer onPlacePress={openPlaceSheet} onClusterPress={showBounds} />
+            <OutingLayer onPlacePress={openPlaceSheet} />
+            <TargetLayer onPlacePress={openPlaceSheet} />
+            <PositionMarker />
+          </BaseMap>
+        )}
+        header={<TargetBanner />}
+        notices={<LiveNotices />}
+        buttons={
+          <MapButtonRow>
+            <StopsButton mode={mode} />
+            <IconButton
+              icon="close-fullscreen"
+              label="Minimise and keep recording"
+              isFloating
+              onPress={onMinimize}
+            />
+            <LocateButton camera={camera} />
+          </MapButtonRow>
+        }
+        footer={
+          <View style={[styles.panel, { paddingBottom: safeArea.bottom + space.pad }]}>
+            <LiveStats />
+            <LiveControls activityId={activityId} mode={mode} />
+          </View>
+        }
+      />
+      {selectedPlace && (
+        <PlaceSheet key={selectedPlace.id} place={selectedPlace} onDismiss={closePlaceSheet} />
       )}
-      header={<TargetBanner />}
-      notices={<LiveNotices />}
-      buttons={
-        <>
-          <IconButton
-            icon="close-fullscreen"
-            label="Minimise and keep recording"
-            isFloating
-            onPress={onMinimize}
-          />
-          <LocateButton camera={camera} />
-        </>
-      }
-      footer={
-        <View style={[styles.panel, { paddingBottom: safeArea.bottom + space.pad }]}>
-          <LiveStats />
-          <LiveControls activityId={activityId} mode={mode} />
-        </View>
-      }
-    />
+    </>
   );
 }
 

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useRecorder } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
-import { ButtonRow } from '../../ui/ButtonRow.js';
+import { Row } from '../../ui/Row.js';
 import { modes, space } from '../../ui/theme.js';
 
 export function StartBar({ onStart }) {
@@ -20,15 +20,29 @@ export function StartBar({ onStart }) {
           onPress={() => navigation.navigate('Live')}
         />
       ) : (
-        <ButtonRow>
+        <Row isWrapping gap={space.tight}>
           <Button
             title="Walk"
             icon={modes.walk.icon}
             variant="go"
             onPress={() => onStart('walk')}
+            style={styles.startButton}
           />
-          <Button title="Bike" icon={modes.bike.icon} onPress={() => onStart('bike')} />
-        </ButtonRow>
+          <Button
+            title="Bike"
+            icon={modes.bike.icon}
+            onPress={() => onStart('bike')}
+            style={styles.startButton}
+          />
+          <Button
+            title="Plan"
+            label="Plan an outing"
+            icon="route"
+            variant="secondary"
+            onPress={() => navigation.navigate('PlanOuting')}
+            style={styles.planButton}
+          />
+        </Row>
       )}
     </View>
   );
@@ -36,4 +50,6 @@ export function StartBar({ onStart }) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.pad, paddingBottom: space.gap },
+  startButton: { flexGrow: 2, paddingHorizontal: space.tight },
+  planButton: { flexGrow: 1, paddingHorizontal: space.tight },
 });

@@ -7,16 +7,20 @@ import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
 import { CategoryFilter } from '../../ui/CategoryFilter.js';
 import { BaseMap } from '../../ui/map/BaseMap.js';
 import { LocateButton } from '../../ui/map/LocateButton.js';
+import { MapButtonRow } from '../../ui/map/MapButtonRow.js';
 import { MapOverlay } from '../../ui/map/MapOverlay.js';
 import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
 import { PositionMarker } from '../../ui/map/PositionMarker.js';
 import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
+import { PlaceSheet } from '../../ui/PlaceSheet.js';
+import { useSheet } from '../../ui/useSheet.js';
+import { CityProgressButton } from '../components/CityProgressButton.js';
 import { MapHeader } from '../components/MapHeader.js';
 import { MapNotices } from '../components/MapNotices.js';
-import { PlaceSheet } from '../components/PlaceSheet.js';
 import { StartBar } from '../components/StartBar.js';
 import { StartPromptDialog } from '../components/StartPromptDialog.js';
 import { useActivityStarter } from '../hooks/useActivityStarter.js';
+import { AllRoutesLayer } from '../layers/AllRoutesLayer.js';
 
 const STREET_VIEW_RADIUS_M = 320;
 const CITY_VIEW_RADIUS_M = 900;
@@ -28,7 +32,7 @@ export function MapScreen({ route }) {
   const camera = useFollowCamera(STREET_VIEW_RADIUS_M);
   const starter = useActivityStarter();
   const [category, setCategory] = useState(null);
-  const [selectedPlace, setSelectedPlace] = useState(null);
+  const [selectedPlace, openPlaceSheet, closePlaceSheet] = useSheet();
   const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
   const requestedCenter = route.params?.center;
 
@@ -51,9 +55,10 @@ export function MapScreen({ route }) {
             insets={insets}
             onUserPan={stopFollowing}
           >
+            <AllRoutesLayer />
             <PlacesLayer
               category={category}
-              onPlacePress={setSelectedPlace}
+              onPlacePress={openPlaceSheet}
               onClusterPress={showBounds}
             />
             <PositionMarker />
@@ -66,14 +71,20 @@ export function MapScreen({ route }) {
           </>
         }
         notices={<MapNotices />}
-        buttons={<LocateButton camera={camera} />}
+        buttons={
+          <MapButtonRow>
+            <CityProgressButton />
+            <LocateButton camera={camera} />
+          </MapButtonRow>
+        }
         footer={<StartBar onStart={starter.startActivity} />}
       />
       {selectedPlace && (
         <PlaceSheet
           key={selectedPlace.id}
           place={selectedPlace}
-          onDismiss={() => setSelectedPlace(null)}
+          onStartActivity={starter.startActivity}
+          onDismiss={closePlaceSheet}
         />
       )}
       <StartPromptDialog starter={starter} />

@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { Icon } from '../../ui/Icon.js';
+import { colors, radius } from '../../ui/theme.js';
+import { formatCompassPoint } from '../../ui/units.js';
+import { useCompassHeading } from '../hooks/useCompassHeading.js';
+
+export const ARROW_SIZE = 56;
+// No ease-in, because each heading update restarts the animation.
+const TURN_ANIMATION = { duration: 250, easing: Easing.out(Easing.quad) };
+const RELATIVE_DIRECTIONS = ['Ahead of you', 'To your right', 'Behind you', 'To your left'];
+
+const normalizeAngle = (angleDeg) => ((angleDeg % 360) + 360) % 360;
+
+const formatRelativeDirection = (angleDeg) =>
+  RELATIVE_DIRECTIONS[Math.round(angleDeg / 90) % RELATIVE_DIRECTIONS.length];
+
+/** Points along `bearingDeg`, relative to the compass heading. Without a compass, north is up. */
+export function DirectionArrow({ bearingDeg, color }) {
+  const headingDeg = useCompassHeading();
+  const angleDeg = normalizeAngle(bearingDeg - (headingDeg ?? 0));
+  const rotationDeg = useSharedValue(angleDeg);
+
+  useEffect(() => {
+    const shortestTurnDeg = normalizeAngle(angleDeg - rotationDeg.get() + 180) - 180;
+    rotationDeg.set(withTiming(rotationDeg.get() + shortestTurnDeg, TURN_ANIMATION));
+  }, [angleDeg, rotationDeg]);
+
+  const rotationStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${rotationDeg.get()}deg` }],
+  }));
+  const label =
+    headingDeg === null
+      ? `To the ${formatCompassPoint(bearingDeg)}`
+      : formatRelativeDirection(angleDeg);
+
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      style={[styles.dial, { backgroundColor: color }]}
+    >
+      <Animated.View style={rotationStyle}>
+        <Icon name="arrow-upward" size={42} color={colors.ink} />
+      </Animated.View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  dial: {
+    width: ARROW_SIZE,
+    height: ARROW_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+  },
+});

@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { Text } from '../../ui/Text.js';
+import { TOUCH } from '../../ui/theme.js';
+import { Touchable } from '../../ui/Touchable.js';
+
+export function SkipButton({ label, onPress }) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+      <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
+        Skip
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { minWidth: TOUCH, minHeight: TOUCH, alignItems: 'center', justifyContent: 'center' },
+});

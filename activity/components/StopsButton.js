@@ -1,0 +1,32 @@
+import { countStops } from '../../services/guide/outing.js';
+import { useOuting } from '../../services/hooks/guide.js';
+import { MapPill } from '../../ui/map/MapPill.js';
+import { useSheet } from '../../ui/useSheet.js';
+import { StopsSheet } from './StopsSheet.js';
+
+function formatOutingProgress(outing) {
+  const reachedCount = outing.reachedStops.length;
+  return outing.remainingStops.length > 0
+    ? `Stop ${reachedCount + 1} of ${countStops(outing)}`
+    : `${reachedCount} found`;
+}
+
+/** Shows the progress of the outing, if there is one, and opens the list of its stops. */
+export function StopsButton({ mode }) {
+  const outing = useOuting();
+  const [isSheetOpen, openSheet, closeSheet] = useSheet();
+  if (!outing || countStops(outing) === 0) return null;
+
+  const title = formatOutingProgress(outing);
+  return (
+    <>
+      <MapPill
+        icon="format-list-numbered"
+        title={title}
+        label={`${title}. Show all stops`}
+        onPress={openSheet}
+      />
+      {isSheetOpen && <StopsSheet outing={outing} mode={mode} onDismiss={closeSheet} />}
+    </>
+  );
+}

@@ -1,0 +1,83 @@
+import { View } from 'react-native';
+
+import { distanceM } from '../../functions/game/geo.js';
+import { estimateOuting } from '../../functions/game/outing/estimate.js';
+import { distanceToPlace } from '../../functions/game/reach.js';
+import { MINUTE_MS } from '../../functions/game/rules.js';
+import { isOutingComplete } from '../../services/guide/outing.js';
+import { useAccount, usePosition, useUnits } from '../../services/hooks/context.js';
+import { Button } from '../../ui/Button.js';
+import { formatDuration } from '../../ui/format.js';
+import { CategoryIcon } from '../../ui/IconTile.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { ReturnRow, STOP_ICON_SIZE, StopRow } from '../../ui/StopRow.js';
+import { SkipButton } from './SkipButton.js';
+
+export function StopsSheet({ outing, mode, onDismiss }) {
+  const { itinerary } = useAccount().guide;
+  const units = useUnits();
+  const position = usePosition();
+  const { reachedStops, remainingStops, end } = outing;
+  const formatDistanceAway = (metres) => `${units.formatDistance(metres)} away`;
+
+  function formatRemainingEstimate() {
+    const { metres, minutes } = estimateOuting({
+      start: position,
+      stops: remainingStops,
+      end,
+      mode,
+    });
+    return `About ${units.formatDistance(metres)} and ${formatDuration(minutes * MINUTE_MS)} to go`;
+  }
+
+  function skipRemainingStops() {
+    onDismiss();
+    itinerary.skipRemainingStops();
+  }
+
+  return (
+    <Sheet
+      title="Your outing"
+      subtitle={isOutingComplete(outing) ? 'Complete' : position && formatRemainingEstimate()}
+      onDismiss={onDismiss}
+    >
+      <View>
+        {reachedStops.map((place) => (
+          <ListRow
+            key={place.id}
+            leading={<CategoryIcon category={place.category} size={STOP_ICON_SIZE} />}
+            title={place.name}
+            subtitle="Discovered"
+          />
+        ))}
+        {remainingStops.map((place, index) => {
+          const stopNumber = reachedStops.length + index + 1;
+          return (
+            <StopRow
+              key={place.id}
+              stopNumber={stopNumber}
+              place={place}
+              subtitle={position && formatDistanceAway(distanceToPlace(place, position))}
+              trailing={
+                <SkipButton
+                  label={`Skip stop ${stopNumber}`}
+                  onPress={() => itinerary.skipPlace(place.id)}
+                />
+              }
+            />
+          );
+        })}
+        {end && <ReturnRow subtitle={position && formatDistanceAway(distanceM(position, end))} />}
+      </View>
+      {remainingStops.length > 0 && (
+        <Button
+          title={end ? 'Head back now' : 'Skip the remaining stops'}
+          variant="secondary"
+          isCompact
+          onPress={skipRemainingStops}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { usePlaces, useSetting } from '../../services/hooks/context.js';
+import { useAllRouteLines } from '../../services/hooks/useAllRouteLines.js';
+import { CityProgress } from '../../ui/CityProgress.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { Notice } from '../../ui/Notice.js';
+import { SettingSwitchRow } from '../../ui/SettingSwitchRow.js';
+import { Sheet } from '../../ui/Sheet.js';
+import { colors } from '../../ui/theme.js';
+
+function getRoutesSubtitle(isEnabled, { data: lines, error }) {
+  if (!isEnabled || error) return 'See where you’ve been';
+  if (!lines) return 'Loading your routes…';
+  return lines.length > 0 ? 'Every walk and ride is on the map' : 'Your first route will show here';
+}
+
+function AllRoutesSwitch() {
+  const isEnabled = useSetting('showAllRoutes');
+  const query = useAllRouteLines(isEnabled);
+  return (
+    <>
+      <SettingSwitchRow
+        settingName="showAllRoutes"
+        icon="route"
+        title="Show my routes"
+        subtitle={getRoutesSubtitle(isEnabled, query)}
+      />
+      {isEnabled && query.error && (
+        <Notice
+          tone="offline"
+          text="Your routes couldn’t be loaded."
+          actionTitle="Try again"
+          onPress={query.refetch}
+        />
+      )}
+    </>
+  );
+}
+
+/** `progress` is the result of useCityProgress. */
+export function CitySheet({ progress, onDismiss }) {
+  const navigation = useNavigation();
+  const isSaved = usePlaces((state) => state.cachedFractions[progress.city.id] === 1);
+
+  function openCities() {
+    onDismiss();
+    navigation.navigate('Cities');
+  }
+
+  return (
+    <Sheet title="Your city" onDismiss={onDismiss}>
+      <CityProgress progress={progress} />
+      <View>
+        <AllRoutesSwitch />
+        <ListRow
+          icon={isSaved ? 'offline-pin' : 'download'}
+          iconColor={isSaved ? colors.goText : colors.link}
+          title="Save this city"
+          subtitle={isSaved ? 'Already on this phone' : 'Explore with no signal'}
+          onPress={openCities}
+        />
+      </View>
+    </Sheet>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet } from 'react-native';
+
+import { Icon } from '../Icon.js';
+import { Text } from '../Text.js';
+import { colors, radius, space, TOUCH } from '../theme.js';
+import { Touchable } from '../Touchable.js';
+
+/** A one-line button that floats over a map. `label` replaces `title` for screen readers. */
+export function MapPill({ icon, title, label, onPress }) {
+  return (
+    <Touchable label={label} onPress={() => onPress()} style={styles.pill}>
+      <Icon name={icon} size={20} color={colors.link} />
+      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+        {title}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    height: TOUCH,
+    maxWidth: 180,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: space.gap,
+    borderRadius: radius.round,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  title: { flexShrink: 1 },
+});
