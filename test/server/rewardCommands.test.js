@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeEach, describe, test } from 'node:test';
@@ -7,6 +8,7 @@ import { promisify } from 'node:util';
 
 import { parse } from 'csv-parse/sync';
 
+import { callerFor } from '../../dev/seed/inProcess.js';
 import { spacedCode } from '../../functions/game/codes.js';
 import {
   createExplorerWithPoints,
@@ -127,6 +129,16 @@ describe('the operator’s reward commands', () => {
         timeZone: 'Europe/Berlin',
       },
     ]);
+  });
+
+  test('deleting an account leaves the partner’s redemption rows unchanged', async () => {
+    const { code } = await redeemOffer(explorer, offerId);
+    await (await openTill(server, partner.pin, code)).confirmVoucher(code);
+    const expectedRows = await exportRows(partner.name);
+
+    const callFunction = callerFor(server, explorer.uid, { auth_time: Date.now() / 1000 });
+    await callFunction('deleteAccount', { requestId: randomUUID() });
+    assert.deepEqual(await exportRows(partner.name), expectedRows);
   });
 
   test('export-redemptions omits the code of an unused voucher', async () => {
