@@ -14,7 +14,7 @@ function WatchScreen({ watchApp: { store, sendCommand }, isInRange, clock }) {
   if (!isInRange || !snapshot)
     return (
       <MessageView
-        icon="phonelink-off"
+        icon="mobile-off"
         title="Phone out of reach"
         text="Keep your phone close. It does the recording."
       />

@@ -40,7 +40,7 @@ function LivePage({ activity: { distance, pace, points } }) {
     <div>
       <StatRow {...distance} />
       <StatRow {...pace} />
-      <StatRow label="So far" value={points} unit="points" className="watch-points" />
+      <StatRow {...points} className="watch-points" />
     </div>
   );
 }

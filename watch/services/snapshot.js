@@ -48,6 +48,7 @@ function formatActivity(account, timeMs) {
   const { id, mode, totalM, lastFixAt } = recording;
   const units = UNIT_SYSTEMS[account.settings.getState().units];
   const elapsedMs = Math.round(getElapsedMs(recording, Math.max(timeMs, lastFixAt)));
+  const points = getProvisionalPoints(account);
   const { nearestTargets } = account.guide.store.getState();
   const latestDiscovery = account.discoveries.listForActivity(id).at(-1);
   return {
@@ -56,7 +57,11 @@ function formatActivity(account, timeMs) {
     elapsedMs,
     distance: { label: 'Distance', ...units.getDistanceStat(totalM) },
     pace: units.getPaceStat(mode, totalM, elapsedMs),
-    points: formatNumber(getProvisionalPoints(account)),
+    points: {
+      label: 'So far',
+      value: formatNumber(points),
+      unit: points === 1 ? 'point' : 'points',
+    },
     notice: getNotice(recording),
     targets: nearestTargets.map((target) => formatTarget(target, units)),
     discovery: latestDiscovery ? formatDiscovery(latestDiscovery) : null,

@@ -35,7 +35,7 @@ test('the first snapshot with a discovery includes its name and its points', asy
   const { watch } = await launchAndWalk(250);
   const { activity } = watch.receivedSnapshots.find((snapshot) => snapshot.activity?.discovery);
 
-  assert.deepEqual([activity.discovery.name, activity.points], ['Museum of Clocks', '51']);
+  assert.deepEqual([activity.discovery.name, activity.points.value], ['Museum of Clocks', '51']);
 });
 
 for (const type of ['start-walk', 'start-ride']) {
