@@ -17,7 +17,7 @@ export function AlertsCard() {
     permissionStatus !== 'granted' && (hasArrivalAlerts || hasMultiplierAlerts);
 
   return (
-    <Card title="Notifications" isList>
+    <Card title="Alerts" isList>
       {needsPermission && (
         <Notice
           tone="caution"
@@ -31,7 +31,7 @@ export function AlertsCard() {
       <SettingSwitchRow
         settingName="arrivalAlerts"
         title="Arrivals"
-        subtitle="When you reach a place with your phone in your pocket"
+        subtitle="When you reach a place, screen off"
       />
       <SettingSwitchRow
         settingName="multiplierAlerts"

@@ -1,3 +1,5 @@
+import { Keyboard } from 'react-native';
+
 import { passwordForm } from '../../functions/game/inputs/account.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
@@ -16,6 +18,7 @@ function PasswordForm({ onReauthenticated }) {
 
   async function submitPassword({ password }) {
     await auth.reauthenticateWithPassword(password);
+    Keyboard.dismiss();
     onReauthenticated({});
   }
   const form = useSchemaForm({

@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { DAY_MS, MAX_UPLOAD_AGE_MS } from '../../functions/game/rules.js';
 import { useRecorder, useServices } from '../../services/hooks/context.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { formatCount } from '../../ui/format.js';
@@ -20,7 +21,7 @@ export function SignOutDialog({ onDismiss }) {
       title="Sign out?"
       text={
         hasUnsentData
-          ? 'Anything not yet uploaded stays on this phone, and goes up when you next sign in here.'
+          ? `Anything not yet uploaded stays on this phone. Sign in here within ${MAX_UPLOAD_AGE_MS / DAY_MS} days of a walk and it still counts.`
           : 'You’ll need a connection to sign in again.'
       }
       errorText={signOut.error?.message}

@@ -3,12 +3,14 @@ import { useState } from 'react';
 
 import { useProfile, useServices } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
 import { Dialog } from '../../ui/Dialog.js';
+import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Spinner } from '../../ui/Spinner.js';
-import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
+import { AccountContentRows } from '../components/AccountContentRows.js';
 import { ReauthenticationCard } from '../components/ReauthenticationCard.js';
 import { useAuthUser } from '../hooks/useAuthUser.js';
 
@@ -48,10 +50,17 @@ export function DeleteAccountScreen({ navigation }) {
   return (
     <Screen title="Delete account">
       <OfflineNotice text="You’re offline. Connect to delete your account." />
-      <Text>
-        Your routes, album, photos, points, badges, vouchers and friends will be erased from
-        Cobblehop and from this phone, along with anything still recording or waiting to upload.
-      </Text>
+      {hasProfile && (
+        <Card title="What you’ll lose" isList>
+          <AccountContentRows iconColor={colors.dangerText} />
+          <ListRow
+            icon="phonelink-erase"
+            iconColor={colors.dangerText}
+            title="The copy on this phone"
+            subtitle="Also what’s recording or waiting to upload"
+          />
+        </Card>
+      )}
       {user ? (
         <ReauthenticationCard user={user} onReauthenticated={setReauthentication} />
       ) : (

@@ -4,11 +4,13 @@ import { useEffect, useRef, useState } from 'react';
 import { shareAccountExport } from '../../services/accountExport.js';
 import { useAccount, useIsOnline } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
-import { EmptyState } from '../../ui/EmptyState.js';
+import { Card } from '../../ui/Card.js';
 import { formatCount, formatNumber } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
+import { AccountContentRows } from '../components/AccountContentRows.js';
 import { usePendingUploadCount } from '../hooks/usePendingUploadCount.js';
 
 const LARGE_SECTION_LABELS = { activities: 'walks and rides', photos: 'photos' };
@@ -64,11 +66,12 @@ export function ExportDataScreen() {
           text={`${formatCount(pendingCount, 'item')} still waiting to upload won’t be in the file.`}
         />
       )}
-      <EmptyState
-        icon="inventory-2"
-        title="Everything, in one file"
-        text="Your profile, routes, discoveries, photos, points, badges, friends, vouchers and reports, as JSON. It shows where you’ve been, so keep it somewhere private. With many photos, use Wi-Fi."
-      />
+      <Card title="Everything, in one JSON file" isList>
+        <AccountContentRows />
+      </Card>
+      <Text variant="caption" color="muted">
+        The file shows where you’ve been, so keep it somewhere private. With many photos, use Wi-Fi.
+      </Text>
     </Screen>
   );
 }

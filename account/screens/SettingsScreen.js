@@ -35,8 +35,7 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="person"
           title={displayName}
-          subtitle={user?.email}
-          label={`Change your name, ${displayName}`}
+          subtitle="Change your name"
           trailing={<Icon name="edit" size={20} color={colors.muted} />}
           hasChevron={false}
           onPress={() => setOpenDialog('display-name')}
@@ -96,6 +95,7 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="logout"
           title="Sign out"
+          subtitle={user?.email}
           hasChevron={false}
           onPress={() => setOpenDialog('sign-out')}
         />

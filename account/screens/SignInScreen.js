@@ -90,10 +90,17 @@ export function SignInScreen({ navigation }) {
           />
         )}
       </Card>
-      <ProviderButtons
-        providerIds={socialAuth.providerIds}
-        onCredential={auth.signInWithProvider}
-      />
+      {socialAuth.providerIds.length > 0 && (
+        <View style={styles.providers}>
+          <Text variant="caption" color="muted" isCentered>
+            or
+          </Text>
+          <ProviderButtons
+            providerIds={socialAuth.providerIds}
+            onCredential={auth.signInWithProvider}
+          />
+        </View>
+      )}
       <Touchable onPress={() => navigation.navigate('VoucherCheck')} style={styles.partnerLink}>
         <Text variant="caption" color="muted" isCentered>
           Partner staff?{' '}
@@ -109,5 +116,6 @@ export function SignInScreen({ navigation }) {
 const styles = StyleSheet.create({
   content: { justifyContent: 'center' },
   brand: { alignItems: 'center', gap: space.tight, paddingVertical: space.pad },
+  providers: { gap: space.gap, paddingHorizontal: space.pad },
   partnerLink: { minHeight: TOUCH, justifyContent: 'center' },
 });
