@@ -21,7 +21,7 @@ const TABS = [
   { name: 'ProgressTab', title: 'Progress', icon: 'insights', screens: progressTabScreens },
   { name: 'RewardsTab', title: 'Rewards', icon: 'redeem', screens: rewardsTabScreens },
   { name: 'FriendsTab', title: 'Friends', icon: 'group', screens: friendsTabScreens },
-].filter(({ screens }) => Object.keys(screens).length > 0);
+];
 
 export function TabNavigator() {
   const insets = useSafeAreaInsets();

@@ -26,10 +26,17 @@ function describeStatus(activity, queueItem, isOnline) {
   };
 }
 
+/** Excludes rests and vehicle stretches, so that the pace matches the counted distance. */
+const getCountedDurationMs = ({ durationMs, stretches }) =>
+  stretches
+    .filter(({ verdict }) => verdict !== 'counted')
+    .reduce((remainingMs, { startT, endT }) => remainingMs - (endT - startT), durationMs);
+
 export function ScoreCard({ activity, queueItem }) {
   const units = useUnits();
   const { tag, text } = describeStatus(activity, queueItem, useIsOnline());
   const points = queueItem?.refusalReason ? 0 : activity.points;
+  const countedM = activity.validKm * 1000;
 
   return (
     <Card>
@@ -51,11 +58,9 @@ export function ScoreCard({ activity, queueItem }) {
         )}
       </View>
       <StatRow>
-        <Stat label="Counted" {...units.getDistanceStat(activity.validKm * 1000)} />
+        <Stat label="Counted" {...units.getDistanceStat(countedM)} />
         <Stat label="Time" value={formatStopwatch(activity.durationMs)} />
-        <Stat
-          {...units.getPaceStat(activity.mode, activity.distanceKm * 1000, activity.durationMs)}
-        />
+        <Stat {...units.getPaceStat(activity.mode, countedM, getCountedDurationMs(activity))} />
       </StatRow>
     </Card>
   );
