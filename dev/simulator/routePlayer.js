@@ -24,7 +24,25 @@ export function createRoutePlayer({ gps, device, routes, session }) {
     gps.playSteps([...approachSteps, ...steps.slice(joinIndex)]);
   }
 
-  function connectToAccount({ recorder, discoveries }) {
+  /** Moves at the activity's speed while recording, and teleports otherwise. */
+  function travelTo(position) {
+    const mode = getActiveMode();
+    if (mode)
+      gps.playSteps(sampleLegs(gps.getPosition(), [{ path: [position], kmh: TRAVEL_KMH[mode] }]));
+    else gps.teleportTo(position);
+  }
+
+  function connectToAccount({ recorder, discoveries, guide }) {
+    /** Follows the chosen place or the outing if there is one, and the sample route otherwise. */
+    function startAutoplay() {
+      const mode = getActiveMode();
+      if (!mode || !device.getState().isAutoplayEnabled) return;
+      const { chosenPlace, outing } = guide.itinerary.store.getState();
+      const destination = chosenPlace ?? outing?.remainingStops[0] ?? outing?.end;
+      if (destination) travelTo(destination);
+      else if (!outing) joinRoute(routes[mode]);
+    }
+
     function updateSuspension() {
       const { status, isInterrupted } = recorder.store.getState();
       const isRevealOpen =
@@ -38,10 +56,11 @@ export function createRoutePlayer({ gps, device, routes, session }) {
       const hasStarted =
         previousState.status === 'idle' || (previousState.isInterrupted && !state.isInterrupted);
       if (state.status === 'idle') gps.playSteps([]);
-      else if (hasStarted && device.getState().isAutoplayEnabled) joinRoute(routes[state.mode]);
+      else if (hasStarted) startAutoplay();
     }
 
     recorder.store.subscribe(updatePlayback);
+    guide.itinerary.store.subscribe(startAutoplay);
     recorder.store.subscribe(updateSuspension);
     discoveries.store.subscribe(updateSuspension);
   }
@@ -52,13 +71,7 @@ export function createRoutePlayer({ gps, device, routes, session }) {
   if (getRecorder()) connectToAccount(session.store.getState().account);
 
   return {
-    /** Moves at the activity's speed while recording, and teleports otherwise. */
-    travelTo(position) {
-      const mode = getActiveMode();
-      if (mode)
-        gps.playSteps(sampleLegs(gps.getPosition(), [{ path: [position], kmh: TRAVEL_KMH[mode] }]));
-      else gps.teleportTo(position);
-    },
+    travelTo,
 
     /** Starts an activity in the route's mode if none is running. */
     async playRoute({ mode, legs }) {

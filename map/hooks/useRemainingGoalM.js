@@ -1,20 +1,12 @@
-import { monthOf } from '../../functions/game/calendar.js';
-import { dayMetres, EMPTY_DAY } from '../../functions/game/streak.js';
-import { listRecordedMonths } from '../../services/history.js';
-import { useAccount, useProfile } from '../../services/hooks/context.js';
-import { useDocument } from '../../services/hooks/serverData.js';
+import { dayMetres } from '../../functions/game/streak.js';
+import { useProfile } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
+import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 
-/** The metres that today's goal still needs after all scored activities. 0 once it is met. */
+/** The metres that today's goal still needs. 0 once it is met, or while today's totals are unknown. */
 export function useRemainingGoalM() {
-  const { getProfilePath } = useAccount();
-  const profile = useProfile();
-  const today = useToday();
-  const month = monthOf(today);
-  const { data } = useDocument(getProfilePath(`months/${month}`), {
-    enabled: listRecordedMonths(profile).includes(month),
-  });
-
-  const totals = data?.days[today] ?? EMPTY_DAY;
-  return totals.goalMet ? 0 : Math.max(0, profile.dailyGoalKm * 1000 - dayMetres(totals));
+  const { dailyGoalKm } = useProfile();
+  const totals = useDayTotals([useToday()]).data?.[0];
+  if (!totals || totals.goalMet) return 0;
+  return Math.max(0, dailyGoalKm * 1000 - dayMetres(totals));
 }

@@ -9,7 +9,7 @@ import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
-import { useDayTotals } from '../hooks/useDayTotals.js';
+import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { ProgressRing } from './ProgressRing.js';
 
 // A smaller remainder would be formatted as zero.

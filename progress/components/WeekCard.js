@@ -7,7 +7,7 @@ import { formatIsoDate } from '../../ui/format.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { formatWeek, listWeekDates } from '../dates.js';
-import { useDayTotals } from '../hooks/useDayTotals.js';
+import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { WEEK_METRICS } from '../weekMetrics.js';
 import { PeriodPager } from './PeriodPager.js';
 import { WeekChart } from './WeekChart.js';

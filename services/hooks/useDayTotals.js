@@ -1,8 +1,8 @@
 import { monthOf } from '../../functions/game/calendar.js';
 import { EMPTY_DAY } from '../../functions/game/streak.js';
-import { listRecordedMonths } from '../../services/history.js';
-import { useAccount, useProfile } from '../../services/hooks/context.js';
-import { useDocument } from '../../services/hooks/serverData.js';
+import { listRecordedMonths } from '../history.js';
+import { useAccount, useProfile } from './context.js';
+import { useDocument } from './serverData.js';
 
 function useMonth(month) {
   const { getProfilePath } = useAccount();
