@@ -30,20 +30,20 @@ export const submitActivity = {
     const { requestId: id, mode, timeZone, goalKm, startedAt, track } = call.input;
     const points = track ?? [];
     const span = timeSpanOf(points.length ? points : [{ t: startedAt }]);
-    const judged = judgeTrack(points, mode);
-    const spans = spansOf(judged.fixes);
-    const area = await areaOf(db, judged.fixes);
-    const onFoot = judged.fixes.filter(({ present }) => present);
-    const indexes = await placeIndexesAlong(db, area.cities, onFoot);
-
     const ref = ownedRef(call, 'activities', id);
     const days = coverageRefs(call, span);
     const options = { limit, remember: false, reading: [ref, ...days] };
 
+    // All costly work is inside `transact`, so that the rate limit applies to it.
     return transact(call, options, async (tx, profile, [first, ...covered]) => {
       if (first) return first;
       const fault = track ? timeFault(span, profile, now) : 'too-many-fixes';
+      const judged = judgeTrack(points, mode);
+      const spans = spansOf(judged.fixes);
       const fixes = fault ? [] : withoutCovered(judged.fixes, covered);
+      const area = await areaOf(db, fixes);
+      const presentFixes = fixes.filter(({ present }) => present);
+      const indexes = await placeIndexesAlong(db, area.cities, presentFixes);
       const overlapM = Math.round(fixes.reduce((sum, fix) => sum + (fix.overlapM ?? 0), 0));
       const figures = await credit(call, tx, profile, { fixes, area, indexes });
       const scored = figures.validKm > 0;

@@ -18,10 +18,8 @@ export const confirmDiscovery = {
   async run(call) {
     const { db, uid, now } = call;
     const { activityId, placeId, mode, track } = call.input;
-    const { fixes } = judgeTrack(track, mode);
     const span = timeSpanOf(track);
-    const [area, doc] = await Promise.all([areaOf(db, fixes), placeRef(db, placeId).get()]);
-    const stored = doc.data();
+    const stored = (await placeRef(db, placeId).get()).data();
 
     const knownAs = [placeId, ...(stored?.formerIds ?? [])].map((id) => discoveryRef(call, id));
     const reading = [
@@ -30,10 +28,11 @@ export const confirmDiscovery = {
       ...coverageRefs(call, span),
     ];
 
-    return transact(call, { limit, reading }, (tx, profile, [scored, ...docs]) => {
+    return transact(call, { limit, reading }, async (tx, profile, [scored, ...docs]) => {
       const known = docs.slice(0, knownAs.length).find(Boolean);
       if (known) return known;
 
+      const { fixes } = judgeTrack(track, mode);
       const found = arrivalAt(stored, withoutCovered(fixes, docs.slice(knownAs.length)));
       // A scored activity has had the last word on what it discovered.
       const lastWord =
@@ -43,6 +42,7 @@ export const confirmDiscovery = {
       if (reason) throw new Refusal(reason);
       if (profile.held.length >= MAX_DISCOVERIES) throw new Refusal('too-many-discoveries');
 
+      const area = await areaOf(db, [found.fix]);
       const discovery = newDiscovery(call, activityId, found, area);
       const { points } = discovery;
       saveDiscovery(call, tx, discovery);

@@ -11,6 +11,9 @@ import {
   saveDiscovery,
 } from './records.js';
 
+// Bounds a transaction's reads and the activity document's size. Claimed places are checked beyond it.
+export const MAX_ARRIVALS = 3000;
+
 /** The first arrival at each place on the map, by the place's id. */
 function arrivalsAlong(fixes, indexes) {
   const arrivals = new Map();
@@ -18,6 +21,7 @@ function arrivalsAlong(fixes, indexes) {
     for (const index of indexes.filter(({ bounds }) => holds(bounds, fix))) {
       for (const place of index.reachedFrom(fix, ({ id }) => !arrivals.has(id))) {
         arrivals.set(place.id, { place, fix });
+        if (arrivals.size === MAX_ARRIVALS) return arrivals;
       }
     }
   }
@@ -38,6 +42,22 @@ async function checkClaims(db, claimed, fixes, arrivals) {
     arrivals.set(placeId, found);
     return [];
   });
+}
+
+/** Settled points may already be spent, so `discovery` never has fewer than a settled `previous`. */
+function keepSettledPoints(discovery, previous) {
+  if (!previous?.date || previous.points <= discovery.points) return discovery;
+  return { ...discovery, factor: previous.factor, points: previous.points };
+}
+
+/** A held discovery is neither won nor refused when an import has merged it into another one. */
+function listMergedClaims(held, won, refused, discoveriesByPlaceId) {
+  const judgedClaims = [...won.map(({ discovery }) => discovery), ...refused];
+  const judgedIds = new Set(judgedClaims.map(({ placeId }) => placeId));
+  return held
+    .filter(({ placeId }) => !judgedIds.has(placeId))
+    .map(({ placeId }) => discoveriesByPlaceId.get(placeId))
+    .map(({ placeId, name }) => ({ placeId, name, reason: 'unknown-place' }));
 }
 
 /**
@@ -66,15 +86,16 @@ export async function judgeDiscoveries(call, tx, profile, { fixes, indexes, area
     if (previous?.date && previous.discoveredAt <= found.fix.t) continue;
     if (!previous && won.length >= MAX_DISCOVERIES) continue;
     const place = { ...found.place, id: previous?.placeId ?? found.place.id };
+    const candidate = newDiscovery(call, activityId, { ...found, place }, area);
     const discovery = {
-      ...newDiscovery(call, activityId, { ...found, place }, area),
+      ...keepSettledPoints(candidate, previous),
       date: dateAt(found.fix.t),
       photoUrl: previous?.photoUrl ?? null,
     };
     won.push({ discovery, previous });
   }
 
-  const lost = refused
+  const lost = [...refused, ...listMergedClaims(held, won, refused, known)]
     .map((claim) => ({ ...claim, previous: known.get(claim.placeId) }))
     .filter(({ previous }) => !previous || previous.activityId === activityId);
   return { won, lost };
