@@ -7,6 +7,7 @@ import { onSchedule } from 'firebase-functions/v2/scheduler';
 import { Refusal } from '../game/refusals/index.js';
 import { callables, schedules } from '../subjects.js';
 import { invoke } from './invoke.js';
+import { redactError } from './redactError.js';
 
 /** Every Cloud Function by name, running on the clock that is handed in. */
 export function buildFunctions({ now }) {
@@ -19,14 +20,21 @@ export function buildFunctions({ now }) {
       try {
         return await invoke(backend(), name, callable, request);
       } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
+        // Cloud Functions logs every error other than an HttpsError.
+        if (!(error instanceof Refusal)) throw redactError(error);
         const { code, message, reason, passing, details } = error;
         throw new HttpsError(code, message, { ...details, reason, passing });
       }
     });
   }
   for (const [name, { options, run }] of Object.entries(schedules)) {
-    functions[name] = onSchedule(options, () => run({ ...backend(), now: now() }));
+    functions[name] = onSchedule(options, async () => {
+      try {
+        await run({ ...backend(), now: now() });
+      } catch (error) {
+        throw redactError(error);
+      }
+    });
   }
   return functions;
 }
