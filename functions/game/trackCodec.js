@@ -71,6 +71,7 @@ export function decodeTrack(text, most = Infinity) {
     const packed = bytes.readVarint();
     const speed = bytes.readVarint();
     if (packed & NEW_SEGMENT) segment = bytes.readVarint();
+    if (!Number.isSafeInteger(segment)) throw new Error('`segment` is not a safe integer.');
     points.push({
       t,
       lat: lat / DEGREE,

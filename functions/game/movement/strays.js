@@ -3,6 +3,7 @@ import { errorOf, exceeds, kmhOf } from './limits.js';
 
 const MOST_IN_A_ROW = 10;
 const SLACK_M = 10;
+const MIN_KEPT_FRACTION = 0.1;
 
 const secondsBetween = (a, b) => Math.abs(b.t - a.t) / 1000;
 const isFarBeyond = (metres, expectedM) => metres > 2 * expectedM + SLACK_M;
@@ -41,6 +42,8 @@ export function withoutStrays(points, topKmh) {
     if (strays === 0) kept.push(points[i]);
     i += Math.max(strays, 1);
   }
+  // Filtering pure noise would leave a sparse track at a believable speed.
+  if (kept.length < MIN_KEPT_FRACTION * points.length) return points;
   // The two ends have neighbours on one side only.
   if (kept.length > 2 && breaksStride(kept.slice(-3), topKmh)) kept.pop();
   if (kept.length > 2 && breaksStride(kept.slice(0, 3).reverse(), topKmh)) kept.shift();
