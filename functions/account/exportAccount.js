@@ -32,8 +32,8 @@ const readPhoto = (snapshot) => ({
 });
 
 /**
- * The sections that grow without bound. `pageSize` counts documents and keeps a response under 10 MB
- * with the largest tracks and photos. `readRecords` returns one record or an array of them.
+ * The sections that grow without bound. `pageSize` counts documents, and keeps the largest tracks and
+ * photos within the 32 MB response limit. `readRecords` returns one record or an array of them.
  */
 const PAGED_SECTIONS = {
   activities: { collection: 'activities', pageSize: 5, readRecords: readActivity },
