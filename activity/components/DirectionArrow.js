@@ -6,13 +6,14 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
+import Svg, { Path } from 'react-native-svg';
 
-import { Icon } from '../../ui/Icon.js';
 import { colors, radius } from '../../ui/theme.js';
 import { formatCompassPoint } from '../../ui/units.js';
 import { useCompassHeading } from '../hooks/useCompassHeading.js';
 
 export const ARROW_SIZE = 56;
+const UP_ARROW_PATH = 'M12 21V3M5.5 9.5L12 3l6.5 6.5';
 // No ease-in, because each heading update restarts the animation.
 const TURN_ANIMATION = { duration: 250, easing: Easing.out(Easing.quad) };
 const RELATIVE_DIRECTIONS = ['Ahead of you', 'To your right', 'Behind you', 'To your left'];
@@ -49,7 +50,16 @@ export function DirectionArrow({ bearingDeg, color }) {
       style={[styles.dial, { backgroundColor: color }]}
     >
       <Animated.View style={rotationStyle}>
-        <Icon name="arrow-upward" size={42} color={colors.ink} />
+        <Svg width={38} height={38} viewBox="0 0 24 24">
+          <Path
+            d={UP_ARROW_PATH}
+            fill="none"
+            stroke={colors.ink}
+            strokeWidth={3.5}
+            strokeLinecap="round"
+            strokeLinejoin="round"
+          />
+        </Svg>
       </Animated.View>
     </View>
   );

@@ -10,7 +10,6 @@ import { useOuting } from '../../services/hooks/guide.js';
 import { useClock } from '../../services/hooks/time.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
 import { Notice } from '../../ui/Notice.js';
-import { OfflineNotice } from '../../ui/OfflineNotice.js';
 
 const RESTART_NOTICE_MS = 2 * MINUTE_MS;
 
@@ -66,7 +65,6 @@ export function LiveNotices() {
           onPress={() => locationTracker.requestPermission('background')}
         />
       )}
-      <OfflineNotice text="Offline. Everything is saved on your phone." />
     </>
   );
 }

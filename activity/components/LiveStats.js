@@ -1,6 +1,9 @@
+import { StyleSheet, View } from 'react-native';
+
 import {
   useAccount,
   useAlbumEntries,
+  useIsOnline,
   useRecorder,
   useUnits,
 } from '../../services/hooks/context.js';
@@ -8,11 +11,34 @@ import { useTimeMs } from '../../services/hooks/time.js';
 import { getProvisionalPoints } from '../../services/provisionalPoints.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
 import { formatStopwatch } from '../../ui/format.js';
+import { Icon } from '../../ui/Icon.js';
 import { Row } from '../../ui/Row.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
-import { modes } from '../../ui/theme.js';
+import { colors, modes, space } from '../../ui/theme.js';
+
+// Being offline is shown here, because a notice would cover the map for a whole activity.
+function RecordingStatus({ mode, isPaused }) {
+  const isOnline = useIsOnline();
+  return (
+    <View style={styles.status}>
+      {isPaused ? (
+        <Tag title="Paused" icon="pause" color="caution" />
+      ) : (
+        <Tag title="Recording" icon={modes[mode].icon} color="goText" />
+      )}
+      {!isOnline && (
+        <Row gap={space.hair}>
+          <Icon name="cloud-off" size={14} color={colors.muted} />
+          <Text variant="caption" color="muted">
+            Saved offline
+          </Text>
+        </Row>
+      )}
+    </View>
+  );
+}
 
 export function LiveStats() {
   const account = useAccount();
@@ -31,11 +57,7 @@ export function LiveStats() {
         <Text role="timer" aria-label={`Time: ${formatStopwatch(elapsedMs)}`} variant="hero">
           {formatStopwatch(elapsedMs)}
         </Text>
-        {status === 'paused' || isInterrupted ? (
-          <Tag title="Paused" icon="pause" color="caution" />
-        ) : (
-          <Tag title="Recording" icon={modes[mode].icon} color="goText" />
-        )}
+        <RecordingStatus mode={mode} isPaused={status === 'paused' || isInterrupted} />
       </Row>
       <StatRow>
         <Stat label="Distance" {...units.getDistanceStat(totalM)} />
@@ -45,3 +67,7 @@ export function LiveStats() {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  status: { alignItems: 'flex-end', gap: 2 },
+});

@@ -13,7 +13,7 @@ import { colors } from '../../ui/theme.js';
 function getRoutesSubtitle(isEnabled, { data: lines, error }) {
   if (!isEnabled || error) return 'See where you’ve been';
   if (!lines) return 'Loading your routes…';
-  return lines.length > 0 ? 'Every walk and ride is on the map' : 'Your first route will show here';
+  return lines.length > 0 ? 'Shown on the map' : 'No routes yet';
 }
 
 function AllRoutesSwitch() {

@@ -4,7 +4,6 @@ import { useEffect } from 'react';
 import {
   useAccount,
   useLocationPermissions,
-  usePlaces,
   useRecorder,
   useUnits,
 } from '../../services/hooks/context.js';
@@ -17,6 +16,7 @@ import { modes } from '../../ui/theme.js';
 import { OutingOptions } from '../components/OutingOptions.js';
 import { OutingPreview } from '../components/OutingPreview.js';
 import { StartPromptDialog } from '../components/StartPromptDialog.js';
+import { StopList } from '../components/StopList.js';
 import { useActivityStarter } from '../hooks/useActivityStarter.js';
 import { GOAL_LENGTH, useOutingPlanner } from '../hooks/useOutingPlanner.js';
 import { useOutingStart } from '../hooks/useOutingStart.js';
@@ -43,23 +43,6 @@ function NoPositionState() {
       text="Cobblehop needs your location to pick stops near you."
       actionTitle={permissions?.foreground === 'denied' ? 'Allow location' : 'Open settings'}
       onAction={() => locationTracker.requestPermission('foreground')}
-    />
-  );
-}
-
-function NoStopsState() {
-  const arePlacesMissing = usePlaces((state) => state.hasLoadError && state.markers.length === 0);
-  return arePlacesMissing ? (
-    <EmptyState
-      icon="cloud-off"
-      title="No places on your phone yet"
-      text="Connect once to get the places around you. After that, planning works offline."
-    />
-  ) : (
-    <EmptyState
-      icon="travel-explore"
-      title="Nothing within reach"
-      text="Try more time, a bike or other kinds of place."
     />
   );
 }
@@ -106,6 +89,7 @@ function OutingPlanner({ start }) {
 
   return (
     <Screen title={TITLE} footer={footer}>
+      <OutingPreview plan={plan} />
       <OutingOptions
         options={options}
         hasGoalOption={remainingGoalM > 0}
@@ -114,7 +98,7 @@ function OutingPlanner({ start }) {
       {hasStops && options.length === GOAL_LENGTH && (
         <GoalNotice plan={plan} remainingGoalM={remainingGoalM} />
       )}
-      {hasStops ? <OutingPreview plan={plan} onRemoveStop={removeStop} /> : <NoStopsState />}
+      {hasStops && <StopList plan={plan} onRemoveStop={removeStop} />}
       <StartPromptDialog starter={starter} />
     </Screen>
   );

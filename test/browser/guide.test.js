@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { munich } from '../../dev/munich/index.js';
 import { home } from '../../dev/munich/routes.js';
 import { publishMap } from '../../functions/cities/publishMap.js';
 import { boundsOf, moveBy } from '../../functions/game/geo.js';
@@ -27,6 +28,18 @@ const getTarget = (app) =>
 async function openMarkerSheet(app, title) {
   await app.getByRole('button', title).first().dispatchEvent('click');
   await app.waitForRole('heading', title);
+}
+
+/** Wraps a component of the map driver, so that `window.lastMapProps` holds its latest props. */
+function spyOnMapComponent(app, componentName) {
+  return app.page.evaluate((name) => {
+    const { map } = window.cobblehop.drivers;
+    const renderComponent = map[name];
+    map[name] = (props) => {
+      window.lastMapProps = props;
+      return renderComponent(props);
+    };
+  }, componentName);
 }
 
 /** Publishes 10,000 places on a square grid around GRID_CENTER for the duration of the test `t`. */
@@ -109,17 +122,58 @@ test('choosing a target', async (t) => {
   });
 });
 
-test('the Map shows the discovered share of the city and all routes', async (t) => {
+test('a large target is drawn with its outline', async (t) => {
+  const park = munich.places.find(({ name }) => name === 'Nußbaumpark');
+  const position = moveBy({ lat: boundsOf(park.outline.flat()).south, lon: park.lon }, 60, 180);
+  const app = await openApp(t, { user: await createUser(), position });
+  await spyOnMapComponent(app, 'Polygon');
+  await app.getByRole('radio', 'Parks').click();
+  await openMarkerSheet(app, 'Undiscovered park');
+  await app.pressButton('Go there');
+
+  await app.page.waitForFunction(() => window.lastMapProps?.rings.length > 0);
+  await app.checkScreen('live outline');
+});
+
+test('the banner leads to the target when the base map does not load', async (t) => {
+  const app = await openApp(t);
+  await app.page.evaluate(() => {
+    window.cobblehop.drivers.map.MapView = function EmptyMapView() {
+      return null;
+    };
+  });
+  await app.signIn(await createUser());
+  await app.startActivity('Walk');
+
+  await getBanner(app)
+    .getByText(/^\d+ m$/)
+    .waitFor();
+  await getBanner(app).getByText('to the north').waitFor();
+});
+
+test('the city sheet', async (t) => {
   const user = await createUser({ accountAgeMs: DAY_MS });
   await user.submit(trackOf({ ...home, t: backend.now() - HOUR_MS }, [{ to: MUSEUM, kmh: 5 }]));
   const app = await openApp(t, { user });
   await app.pressButton(/^<?[1-9]% of Munich discovered$/);
-  await app.waitForRole('progressbar', /^Museums: 1 of \d+$/);
-  await app.getByRole('switch', 'Show my routes').check();
-  await app.waitForText('Every walk and ride is on the map');
-  await app.checkScreen('city sheet');
-  await app.pressButton('Close');
-  await app.checkScreen('map with routes');
+
+  await t.test('shows the discovered share by category', async () => {
+    await app.waitForRole('progressbar', /^Museums: 1 of \d+$/);
+    await app.checkScreen('city sheet');
+  });
+
+  await t.test('switches on the layer of all routes', async () => {
+    await spyOnMapComponent(app, 'Polylines');
+    await app.getByRole('switch', 'Show my routes').check();
+
+    await app.page.waitForFunction(() => window.lastMapProps?.lines.length === 1);
+  });
+
+  await t.test('links to the Cities screen', async () => {
+    await app.pressButton(/^Save this city/);
+
+    await app.waitForRole('heading', 'Cities');
+  });
 });
 
 test('pressing Walk twice and remounting the live screen records one activity', async (t) => {

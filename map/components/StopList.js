@@ -1,0 +1,40 @@
+import { streetM } from '../../functions/game/outing/estimate.js';
+import { useUnits } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { formatCount } from '../../ui/format.js';
+import { IconButton } from '../../ui/IconButton.js';
+import { ReturnRow, StopRow } from '../../ui/StopRow.js';
+import { colors } from '../../ui/theme.js';
+
+/** `plan` is from useOutingPlanner and has at least one stop. */
+export function StopList({ plan: { start, stops, end }, onRemoveStop }) {
+  const units = useUnits();
+  const formatLeg = (from, to) => units.formatDistance(streetM(from, to));
+
+  return (
+    <Card isList title={formatCount(stops.length, 'mystery stop')}>
+      {stops.map((place, index) => {
+        const legText = formatLeg(stops[index - 1] ?? start, place);
+        return (
+          <StopRow
+            key={place.id}
+            stopNumber={index + 1}
+            place={place}
+            subtitle={place.hasStory ? `${legText} · has a story` : legText}
+            trailing={
+              stops.length > 1 && (
+                <IconButton
+                  icon="remove-circle-outline"
+                  label={`Drop stop ${index + 1}`}
+                  color={colors.muted}
+                  onPress={() => onRemoveStop(place.id)}
+                />
+              )
+            }
+          />
+        );
+      })}
+      {end && <ReturnRow subtitle={formatLeg(stops.at(-1), end)} />}
+    </Card>
+  );
+}
