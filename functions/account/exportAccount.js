@@ -4,8 +4,10 @@ import { z } from 'zod';
 import { exportFriendData } from '../friends/userData.js';
 import { readPhotoBase64 } from '../game/photo.js';
 import { HOUR_MS } from '../game/rules.js';
+import { streakOn } from '../game/streak.js';
 import { profileRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
+import { localDate } from '../profiles/localDate.js';
 import { exportReportData } from '../reports/userData.js';
 import { exportRewardData } from '../rewards/userData.js';
 
@@ -53,7 +55,9 @@ export const exportAccountSummary = {
   input: z.strictObject({}),
   async run(call) {
     const { db, auth, uid, now } = call;
-    const profile = await requireProfile(call, SUMMARY_RATE_LIMIT);
+    const storedProfile = await requireProfile(call, SUMMARY_RATE_LIMIT);
+    const streakDays = streakOn(storedProfile, localDate(now, storedProfile.timeZone));
+    const profile = { ...storedProfile, streakDays };
     const [user, friends, vouchers, reports] = await Promise.all([
       auth.getUser(uid),
       exportFriendData({ db, uid }),

@@ -20,6 +20,10 @@ const runCounterTransaction = (counterRef, update) =>
 
 const getCounterRef = (db, key) => db.collection('pinAttempts').doc(key);
 
+/** Starts with the hash of `requestId`, which is not stored, so the id does not reveal `pin`. */
+const getAttemptId = ({ requestId, pin }) =>
+  `${hashSha256(requestId)}:${hashSha256(`${requestId}:${pin}`)}`;
+
 /** An unknown code has no `partner`. It gets a lock of its own, so it responds like a real code. */
 function getCounterRefs({ db, input }, partner) {
   const voucherId = getVoucherId(input.code);
@@ -47,13 +51,16 @@ export async function enforceAddressLimit({ db, ip, now }) {
 export function reservePinAttempt(call, partner) {
   const { now, input } = call;
   const { lockRef, codeRef } = getCounterRefs(call, partner);
-  const attemptId = hashSha256(input.requestId);
+  const attemptId = getAttemptId(input);
+  const hasSameRequestId = (failedId) => failedId.startsWith(hashSha256(input.requestId));
   const purgeAt = new Date(now + RETENTION_MS);
 
   return runCounterTransaction(lockRef, async (transaction) => {
     const [lock, codeCounter] = await readAll(transaction, [lockRef, codeRef]);
     const failedAttemptIds = codeCounter?.failedAttemptIds ?? [];
-    if (failedAttemptIds.includes(attemptId)) throw new Refusal('wrong-pin-or-code');
+    // An exact repeat is verified again, because the first request may have been interrupted.
+    if (failedAttemptIds.includes(attemptId)) return;
+    if (failedAttemptIds.some(hasSameRequestId)) throw new Refusal('wrong-pin-or-code');
     if (failedAttemptIds.length >= MAX_FAILURES_PER_CODE) throw new Refusal('voucher-pin-limit');
     if (lock?.lockedUntil > now) throw new Refusal('pin-locked', { retryAt: lock.lockedUntil });
 
@@ -72,7 +79,7 @@ export function reservePinAttempt(call, partner) {
 /** Adds the writes to `batch` that undo `reservePinAttempt` after a correct PIN. */
 export function releasePinAttempt(call, partner, batch) {
   const { lockRef, codeRef } = getCounterRefs(call, partner);
-  const attemptId = hashSha256(call.input.requestId);
+  const attemptId = getAttemptId(call.input);
   batch.delete(lockRef);
   batch.update(codeRef, { failedAttemptIds: FieldValue.arrayRemove(attemptId) });
 }

@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 
+import { DAY_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
 import { shareAccountExport } from '../../services/accountExport.js';
-import { createAccount, createPopulatedAccount, deleteAccount } from '../support/accounts.js';
+import {
+  createAccount,
+  createPopulatedAccount,
+  createWalkTrack,
+  deleteAccount,
+} from '../support/accounts.js';
 import { launchDevice } from '../support/device/scenarios.js';
 import { createEntries, createJpeg, seedAlbum } from '../support/photos.js';
 import { assertRefused, openServer } from '../support/server.js';
@@ -142,4 +148,14 @@ test('a deleted account cannot export', async () => {
   await deleteAccount(server, user);
 
   await assertRefused(user.call('exportAccountSummary', {}), 'no-profile');
+});
+
+test('the exported streak is 0 after a missed day', async () => {
+  const server = openServer();
+  const user = await createAccount(server);
+  await user.submit(createWalkTrack(server, 1200));
+  server.passTime(server.time + 2 * DAY_MS);
+
+  const { summary } = await user.call('exportAccountSummary', {});
+  assert.equal(summary.profile.streakDays, 0);
 });
