@@ -4,7 +4,7 @@ import { answerPermissionPrompt } from '../simulator/device.js';
 const APPROXIMATE_ACCURACY_M = 2000;
 const PERMISSION_KEYS = { foreground: 'locationPermission', background: 'backgroundPermission' };
 
-export function createLocationStandIn({ device, gps }) {
+export function createLocationStandIn({ device, gps, outputLog }) {
   let isTaskRunning = false;
 
   const subscribeWhile = (isDelivering, listener) =>
@@ -27,6 +27,8 @@ export function createLocationStandIn({ device, gps }) {
       };
     },
     requestPermission: async (kind) => answerPermissionPrompt(device, PERMISSION_KEYS[kind]),
+    openServicesSettings: async () =>
+      outputLog.addEntry({ kind: 'system', text: 'Opened the location settings' }),
     async watchPosition(listener) {
       const unsubscribe = subscribeWhile(() => device.getState().isAppActive, listener);
       gps.emitCurrentPosition();

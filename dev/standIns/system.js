@@ -19,6 +19,11 @@ export const createAppStateStandIn = ({ device, outputLog }) => ({
   openSystemSettings: async () =>
     outputLog.addEntry({ kind: 'system', text: 'Opened the system settings' }),
   openUrl: async (url) => outputLog.addEntry({ kind: 'system', text: `Opened ${url}` }),
+  setKeepAwake: async (isEnabled) =>
+    outputLog.addEntry({
+      kind: 'system',
+      text: `Automatic screen lock ${isEnabled ? 'disabled' : 'enabled'}`,
+    }),
 });
 
 export const createNetworkStandIn = ({ device }) => ({

@@ -31,6 +31,9 @@ export function createFakeLocation({ locationPermissions }, appState) {
         requestPermission(kind) {
           location.permissions[kind] = location.promptResult;
         },
+        openServicesSettings() {
+          location.permissions.servicesEnabled = true;
+        },
         watchPosition: (listener) => appProcess.addListener(watchers, listener),
         startBackgroundTask() {
           if (!appState.isActive) throw new Error('The task cannot start in the background.');
