@@ -5,12 +5,14 @@ import { Refusal } from '../../functions/game/refusals/index.js';
 import { createChangeStore, resolvePhotoId } from './changeStore.js';
 import { createPhotoFiles } from './photoFiles.js';
 import { createPhotoPicker } from './picker.js';
+import { createRecentPhotos } from './recentPhotos.js';
 import { registerPhotoUploads } from './uploads.js';
 
 /** Adds, replaces, deletes and loads photos. Every change applies at once and uploads later. */
 export async function createPhotoService(account) {
   const { drivers, album, uiEvents, getProfilePath } = account;
   const changeStore = await createChangeStore(account);
+  const recentPhotos = await createRecentPhotos(account);
   const photoFiles = createPhotoFiles(account.files);
   const syncQueue = registerPhotoUploads(account, changeStore, photoFiles);
   // Prevents a cleanup from deleting files whose change is not yet recorded.
@@ -23,7 +25,18 @@ export async function createPhotoService(account) {
     return new Set([...displayedIds, ...changeStore.listChanges().map(({ photoId }) => photoId)]);
   }
 
-  const deleteUnusedFiles = () => photoFiles.deleteUnusedJpegs(getUsedPhotoIds).catch(console.warn);
+  /** An unsent photo is always retained, because its file is the only copy. */
+  function getRetainedIds() {
+    const usedIds = getUsedPhotoIds();
+    const unsentIds = changeStore
+      .listChanges()
+      .filter(({ isSent }) => !isSent)
+      .map(({ photoId }) => photoId);
+    const recentIds = recentPhotos.listIds().filter((photoId) => usedIds.has(photoId));
+    return { thumbnail: usedIds, full: new Set([...unsentIds, ...recentIds]) };
+  }
+
+  const deleteUnusedFiles = () => photoFiles.deleteUnusedJpegs(getRetainedIds).catch(console.warn);
 
   async function recordChange(placeId, photoId) {
     const requestId = drivers.ids.createUuid();
@@ -44,6 +57,7 @@ export async function createPhotoService(account) {
       await deleteUnusedFiles();
       throw new Refusal('storage-full', { cause });
     }
+    recentPhotos.markUsed(photoId);
     await recordChange(placeId, photoId);
   }
 
@@ -60,11 +74,13 @@ export async function createPhotoService(account) {
     if (getUsedPhotoIds().has(photoId)) {
       await photoFiles.writeJpeg(photoId, variant, base64).catch(uiEvents.reportStorageFull);
     }
+    if (variant === 'full') runExclusive(deleteUnusedFiles);
     return base64;
   }
 
   /** Resolves to a data URI, from a file if possible. `variant` is 'full' or 'thumbnail'. */
   async function loadPhotoUri({ placeId, photoId }, variant) {
+    if (variant === 'full') recentPhotos.markUsed(photoId);
     const cachedBase64 = await photoFiles.readJpeg(photoId, variant);
     return `data:image/jpeg;base64,${cachedBase64 ?? (await downloadJpeg(placeId, variant))}`;
   }

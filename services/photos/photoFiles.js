@@ -7,13 +7,13 @@ export const createPhotoFiles = (files) => ({
   readJpeg: (photoId, variant) => files.readText(getPath(photoId, variant)),
   writeJpeg: (photoId, variant, base64) => files.writeText(getPath(photoId, variant), base64),
 
-  /** `getUsedPhotoIds` returns a Set. It is called after the listing, so that it is current. */
-  async deleteUnusedJpegs(getUsedPhotoIds) {
+  /** `getRetainedIds` returns a Set per variant. It is called after the listing, so that it is current. */
+  async deleteUnusedJpegs(getRetainedIds) {
     const fileNames = await files.listDirectory(PHOTO_DIRECTORY);
-    const usedPhotoIds = getUsedPhotoIds();
+    const retainedIds = getRetainedIds();
     for (const fileName of fileNames) {
       const [photoId, variant] = fileName.split('.');
-      if (!usedPhotoIds.has(photoId)) await files.deletePath(getPath(photoId, variant));
+      if (!retainedIds[variant]?.has(photoId)) await files.deletePath(getPath(photoId, variant));
     }
   },
 });
