@@ -7,7 +7,7 @@ import { parseStoredJson } from './storedJson.js';
 
 const PENDING_REQUEST_KEY = `${STORAGE_FORMAT_VERSION}/pending-deletion`;
 
-async function deleteDeviceData(drivers, uid) {
+export async function deleteDeviceData(drivers, uid) {
   const { notifications, sharing } = drivers;
   await createAccountStorage(drivers, uid).deleteAllData();
   await sharing.deleteSharedFiles();
@@ -37,7 +37,8 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
   }
 
   /** Resolves to the outcome of `request`. */
-  async function sendRequest({ uid, input, hasAppleProvider }) {
+  async function sendRequest({ uid, input, hasAppleProvider, isDeletedRemotely }) {
+    if (isDeletedRemotely) return 'deleted';
     // Auth signs out a user whom the server has deleted, and the request can then never be repeated.
     if (session.store.getState().user?.uid !== uid) return 'unconfirmed';
     const response = await server.callFunction('deleteAccount', { ...input, as: uid });
@@ -76,14 +77,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       }
     });
 
-  /** Deletes the signed-in account. The user must have reauthenticated just before. */
-  async function requestDeletion({ appleAuthorizationCode } = {}) {
-    const { uid, providerIds } = session.store.getState().user;
-    const request = {
-      uid,
-      input: { requestId: ids.createUuid(), appleAuthorizationCode },
-      hasAppleProvider: providerIds.includes('apple.com'),
-    };
+  async function startDeletion(request) {
     try {
       await storage.setItem(PENDING_REQUEST_KEY, JSON.stringify(request));
     } catch {
@@ -91,6 +85,35 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
     }
     store.setState({ pendingRequest: request });
     await resumeDeletion();
+  }
+
+  /** Deletes the signed-in account. The user must have reauthenticated just before. */
+  async function requestDeletion({ appleAuthorizationCode } = {}) {
+    const { uid, providerIds } = session.store.getState().user;
+    await startDeletion({
+      uid,
+      input: { requestId: ids.createUuid(), appleAuthorizationCode },
+      hasAppleProvider: providerIds.includes('apple.com'),
+    });
+  }
+
+  /** Deletes this device's copy of `account` when another device deletes the account. */
+  function watchRemoteDeletion({ uid, profile, callFunction, addCleanup }) {
+    let previousProfile = profile.getData();
+
+    async function handleProfileChange(currentProfile) {
+      const wasRemoved = Boolean(previousProfile) && currentProfile === null;
+      previousProfile = currentProfile;
+      if (!wasRemoved) return;
+      // A snapshot that predates createProfile is also null, so a read-only callable confirms it.
+      const isConfirmed = await callFunction('exportAccountSummary', {}).then(
+        () => false,
+        (error) => error.reason === 'no-profile',
+      );
+      if (isConfirmed) await startDeletion({ uid, isDeletedRemotely: true }).catch(console.warn);
+    }
+
+    addCleanup(profile.subscribe(handleProfileChange));
   }
 
   connectivity.onRetryTrigger(resumeDeletion);
@@ -104,6 +127,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
     store,
     requestDeletion,
     resumeDeletion,
+    watchRemoteDeletion,
     isDeleting: (uid) => store.getState().pendingRequest?.uid === uid,
     dismissOutcome: () => store.setState({ outcome: null }),
   };

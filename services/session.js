@@ -2,10 +2,16 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { createAccountServices } from './account.js';
-import { createAccountDeletion } from './accountDeletion.js';
+import { createAccountDeletion, deleteDeviceData } from './accountDeletion.js';
 import { STORAGE_FORMAT_VERSION } from './scopedStorage.js';
+import { isPendingUpload } from './uploadQueue.js';
 
 const LAST_UID_KEY = `${STORAGE_FORMAT_VERSION}/last-uid`;
+
+const hasUnsentData = ({ recorder, uploadQueue, photos }) =>
+  recorder.store.getState().status !== 'idle' ||
+  uploadQueue.store.getState().items.some(isPendingUpload) ||
+  Object.values(photos.store.getState().changes).some(({ isSent }) => !isSent);
 
 /**
  * Tracks the signed-in `user` and its `account` services. The last account is loaded before Firebase
@@ -16,6 +22,7 @@ export async function createSession(appServices) {
   const { auth, storage } = drivers;
   const store = createStore(() => ({ isAuthResolved: false, user: null, account: null }));
   const runExclusive = pLimit(1);
+  let isSignOutRequested = false;
   const deletion = await createAccountDeletion(appServices, {
     store,
     signOut,
@@ -38,13 +45,20 @@ export async function createSession(appServices) {
     }
     if (uid) {
       await storage.setItem(LAST_UID_KEY, uid).catch(uiEvents.reportStorageFull);
-      store.setState({ account: await createAccountServices(appServices, uid) });
+      const nextAccount = await createAccountServices(appServices, uid);
+      deletion.watchRemoteDeletion(nextAccount);
+      store.setState({ account: nextAccount });
     }
   }
 
   const setUser = (user) =>
     runExclusive(async () => {
+      const { account } = store.getState();
       await switchAccount(user?.uid ?? null);
+      // Auth reports a deleted account and a changed password alike, so unsent data is kept.
+      const isRevoked = account && !user && !isSignOutRequested;
+      if (isRevoked && !hasUnsentData(account))
+        await deleteDeviceData(drivers, account.uid).catch(console.warn);
       store.setState({ isAuthResolved: true, user });
     });
 
@@ -55,8 +69,13 @@ export async function createSession(appServices) {
 
   /** Finishes any recording. Pending uploads stay on the device under this account's prefix. */
   async function signOut() {
-    await auth.signOut();
-    await setUser(null);
+    isSignOutRequested = true;
+    try {
+      await auth.signOut();
+      await setUser(null);
+    } finally {
+      isSignOutRequested = false;
+    }
   }
 
   const lastUid = await storage.getItem(LAST_UID_KEY);
