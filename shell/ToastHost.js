@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
@@ -16,8 +16,6 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    // iOS has no live regions.
-    if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(toast.text);
     return drivers.clock.setTimer(TOAST_DURATION_MS, () =>
       uiEvents.store.setState({ toast: null }),
     );
@@ -26,7 +24,7 @@ export function ToastHost() {
   if (!toast) return null;
   return (
     <View style={[styles.host, { top: insets.top + space.tight }]}>
-      <Notice tone={toast.tone} text={toast.text} style={styles.toast} />
+      <Notice tone={toast.tone} text={toast.text} isAnnounced style={styles.toast} />
     </View>
   );
 }

@@ -7,6 +7,7 @@ import { IconTile } from './IconTile.js';
 import { Notice } from './Notice.js';
 import { Text } from './Text.js';
 import { colors, space } from './theme.js';
+import { useIsScreenCovered } from './useIsScreenCovered.js';
 
 /**
  * A modal dialog, visible while mounted. `actions` are Button props. The dismiss button, omitted when
@@ -24,6 +25,10 @@ export function Dialog({
   children,
 }) {
   const insets = useSafeAreaInsets();
+  const isScreenCovered = useIsScreenCovered();
+  // A native modal would stay above a screen that an event opens, such as a reveal.
+  if (isScreenCovered) return null;
+
   const safeAreaPadding = {
     paddingTop: insets.top + space.pad,
     paddingBottom: insets.bottom + space.pad,

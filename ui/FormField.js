@@ -5,6 +5,7 @@ import { StyleSheet, TextInput, View } from 'react-native';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { colors, fonts, radius, space, TOUCH } from './theme.js';
+import { useIosAnnouncement } from './useIosAnnouncement.js';
 
 /** A labelled text input bound to the react-hook-form field `name`. Other props go to TextInput. */
 export function FormField({ control, name, label, hint, isPassword, style, ...inputProps }) {
@@ -14,6 +15,7 @@ export function FormField({ control, name, label, hint, isPassword, style, ...in
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
+  useIosAnnouncement(error?.message);
 
   function handleBlur() {
     setIsFocused(false);

@@ -4,6 +4,7 @@ import { Icon } from './Icon.js';
 import { Text } from './Text.js';
 import { colors, radius, space, TOUCH } from './theme.js';
 import { Touchable } from './Touchable.js';
+import { useIosAnnouncement } from './useIosAnnouncement.js';
 
 const TONES = {
   info: { icon: 'info-outline', color: colors.link },
@@ -13,8 +14,20 @@ const TONES = {
   offline: { icon: 'cloud-off', color: colors.muted },
 };
 
-/** An inline message. With `onPress` the whole notice is a button captioned `actionTitle`. */
-export function Notice({ tone = 'info', icon, text, actionTitle, onPress, style }) {
+/**
+ * An inline message. With `onPress` the whole notice is a button captioned `actionTitle`. With
+ * `isAnnounced`, VoiceOver reads `text` when it appears.
+ */
+export function Notice({
+  tone = 'info',
+  icon,
+  text,
+  actionTitle,
+  isAnnounced = tone === 'danger',
+  onPress,
+  style,
+}) {
+  useIosAnnouncement(isAnnounced ? text : null);
   if (!text) return null;
   const { color, icon: defaultIcon } = TONES[tone];
   const Container = onPress ? Touchable : View;

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { colors, space } from './theme.js';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput.js';
 
 function Header({ title, hasBackButton, headerRight }) {
   const navigation = useContext(NavigationContext);
@@ -36,6 +37,7 @@ export function Screen({
 }) {
   const insets = useSafeAreaInsets();
   const isInsideTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  const scrollViewProps = useScrollToFocusedInput();
 
   return (
     <View style={[styles.screen, { paddingBottom: isInsideTabs ? 0 : insets.bottom }]}>
@@ -45,6 +47,7 @@ export function Screen({
         ) : null}
         {isScrollable ? (
           <ScrollView
+            {...scrollViewProps}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={[styles.content, contentStyle]}

@@ -21,7 +21,8 @@ export function SettingSwitchRow({ settingName, icon, title, subtitle }) {
       onPress={() => setEnabled(!isEnabled)}
       trailing={
         <Switch
-          aria-label={title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={title}
           value={isEnabled}
           onValueChange={setEnabled}
           trackColor={{ false: colors.outline, true: colors.action }}

@@ -36,6 +36,8 @@ function Handle() {
 export function Sheet({ leading, title, subtitle, onDismiss, children }) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
+  // The ref is null during the closing animation that follows an unmount.
+  const dismissSheet = () => sheetRef.current?.dismiss();
 
   useEffect(() => {
     sheetRef.current.present();
@@ -66,6 +68,9 @@ export function Sheet({ leading, title, subtitle, onDismiss, children }) {
         <View
           role="dialog"
           aria-modal
+          // View does not translate `aria-modal` for iOS.
+          accessibilityViewIsModal
+          onAccessibilityEscape={dismissSheet}
           aria-label={title}
           style={[styles.content, { paddingBottom: insets.bottom + space.pad }]}
         >
@@ -81,12 +86,7 @@ export function Sheet({ leading, title, subtitle, onDismiss, children }) {
                 </Text>
               ) : null}
             </View>
-            <IconButton
-              icon="close"
-              label="Close"
-              color={colors.muted}
-              onPress={() => sheetRef.current.dismiss()}
-            />
+            <IconButton icon="close" label="Close" color={colors.muted} onPress={dismissSheet} />
           </Row>
           {children}
         </View>
