@@ -1,3 +1,4 @@
+import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Linking } from 'react-native';
 
 // iOS reports 'inactive' under a system dialog or Control Centre, while the app is still on screen.
@@ -7,6 +8,7 @@ export const appState = {
   isActive: () => isOnScreen(AppState.currentState),
   openSystemSettings: () => Linking.openSettings(),
   openUrl: (url) => Linking.openURL(url),
+  setKeepAwake: (isEnabled) => (isEnabled ? activateKeepAwakeAsync() : deactivateKeepAwake()),
 
   onActiveChange(listener) {
     let wasActive = isOnScreen(AppState.currentState);

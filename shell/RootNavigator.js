@@ -18,6 +18,7 @@ import { colors } from '../ui/theme.js';
 import { LaunchScreen } from './LaunchScreen.js';
 import { StackNavigator } from './StackNavigator.js';
 import { TabNavigator } from './TabNavigator.js';
+import { useRecordingKeepAwake } from './useRecordingKeepAwake.js';
 import { useServiceNavigation } from './useServiceNavigation.js';
 
 const NAVIGATION_THEME = {
@@ -59,6 +60,7 @@ function MainNavigator() {
   const navigationRef = useNavigationContainerRef();
   const [isReady, setIsReady] = useState(false);
   useServiceNavigation(navigationRef, isReady);
+  useRecordingKeepAwake();
   return (
     <RootStack ref={navigationRef} screens={SIGNED_IN_SCREENS} onReady={() => setIsReady(true)} />
   );

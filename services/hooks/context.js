@@ -1,4 +1,4 @@
-import { createContext, useContext, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
 import { UNIT_SYSTEMS } from '../../ui/units.js';
@@ -14,19 +14,46 @@ export const useAccount = () => useContext(AccountContext);
 
 export const useDrivers = () => useServices().drivers;
 
+/**
+ * `useStore` for a `store` that changes on every fix. It does not re-render in the background, where
+ * Android queues each view update and applies the whole queue on the return to the foreground.
+ */
+export function useForegroundStore(store, selector) {
+  const { appState } = useDrivers();
+  const subscribe = useCallback(
+    (listener) => {
+      function notifyIfActive() {
+        if (appState.isActive()) listener();
+      }
+      const unsubscribers = [
+        store.subscribe(notifyIfActive),
+        appState.onActiveChange(notifyIfActive),
+      ];
+      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
+    },
+    [store, appState],
+  );
+  return useSyncExternalStore(subscribe, () => selector(store.getState()));
+}
+
+export function useIsAppActive() {
+  const { appState } = useDrivers();
+  return useSyncExternalStore(appState.onActiveChange, appState.isActive);
+}
+
 export const useIsOnline = () =>
   useStore(useServices().connectivity.store, (state) => state.isOnline);
 
 /** Re-renders on every fix, so call it only in small leaf components. */
 export const usePosition = () =>
-  useStore(useServices().locationTracker.store, (state) => state.position);
+  useForegroundStore(useServices().locationTracker.store, (state) => state.position);
 
 export const useLocationPermissions = () =>
   useStore(useServices().locationTracker.store, (state) => state.permissions);
 
 export const usePlaces = (selector) => useStore(useServices().places.store, selector);
 
-export const useRecorder = (selector) => useStore(useAccount().recorder.store, selector);
+export const useRecorder = (selector) => useForegroundStore(useAccount().recorder.store, selector);
 
 export const useUploadQueue = (selector) => useStore(useAccount().uploadQueue.store, selector);
 

@@ -1,9 +1,9 @@
 import { useStore } from 'zustand';
 
-import { useAccount } from './context.js';
+import { useAccount, useForegroundStore } from './context.js';
 
 /** The guide's state changes on every fix, so `selector` should pick as little as it needs. */
-export const useGuide = (selector) => useStore(useAccount().guide.store, selector);
+export const useGuide = (selector) => useForegroundStore(useAccount().guide.store, selector);
 
 /** The outing in progress, or null. See services/guide/outing.js. */
 export const useOuting = () =>

@@ -1,14 +1,19 @@
 import { useEffect, useState } from 'react';
 
 import { formatIsoDate } from '../../ui/format.js';
-import { useDrivers } from './context.js';
+import { useDrivers, useIsAppActive } from './context.js';
 
-/** Evaluates `selector(timeMs)` every second and re-renders on change. `selector` must be stable. */
+/**
+ * Evaluates `selector(timeMs)` every second while the app is in the foreground, and re-renders on
+ * change. `selector` must be stable.
+ */
 export function useClock(selector) {
   const { clock } = useDrivers();
+  const isAppActive = useIsAppActive();
   const [value, setValue] = useState(() => selector(clock.getTimeMs()));
 
   useEffect(() => {
+    if (!isAppActive) return undefined;
     let cancelTimer;
     function updateValue() {
       setValue(selector(clock.getTimeMs()));
@@ -16,7 +21,7 @@ export function useClock(selector) {
     }
     updateValue();
     return () => cancelTimer();
-  }, [clock, selector]);
+  }, [clock, selector, isAppActive]);
 
   return value;
 }
