@@ -1,6 +1,7 @@
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 import { createEventEmitter } from '../services/eventEmitter.js';
 import { colors } from '../ui/theme.js';
@@ -63,6 +64,12 @@ defineTask(TASK_NAME, async ({ data, error }) => {
   else await backgroundFixEvents.emit(toFixes(data.locations));
 });
 
+// iOS has no public link to its Location Services page.
+const openServicesSettings = () =>
+  Platform.OS === 'android'
+    ? startActivityAsync(ActivityAction.LOCATION_SOURCE_SETTINGS)
+    : Linking.openSettings();
+
 export const location = {
   async getPermissions() {
     const [foreground, background, servicesEnabled] = await Promise.all([
@@ -86,6 +93,7 @@ export const location = {
   },
 
   requestPermission: (kind) => PERMISSION_REQUESTS[kind]().then(toPermissionStatus),
+  openServicesSettings,
   startBackgroundTask: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
   stopBackgroundTask: () => Location.stopLocationUpdatesAsync(TASK_NAME),
   isBackgroundTaskRunning: () => Location.hasStartedLocationUpdatesAsync(TASK_NAME),

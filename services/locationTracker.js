@@ -77,6 +77,8 @@ export function createLocationTracker({ location, appState }) {
   async function requestPermission(kind) {
     const permissions = await refreshPermissions();
     if (permissions[kind] === 'denied') await location.requestPermission(kind);
+    else if (permissions[kind] === 'granted' && !permissions.servicesEnabled)
+      await location.openServicesSettings();
     else await appState.openSystemSettings();
     return refreshPermissions();
   }

@@ -7,6 +7,8 @@ const DEFAULT_SETTINGS = {
   voice: false,
   showAllRoutes: false,
   hasSeenPocketPrompt: false,
+  hasSeenAlertsPrompt: false,
+  isExactAlarmPromptDue: false,
 };
 
 /** Per-account settings on this device. `dailyGoalKm` and `shareLevel` are profile fields. */

@@ -77,6 +77,13 @@ export async function startMultiplierAlerts(account) {
     notificationPermission.store.getState().status === 'granted';
   const requestSync = () => runExclusive(() => syncAlerts(areAlertsEnabled())).catch(console.warn);
 
+  // Android 14 denies exact alarms by default, and expo-notifications cannot read that setting.
+  function handlePermissionChange({ status }, previousState) {
+    if (status === 'granted' && previousState.status !== 'granted')
+      settings.setState({ isExactAlarmPromptDue: notifications.hasExactAlarmSetting });
+  }
+
+  addCleanup(notificationPermission.store.subscribe(handlePermissionChange));
   for (const store of [multipliers.store, settings, notificationPermission.store])
     addCleanup(store.subscribe(requestSync));
   addCleanup(() => runExclusive(() => syncAlerts(false)));
