@@ -81,7 +81,7 @@ export function LiveControls({ activityId, mode }) {
         />
       )}
 
-      {openDialog === 'discard' && (
+      {openDialog === 'discard' && canDiscard && (
         <Dialog
           icon="delete-outline"
           iconColor={colors.dangerText}

@@ -1,16 +1,16 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useState } from 'react';
 
-import { useDrivers } from '../../services/hooks/context.js';
+import { useDrivers, useIsAppActive } from '../../services/hooks/context.js';
 
 // Rounding limits re-renders, because the sensor reports many small changes per second.
 const HEADING_STEP_DEG = 5;
 
 /** Degrees clockwise from north, or null without a compass. The sensor runs only while visible. */
 export function useCompassHeading() {
-  const { compass, appState } = useDrivers();
+  const { compass } = useDrivers();
   const isFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(appState.onActiveChange, appState.isActive);
+  const isAppActive = useIsAppActive();
   const [headingDeg, setHeadingDeg] = useState(null);
 
   useEffect(() => {

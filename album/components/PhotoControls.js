@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/ListRow.js';
 import { Notice } from '../../ui/Notice.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { colors } from '../../ui/theme.js';
+import { useSheet } from '../../ui/useSheet.js';
 import { usePhotoActions } from '../hooks/usePhoto.js';
 
 // A Sheet is not a native modal, so iOS can present the system picker while it closes.
@@ -43,11 +44,11 @@ function PhotoErrorNotice({ error }) {
 /** "Add photo", drawn as `addButtonVariant`, or "Replace" and "Delete" when `hasPhoto`. */
 export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
   const { addPhoto, deletePhoto, isPending, error } = usePhotoActions(placeId);
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, openSheet, closeSheet] = useSheet();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   function handleSourceSelect(source) {
-    setIsSheetOpen(false);
+    closeSheet();
     addPhoto(source);
   }
 
@@ -59,7 +60,7 @@ export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
   const pickButtonProps = {
     icon: 'add-a-photo',
     isLoading: isPending,
-    onPress: () => setIsSheetOpen(true),
+    onPress: openSheet,
   };
 
   return (
@@ -84,7 +85,7 @@ export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
         <PhotoSourceSheet
           title={hasPhoto ? 'Replace your photo' : 'Add your photo'}
           onSelect={handleSourceSelect}
-          onDismiss={() => setIsSheetOpen(false)}
+          onDismiss={closeSheet}
         />
       )}
       {isDialogOpen && (

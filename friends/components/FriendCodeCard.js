@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
@@ -9,16 +8,17 @@ import { IconTile } from '../../ui/IconTile.js';
 import { Sheet } from '../../ui/Sheet.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
+import { useSheet } from '../../ui/useSheet.js';
 import { FriendCodePanel } from './FriendCodePanel.js';
 
 /** A one-line card that opens the user's full-size code in a sheet. */
 export function FriendCodeCard() {
   const { friendCode } = useProfile();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [isSheetOpen, openSheet, closeSheet] = useSheet();
 
   return (
     <>
-      <Card onPress={() => setIsSheetOpen(true)} style={styles.card}>
+      <Card onPress={() => openSheet()} style={styles.card}>
         <IconTile icon="qr-code-2" />
         <View style={styles.texts}>
           <Text variant="caption" color="muted">
@@ -29,11 +29,7 @@ export function FriendCodeCard() {
         <Icon name="chevron-right" color={colors.muted} />
       </Card>
       {isSheetOpen && (
-        <Sheet
-          title="Your code"
-          subtitle="A friend can scan it or type it."
-          onDismiss={() => setIsSheetOpen(false)}
-        >
+        <Sheet title="Your code" subtitle="A friend can scan it or type it." onDismiss={closeSheet}>
           <FriendCodePanel />
         </Sheet>
       )}

@@ -4,10 +4,12 @@ import { useStore } from 'zustand';
 import { boundsOf, overlaps } from '../../functions/game/geo.js';
 import { CITY_MARGIN_M } from '../../functions/game/rules.js';
 import {
+  useAccount,
   useIsOnline,
   useLocationPermissions,
   usePlaces,
   useServices,
+  useSetting,
   useUploadQueue,
 } from '../../services/hooks/context.js';
 import { isPendingUpload } from '../../services/uploadQueue.js';
@@ -48,6 +50,47 @@ function CoverageNotice() {
       text="There are no hidden places around here yet. Distance still earns points."
       actionTitle="See our cities"
       onPress={() => navigation.navigate('Cities')}
+    />
+  );
+}
+
+/** Offers, once each, the two permissions that multiplier alerts need. */
+function AlertsNotice() {
+  const { multipliers, notificationPermission, settings, drivers } = useAccount();
+  const hasCity = useStore(multipliers.store, (state) => Boolean(state.cityId));
+  const permissionStatus = useStore(notificationPermission.store, (state) => state.status);
+  const hasMultiplierAlerts = useSetting('multiplierAlerts');
+  const hasSeenAlertsPrompt = useSetting('hasSeenAlertsPrompt');
+  const isExactAlarmPromptDue = useSetting('isExactAlarmPromptDue');
+
+  function requestNotifications() {
+    settings.setState({ hasSeenAlertsPrompt: true });
+    notificationPermission.requestPermission();
+  }
+
+  function requestExactAlarms() {
+    settings.setState({ isExactAlarmPromptDue: false });
+    drivers.notifications.openExactAlarmSettings();
+  }
+
+  if (!hasCity || !hasMultiplierAlerts) return null;
+  if (permissionStatus === 'denied' && !hasSeenAlertsPrompt) {
+    return (
+      <Notice
+        icon="notifications-none"
+        text="Extra points come up for half an hour at a time."
+        actionTitle="Tell me when"
+        onPress={requestNotifications}
+      />
+    );
+  }
+  if (permissionStatus !== 'granted' || !isExactAlarmPromptDue) return null;
+  return (
+    <Notice
+      icon="alarm"
+      text="Android may tell you about extra points too late."
+      actionTitle="Allow on-time alerts"
+      onPress={requestExactAlarms}
     />
   );
 }
@@ -103,6 +146,7 @@ export function MapNotices() {
       <LocationNotice />
       <CoverageNotice />
       <SyncNotice />
+      <AlertsNotice />
     </>
   );
 }
