@@ -1,3 +1,4 @@
+import { Avatar } from '../../ui/Avatar.js';
 import { useState } from 'react';
 
 import { useAccount, useProfile, useSetting } from '../../services/hooks/context.js';
@@ -33,7 +34,7 @@ export function SettingsScreen({ navigation }) {
     <Screen title="Settings">
       <Card isList>
         <ListRow
-          icon="person"
+          leading={<Avatar displayName={displayName} />}
           title={displayName}
           subtitle="Change your name"
           trailing={<Icon name="edit" size={20} color={colors.muted} />}
@@ -62,8 +63,8 @@ export function SettingsScreen({ navigation }) {
         />
         <ListRow
           icon="download-for-offline"
-          title="Offline cities"
-          subtitle="Explore with no signal"
+          title="Cities"
+          subtitle="Save one to explore with no signal"
           onPress={() => navigation.navigate('Cities')}
         />
         <ListRow

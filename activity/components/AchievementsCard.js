@@ -1,3 +1,4 @@
+import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { StyleSheet } from 'react-native';
 
 import { BADGES } from '../../functions/game/badges.js';
@@ -17,11 +18,7 @@ export function AchievementsCard({ activity }) {
   return (
     <Card title="Well done!" isList style={styles.card}>
       {activity.newLevel ? (
-        <ListRow
-          icon="military-tech"
-          iconColor={colors.goText}
-          title={`You reached level ${activity.newLevel}`}
-        />
+        <ListRow icon="military-tech" title={`You reached level ${activity.newLevel}`} />
       ) : null}
       {hasMetGoal && (
         <ListRow
@@ -35,7 +32,7 @@ export function AchievementsCard({ activity }) {
         <ListRow
           key={badge.id}
           icon={badge.icon}
-          iconColor={colors.goText}
+          iconColor={getBadgeColor(badge)}
           title={`New badge: ${badge.title}`}
           subtitle={formatBadgeRule(badge, units)}
         />

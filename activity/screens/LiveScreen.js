@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -64,7 +65,9 @@ function LiveActivity({ activityId, mode, onMinimize }) {
         footer={
           <View style={[styles.panel, { paddingBottom: safeArea.bottom + space.pad }]}>
             <LiveStats />
-            <LiveControls activityId={activityId} mode={mode} />
+            <DoubleTapGuard style={styles.section}>
+              <LiveControls activityId={activityId} mode={mode} />
+            </DoubleTapGuard>
           </View>
         }
       />
@@ -100,4 +103,5 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  section: { gap: space.gap },
 });

@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 
 import { useAccount } from '../../services/hooks/context.js';
@@ -66,7 +67,11 @@ export function SummaryScreen({ navigation, route }) {
           </Text>
         )
       }
-      footer={<Button title="Done" onPress={navigation.goBack} />}
+      footer={
+        <DoubleTapGuard>
+          <Button title="Done" onPress={navigation.goBack} />
+        </DoubleTapGuard>
+      }
     >
       <QueryBoundary query={query}>
         {() => (

@@ -16,7 +16,7 @@ export const AlbumCell = memo(function AlbumCell({ entry, isVisible, onPress }) 
   const { label, icon, color } = categories[category];
   const photo = usePhoto(entry);
   const { data: uri } = usePhotoUri(photo, 'thumbnail', { enabled: isVisible });
-  const caption = isPending ? 'Pending' : formatDate(entry.discoveredAt);
+  const caption = isPending ? 'Awaiting confirmation' : formatDate(entry.discoveredAt);
   const labelParts = [name, caption, label, photo && 'with your photo'];
 
   return (
@@ -40,9 +40,9 @@ export const AlbumCell = memo(function AlbumCell({ entry, isVisible, onPress }) 
           <Icon
             name={isPending ? 'schedule' : icon}
             size={14}
-            color={isPending ? colors.caution : color}
+            color={isPending ? colors.muted : color}
           />
-          <Text variant="caption" color={isPending ? 'caution' : 'muted'} style={styles.caption}>
+          <Text variant="caption" color="muted" style={styles.caption}>
             {caption}
           </Text>
         </Row>

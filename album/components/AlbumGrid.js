@@ -1,3 +1,4 @@
+import { hasLargeText } from '../../ui/hasLargeText.js';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -5,7 +6,6 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../ui/theme.js';
 import { AlbumCell } from './AlbumCell.js';
 
-const COLUMN_COUNT = 2;
 const CELL_PADDING = space.gap / 2;
 
 // `minimumViewTime` skips the thumbnails of cells that only pass by in a fast scroll.
@@ -19,6 +19,8 @@ export function AlbumGrid({ entries, header, emptyState }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const [visiblePlaceIds, setVisiblePlaceIds] = useState([]);
+  const isSingleColumn = hasLargeText();
+  const columnCount = isSingleColumn ? 1 : 2;
   useScrollToTop(listRef);
 
   const handleViewableItemsChanged = useCallback(
@@ -31,7 +33,7 @@ export function AlbumGrid({ entries, header, emptyState }) {
   );
 
   const renderCell = ({ item }) => (
-    <View style={styles.cell}>
+    <View style={isSingleColumn ? styles.fullWidthCell : styles.halfWidthCell}>
       <AlbumCell
         entry={item}
         isVisible={visiblePlaceIds.includes(item.placeId)}
@@ -42,19 +44,21 @@ export function AlbumGrid({ entries, header, emptyState }) {
 
   return (
     <FlatList
+      // FlatList cannot change `numColumns` while mounted.
+      key={columnCount}
       ref={listRef}
       data={entries}
       extraData={visiblePlaceIds}
       keyExtractor={getEntryKey}
       renderItem={renderCell}
-      numColumns={COLUMN_COUNT}
+      numColumns={columnCount}
       initialNumToRender={4}
       windowSize={7}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={handleViewableItemsChanged}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
-      columnWrapperStyle={styles.row}
+      columnWrapperStyle={isSingleColumn ? undefined : styles.row}
       contentContainerStyle={styles.content}
     />
   );
@@ -63,5 +67,6 @@ export function AlbumGrid({ entries, header, emptyState }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: space.gap },
   row: { paddingHorizontal: space.pad - CELL_PADDING },
-  cell: { width: `${100 / COLUMN_COUNT}%`, padding: CELL_PADDING },
+  halfWidthCell: { width: '50%', padding: CELL_PADDING },
+  fullWidthCell: { paddingHorizontal: space.pad, paddingVertical: CELL_PADDING },
 });

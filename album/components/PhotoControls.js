@@ -95,6 +95,7 @@ export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
           title="Delete this photo?"
           text="The place stays in your album, and you keep its points."
           actions={[{ title: 'Delete photo', variant: 'danger', onPress: handleDeleteConfirm }]}
+          dismissTitle="Keep it"
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}

@@ -1,10 +1,8 @@
+import { RadioRow } from '../../ui/RadioRow.js';
 import { useController } from 'react-hook-form';
 
 import { Card } from '../../ui/Card.js';
-import { Icon } from '../../ui/Icon.js';
-import { ListRow } from '../../ui/ListRow.js';
 import { Notice } from '../../ui/Notice.js';
-import { colors } from '../../ui/theme.js';
 
 const PROBLEM_OPTIONS = [
   { problem: 'unreachable', title: 'I can’t reach it', subtitle: 'Private, fenced off or closed' },
@@ -19,26 +17,15 @@ export function ProblemField({ control }) {
     fieldState: { error },
   } = useController({ control, name: 'problem' });
 
-  function renderOption({ problem, title, subtitle }) {
-    const isSelected = problem === value;
-    return (
-      <ListRow
-        key={problem}
-        role="radio"
-        aria-checked={isSelected}
-        title={title}
-        subtitle={subtitle}
-        hasChevron={false}
-        leading={
-          <Icon
-            name={isSelected ? 'radio-button-checked' : 'radio-button-unchecked'}
-            color={isSelected ? colors.link : colors.muted}
-          />
-        }
-        onPress={() => onChange(problem)}
-      />
-    );
-  }
+  const renderOption = ({ problem, title, subtitle }) => (
+    <RadioRow
+      key={problem}
+      title={title}
+      subtitle={subtitle}
+      isSelected={problem === value}
+      onPress={() => onChange(problem)}
+    />
+  );
 
   return (
     <>

@@ -51,8 +51,8 @@ function PlaceDetail({ entry, onReport }) {
           <CategoryArtwork category={entry.category} iconSize={88} />
         </View>
       )}
-      <PhotoControls placeId={entry.placeId} hasPhoto={Boolean(photo)} />
       <PlaceHeading entry={entry} />
+      <PhotoControls placeId={entry.placeId} hasPhoto={Boolean(photo)} />
       <PlaceStory entry={entry} />
       <MiniMap positions={positions} label={`Map of ${entry.name}`} height={180}>
         <PlaceMarker place={entry} state="found" />

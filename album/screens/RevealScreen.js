@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
@@ -47,7 +48,7 @@ export function RevealScreen({ navigation, route }) {
   // Undefined once the server has refused the discovery.
   const albumEntry = albumEntries[placeId];
   const hasNextEntry = remainingCount > 0;
-  const footer = hasNextEntry ? (
+  const continueButton = hasNextEntry ? (
     <Button
       title={`Next discovery (${remainingCount} more)`}
       variant="points"
@@ -58,7 +59,7 @@ export function RevealScreen({ navigation, route }) {
   );
 
   return (
-    <Screen key={placeId} footer={footer}>
+    <Screen key={placeId} footer={<DoubleTapGuard>{continueButton}</DoubleTapGuard>}>
       <RevealEmblem category={entry.category} />
       <RevealHeading entry={entry} />
       {albumEntry && <RevealPhoto entry={albumEntry} />}

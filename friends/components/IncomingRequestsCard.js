@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
 import { useRelations } from '../hooks/useRelations.js';
 import { ALWAYS_SHARED_TEXT } from '../sharingText.js';
-import { Avatar } from './Avatar.js';
+import { Avatar } from '../../ui/Avatar.js';
 import { ConfirmChangeDialog } from './ConfirmChangeDialog.js';
 
 const COLLAPSED_REQUEST_COUNT = 2;

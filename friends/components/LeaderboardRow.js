@@ -1,3 +1,4 @@
+import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '../../ui/Card.js';
@@ -5,12 +6,23 @@ import { formatNumber, formatPoints } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radius, space, tint } from '../../ui/theme.js';
-import { Avatar } from './Avatar.js';
+import { Avatar } from '../../ui/Avatar.js';
 
 /** `entry` comes from `rankEntries`. */
 export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
   const { rank, displayName, level, points } = entry;
   const hasPoints = points > 0;
+  const isStacked = hasLargeText();
+  const pointsText = (
+    <Text
+      aria-label={formatPoints(points)}
+      variant="section"
+      color={hasPoints ? 'points' : 'muted'}
+      style={styles.points}
+    >
+      {formatNumber(points)}
+    </Text>
+  );
 
   return (
     <Card onPress={onPress} style={[styles.row, isOwnEntry && styles.ownRow]}>
@@ -32,19 +44,15 @@ export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
         )}
       </View>
       <View style={styles.texts}>
-        <Text variant="strong">{displayName}</Text>
+        <Text variant="strong" numberOfLines={isStacked ? 2 : 1}>
+          {displayName}
+        </Text>
         <Text variant="caption" color={isOwnEntry ? 'link' : 'muted'}>
           {isOwnEntry ? `You · Level ${level}` : `Level ${level}`}
         </Text>
+        {isStacked && pointsText}
       </View>
-      <Text
-        aria-label={formatPoints(points)}
-        variant="section"
-        color={hasPoints ? 'points' : 'muted'}
-        style={styles.points}
-      >
-        {formatNumber(points)}
-      </Text>
+      {!isStacked && pointsText}
     </Card>
   );
 }
@@ -65,7 +73,7 @@ const styles = StyleSheet.create({
     bottom: -2,
     padding: 3,
     borderRadius: radius.round,
-    backgroundColor: colors.points,
+    backgroundColor: colors.text,
   },
   texts: { flex: 1 },
   points: { fontVariant: ['tabular-nums'] },

@@ -1,3 +1,4 @@
+import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { StyleSheet, View } from 'react-native';
 
 import { BADGES } from '../../functions/game/badges.js';
@@ -8,8 +9,8 @@ import { IconTile } from '../../ui/IconTile.js';
 import { Stat } from '../../ui/Stat.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
-import { colors, space } from '../../ui/theme.js';
-import { Avatar } from './Avatar.js';
+import { space } from '../../ui/theme.js';
+import { Avatar } from '../../ui/Avatar.js';
 
 function BadgesCard({ badgeIds }) {
   const badges = BADGES.filter(({ id }) => badgeIds.includes(id));
@@ -19,11 +20,11 @@ function BadgesCard({ badgeIds }) {
         <Text color="muted">None earned yet.</Text>
       ) : (
         <View style={styles.grid}>
-          {badges.map(({ id, icon, title }) => (
-            <View key={id} style={styles.badgeCell}>
-              <IconTile icon={icon} color={colors.goText} size={48} />
+          {badges.map((badge) => (
+            <View key={badge.id} style={styles.badgeCell}>
+              <IconTile icon={badge.icon} color={getBadgeColor(badge)} size={48} />
               <Text variant="caption" isCentered>
-                {title}
+                {badge.title}
               </Text>
             </View>
           ))}
@@ -37,11 +38,11 @@ function StatisticsCard({ stats }) {
   const units = useUnits();
   const statProps = [
     { label: 'Total points', value: formatNumber(stats.totalPoints), color: 'points' },
-    { label: 'Places found', value: formatNumber(stats.discoveries) },
+    { label: 'Discoveries', value: formatNumber(stats.discoveries) },
     { label: 'Walked', ...units.getDistanceStat(stats.walkM) },
     { label: 'Cycled', ...units.getDistanceStat(stats.bikeM) },
     { label: 'Streak', value: formatCount(stats.streakDays, 'day') },
-    { label: 'Best streak', value: formatCount(stats.bestStreak, 'day') },
+    { label: 'Longest streak', value: formatCount(stats.bestStreak, 'day') },
   ];
 
   return (
@@ -64,7 +65,7 @@ export function SharedProfile({ sharedProfile }) {
     <>
       <Card style={styles.identity}>
         <Avatar displayName={displayName} size={72} />
-        <Text role="heading" aria-level={2} variant="title" isCentered>
+        <Text role="heading" aria-level={2} variant="title" isCentered style={styles.name}>
           {displayName}
         </Text>
         <Tag title={`Level ${level}`} icon="military-tech" color="link" />
@@ -77,7 +78,14 @@ export function SharedProfile({ sharedProfile }) {
 
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: space.tight, paddingVertical: space.wide },
+  name: { alignSelf: 'stretch' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.pad },
-  badgeCell: { minWidth: '33%', maxWidth: '100%', alignItems: 'center', gap: space.hair },
-  statCell: { minWidth: '50%' },
+  badgeCell: {
+    minWidth: '33%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    gap: space.hair,
+    paddingHorizontal: space.hair,
+  },
+  statCell: { minWidth: '50%', paddingRight: space.tight },
 });

@@ -1,3 +1,4 @@
+import { RadioRow } from '../../ui/RadioRow.js';
 import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
@@ -5,7 +6,6 @@ import { buildSharedProfile } from '../../functions/game/sharedProfile.js';
 import { useAccount, useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
 import { Card } from '../../ui/Card.js';
-import { Icon } from '../../ui/Icon.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
@@ -32,11 +32,6 @@ function useShareLevelMutation() {
   });
 }
 
-function RadioIndicator({ isSelected, isSaving }) {
-  if (!isSelected) return <Icon name="radio-button-unchecked" color={colors.muted} />;
-  return isSaving ? <Spinner label="Saving" /> : <Icon name="check-circle" color={colors.link} />;
-}
-
 export function PrivacyScreen({ navigation }) {
   const profile = useProfile();
   const today = useToday();
@@ -51,14 +46,12 @@ export function PrivacyScreen({ navigation }) {
       <Card title="Share with friends" isList>
         <View role="radiogroup" aria-label="Share with friends">
           {SHARE_LEVEL_OPTIONS.map(({ value, title, subtitle }) => (
-            <ListRow
+            <RadioRow
               key={value}
-              role="radio"
-              aria-checked={value === shareLevel}
+              isSelected={value === shareLevel}
               title={title}
               subtitle={subtitle}
-              trailing={<RadioIndicator isSelected={value === shareLevel} isSaving={isPending} />}
-              hasChevron={false}
+              trailing={isPending && value === shareLevel && <Spinner label="Saving" />}
               disabled={!isOnline}
               onPress={() => mutate(value)}
             />

@@ -38,7 +38,7 @@ function PlanEstimate({ plan }) {
       </Text>
       <StatRow>
         <Stat
-          label="Length"
+          label="Distance"
           value={units.convertDistance(plan.metres).toFixed(1)}
           unit={units.symbol}
         />

@@ -1,3 +1,4 @@
+import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
@@ -7,23 +8,12 @@ import { formatDate } from '../../ui/format.js';
 import { formatBadgeRule } from '../../ui/formatBadgeRule.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';
-import { categories, colors, space } from '../../ui/theme.js';
+import { colors, space } from '../../ui/theme.js';
 import { formatBadgeProgress } from '../badgeProgress.js';
 import { ProgressRing } from './ProgressRing.js';
 
 const MIN_CELL_WIDTH = 88;
 const MAX_COLUMN_COUNT = 3;
-
-const COLORS_BY_STAT = {
-  bestStreak: colors.caution,
-  walkM: colors.link,
-  bikeM: colors.link,
-  longestWalkM: colors.link,
-  multipliersCaught: colors.points,
-};
-
-const getBadgeColor = ({ stat }) =>
-  categories[stat]?.color ?? COLORS_BY_STAT[stat] ?? colors.goText;
 
 function BadgeCell({ badge, width }) {
   const units = useUnits();

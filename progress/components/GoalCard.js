@@ -1,3 +1,4 @@
+import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { GOAL_BONUS } from '../../functions/game/rules.js';
@@ -31,7 +32,7 @@ function GoalProgress({ day }) {
   const percent = Math.floor(fraction * 100);
 
   return (
-    <Row gap={space.pad}>
+    <Row gap={space.pad} isWrapping>
       <ProgressRing
         accessible
         role="progressbar"
@@ -50,7 +51,7 @@ function GoalProgress({ day }) {
           <Text variant="title" maxFontSizeMultiplier={1.1}>{`${percent}%`}</Text>
         )}
       </ProgressRing>
-      <View style={styles.texts}>
+      <View style={[styles.texts, hasLargeText() && styles.textsBelowRing]}>
         <Text role="heading" aria-level={2} variant="label" color="muted">
           Today’s goal
         </Text>
@@ -79,4 +80,5 @@ export function GoalCard({ today }) {
 
 const styles = StyleSheet.create({
   texts: { flex: 1, gap: 2 },
+  textsBelowRing: { minWidth: '100%' },
 });

@@ -10,7 +10,7 @@ import { modes, space } from '../../ui/theme.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 
 const STATUS_BY_STATE = {
-  uploading: { text: 'Waiting to upload', color: 'link' },
+  uploading: { text: 'Waiting to upload', color: 'muted' },
   rejected: { text: 'No distance counted', color: 'caution' },
 };
 

@@ -1,3 +1,4 @@
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
@@ -48,7 +49,9 @@ export function VoucherVerdictScreen({ route, navigation }) {
           />
         </ButtonRow>
       ) : (
-        <Button title={getBackTitle(shift, verdict)} onPress={navigation.goBack} />
+        <DoubleTapGuard>
+          <Button title={getBackTitle(shift, verdict)} onPress={navigation.goBack} />
+        </DoubleTapGuard>
       )}
     </>
   );

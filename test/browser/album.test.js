@@ -154,7 +154,7 @@ test('after an offline restart, the Album shows a pending discovery with its pho
   await app.restartApp();
   await app.openTab('Album');
   await app.waitForRole('button', /^Museum 1,/);
-  await waitForThumbnail(app, `${MUSEUM.name}, Pending, Museum, with your photo`);
+  await waitForThumbnail(app, `${MUSEUM.name}, Awaiting confirmation, Museum, with your photo`);
   await app.checkScreen('album offline');
 });
 

@@ -213,7 +213,7 @@ test('a plan for today’s goal covers the remaining distance', async (t) => {
   await app.getByRole('radio', 'Today’s goal').check();
 
   await app.waitForText('2 km to finish today’s goal.');
-  await app.waitForRole('group', /^Length: 2\.[0-3] km$/);
+  await app.waitForRole('group', /^Distance: 2\.[0-3] km$/);
   await app.checkScreen('plan goal');
 });
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '../../ui/Text.js';
-import { categories, radius, tint } from '../../ui/theme.js';
+import { Text } from './Text.js';
+import { categories, radius, tint } from './theme.js';
 
 const PALETTE = Object.values(categories).map(({ color }) => color);
 

@@ -1,0 +1,12 @@
+import { categories, colors } from './theme.js';
+
+const COLORS_BY_STAT = {
+  bestStreak: colors.caution,
+  walkM: colors.link,
+  bikeM: colors.link,
+  longestWalkM: colors.link,
+  multipliersCaught: colors.points,
+};
+
+export const getBadgeColor = ({ stat }) =>
+  categories[stat]?.color ?? COLORS_BY_STAT[stat] ?? colors.goText;
