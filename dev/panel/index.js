@@ -23,13 +23,13 @@ export function mountDevPanel(devApi) {
   });
   body.append(container);
   createRoot(container).render(
-    <>
+    <div className="sections">
       <MovementSection {...devApi} />
       <AccountsSection {...devApi} />
       <ClockSection {...devApi} />
       <WatchFace {...devApi} />
       <DeviceSection {...devApi} />
       <OutputSection {...devApi} />
-    </>,
+    </div>,
   );
 }

@@ -19,12 +19,15 @@
   box-sizing: border-box;
   width: 100%;
   padding: 16px;
-  columns: 300px;
-  column-gap: 12px;
   color: var(--text);
   font:
     13px/1.4 Inter_400Regular,
     sans-serif;
+}
+
+#dev-panel .sections {
+  columns: 300px;
+  column-gap: 12px;
 }
 
 @media (min-width: 780px) {
@@ -42,7 +45,9 @@
     top: -8px;
     left: calc(100% + 32px);
     width: min(1040px, calc(100vw - 490px));
+    max-height: calc(100vh - 16px);
     padding: 0;
+    overflow-y: auto;
   }
 }
 

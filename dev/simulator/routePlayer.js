@@ -10,6 +10,13 @@ export function createRoutePlayer({ gps, device, routes, session }) {
   const getRecorder = () => session.store.getState().account?.recorder;
   const getActiveMode = () => getRecorder()?.store.getState().mode;
 
+  async function startActivity(mode) {
+    const recorder = getRecorder();
+    if (!recorder) throw new Error('Sign in before playing a route.');
+    const blockerReason = await recorder.startActivity(mode);
+    if (blockerReason) throw new Error(`The recorder did not start: ${blockerReason}.`);
+  }
+
   /** Continues a sample route from its nearest point. Sample routes are closed loops. */
   function joinRoute({ mode, legs }) {
     const position = gps.getPosition();
@@ -40,7 +47,7 @@ export function createRoutePlayer({ gps, device, routes, session }) {
       const { chosenPlace, outing } = guide.itinerary.store.getState();
       const destination = chosenPlace ?? outing?.remainingStops[0] ?? outing?.end;
       if (destination) travelTo(destination);
-      else if (!outing) joinRoute(routes[mode]);
+      else if (!outing) joinRoute(Object.values(routes).find((route) => route.mode === mode));
     }
 
     function updateSuspension() {
@@ -75,8 +82,10 @@ export function createRoutePlayer({ gps, device, routes, session }) {
 
     /** Starts an activity in the route's mode if none is running. */
     async playRoute({ mode, legs }) {
-      if (!getActiveMode()) gps.teleportTo(legs[0].path[0]);
-      await getRecorder()?.startActivity(mode);
+      if (!getActiveMode()) {
+        gps.teleportTo(legs[0].path[0]);
+        await startActivity(mode);
+      }
       gps.playSteps(sampleLegs(gps.getPosition(), legs));
     },
 
@@ -85,7 +94,7 @@ export function createRoutePlayer({ gps, device, routes, session }) {
       if (getActiveMode())
         throw new Error('Finish the current activity before replaying a GPX file.');
       gps.teleportTo(start);
-      await getRecorder()?.startActivity(mode);
+      await startActivity(mode);
       gps.playSteps(steps);
     },
 

@@ -47,7 +47,10 @@ test('a password reset link sets a password that signs in', async (t) => {
   const app = await openApp(t, { hasPanel: true });
   await app.fillField('E-mail', user.email);
   await app.pressButton('Forgot your password?');
+  await app.checkScreen('reset password');
   await app.pressButton('Send the link');
+  await app.waitForRole('heading', 'Check your inbox');
+  await app.checkScreen('reset password sent');
   await app.pressButton('Back to sign in');
   await app.fillField('New password', 'a brand new one');
   await app.pressButton('Open the reset link');
