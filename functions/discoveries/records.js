@@ -51,14 +51,13 @@ export function newDiscovery({ uid }, activityId, { place, fix }, area) {
   };
 }
 
-export function saveDiscovery(call, tx, discovery) {
+/** Skips the album write when the stored `previous` discovery has the same album entry. */
+export function saveDiscovery(call, tx, discovery, previous) {
   const { placeId } = discovery;
+  const entry = packEntry(discovery);
   tx.set(discoveryRef(call, placeId), discovery);
-  tx.set(
-    albumRef(call, placeId),
-    { entries: { [placeId]: packEntry(discovery) } },
-    { merge: true },
-  );
+  if (previous && packEntry(previous) === entry) return;
+  tx.set(albumRef(call, placeId), { entries: { [placeId]: entry } }, { merge: true });
 }
 
 export function removeDiscovery(call, tx, { placeId, photoUrl }) {

@@ -130,7 +130,7 @@ export async function settleDiscoveries(call, tx, profile, days, { won, lost }) 
     if (previous?.date) count(profile, days, previous, -1);
     count(profile, days, discovery, 1);
     release(placeId);
-    saveDiscovery(call, tx, discovery);
+    saveDiscovery(call, tx, discovery, previous);
     post(call, tx, profile, {
       kind: previous ? 'discovery-settled' : 'discovery',
       activityId,
