@@ -7,14 +7,12 @@ import { useAccount, useRecorder } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Dialog } from '../../ui/Dialog.js';
-import { Notice } from '../../ui/Notice.js';
 import { colors, modes } from '../../ui/theme.js';
 
 export function LiveControls({ activityId, mode }) {
   const navigation = useNavigation();
   const { recorder, discoveries, uiEvents } = useAccount();
   const isPaused = useRecorder((state) => state.status === 'paused' || state.isInterrupted);
-  const isInterrupted = useRecorder((state) => state.isInterrupted);
   const [openDialog, setOpenDialog] = useState(null);
   const { noun, icon } = modes[mode];
   const closeDialog = () => setOpenDialog(null);
@@ -52,12 +50,6 @@ export function LiveControls({ activityId, mode }) {
 
   return (
     <>
-      {isInterrupted && (
-        <Notice
-          icon="restore"
-          text={`Cobblehop was closed during this ${noun}. What you recorded is safe: resume it or finish it.`}
-        />
-      )}
       <ButtonRow>
         {isPaused ? (
           <Button title="Resume" icon="play-arrow" variant="go" onPress={recorder.resumeActivity} />

@@ -12,19 +12,21 @@ import { formatCompassPoint } from '../../ui/units.js';
 import { ARROW_SIZE, DirectionArrow } from './DirectionArrow.js';
 import { SkipButton } from './SkipButton.js';
 
+const SINGLE_LINE_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
+
 function Direction({ leg, title, color, skipLabel, onSkip }) {
   const units = useUnits();
   return (
     <>
       <DirectionArrow bearingDeg={leg.bearingDeg} color={color} />
       <View accessible style={styles.texts}>
-        <Text variant="label" maxFontSizeMultiplier={1.4} style={{ color }}>
+        <Text variant="label" {...SINGLE_LINE_PROPS} style={{ color }}>
           {title}
         </Text>
-        <Text variant="figure" numberOfLines={1} adjustsFontSizeToFit>
+        <Text variant="figure" {...SINGLE_LINE_PROPS}>
           {units.formatDistance(leg.distanceM)}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="muted" {...SINGLE_LINE_PROPS}>
           {`to the ${formatCompassPoint(leg.bearingDeg)}`}
         </Text>
       </View>
@@ -44,10 +46,10 @@ function NoDirection() {
         size={ARROW_SIZE}
       />
       <View accessible style={styles.texts}>
-        <Text variant="strong" maxFontSizeMultiplier={1.4}>
+        <Text variant="strong">
           {hasPosition ? 'No more places nearby' : 'Finding your position'}
         </Text>
-        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.4}>
+        <Text variant="caption" color="muted">
           {hasPosition ? 'Distance still counts.' : 'It’s quicker outdoors.'}
         </Text>
       </View>

@@ -1,5 +1,6 @@
+import { Notice } from '../../ui/Notice.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRecorder } from '../../services/hooks/context.js';
@@ -12,7 +13,7 @@ import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
 import { PositionMarker } from '../../ui/map/PositionMarker.js';
 import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
 import { PlaceSheet } from '../../ui/PlaceSheet.js';
-import { colors, radius, space } from '../../ui/theme.js';
+import { colors, modes, radius, space } from '../../ui/theme.js';
 import { useSheet } from '../../ui/useSheet.js';
 import { LiveControls } from '../components/LiveControls.js';
 import { LiveNotices } from '../components/LiveNotices.js';
@@ -27,6 +28,7 @@ const CAMERA_RADIUS_M = { walk: 220, bike: 450 };
 
 function LiveActivity({ activityId, mode, onMinimize }) {
   const safeArea = useSafeAreaInsets();
+  const isInterrupted = useRecorder((state) => state.isInterrupted);
   const camera = useFollowCamera(CAMERA_RADIUS_M[mode]);
   const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
   const [selectedPlace, openPlaceSheet, closePlaceSheet] = useSheet();
@@ -64,7 +66,20 @@ function LiveActivity({ activityId, mode, onMinimize }) {
         }
         footer={
           <View style={[styles.panel, { paddingBottom: safeArea.bottom + space.pad }]}>
-            <LiveStats />
+            {/* Scrolls when the screen is too short, so that the controls stay on it. */}
+            <ScrollView
+              tabIndex={0}
+              alwaysBounceVertical={false}
+              contentContainerStyle={styles.section}
+            >
+              {isInterrupted && (
+                <Notice
+                  icon="restore"
+                  text={`Cobblehop was closed during this ${modes[mode].noun}. What you recorded is safe: resume it or finish it.`}
+                />
+              )}
+              <LiveStats />
+            </ScrollView>
             <DoubleTapGuard style={styles.section}>
               <LiveControls activityId={activityId} mode={mode} />
             </DoubleTapGuard>
@@ -93,6 +108,7 @@ export function LiveScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   panel: {
+    flexShrink: 1,
     gap: space.gap,
     padding: space.pad,
     paddingTop: space.gap,

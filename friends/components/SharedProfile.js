@@ -1,3 +1,4 @@
+import { hasLargeText } from '../../ui/hasLargeText.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,7 +22,7 @@ function BadgesCard({ badgeIds }) {
       ) : (
         <View style={styles.grid}>
           {badges.map((badge) => (
-            <View key={badge.id} style={styles.badgeCell}>
+            <View key={badge.id} style={[styles.badgeCell, hasLargeText() && styles.fullWidth]}>
               <IconTile icon={badge.icon} color={getBadgeColor(badge)} size={48} />
               <Text variant="caption" isCentered>
                 {badge.title}
@@ -81,11 +82,11 @@ const styles = StyleSheet.create({
   name: { alignSelf: 'stretch' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.pad },
   badgeCell: {
-    minWidth: '33%',
-    maxWidth: '100%',
+    width: '33%',
     alignItems: 'center',
     gap: space.hair,
     paddingHorizontal: space.hair,
   },
+  fullWidth: { width: '100%' },
   statCell: { minWidth: '50%', paddingRight: space.tight },
 });

@@ -16,9 +16,7 @@ function Counter({ icon, iconColor, text }) {
   return (
     <Row gap={space.hair}>
       <Icon name={icon} size={18} color={iconColor} />
-      <Text variant="label" maxFontSizeMultiplier={1.5}>
-        {text}
-      </Text>
+      <Text variant="label">{text}</Text>
     </Row>
   );
 }
