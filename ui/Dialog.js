@@ -5,7 +5,7 @@ import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { IconTile } from './IconTile.js';
 import { Notice } from './Notice.js';
-import { Text } from './Text.js';
+import { FONT_SCALE_LIMITS, FontScaleLimitContext, Text } from './Text.js';
 import { colors, space } from './theme.js';
 import { useIsScreenCovered } from './useIsScreenCovered.js';
 
@@ -48,23 +48,25 @@ export function Dialog({
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, safeAreaPadding]}
         >
-          <Card style={styles.card}>
-            {icon && <IconTile icon={icon} color={iconColor} size={52} />}
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
-            {text ? <Text color="muted">{text}</Text> : null}
-            {children}
-            <Notice tone="danger" text={errorText} />
-            <View style={styles.actions}>
-              {actions.map((action) => (
-                <Button key={action.title} {...action} />
-              ))}
-              {dismissTitle && (
-                <Button title={dismissTitle} variant="secondary" onPress={onDismiss} />
-              )}
-            </View>
-          </Card>
+          <FontScaleLimitContext value={FONT_SCALE_LIMITS.scrolling}>
+            <Card style={styles.card}>
+              {icon && <IconTile icon={icon} color={iconColor} size={52} />}
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {text ? <Text color="muted">{text}</Text> : null}
+              {children}
+              <Notice tone="danger" text={errorText} />
+              <View style={styles.actions}>
+                {actions.map((action) => (
+                  <Button key={action.title} {...action} />
+                ))}
+                {dismissTitle && (
+                  <Button title={dismissTitle} variant="secondary" onPress={onDismiss} />
+                )}
+              </View>
+            </Card>
+          </FontScaleLimitContext>
         </ScrollView>
       </KeyboardAvoidingView>
     </Modal>

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton } from './IconButton.js';
-import { Text } from './Text.js';
+import { FONT_SCALE_LIMITS, FontScaleLimitContext, Text } from './Text.js';
 import { colors, space } from './theme.js';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput.js';
 
@@ -17,7 +17,7 @@ function Header({ title, hasBackButton, headerRight }) {
       <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
         {title}
       </Text>
-      {headerRight}
+      <FontScaleLimitContext value={FONT_SCALE_LIMITS.fixed}>{headerRight}</FontScaleLimitContext>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
 
 import { colors, type } from './theme.js';
@@ -5,11 +6,17 @@ import { colors, type } from './theme.js';
 // Large variants scale less with the system font size, as the platforms' own text styles do.
 const MAX_FONT_SCALE = { hero: 1.2, display: 1.4, figure: 1.4, title: 1.5, section: 1.7 };
 
+export const FONT_SCALE_LIMITS = { scrolling: 2, fixed: 1.3 };
+
+/** A value of FONT_SCALE_LIMITS. Content that cannot scroll, such as a map's controls, is `fixed`. */
+export const FontScaleLimitContext = createContext(FONT_SCALE_LIMITS.scrolling);
+
 /** `variant` is a key of `type` and `color` is a key of `colors` in ui/theme.js. */
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }) {
+  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE[variant] ?? 2}
+      maxFontSizeMultiplier={Math.min(fontScaleLimit, MAX_FONT_SCALE[variant] ?? Infinity)}
       style={[type[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

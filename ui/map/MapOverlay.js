@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FONT_SCALE_LIMITS, FontScaleLimitContext } from '../Text.js';
 import { space } from '../theme.js';
 
 const createHeightHandler =
@@ -23,17 +24,19 @@ export function MapOverlay({ renderMap, header, notices, buttons, footer }) {
   return (
     <View style={styles.screen}>
       {renderMap(insets)}
-      <View
-        style={[styles.passThrough, { paddingTop: safeArea.top + space.gap }]}
-        onLayout={createHeightHandler(setTop)}
-      >
-        {header}
-      </View>
-      <View style={[styles.passThrough, styles.notices]}>{notices}</View>
-      <View style={[styles.passThrough, styles.buttons]}>{buttons}</View>
-      <View style={styles.passThrough} onLayout={createHeightHandler(setBottom)}>
-        {footer}
-      </View>
+      <FontScaleLimitContext value={FONT_SCALE_LIMITS.fixed}>
+        <View
+          style={[styles.passThrough, { paddingTop: safeArea.top + space.gap }]}
+          onLayout={createHeightHandler(setTop)}
+        >
+          {header}
+        </View>
+        <View style={[styles.passThrough, styles.notices]}>{notices}</View>
+        <View style={[styles.passThrough, styles.buttons]}>{buttons}</View>
+        <View style={[styles.passThrough, styles.footer]} onLayout={createHeightHandler(setBottom)}>
+          {footer}
+        </View>
+      </FontScaleLimitContext>
     </View>
   );
 }
@@ -54,4 +57,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.pad,
     paddingBottom: space.gap,
   },
+  footer: { flexShrink: 1 },
 });

@@ -10,7 +10,7 @@ export function MapPill({ icon, title, label, onPress }) {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.pill}>
       <Icon name={icon} size={20} color={colors.link} />
-      <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} style={styles.title}>
+      <Text variant="label" numberOfLines={1} style={styles.title}>
         {title}
       </Text>
     </Touchable>
