@@ -9,8 +9,7 @@ import { backend, createUser, openApp } from '../support/browser.js';
 import { EMPTY_AREA } from '../support/munich.js';
 import { recordWalk } from '../support/progress.js';
 
-async function openAppInCity(t) {
-  const device = { notificationPermission: 'granted' };
+async function openAppInCity(t, device = { notificationPermission: 'granted' }) {
   const app = await openApp(t, { user: await createUser(), position: EMPTY_AREA, device });
   await app.page.waitForFunction(() => {
     const { account } = window.cobblehop.services.session.store.getState();
@@ -92,4 +91,14 @@ test('the multiplier notification opens the Map', async (t) => {
   await app.tapNotification(await app.waitForOutput('notification', '×2 points are on'));
 
   await app.page.getByRole('tab', { name: 'Map', selected: true }).waitFor();
+});
+
+test('the Map leads a new user to the permissions that multiplier alerts need', async (t) => {
+  const app = await openAppInCity(t, { notificationPermission: 'denied' });
+  await app.checkScreen('map with alerts notice');
+
+  await app.pressButton(/Tell me when/);
+  await app.pressButton(/Allow on-time alerts/);
+
+  await app.waitForOutput('system', 'Opened the exact alarm setting');
 });
