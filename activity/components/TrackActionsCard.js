@@ -68,7 +68,7 @@ export function TrackActionsCard({ activity }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card title="Your track" isList>
-      <ExportRow activity={activity} />
+      {activity.stretches.length > 0 && <ExportRow activity={activity} />}
       <ListRow
         icon="delete-outline"
         iconColor={colors.dangerText}

@@ -15,6 +15,12 @@ import { groupByVerdict } from '../verdicts.js';
 
 const COLLAPSED_STRETCH_COUNT = 3;
 
+function formatTimeRange(startMs, endMs) {
+  const startText = formatTimeOfDay(startMs);
+  const endText = formatTimeOfDay(endMs);
+  return startText === endText ? `At ${startText}` : `${startText} to ${endText}`;
+}
+
 function VerdictGroup({ group: { verdict, title, explanation, icon, color, stretches } }) {
   const units = useUnits();
   const [isExpanded, setIsExpanded] = useState(false);
@@ -26,10 +32,9 @@ function VerdictGroup({ group: { verdict, title, explanation, icon, color, stret
       <View style={styles.stretches}>
         {visibleStretches.map(({ startT, endT, metres }) => (
           <Row key={startT} isSpread isWrapping>
-            <Text
-              variant="caption"
-              color="muted"
-            >{`${formatTimeOfDay(startT)} to ${formatTimeOfDay(endT)}`}</Text>
+            <Text variant="caption" color="muted">
+              {formatTimeRange(startT, endT)}
+            </Text>
             <Text variant="label">
               {verdict === 'still' ? formatStopwatch(endT - startT) : units.formatDistance(metres)}
             </Text>

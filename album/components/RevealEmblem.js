@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { Icon } from '../../ui/Icon.js';
-import { categories, colors, tint } from '../../ui/theme.js';
+import { categories, colors, space, tint } from '../../ui/theme.js';
 
 const EMBLEM_SIZE = 104;
 const HALO_SIZE = 144;
@@ -61,7 +61,7 @@ export function RevealEmblem({ category }) {
 }
 
 const styles = StyleSheet.create({
-  stage: { height: 210, alignItems: 'center', justifyContent: 'center' },
+  stage: { height: 210, marginTop: space.gap, alignItems: 'center', justifyContent: 'center' },
   halo: {
     position: 'absolute',
     width: HALO_SIZE,
