@@ -4,42 +4,57 @@ import fc from 'fast-check';
 import { createLiveJudge, judgeTrack, VERDICTS } from '../../../functions/game/movement.js';
 import { MODES } from '../../../functions/game/rules.js';
 import { sampledEvery, trackOf, withDrift } from '../../support/tracks.js';
-import { assertNear, metresOf, START, track } from './helpers.js';
+import { assertNear, createTrack, START, sumMetres } from './fixtures.js';
 
-const check = (numRuns, ...property) => fc.assert(fc.property(...property), { seed: 11, numRuns });
-const between = (min, max) => fc.integer({ min, max });
-const modes = fc.constantFrom(...MODES);
+const assertProperty = (numRuns, ...propertyArgs) =>
+  fc.assert(fc.property(...propertyArgs), { seed: 11, numRuns });
 
-const moves = (kmh) => fc.record({ metres: between(80, 900), kmh, bearing: between(0, 359) });
-const legs = fc.oneof(
-  { weight: 4, arbitrary: moves(between(2, 7)) },
-  { weight: 2, arbitrary: moves(between(11, 90)) },
-  { weight: 2, arbitrary: fc.record({ standS: between(5, 400) }) },
-  moves(between(3, 20)).map((leg) => ({ ...leg, accuracyM: 60 })),
-  moves(between(3, 20)).map((leg) => ({ ...leg, mocked: true })),
+const modeArbitrary = fc.constantFrom(...MODES);
+
+const createLegArbitrary = (kmh) =>
+  fc.record({
+    metres: fc.integer({ min: 80, max: 900 }),
+    kmh,
+    bearing: fc.integer({ min: 0, max: 359 }),
+  });
+const legArbitrary = fc.oneof(
+  { weight: 4, arbitrary: createLegArbitrary(fc.integer({ min: 2, max: 7 })) },
+  { weight: 2, arbitrary: createLegArbitrary(fc.integer({ min: 11, max: 90 })) },
+  { weight: 2, arbitrary: fc.record({ standS: fc.integer({ min: 5, max: 400 }) }) },
+  createLegArbitrary(fc.integer({ min: 3, max: 20 })).map((leg) => ({ ...leg, accuracyM: 60 })),
+  createLegArbitrary(fc.integer({ min: 3, max: 20 })).map((leg) => ({ ...leg, mocked: true })),
 );
-const outings = fc
+const realisticTrackArbitrary = fc
   .record({
-    route: fc.array(legs, { minLength: 2, maxLength: 10 }),
-    pauseAt: between(0, 20),
-    everyS: between(1, 15),
-    drift: fc.record({ sigmaM: between(0, 5), memoryS: between(0, 60), seed: between(1, 9999) }),
+    route: fc.array(legArbitrary, { minLength: 2, maxLength: 10 }),
+    pauseIndex: fc.integer({ min: 0, max: 20 }),
+    everyS: fc.integer({ min: 1, max: 15 }),
+    drift: fc.record({
+      sigmaM: fc.integer({ min: 0, max: 5 }),
+      memoryS: fc.integer({ min: 0, max: 60 }),
+      seed: fc.integer({ min: 1, max: 9999 }),
+    }),
   })
-  .map(({ route, pauseAt, everyS, drift }) => {
-    const points = track(route.map((leg, i) => ({ ...leg, segment: i < pauseAt ? 0 : 1 })));
+  .map(({ route, pauseIndex, everyS, drift }) => {
+    const points = createTrack(
+      route.map((leg, index) => ({ ...leg, segment: index < pauseIndex ? 0 : 1 })),
+    );
     return sampledEvery(withDrift(points, drift), everyS);
   });
 
-const degrees = (most) =>
-  fc.oneof(between(-most, most), { weight: 6, arbitrary: between(-30, 30).map((n) => n / 1e4) });
-const nonsense = fc.array(
+const createDegreesArbitrary = (maxDegrees) =>
+  fc.oneof(fc.integer({ min: -maxDegrees, max: maxDegrees }), {
+    weight: 6,
+    arbitrary: fc.integer({ min: -30, max: 30 }).map((value) => value / 1e4),
+  });
+const randomPointsArbitrary = fc.array(
   fc.record({
     t: fc.oneof(
-      between(0, 3000),
-      between(0, 60).map((n) => n * 10_000),
+      fc.integer({ min: 0, max: 3000 }),
+      fc.integer({ min: 0, max: 60 }).map((value) => value * 10_000),
     ),
-    lat: degrees(90),
-    lon: degrees(180),
+    lat: createDegreesArbitrary(90),
+    lon: createDegreesArbitrary(180),
     accuracyM: fc.constantFrom(null, 0, 5, 30, 31, 5000),
     segment: fc.constantFrom(undefined, 0, 0, 0, 0, 0, 0, 1),
     mocked: fc.constantFrom(undefined, false, false, false, false, true),
@@ -47,68 +62,123 @@ const nonsense = fc.array(
   { maxLength: 60, size: 'max' },
 );
 
-test('whatever the track, its fixes, stretches and totals agree', () => {
-  check(500, fc.oneof(outings, nonsense), modes, (points, mode) => {
-    const judged = judgeTrack(Object.freeze(points.map(Object.freeze)), mode);
-    const { validM, totalM, stretches, fixes } = judged;
+const trackArbitrary = fc.oneof(realisticTrackArbitrary, randomPointsArbitrary);
+
+/** Runs `assertResult` on arbitrary tracks, which are frozen so that a mutation throws. */
+function assertEveryResult(assertResult) {
+  assertProperty(500, trackArbitrary, modeArbitrary, (points, mode) => {
+    assertResult(judgeTrack(Object.freeze(points.map(Object.freeze)), mode));
+  });
+}
+
+test('the totals are consistent with the fixes and the stretches', () => {
+  assertEveryResult((result) => {
+    const { validM, totalM, fixes } = result;
     assert.equal(validM, Math.round(fixes.reduce((sum, fix) => sum + fix.countedM, 0)));
-    assert.equal(validM, metresOf(judged, 'counted'));
+    assert.equal(validM, sumMetres(result, 'counted'));
     assert.ok(validM >= 0 && validM <= totalM && Number.isInteger(totalM));
+  });
+});
+
+test('the fields of a fix are consistent with its verdict', () => {
+  assertEveryResult(({ fixes }) => {
     for (const { verdict, countedM, present } of fixes) {
       assert.ok(VERDICTS.includes(verdict));
-      assert.ok(countedM === 0 || verdict === 'counted');
-      assert.ok(!present || !['vehicle', 'too-fast'].includes(verdict));
+      if (verdict !== 'counted') assert.equal(countedM, 0);
+      if (verdict === 'vehicle' || verdict === 'too-fast') assert.equal(present, false);
     }
-    stretches.forEach(({ verdict, startT, endT, from, to }, i) => {
-      assert.ok(from < to && from >= (stretches[i - 1]?.to ?? 0));
+  });
+});
+
+test('stretches are disjoint ranges of fixes with one verdict and one segment', () => {
+  assertEveryResult(({ stretches, fixes }) => {
+    for (const [index, { verdict, startT, endT, from, to }] of stretches.entries()) {
+      assert.ok(from < to && from >= (stretches[index - 1]?.to ?? 0));
       assert.deepEqual([startT, endT], [fixes[from].t, fixes[to].t]);
-      const steps = fixes.slice(from + 1, to + 1);
-      assert.ok(
-        steps.every((fix) => fix.verdict === verdict && fix.segment === fixes[from].segment),
-      );
-    });
+      for (const fix of fixes.slice(from + 1, to + 1)) {
+        assert.equal(fix.verdict, verdict);
+        assert.equal(fix.segment, fixes[from].segment);
+      }
+    }
   });
 });
 
 test("no track earns more than its mode's top speed allows", () => {
-  check(500, fc.oneof(outings, nonsense), modes, (points, mode) => {
+  assertProperty(500, trackArbitrary, modeArbitrary, (points, mode) => {
     const { validM, stretches } = judgeTrack(points, mode);
-    const ms = stretches.reduce((sum, { startT, endT }) => sum + endT - startT, 0);
-    assert.ok(validM <= ({ walk: 9.1, bike: 35.2 }[mode] * ms) / 3600 + 1);
+    const durationMs = stretches.reduce((sum, { startT, endT }) => sum + endT - startT, 0);
+    const maxKmh = mode === 'walk' ? 9.1 : 35.2;
+    assert.ok(validM <= (maxKmh * durationMs) / 3600 + 1);
   });
 });
 
-test('points shuffled or sent twice give the same judgement', () => {
-  const resent = fc.oneof(outings, nonsense).chain((points) => {
-    const twice = [...points, ...points];
-    return fc.tuple(fc.constant(points), fc.shuffledSubarray(twice, { minLength: twice.length }));
+test('shuffled and duplicated points give the same result', () => {
+  const shuffledPairArbitrary = trackArbitrary.chain((points) => {
+    const duplicated = [...points, ...points];
+    return fc.tuple(
+      fc.constant(points),
+      fc.shuffledSubarray(duplicated, { minLength: duplicated.length }),
+    );
   });
-  check(80, resent, modes, ([points, shuffled], mode) => {
+  assertProperty(80, shuffledPairArbitrary, modeArbitrary, ([points, shuffled], mode) => {
     assert.deepEqual(judgeTrack(shuffled, mode), judgeTrack(points, mode));
   });
 });
 
-test('any clean walk, anywhere and at any sampling, counts whole', () => {
-  const starts = fc.record({ lat: between(-85, 85), lon: between(-180, 180) });
-  const routes = fc.array(moves(between(2, 8)), { minLength: 1, maxLength: 6 });
-  check(150, starts, routes, between(1, 15), (start, route, everyS) => {
-    const sampled = route.map((leg) => ({ ...leg, everyS }));
-    const metres = route.reduce((sum, leg) => sum + leg.metres, 0);
-    assertNear(judgeTrack(trackOf({ ...START, ...start }, sampled), 'walk').validM, metres, 1);
+test('a noiseless walk counts in full at any position and sampling interval', () => {
+  const startArbitrary = fc.record({
+    lat: fc.integer({ min: -85, max: 85 }),
+    lon: fc.integer({ min: -180, max: 180 }),
+  });
+  const routeArbitrary = fc.array(createLegArbitrary(fc.integer({ min: 2, max: 8 })), {
+    minLength: 1,
+    maxLength: 6,
+  });
+  assertProperty(
+    150,
+    startArbitrary,
+    routeArbitrary,
+    fc.integer({ min: 1, max: 15 }),
+    (start, route, everyS) => {
+      const legs = route.map((leg) => ({ ...leg, everyS }));
+      const metres = route.reduce((sum, leg) => sum + leg.metres, 0);
+      assertNear(judgeTrack(trackOf({ ...START, ...start }, legs), 'walk').validM, metres, 1);
+    },
+  );
+});
+
+/** Adds arbitrary tracks to a live judge in batches, and runs `assertUpdates` on its return values. */
+function assertLiveUpdates(assertUpdates) {
+  const batchSizeArbitrary = fc.integer({ min: 1, max: 8 });
+  assertProperty(
+    120,
+    realisticTrackArbitrary,
+    modeArbitrary,
+    batchSizeArbitrary,
+    (points, mode, batchSize) => {
+      const judge = createLiveJudge(mode);
+      const updates = [];
+      for (let index = 0; index < points.length; index += batchSize) {
+        updates.push(judge.add(points.slice(index, index + batchSize)));
+      }
+      assertUpdates({ updates, points, mode });
+    },
+  );
+}
+
+test('the live totals approximate those of judgeTrack', () => {
+  assertLiveUpdates(({ updates, points, mode }) => {
+    const { validM, totalM } = updates.at(-1);
+    const expected = judgeTrack(points, mode);
+    const untrustedM = sumMetres(expected, 'weak-signal') + sumMetres(expected, 'mocked');
+    assertNear(validM, expected.validM, 25 + expected.totalM * 0.02);
+    assertNear(totalM, expected.totalM, 25 + expected.totalM * 0.05 + untrustedM * 0.25);
   });
 });
 
-test('the live judge agrees with the whole track, and reports no fix twice', () => {
-  check(120, outings, modes, between(1, 8), (points, mode, batchSize) => {
-    const judge = createLiveJudge(mode);
-    const times = [];
-    for (let i = 0; i < points.length; i += batchSize) {
-      times.push(...judge.add(points.slice(i, i + batchSize)).latest.map(({ t }) => t));
-    }
-    const [live, whole] = [judge.add([]), judgeTrack(points, mode)];
-    assertNear(live.validM, whole.validM, 25 + whole.totalM * 0.02);
-    const roughM = metresOf(whole, 'weak-signal') + metresOf(whole, 'mocked');
-    assertNear(live.totalM, whole.totalM, 25 + whole.totalM * 0.05 + roughM * 0.25);
-    assert.equal(new Set(times).size, times.length);
+test('the live judge reports no fix twice', () => {
+  assertLiveUpdates(({ updates }) => {
+    const timestamps = updates.flatMap(({ latest }) => latest).map(({ t }) => t);
+    assert.equal(new Set(timestamps).size, timestamps.length);
   });
 });
