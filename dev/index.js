@@ -10,6 +10,8 @@ import { createRoutePlayer } from './simulator/routePlayer.js';
 import { createClockStandIn } from './standIns/clock.js';
 import { createStandInDrivers } from './standIns/index.js';
 
+import { acquireTabLock } from './tabLock.js';
+
 const RUN_ID_KEY = 'dev/run-id';
 
 // The emulators start empty on every run, so browser data from an earlier run is invalid.
@@ -23,6 +25,7 @@ async function clearStaleBrowserData(runId) {
 }
 
 async function startDevApp() {
+  await acquireTabLock();
   const world = await askLauncher('/world');
   await clearStaleBrowserData(world.runId);
 

@@ -4,8 +4,13 @@ import { createEventEmitter } from '../../services/eventEmitter.js';
 import { createLocalStore } from '../localStore.js';
 
 const TICK_MS = 100;
+const MAX_TICK_MS = 1000;
 const IDLE_FIX_INTERVAL_MS = 1000;
 const INSTANT_BATCH_SIZE = 15;
+// A longer gap in a GPX file still advances the clock, but playback does not wait for it.
+const MAX_STEP_DELAY_MS = 15_000;
+
+const getStepDelayMs = ({ durationMs }) => Math.min(durationMs, MAX_STEP_DELAY_MS);
 
 /** A simulated GPS receiver. Movement advances the shared dev clock, so sped-up tracks are plausible. */
 export function createGpsSimulator({ clock, device, home }) {
@@ -13,6 +18,7 @@ export function createGpsSimulator({ clock, device, home }) {
   const playbackStore = createStore(() => ({ steps: [], isSuspended: false }));
   const fixEvents = createEventEmitter();
   let lastFixTimeMs = 0;
+  let lastTickTimeMs = performance.now();
   let budgetMs = 0;
   let isFastForwarding = false;
 
@@ -39,12 +45,12 @@ export function createGpsSimulator({ clock, device, home }) {
     return fixEvents.emit(fixes);
   }
 
-  function takeDueSteps() {
+  function takeDueSteps(elapsedMs) {
     const { steps } = playbackStore.getState();
-    budgetMs += TICK_MS * device.getState().speedUp;
+    budgetMs += elapsedMs * device.getState().speedUp;
     let dueCount = 0;
-    while (dueCount < steps.length && budgetMs >= steps[dueCount].durationMs) {
-      budgetMs -= steps[dueCount].durationMs;
+    while (dueCount < steps.length && budgetMs >= getStepDelayMs(steps[dueCount])) {
+      budgetMs -= getStepDelayMs(steps[dueCount]);
       dueCount += 1;
     }
     playbackStore.setState({ steps: steps.slice(dueCount) });
@@ -52,10 +58,13 @@ export function createGpsSimulator({ clock, device, home }) {
   }
 
   function handleTick() {
+    // Measured, because a busy page delays the timer.
+    const elapsedMs = Math.min(performance.now() - lastTickTimeMs, MAX_TICK_MS);
+    lastTickTimeMs = performance.now();
     if (isFastForwarding) return;
     const { steps, isSuspended } = playbackStore.getState();
     if (steps.length > 0 && !isSuspended) {
-      const dueSteps = takeDueSteps();
+      const dueSteps = takeDueSteps(elapsedMs);
       if (dueSteps.length > 0) emitSteps(dueSteps);
     } else if (clock.getTimeMs() - lastFixTimeMs >= IDLE_FIX_INTERVAL_MS) {
       emitCurrentPosition();

@@ -17,16 +17,16 @@ export function createRoutePlayer({ gps, device, routes, session }) {
     if (blockerReason) throw new Error(`The recorder did not start: ${blockerReason}.`);
   }
 
-  /** Continues a sample route from its nearest point. Sample routes are closed loops. */
-  function joinRoute({ mode, legs }) {
-    const position = gps.getPosition();
+  /** Continues a sample route, a closed loop, from its nearest point, after an optional `detour`. */
+  function joinRoute({ mode, legs }, detour) {
+    const position = detour ?? gps.getPosition();
     const steps = sampleLegs(legs[0].path[0], legs);
     const distances = steps.map((step) => distanceM(step, position));
     const nearestM = Math.min(...distances);
     if (nearestM > MAX_ROUTE_JOIN_M) return;
     const joinIndex = distances.findIndex((metres) => metres <= nearestM + 5);
-    const approachSteps = sampleLegs(position, [
-      { path: [steps[joinIndex]], kmh: TRAVEL_KMH[mode] },
+    const approachSteps = sampleLegs(gps.getPosition(), [
+      { path: [position, steps[joinIndex]], kmh: TRAVEL_KMH[mode] },
     ]);
     gps.playSteps([...approachSteps, ...steps.slice(joinIndex)]);
   }
@@ -39,7 +39,16 @@ export function createRoutePlayer({ gps, device, routes, session }) {
     else gps.teleportTo(position);
   }
 
-  function connectToAccount({ recorder, discoveries, guide }) {
+  function connectToAccount({ recorder, discoveries, guide, album }) {
+    function joinSampleRoute(mode) {
+      const route = Object.values(routes).find((candidate) => candidate.mode === mode);
+      // An explorer with discoveries may know the route's places, and so visits a new one first.
+      const hasDiscoveries = Object.keys(album.store.getState().entries).length > 0;
+      const { target } = guide.store.getState();
+      const isDetourNeeded = hasDiscoveries && target?.distanceM <= MAX_ROUTE_JOIN_M;
+      joinRoute(route, isDetourNeeded ? target.place : undefined);
+    }
+
     /** Follows the chosen place or the outing if there is one, and the sample route otherwise. */
     function startAutoplay() {
       const mode = getActiveMode();
@@ -47,7 +56,7 @@ export function createRoutePlayer({ gps, device, routes, session }) {
       const { chosenPlace, outing } = guide.itinerary.store.getState();
       const destination = chosenPlace ?? outing?.remainingStops[0] ?? outing?.end;
       if (destination) travelTo(destination);
-      else if (!outing) joinRoute(Object.values(routes).find((route) => route.mode === mode));
+      else if (!outing) joinSampleRoute(mode);
     }
 
     function updateSuspension() {
