@@ -1,6 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+
+import { useIsScreenCovered } from './useIsScreenCovered.js';
 
 const GUARD_DURATION_MS = 500;
 
@@ -9,17 +10,17 @@ const GUARD_DURATION_MS = 500;
  * second tap of a double tap presses whichever button has replaced the first one.
  */
 export function DoubleTapGuard({ style, children }) {
-  const isFocused = useIsFocused();
+  const isScreenCovered = useIsScreenCovered();
   const [isBlocking, setIsBlocking] = useState(true);
 
   useEffect(() => {
-    if (!isFocused) return undefined;
+    if (isScreenCovered) return undefined;
     const timerId = setTimeout(() => setIsBlocking(false), GUARD_DURATION_MS);
     return () => {
       clearTimeout(timerId);
       setIsBlocking(true);
     };
-  }, [isFocused]);
+  }, [isScreenCovered]);
 
   return (
     <View style={style}>

@@ -4,6 +4,29 @@ import { test } from 'node:test';
 import { createUser, openApp } from '../support/browser.js';
 import { createEastwardLegs, EMPTY_AREA, LEGS_TO_MUSEUM } from '../support/munich.js';
 
+/** Runs in the page, so that a slow machine cannot delay the second tap. */
+function tapTwiceInPage(firstButton, nextButtonName) {
+  const { promise, resolve } = Promise.withResolvers();
+  const observer = new window.MutationObserver(() => {
+    const nextButton = window.document.querySelector(`button[aria-label="${nextButtonName}"]`);
+    if (!nextButton?.checkVisibility()) return;
+    observer.disconnect();
+    const { x, y, width, height } = nextButton.getBoundingClientRect();
+    window.document.elementFromPoint(x + width / 2, y + height / 2).click();
+    resolve();
+  });
+  observer.observe(window.document.body, { attributes: true, childList: true, subtree: true });
+  firstButton.click();
+  return promise;
+}
+
+/** Presses `buttonName`, then taps the position of `nextButtonName` as soon as it appears. */
+async function doubleTapButton(app, buttonName, nextButtonName) {
+  const button = app.getByRole('button', buttonName);
+  await button.click({ trial: true });
+  await button.evaluate(tapTwiceInPage, nextButtonName);
+}
+
 async function openAppNearPlaces(t) {
   const user = await createUser();
   const app = await openApp(t, { user });
@@ -22,7 +45,7 @@ test('a double tap on "Keep exploring" does not finish the walk', async (t) => {
   await app.startActivity('Walk');
   await app.travelLegs(LEGS_TO_MUSEUM);
 
-  await app.doubleTapButton('Keep exploring');
+  await doubleTapButton(app, 'Keep exploring', 'Finish');
 
   await assertStillRecording({ app, user });
 });
@@ -31,7 +54,7 @@ test('a double tap on "Start" does not finish the outing', async (t) => {
   const { app, user } = await openAppNearPlaces(t);
   await app.pressButton('Plan an outing');
 
-  await app.doubleTapButton('Start');
+  await doubleTapButton(app, 'Start', 'Finish');
 
   await assertStillRecording({ app, user });
 });
@@ -41,7 +64,7 @@ test('a double tap on "Finish" does not close the summary', async (t) => {
   await app.startActivity('Walk');
   await app.travelLegs(createEastwardLegs(EMPTY_AREA, [{ metres: 300, kmh: 5 }]));
 
-  await app.doubleTapButton('Finish');
+  await doubleTapButton(app, 'Finish', 'Done');
 
   await app.waitForText('Confirmed');
   await app.pressButton('Done');

@@ -14,7 +14,6 @@ const REVIEW_VIEWPORTS = [
   { width: 430, height: 932 },
 ];
 const ACTION_TIMEOUT_MS = 45_000;
-const DOUBLE_TAP_INTERVAL_MS = 100;
 const BACKEND_PORTS = [PORTS.auth, PORTS.firestore, PORTS.functions].map(String);
 
 // Logged by Chromium or the Firebase SDK for refused requests, lost connections and software WebGL.
@@ -61,16 +60,6 @@ class AppPage {
   /** The last match is used, because a dialog or sheet renders after the screen below it. */
   pressButton(name) {
     return this.getByRole('button', name).last().click();
-  }
-
-  /** Taps the right side of a button twice. The second tap hits whatever is there by then. */
-  async doubleTapButton(name) {
-    const button = this.getByRole('button', name);
-    const { x, y, width, height } = await button.boundingBox();
-    const position = { x: width * 0.8, y: height / 2 };
-    await button.click({ position });
-    await this.page.waitForTimeout(DOUBLE_TAP_INTERVAL_MS);
-    await this.page.mouse.click(x + position.x, y + position.y);
   }
 
   openTab(name) {
