@@ -16,6 +16,16 @@ export async function deleteDeviceData(drivers, uid) {
   await Promise.all(notificationIds.map((id) => notifications.cancelNotification(id)));
 }
 
+/** Uses a callable, because a snapshot that predates createProfile also reports a null profile. */
+async function isProfileDeleted(callFunction) {
+  try {
+    await callFunction('exportAccountSummary', {});
+    return false;
+  } catch (error) {
+    return error.reason === 'no-profile';
+  }
+}
+
 /**
  * Deletes an account on the server, then on the device. `pendingRequest` is persisted before it is
  * sent and removed last, so the deletion resumes after a lost response or a terminated process.
@@ -105,12 +115,8 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       const wasRemoved = Boolean(previousProfile) && currentProfile === null;
       previousProfile = currentProfile;
       if (!wasRemoved) return;
-      // A snapshot that predates createProfile is also null, so a read-only callable confirms it.
-      const isConfirmed = await callFunction('exportAccountSummary', {}).then(
-        () => false,
-        (error) => error.reason === 'no-profile',
-      );
-      if (isConfirmed) await startDeletion({ uid, isDeletedRemotely: true }).catch(console.warn);
+      if (await isProfileDeleted(callFunction))
+        await startDeletion({ uid, isDeletedRemotely: true }).catch(console.warn);
     }
 
     addCleanup(profile.subscribe(handleProfileChange));

@@ -4,7 +4,7 @@ import { decodeTrack } from '../functions/game/trackCodec.js';
 import { MEMORY_ONLY } from './queryCache.js';
 import { createRouteLineCache } from './routeLines.js';
 
-export const HISTORY_PAGE_SIZE = 20;
+const HISTORY_PAGE_SIZE = 20;
 const SYNCED_MONTH_COUNT = 2;
 const PAGE_QUERY = { orderBy: ['startedAt', 'desc'], limit: HISTORY_PAGE_SIZE };
 const OLDER_PAGES_KEY = [MEMORY_ONLY, 'older-activities'];

@@ -5,6 +5,10 @@ import { createStore } from 'zustand/vanilla';
 import { isFix } from '../functions/game/trackCodec.js';
 import { createEventEmitter } from './eventEmitter.js';
 
+/** True when `permissions` allow at least an approximate position. */
+export const canReadPosition = ({ foreground, servicesEnabled }) =>
+  foreground === 'granted' && servicesEnabled;
+
 /** Returns the reason that `permissions` prevent recording, or null. */
 export function getRecordingBlocker({ foreground, isPrecise, servicesEnabled }) {
   if (foreground !== 'granted') return 'no-permission';
@@ -31,7 +35,7 @@ export function createLocationTracker({ location, appState }) {
     const permissions = await location.getPermissions();
     if (!shallow(permissions, store.getState().permissions)) store.setState({ permissions });
 
-    const isAllowed = permissions.foreground === 'granted' && permissions.servicesEnabled;
+    const isAllowed = canReadPosition(permissions);
     if (!isAllowed) store.setState({ position: null });
     if (isAllowed && appState.isActive() && !isTaskRunning) {
       stopWatcher ??= await location.watchPosition(handleFixes);
@@ -53,12 +57,14 @@ export function createLocationTracker({ location, appState }) {
     // to a few fixes an hour. Registering the task again from the foreground starts the service.
     const needsRegistration = !isTaskRunning || (!hasRegisteredTask && appState.isActive());
     if (needsRegistration && permissions.background === 'granted') {
-      // Android rejects this call while the app is in the background.
-      hasRegisteredTask = await location.startBackgroundTask().then(
-        () => true,
-        () => false,
-      );
-      isTaskRunning ||= hasRegisteredTask;
+      try {
+        await location.startBackgroundTask();
+        hasRegisteredTask = true;
+        isTaskRunning = true;
+      } catch {
+        // Android rejects the call while the app is in the background.
+        hasRegisteredTask = false;
+      }
       await syncWatcher();
     }
     if (isTaskRunning) return { source: 'background', didStartTask: !wasTaskRunning };

@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { distanceToPlace, idsOf } from '../functions/game/reach.js';
+import { distanceToPlace } from '../functions/game/reach.js';
 import { DISCOVERY_POINTS, DISCOVERY_RADIUS_M } from '../functions/game/rules.js';
+import { findAlbumEntry } from '../services/discoveries/album.js';
 import {
   useAccount,
   useAlbumEntries,
@@ -57,9 +58,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
   const units = useUnits();
   const position = usePosition();
   const albumEntries = useAlbumEntries();
-  const entry = idsOf(place)
-    .map((id) => albumEntries[id])
-    .find(Boolean);
+  const entry = findAlbumEntry(albumEntries, place);
 
   function openPlaceRoute(routeName) {
     onDismiss();

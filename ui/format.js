@@ -1,3 +1,5 @@
+import { MINUTE_MS } from '../functions/game/rules.js';
+
 // The interface is in English, so dates and numbers use one locale regardless of the device's.
 const LOCALE = 'en-GB';
 
@@ -21,7 +23,7 @@ export function formatStopwatch(durationMs) {
 
 /** '45 min' or '1 h 30 min'. */
 export function formatDuration(durationMs) {
-  const totalMinutes = Math.round(durationMs / 60_000);
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
@@ -41,6 +43,10 @@ export function formatIsoDate(timeMs) {
 
 export const formatDate = (timeMs, options = { day: 'numeric', month: 'short', year: 'numeric' }) =>
   new Date(timeMs).toLocaleDateString(LOCALE, options);
+
+/** Formats a 'YYYY-MM-DD' `date`. A date-time without an offset is parsed in the device's zone. */
+export const formatLocalDate = (date, options) =>
+  formatDate(Date.parse(`${date}T12:00:00`), options);
 
 export const formatDateTime = (timeMs) => `${formatDate(timeMs)}, ${formatTimeOfDay(timeMs)}`;
 

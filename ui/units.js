@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../functions/game/rules.js';
 import { formatNumber, formatStopwatch } from './format.js';
 
 const METRES_PER_MILE = 1609.344;
@@ -62,7 +63,7 @@ function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
       return mode === 'bike'
         ? {
             label: 'Speed',
-            value: isMeasurable ? (3_600_000 / msPerUnit).toFixed(1) : '–',
+            value: isMeasurable ? (HOUR_MS / msPerUnit).toFixed(1) : '–',
             unit: speedSymbol,
           }
         : {

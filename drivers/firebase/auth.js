@@ -50,7 +50,7 @@ const toUser = ({ uid, email, providerData }) => ({
 });
 
 export function createAuthDriver(auth) {
-  const reauthenticate = (credential) =>
+  const reauthenticateUser = (credential) =>
     reauthenticateWithCredential(auth.currentUser, credential).catch(throwAsRefusal);
 
   return {
@@ -62,8 +62,9 @@ export function createAuthDriver(auth) {
     signInWithProvider: (credential) =>
       signInWithCredential(auth, toFirebaseCredential(credential)).catch(throwAsProviderRefusal),
     reauthenticateWithPassword: (password) =>
-      reauthenticate(EmailAuthProvider.credential(auth.currentUser.email, password)),
-    reauthenticateWithProvider: (credential) => reauthenticate(toFirebaseCredential(credential)),
+      reauthenticateUser(EmailAuthProvider.credential(auth.currentUser.email, password)),
+    reauthenticateWithProvider: (credential) =>
+      reauthenticateUser(toFirebaseCredential(credential)),
     signOut: () => signOut(auth),
 
     async sendPasswordReset(email) {

@@ -7,7 +7,7 @@ export const createServerDriver = (functions) => ({
     try {
       return (await httpsCallable(functions, name)(data)).data;
     } catch (error) {
-      // The SDK uses the same codes for offline, proxy and server errors. Only `details.reason` is ours.
+      // The SDK uses the same codes for offline, proxy and server errors. Only a Refusal has a `reason`.
       if (error.details?.reason) throw new Refusal(error.details.reason, error.details);
       throw new Refusal('unreachable', { functionsCode: error.code });
     }

@@ -63,14 +63,13 @@ function getDashProps(width) {
   return { lineDashPattern: [dashLength, dashLength], lineCap: 'butt' };
 }
 
-const Polyline = memo(function Polyline({ positions, color, width, isDashed, zIndex }) {
+const Polyline = memo(function Polyline({ positions, color, width, isDashed }) {
   if (positions.length < 2) return null;
   return (
     <NativePolyline
       coordinates={positions.map(toCoordinate)}
       strokeColor={color}
       strokeWidth={width}
-      zIndex={zIndex}
       {...(isDashed && getDashProps(width))}
     />
   );

@@ -1,4 +1,5 @@
 import { basename, join } from 'node:path';
+import { printJson } from '../printJson.js';
 import { parseCityOptions } from './cityOptions.js';
 import { placesFromFile } from './placesFromFile.js';
 import { importSummary, worksheetSummary } from './summary.js';
@@ -13,8 +14,6 @@ function progressPrinter(file) {
     shown = percent;
   };
 }
-
-const printJson = (value) => console.log(JSON.stringify(value));
 
 /** The server's modules are loaded only with the database, so that a dry run needs neither. */
 export function addCityCommands(program, { openDatabase, now }) {

@@ -1,14 +1,14 @@
+import { printJson } from '../printJson.js';
+
 // Each action imports its modules on demand, so that --help and a dry run start at once.
 
 const PARTNER_HELP = "the partner's name";
-
-const printJson = (value) => console.log(JSON.stringify(value));
 
 function printPin(pin) {
   console.log(`PIN: ${pin}\nGive it to the partner now. It cannot be shown again.`);
 }
 
-async function openPartner(openDatabase, name) {
+async function loadPartner(openDatabase, name) {
   const { getPartner } = await import('./partners.js');
   const db = await openDatabase();
   return { db, partner: await getPartner(db, name) };
@@ -37,7 +37,7 @@ function addPartnerCommands(program, { openDatabase, now }) {
     .argument('<partner>', PARTNER_HELP)
     .action(async (name) => {
       const { changePin } = await import('./partners.js');
-      const { db, partner } = await openPartner(openDatabase, name);
+      const { db, partner } = await loadPartner(openDatabase, name);
       const pin = await changePin(db, partner);
       console.log(`Changed the PIN of ${partner.name} and ended its shifts.`);
       printPin(pin);
@@ -50,7 +50,7 @@ function addPartnerCommands(program, { openDatabase, now }) {
     .option('--out <file>', 'a new file to write (default: standard output)')
     .action(async (name, { out: outputPath }) => {
       const { createRedemptionsCsv, writeNewFile } = await import('./redemptions.js');
-      const { db, partner } = await openPartner(openDatabase, name);
+      const { db, partner } = await loadPartner(openDatabase, name);
       const csv = await createRedemptionsCsv(db, partner, now());
       if (outputPath) {
         await writeNewFile(outputPath, csv);
@@ -96,7 +96,7 @@ function addOfferCommands(program, { openDatabase }) {
     .action(async (name, { json }) => {
       const { formatOfferList, listOffersByPartner } = await import('./offers.js');
       const { db, partner } = name
-        ? await openPartner(openDatabase, name)
+        ? await loadPartner(openDatabase, name)
         : { db: await openDatabase() };
       const partners = await listOffersByPartner(db, partner);
       if (json) printJson(partners);
@@ -111,7 +111,7 @@ function addOfferCommands(program, { openDatabase }) {
       .argument('<title>', "the offer's title")
       .action(async (name, typedTitle) => {
         const { setOfferActive } = await import('./offers.js');
-        const { db, partner } = await openPartner(openDatabase, name);
+        const { db, partner } = await loadPartner(openDatabase, name);
         const title = await setOfferActive(db, partner, typedTitle, active);
         console.log(`${active ? 'Resumed' : 'Paused'} "${title}" of ${partner.name}.`);
       });

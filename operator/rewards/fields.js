@@ -29,4 +29,4 @@ export const createTextSchema = (maxLength) =>
       `must have 1 to ${maxLength} characters`,
     );
 
-export const partnerName = createTextSchema(60);
+export const partnerNameSchema = createTextSchema(60);

@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { getOfferId } from '../../functions/rewards/paths.js';
 import { validateCsv } from '../csv.js';
 import { InputError } from '../InputError.js';
-import { createIntegerSchema, createTextSchema, partnerName } from './fields.js';
+import { createIntegerSchema, createTextSchema, partnerNameSchema } from './fields.js';
 
 // The import is one transaction, so the number of rows is limited.
 const MAX_OFFER_COUNT = 1000;
 
-const offerRow = z.object({
-  partner: partnerName,
+const offerRowSchema = z.object({
+  partner: partnerNameSchema,
   title: createTextSchema(100),
   cost: createIntegerSchema(1, 100_000),
   stock: createIntegerSchema(0, 100_000),
@@ -51,7 +51,11 @@ function findDuplicateRows(path, rows) {
 
 /** Returns `{ path, rows, rowErrors, unknownColumns }`. See `validateCsv`. */
 export async function readOfferFile(path) {
-  const { rows, rowErrors, unknownColumns } = await validateCsv(path, offerRow, COLUMN_ALIASES);
+  const { rows, rowErrors, unknownColumns } = await validateCsv(
+    path,
+    offerRowSchema,
+    COLUMN_ALIASES,
+  );
   const rowCount = rows.length + rowErrors.length;
   if (rowCount === 0) throw new InputError(`${path} has no offers below its header row.`);
   if (rowCount > MAX_OFFER_COUNT) {

@@ -6,7 +6,7 @@ import { getPartnerId, getPartnerRef } from '../../functions/rewards/paths.js';
 import { createCredentials, generatePin } from '../../functions/rewards/pins.js';
 import { InputError } from '../InputError.js';
 import { oneLine } from '../textFile.js';
-import { createTextSchema, partnerName } from './fields.js';
+import { createTextSchema, partnerNameSchema } from './fields.js';
 
 function createDegreesSchema(maxDegrees) {
   const message = `must be decimal degrees from -${maxDegrees} to ${maxDegrees}, such as 48.1372`;
@@ -18,8 +18,8 @@ function createDegreesSchema(maxDegrees) {
     .refine((degrees) => Math.abs(degrees) <= maxDegrees, message);
 }
 
-const partnerOptions = z.object({
-  name: partnerName,
+const partnerOptionsSchema = z.object({
+  name: partnerNameSchema,
   lat: createDegreesSchema(90),
   lon: createDegreesSchema(180),
   address: createTextSchema(120).optional(),
@@ -30,7 +30,7 @@ export const describeUnknownPartner = (name) =>
 
 /** Validates the arguments of add-partner, and returns them with the `city` that contains them. */
 export async function parsePartnerOptions(db, options) {
-  const { data, error } = partnerOptions.safeParse(options);
+  const { data, error } = partnerOptionsSchema.safeParse(options);
   if (error) {
     const [{ path, message }] = error.issues;
     throw new InputError(`${path[0]} "${oneLine(options[path[0]])}": ${message}.`);

@@ -5,6 +5,12 @@ import { packEntry, readAlbum } from '../../functions/game/album.js';
 import { idsOf } from '../../functions/game/reach.js';
 import { isPendingUpload } from '../uploadQueue.js';
 
+/** Returns the entry of `place` or of a place merged into it, or undefined if it is undiscovered. */
+export const findAlbumEntry = (entries, place) =>
+  idsOf(place)
+    .map((id) => entries[id])
+    .find(Boolean);
+
 /**
  * `entries` maps each discovered place id to its album entry. Entries still in the upload queue have
  * `isPending`. `isLoaded` is false until the server's pages have been received once.
@@ -49,7 +55,7 @@ export function createAlbum({ queryCache, getProfilePath, uploadQueue, addCleanu
     pageSource.setData([...(pageSource.getData() ?? []), { entries }]);
   }
 
-  const isDiscovered = (place) => idsOf(place).some((id) => id in store.getState().entries);
+  const isDiscovered = (place) => Boolean(findAlbumEntry(store.getState().entries, place));
 
   applyPages(pageSource.getData());
   applyQueue(uploadQueue.store.getState());

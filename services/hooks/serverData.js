@@ -58,22 +58,34 @@ export function useFunctionQuery(name, input = {}, options = {}) {
 export function useFunctionMutation(name, options = {}) {
   const { ids, server } = useDrivers();
   const { callFunction } = useAccount() ?? server;
-  const openRequestIds = useRef(new Map());
+  const pendingRequestIds = useRef(new Map());
 
   async function mutationFn(input) {
     const inputKey = JSON.stringify(input);
-    const requestId = openRequestIds.current.get(inputKey) ?? ids.createUuid();
-    openRequestIds.current.set(inputKey, requestId);
+    const requestId = pendingRequestIds.current.get(inputKey) ?? ids.createUuid();
+    pendingRequestIds.current.set(inputKey, requestId);
     try {
       const response = await callFunction(name, { requestId, ...input });
-      openRequestIds.current.delete(inputKey);
+      pendingRequestIds.current.delete(inputKey);
       return response;
     } catch (error) {
-      if (!error.passing) openRequestIds.current.delete(inputKey);
+      if (!error.passing) pendingRequestIds.current.delete(inputKey);
       throw error;
     }
   }
   return useMutation({ mutationFn, ...options });
+}
+
+/** A mutation for a profile field that its owner may write: 'dailyGoalKm' or 'shareLevel'. */
+export function useProfileFieldMutation(fieldName) {
+  const { uid, drivers, profile } = useAccount();
+  return useMutation({
+    // Mutations in one scope run in order, so the last value is the one that is stored.
+    scope: { id: fieldName },
+    mutationFn: (value) =>
+      drivers.database.updateDocument(`profiles/${uid}`, { [fieldName]: value }),
+    onSuccess: (_, value) => profile.setData({ ...profile.getData(), [fieldName]: value }),
+  });
 }
 
 export function useStory(albumEntry) {

@@ -26,7 +26,9 @@ export function useClock(selector) {
   return value;
 }
 
-export const useTimeMs = () => useClock(Number);
+const selectTimeMs = (timeMs) => timeMs;
+
+export const useTimeMs = () => useClock(selectTimeMs);
 
 /** The device's local date as 'YYYY-MM-DD'. */
 export const useToday = () => useClock(formatIsoDate);

@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 
+import { looksLikeRide } from '../../functions/game/movement.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { GOAL_KM, MAX_ACTIVITY_MS, MAX_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
 import { createEventEmitter } from '../eventEmitter.js';
@@ -81,6 +82,12 @@ export async function createRecorder(account) {
     await Promise.all([finishedEvents.emit(id), locationTracker.stopTracking()]);
   }
 
+  /** Such an activity earns almost nothing unless it is finished with the mode 'bike'. */
+  async function isWalkAtCyclingSpeed() {
+    const { id, mode } = getState();
+    return mode === 'walk' && looksLikeRide(await trackStore.readTrack(id));
+  }
+
   async function discardActivity() {
     await trackStore.deleteActivity(getState().id);
     recording.dispatch({ type: 'ended' });
@@ -131,6 +138,7 @@ export async function createRecorder(account) {
     finishActivity: wrapCommand(finishActivity),
     discardActivity: wrapCommand(discardActivity),
     addFixes: wrapCommand(addFixes),
+    isWalkAtCyclingSpeed,
     readTrack: trackStore.readTrack,
     getFixesAround: recording.getFixesAround,
     /** A listener of these two events must not await a recorder command: that would deadlock. */

@@ -33,7 +33,7 @@ export function createMetricsCalculator(
   { initialTotals = EMPTY_TOTALS, initialFixes = [] } = {},
 ) {
   const liveJudge = createLiveJudge(mode);
-  const context = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
+  const contextTotals = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
   let route = withoutStrays(initialFixes.filter(isTrusted), TOP_KMH[mode]).reduce(
     appendToRoute,
     [],
@@ -41,9 +41,9 @@ export function createMetricsCalculator(
   let { multiplierBonusM } = initialTotals;
 
   return function calculateMetrics(fixes) {
-    const { warning, latest: judgedFixes, ...judged } = liveJudge.add(fixes);
-    const validM = Math.max(0, initialTotals.validM + judged.validM - context.validM);
-    const totalM = Math.max(0, initialTotals.totalM + judged.totalM - context.totalM);
+    const { warning, latest: judgedFixes, ...liveTotals } = liveJudge.add(fixes);
+    const validM = Math.max(0, initialTotals.validM + liveTotals.validM - contextTotals.validM);
+    const totalM = Math.max(0, initialTotals.totalM + liveTotals.totalM - contextTotals.totalM);
     for (const fix of judgedFixes) {
       multiplierBonusM += fix.countedM * (getMultiplierFactor(fix) - 1);
       route = appendToRoute(route, fix);

@@ -18,12 +18,9 @@ export function createRecording({ drivers, multipliers }, trackStore) {
   let recentFixes;
   let lastCheckpointAt;
 
-  async function trackWrite(writePromise) {
-    const didFail = await writePromise.then(
-      () => false,
-      () => true,
-    );
-    dispatch({ type: 'write-settled', didFail });
+  async function reportWriteResult(writePromise) {
+    const [{ status }] = await Promise.allSettled([writePromise]);
+    dispatch({ type: 'write-settled', didFail: status === 'rejected' });
   }
 
   function applyFixes(fixes, isAppActive) {
@@ -72,20 +69,20 @@ export function createRecording({ drivers, multipliers }, trackStore) {
 
   /** Persists `fixes` and returns the fixes that the movement rules have now classified. */
   async function appendFixes(fixes) {
-    await trackWrite(trackStore.appendFixes(fixes));
+    await reportWriteResult(trackStore.appendFixes(fixes));
     const { judgedFixes, totals } = applyFixes(fixes, drivers.appState.isActive());
 
     const { lastFixAt, isStorageFull } = store.getState();
     if (!isStorageFull && lastFixAt - lastCheckpointAt >= CHECKPOINT_INTERVAL_MS) {
       lastCheckpointAt = lastFixAt;
-      await trackWrite(trackStore.saveCheckpoint({ lastFixAt, totals }));
+      await reportWriteResult(trackStore.saveCheckpoint({ lastFixAt, totals }));
     }
     return judgedFixes;
   }
 
   function updateIntervals(event) {
     dispatch(event);
-    return trackWrite(trackStore.saveIntervals(store.getState().intervals));
+    return reportWriteResult(trackStore.saveIntervals(store.getState().intervals));
   }
 
   const getFixesAround = (timeMs) =>

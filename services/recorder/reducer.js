@@ -5,8 +5,9 @@ const MAX_RELAUNCH_GAP_MS = 60_000;
 // `intervals` lists the unpaused periods as { from, to }. A fix's `segment` is its interval's index.
 
 function closeLastInterval(intervals, closeTime) {
-  const { from, to = Math.max(closeTime, from) } = intervals.at(-1);
-  return [...intervals.slice(0, -1), { from, to }];
+  const { from, to } = intervals.at(-1);
+  if (to !== undefined) return intervals;
+  return [...intervals.slice(0, -1), { from, to: Math.max(closeTime, from) }];
 }
 
 const startInterval = (state, startTime) => ({
@@ -81,6 +82,8 @@ export function hasRelaunchGap({ status, isInterrupted, intervals, lastFixAt }, 
 
 /** Computed from timestamps, because Android suspends JavaScript timers in the background. */
 export function getElapsedMs({ intervals, isInterrupted, lastFixAt }, nowMs) {
-  const closedIntervals = closeLastInterval(intervals, isInterrupted ? lastFixAt : nowMs);
+  // A screen samples `nowMs` once a second, so it can be earlier than `lastFixAt`.
+  const endMs = isInterrupted ? lastFixAt : Math.max(nowMs, lastFixAt);
+  const closedIntervals = closeLastInterval(intervals, endMs);
   return closedIntervals.reduce((sum, { from, to }) => sum + to - from, 0);
 }

@@ -135,8 +135,15 @@ export function createTrackStore(storage) {
   const endRecording = () => removeKeys([CURRENT_RECORDING_KEY]);
 
   /** Either operation marks the activity as finished. The removal also succeeds on a full disk. */
-  const finishRecording = (finalMetadata) =>
-    saveMetadata(finalMetadata).then(() => endRecording().catch(console.warn), endRecording);
+  async function finishRecording(finalMetadata) {
+    try {
+      await saveMetadata(finalMetadata);
+    } catch {
+      await endRecording();
+      return;
+    }
+    await endRecording().catch(console.warn);
+  }
 
   return {
     beginRecording,

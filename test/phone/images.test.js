@@ -31,13 +31,17 @@ function mockManipulator() {
   return { pickedFile, encodedFile, nativeImage, context };
 }
 
-test('the gallery offers only images and resolves to the picked URI', async () => {
+test('the gallery resolves to the picked URI', async () => {
   nativePicker.launchImageLibraryAsync.mockResolvedValueOnce({
     canceled: false,
     assets: [{ uri: 'file:///picked.jpg' }],
   });
-
   expect(await images.pickImage('gallery')).toBe('file:///picked.jpg');
+});
+
+test('the gallery offers only images', async () => {
+  nativePicker.launchImageLibraryAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  await images.pickImage('gallery');
   expect(nativePicker.launchImageLibraryAsync.mock.lastCall[0].mediaTypes).toEqual(['images']);
 });
 

@@ -6,6 +6,7 @@ import { MAX_RELATIONS } from '../../functions/game/relations.js';
 import { DAY_MS } from '../../functions/game/rules.js';
 import { profileRef } from '../../functions/platform/paths.js';
 import { writeAll } from '../../functions/platform/writeAll.js';
+import { findPathsContaining } from '../support/accounts.js';
 import {
   blockUser,
   createFriendship,
@@ -167,24 +168,6 @@ describe('user data', () => {
     await deleteFriendData({ db: server.db, uid: owner.uid });
   }
 
-  async function findPathsContaining(text) {
-    const collectionIds = [
-      'friendCodes',
-      'friendships',
-      'limits',
-      'profiles',
-      'receipts',
-      'relations',
-    ];
-    const snapshots = await Promise.all(
-      collectionIds.map((id) => server.db.collectionGroup(id).get()),
-    );
-    return snapshots
-      .flatMap(({ docs }) => docs)
-      .filter((snapshot) => JSON.stringify([snapshot.ref.path, snapshot.data()]).includes(text))
-      .map(({ ref }) => ref.path);
-  }
-
   test('deletion removes the uid from every kind of relation', async () => {
     await createFriendship(viewer, owner);
     await sendRequest(owner, await server.addExplorer());
@@ -196,7 +179,7 @@ describe('user data', () => {
     await declineRequest(decliner, owner);
 
     await deleteOwner();
-    assert.deepEqual(await findPathsContaining(owner.uid), []);
+    assert.deepEqual(await findPathsContaining(server.db, [owner.uid]), []);
   });
 
   test('repeated deletion keeps the other user’s remaining friends', async () => {

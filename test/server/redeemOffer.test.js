@@ -110,7 +110,9 @@ describe('redeemOffer', () => {
     const explorers = await Promise.all(
       Array.from({ length: 50 }, () => createExplorerWithPoints(server, 400)),
     );
-    const outcomes = await countOutcomes(explorers.map((each) => redeemOffer(each, offerId)));
+    const outcomes = await countOutcomes(
+      explorers.map((customer) => redeemOffer(customer, offerId)),
+    );
 
     assert.deepEqual(outcomes, { success: 5, 'offer-sold-out': 45 });
     assert.equal((await readOffer(server, offerId)).stock, 0);

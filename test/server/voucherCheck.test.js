@@ -184,7 +184,7 @@ describe('an open shift', () => {
   test('two tills confirming concurrently get one success, even with one requestId', async () => {
     const request = { requestId: randomUUID() };
     const tills = [till, await openTill(server, partner.pin, voucher.code)];
-    const calls = tills.map((each) => each.confirmVoucher(voucher.code, request));
+    const calls = tills.map((currentTill) => currentTill.confirmVoucher(voucher.code, request));
     assert.deepEqual(await countOutcomes(calls), { success: 1, 'voucher-used': 1 });
   });
 

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useEffect, useMemo } from 'react';
 
-import { idsOf } from '../../functions/game/reach.js';
+import { findAlbumEntry } from '../../services/discoveries/album.js';
 import {
   useAlbumEntries,
   useDrivers,
@@ -53,12 +53,11 @@ export const PlacesLayer = memo(function PlacesLayer({ category, onPlacePress, o
   if (!viewport) return null;
   return clusterIndex.listMarkerItems(viewport).map(({ key, place, ...cluster }) => {
     if (!place) return <ClusterMarker key={key} {...cluster} onPress={handleClusterPress} />;
-    const isDiscovered = idsOf(place).some((id) => id in albumEntries);
     return (
       <PlaceMarker
         key={key}
         place={place}
-        state={isDiscovered ? 'found' : 'undiscovered'}
+        state={findAlbumEntry(albumEntries, place) ? 'found' : 'undiscovered'}
         onPress={onPlacePress}
       />
     );

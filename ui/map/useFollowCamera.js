@@ -25,10 +25,10 @@ export function useFollowCamera(radiusM) {
 
     function moveCamera({ position }) {
       if (!position || !drivers.appState.isActive()) return;
-      if (!centerRef.current) mapRef.current?.fitBounds(boundsOf([position], radiusM));
-      else if (distanceM(centerRef.current, position) >= MIN_CAMERA_STEP_M)
-        mapRef.current?.centerOn(position);
-      else return;
+      const center = centerRef.current;
+      if (center && distanceM(center, position) < MIN_CAMERA_STEP_M) return;
+      if (center) mapRef.current?.centerOn(position);
+      else mapRef.current?.fitBounds(boundsOf([position], radiusM));
       centerRef.current = position;
     }
     moveCamera(locationTracker.store.getState());

@@ -1,4 +1,3 @@
-import { looksLikeRide } from '../../functions/game/movement.js';
 import { getRecordingBlocker } from '../../services/locationTracker.js';
 import { showStartNotification } from './startNotification.js';
 
@@ -23,9 +22,8 @@ async function resumeActivity({ recorder, locationTracker }) {
 }
 
 async function finishActivity({ recorder }) {
-  const { id, mode } = recorder.store.getState();
-  // Scored as a walk, such a track earns almost nothing. The phone offers to score it as a ride.
-  if (mode === 'walk' && looksLikeRide(await recorder.readTrack(id))) return 'looks-like-ride';
+  // Only the phone can offer to score the walk as a ride.
+  if (await recorder.isWalkAtCyclingSpeed()) return 'looks-like-ride';
   await recorder.finishActivity();
   return null;
 }

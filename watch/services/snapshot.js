@@ -45,9 +45,9 @@ const formatDiscovery = ({ placeId, name, category, points }) => ({
 
 function formatActivity(account, timeMs) {
   const recording = account.recorder.store.getState();
-  const { id, mode, totalM, lastFixAt } = recording;
+  const { id, mode, totalM } = recording;
   const units = UNIT_SYSTEMS[account.settings.getState().units];
-  const elapsedMs = Math.round(getElapsedMs(recording, Math.max(timeMs, lastFixAt)));
+  const elapsedMs = Math.round(getElapsedMs(recording, timeMs));
   const points = getProvisionalPoints(account);
   const { nearestTargets } = account.guide.store.getState();
   const latestDiscovery = account.discoveries.listForActivity(id).at(-1);

@@ -43,7 +43,7 @@ describe('a start while the phone refuses a background start', () => {
     return { device, reply, notification: device.notifications.shown.at(-1) };
   }
 
-  test('field case: the watch says to open the phone app', async () => {
+  test('the watch says to open the phone app', async () => {
     const { reply } = await startInBackground();
 
     assert.deepEqual(reply.refusal, {

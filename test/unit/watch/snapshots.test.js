@@ -39,7 +39,7 @@ test('the first snapshot with a discovery includes its name and its points', asy
 });
 
 for (const type of ['start-walk', 'start-ride']) {
-  test(`field case: with miles chosen, no message after ${type} is metric`, async () => {
+  test(`with miles chosen, no message after ${type} is metric`, async () => {
     const { device, watch } = await launchWatchDevice();
     device.account.settings.setState({ units: 'mi' });
     const startReply = await watch.sendCommand(type);
@@ -66,7 +66,7 @@ test('a recording that was interrupted by a restart is reported as paused', asyn
   assert.equal(watch.getSnapshot().state, 'paused');
 });
 
-test('field case: after a pause, the first snapshot on reconnect equals the phone’s state', async () => {
+test('after a pause, the first snapshot on reconnect equals the phone’s state', async () => {
   const { device, watch } = await launchAndWalk(0);
   watch.setInRange(false);
   await device.deliverFixes(createWalk(device, 100));

@@ -1,0 +1,1 @@
+export const printJson = (value) => console.log(JSON.stringify(value));
