@@ -1,20 +1,8 @@
+import { inOrder, splitIntoSegments } from '../functions/game/movement/judge.js';
 import { formatIsoDate, formatTimeOfDay } from '../ui/format.js';
 import { modes } from '../ui/theme.js';
 
 const TRACK_TYPES = { walk: 'walking', bike: 'cycling' };
-
-/** Sorts `fixes` by time, drops repeated timestamps, and splits where `segment` changes. */
-function splitIntoSegments(fixes) {
-  const segments = [];
-  let previousFix = null;
-  for (const fix of [...fixes].sort((a, b) => a.t - b.t)) {
-    if (fix.t === previousFix?.t) continue;
-    if (!previousFix || fix.segment !== previousFix.segment) segments.push([]);
-    segments.at(-1).push(fix);
-    previousFix = fix;
-  }
-  return segments;
-}
 
 function formatTrackPoint({ t, lat, lon }) {
   // The GPX longitude range includes -180 and excludes 180.
@@ -36,7 +24,7 @@ export function buildGpxFile({ mode, startedAt }, fixes) {
     '  <trk>',
     `    <name>${modes[mode].label}, ${date} ${time}</name>`,
     `    <type>${TRACK_TYPES[mode]}</type>`,
-    ...splitIntoSegments(fixes).map(formatSegment),
+    ...splitIntoSegments(inOrder(fixes)).map(formatSegment),
     '  </trk>',
     '</gpx>',
   ];

@@ -1,7 +1,7 @@
 import { colors } from '../ui/theme.js';
 
 /** How the summary presents each verdict of functions/game/movement.js. */
-export const VERDICT_STYLES = {
+const VERDICT_STYLES = {
   counted: { title: 'Counted', color: colors.link },
   vehicle: {
     title: 'Vehicle speed detected',

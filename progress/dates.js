@@ -1,5 +1,5 @@
 import { addDays, mondayOf, monthOf } from '../functions/game/calendar.js';
-import { formatDate } from '../ui/format.js';
+import { formatLocalDate } from '../ui/format.js';
 
 // A date is 'YYYY-MM-DD' and a month is 'YYYY-MM', both on the user's local calendar.
 
@@ -10,9 +10,6 @@ export const listWeekDates = (monday) => WEEKDAY_INITIALS.map((_, index) => addD
 export const getPreviousMonth = (month) => monthOf(addDays(`${month}-01`, -1));
 
 export const getNextMonth = (month) => monthOf(addDays(`${month}-01`, 31));
-
-// A date-time without an offset is parsed in the device's time zone.
-const formatLocalDate = (date, options) => formatDate(Date.parse(`${date}T12:00:00`), options);
 
 export const formatLongDate = (date) =>
   formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'long' });

@@ -6,7 +6,7 @@ const DEFAULT_SETTINGS = {
   multiplierAlerts: true,
   voice: false,
   showAllRoutes: false,
-  hasSeenPocketPrompt: false,
+  hasSeenBackgroundPrompt: false,
   hasSeenAlertsPrompt: false,
   isExactAlarmPromptDue: false,
 };

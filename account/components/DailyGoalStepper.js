@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { GOAL_BONUS } from '../../functions/game/rules.js';
-import { useAccount, useIsOnline, useProfile, useUnits } from '../../services/hooks/context.js';
+import { useIsOnline, useProfile, useUnits } from '../../services/hooks/context.js';
+import { useProfileFieldMutation } from '../../services/hooks/serverData.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Notice } from '../../ui/Notice.js';
 import { Row } from '../../ui/Row.js';
@@ -11,18 +11,11 @@ import { colors } from '../../ui/theme.js';
 import { findAdjacentGoals, formatGoal } from '../goalSteps.js';
 
 export function DailyGoalStepper() {
-  const { drivers, profile, uid } = useAccount();
   const savedGoalKm = useProfile().dailyGoalKm;
   const units = useUnits();
   const isOnline = useIsOnline();
 
-  const goalUpdate = useMutation({
-    // Mutations in one scope run in order, so the last of several quick taps is the one saved.
-    scope: { id: 'daily-goal' },
-    mutationFn: (dailyGoalKm) =>
-      drivers.database.updateDocument(`profiles/${uid}`, { dailyGoalKm }),
-    onSuccess: (_, dailyGoalKm) => profile.setData({ ...profile.getData(), dailyGoalKm }),
-  });
+  const goalUpdate = useProfileFieldMutation('dailyGoalKm');
   const goalKm = goalUpdate.isPending ? goalUpdate.variables : savedGoalKm;
   const { lowerGoalKm, higherGoalKm } = findAdjacentGoals(goalKm, units);
 

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { looksLikeRide } from '../../functions/game/movement.js';
 import { useAccount, useRecorder } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
@@ -28,8 +27,7 @@ export function LiveControls({ activityId, mode }) {
 
   /** Without a `confirmedMode`, a walk at cycling speed opens the dialog that asks for one. */
   async function finishActivity(confirmedMode) {
-    const needsConfirmation =
-      !confirmedMode && mode === 'walk' && looksLikeRide(await recorder.readTrack(activityId));
+    const needsConfirmation = !confirmedMode && (await recorder.isWalkAtCyclingSpeed());
     if (needsConfirmation) {
       setOpenDialog('score-as-ride');
       return;

@@ -49,8 +49,8 @@ export function LiveStats() {
   useAlbumEntries();
   if (recording.status === 'idle') return null;
 
-  const { mode, status, isInterrupted, totalM, lastFixAt } = recording;
-  const elapsedMs = getElapsedMs(recording, Math.max(nowMs, lastFixAt));
+  const { mode, status, isInterrupted, totalM } = recording;
+  const elapsedMs = getElapsedMs(recording, nowMs);
   return (
     <>
       <Row isSpread isWrapping gap={0}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { addDays } from '../../functions/game/calendar.js';
-import { formatDate } from '../../ui/format.js';
+import { formatLocalDate } from '../../ui/format.js';
 import { Row } from '../../ui/Row.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { Text } from '../../ui/Text.js';
@@ -12,9 +12,7 @@ const WEEK_OPTIONS = [
   { value: 'lastWeek', title: 'Last week' },
 ];
 
-// `Date.parse` reads 'YYYY-MM-DD' as midnight UTC.
-const formatDay = (date) =>
-  formatDate(Date.parse(date), { day: 'numeric', month: 'short', timeZone: 'UTC' });
+const formatDay = (date) => formatLocalDate(date, { day: 'numeric', month: 'short' });
 
 export function LeaderboardHeader({ week, monday, standingText, onWeekChange }) {
   return (

@@ -22,11 +22,7 @@ function FriendDetails({ relation, onOpenDialog }) {
   const profileQuery = useFriendProfile(relation.profileId);
   const isOnline = useIsOnline();
 
-  function openDialog(changeType) {
-    // `relation.displayName` dates from the start of the friendship.
-    const { displayName } = profileQuery.data ?? relation;
-    onOpenDialog({ changeType, relation: { ...relation, displayName } });
-  }
+  const openDialog = (changeType) => onOpenDialog({ changeType, relation });
 
   return (
     <>

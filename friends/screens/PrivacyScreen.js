@@ -1,9 +1,9 @@
+import { useProfileFieldMutation } from '../../services/hooks/serverData.js';
 import { RadioRow } from '../../ui/RadioRow.js';
-import { useMutation } from '@tanstack/react-query';
 import { StyleSheet, View } from 'react-native';
 
 import { buildSharedProfile } from '../../functions/game/sharedProfile.js';
-import { useAccount, useIsOnline, useProfile } from '../../services/hooks/context.js';
+import { useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -22,21 +22,16 @@ const SHARE_LEVEL_OPTIONS = [
   { value: 'full', title: 'Full statistics', subtitle: 'Adds your totals and streaks' },
 ];
 
-function useShareLevelMutation() {
-  const { uid, drivers, profile } = useAccount();
-  return useMutation({
-    // Mutations in one scope run in order, so the last selection is the one that is stored.
-    scope: { id: 'shareLevel' },
-    mutationFn: (shareLevel) => drivers.database.updateDocument(`profiles/${uid}`, { shareLevel }),
-    onSuccess: (_, shareLevel) => profile.setData({ ...profile.getData(), shareLevel }),
-  });
-}
-
 export function PrivacyScreen({ navigation }) {
   const profile = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
-  const { mutate, isPending, variables: pendingShareLevel, error } = useShareLevelMutation();
+  const {
+    mutate,
+    isPending,
+    variables: pendingShareLevel,
+    error,
+  } = useProfileFieldMutation('shareLevel');
   const shareLevel = isPending ? pendingShareLevel : profile.shareLevel;
 
   return (

@@ -8,7 +8,7 @@ export const albumPageOf = (placeId) => String(parseInt(placeId[0], 16) % PAGES)
 export const packEntry = ({ name, category, lat, lon, discoveredAt, points }) =>
   JSON.stringify([name, category, lat, lon, discoveredAt, points]);
 
-export function readEntry(placeId, text, photoId = null) {
+function readEntry(placeId, text, photoId = null) {
   const [name, category, lat, lon, discoveredAt, points] = JSON.parse(text);
   return { placeId, name, category, lat, lon, discoveredAt, points, photoId };
 }

@@ -40,7 +40,9 @@ export function CityCard({ city, position, onShowOnMap }) {
         <Notice
           tone="danger"
           text={
-            download.error.reason ? download.error.message : 'The city was just updated. Try again.'
+            download.error.reason
+              ? download.error.message
+              : 'The city couldn’t be saved. Try again.'
           }
         />
       )}

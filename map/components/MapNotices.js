@@ -12,6 +12,7 @@ import {
   useSetting,
   useUploadQueue,
 } from '../../services/hooks/context.js';
+import { canReadPosition } from '../../services/locationTracker.js';
 import { isPendingUpload } from '../../services/uploadQueue.js';
 import { formatCount } from '../../ui/format.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
@@ -20,8 +21,7 @@ import { Notice } from '../../ui/Notice.js';
 function LocationNotice() {
   const { locationTracker } = useServices();
   const permissions = useLocationPermissions();
-  if (!permissions || (permissions.foreground === 'granted' && permissions.servicesEnabled))
-    return null;
+  if (!permissions || canReadPosition(permissions)) return null;
 
   return (
     <Notice

@@ -26,7 +26,7 @@ const PROMPTS = {
     text: 'An approximate location can’t tell how far you went or when you reach a place. Turn on precise location for Cobblehop.',
     actionTitle: 'Open settings',
   },
-  'pocket-mode': {
+  'background-permissions': {
     icon: 'screen-lock-portrait',
     title: 'Explore with your phone in your pocket',
     text: 'Allow notifications, and location “Always” or “All the time”. Cobblehop then keeps recording with the screen off and tells you when you find a place. It uses your location in the background only during a walk or ride.',

@@ -11,25 +11,25 @@ export function useActivityStarter() {
   const { recorder, locationTracker, notificationPermission, settings } = useAccount();
   const [prompt, setPrompt] = useState(null);
 
-  function shouldOfferPocketMode(permissions) {
+  function shouldOfferBackgroundPermissions(permissions) {
     const canPrompt =
       permissions.background === 'denied' ||
       notificationPermission.store.getState().status === 'denied';
-    return canPrompt && !settings.getState().hasSeenPocketPrompt;
+    return canPrompt && !settings.getState().hasSeenBackgroundPrompt;
   }
 
   async function startActivity(mode, onStarted) {
     const permissions = await locationTracker.refreshPermissions();
     let reason = getRecordingBlocker(permissions);
     if (!reason)
-      reason = shouldOfferPocketMode(permissions)
-        ? 'pocket-mode'
+      reason = shouldOfferBackgroundPermissions(permissions)
+        ? 'background-permissions'
         : await recorder.startActivity(mode);
     setPrompt(reason && { reason, mode, onStarted });
     if (!reason) onStarted?.();
   }
 
-  async function requestPocketPermissions() {
+  async function requestBackgroundPermissions() {
     if (notificationPermission.store.getState().status === 'denied')
       await notificationPermission.requestPermission();
     if (locationTracker.store.getState().permissions.background === 'denied')
@@ -39,9 +39,9 @@ export function useActivityStarter() {
   async function answerPrompt(isAccepted) {
     const { reason, mode, onStarted } = prompt;
     setPrompt(null);
-    if (reason === 'pocket-mode') {
-      settings.setState({ hasSeenPocketPrompt: true });
-      if (isAccepted) await requestPocketPermissions();
+    if (reason === 'background-permissions') {
+      settings.setState({ hasSeenBackgroundPrompt: true });
+      if (isAccepted) await requestBackgroundPermissions();
       await startActivity(mode, onStarted);
     } else if (isAccepted) {
       const permissions = await locationTracker.requestPermission('foreground');

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 
 import { planOuting } from '../../functions/game/outing/plan.js';
 import { dropStop } from '../../functions/game/outing/reorder.js';
-import { idsOf } from '../../functions/game/reach.js';
+import { findAlbumEntry } from '../../services/discoveries/album.js';
 import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
 import { useRemainingGoalM } from './useRemainingGoalM.js';
 
@@ -34,7 +34,7 @@ export function useOutingPlanner(start) {
   const metres = length === GOAL_LENGTH ? remainingGoalM : undefined;
 
   const proposedPlan = useMemo(() => {
-    const isDiscovered = (place) => idsOf(place).some((id) => id in albumEntries);
+    const isDiscovered = (place) => Boolean(findAlbumEntry(albumEntries, place));
     const request = { start, mode, minutes, metres, categories, loop, seed };
     const estimate = planOuting({ ...request, places, isDiscovered, without: excludedIds });
     return { ...estimate, start, end: loop ? start : null, mode };

@@ -7,6 +7,7 @@ import {
   useRecorder,
   useUnits,
 } from '../../services/hooks/context.js';
+import { canReadPosition } from '../../services/locationTracker.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { EmptyState } from '../../ui/EmptyState.js';
@@ -27,7 +28,7 @@ function NoPositionState() {
   const { locationTracker } = useAccount();
   const permissions = useLocationPermissions();
 
-  if (permissions?.foreground === 'granted' && permissions.servicesEnabled) {
+  if (permissions && canReadPosition(permissions)) {
     return (
       <EmptyState
         icon="location-searching"

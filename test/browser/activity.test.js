@@ -90,6 +90,30 @@ test('discarding asks for confirmation and uploads nothing', async (t) => {
   assert.deepEqual(await user.list('activities'), []);
 });
 
+async function walkToMuseum(t) {
+  const app = await openApp(t, { user: await createUser() });
+  await app.waitForPlaces();
+  await app.startActivity('Walk');
+  await app.travelLegs(LEGS_TO_MUSEUM);
+  await app.pressButton('Keep exploring');
+  return app;
+}
+
+test('an activity with a discovery cannot be discarded', async (t) => {
+  const app = await walkToMuseum(t);
+  await app.pressButton('Pause');
+
+  await app.waitForRole('button', 'Resume');
+  assert.equal(await app.getByRole('button', 'Discard').count(), 0);
+});
+
+test('the summary celebrates a new badge', async (t) => {
+  const app = await walkToMuseum(t);
+  await app.pressButton('Finish');
+
+  await app.waitForText('New badge: First find');
+});
+
 test('the live screen warns of a weak signal', async (t) => {
   const { app } = await recordInEmptyArea(t, 'Walk', [{ metres: 100, kmh: 5 }]);
   await app.setDevice({ accuracyM: 60 });

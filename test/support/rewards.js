@@ -7,7 +7,7 @@ import { getOfferId, getOfferRef } from '../../functions/rewards/paths.js';
 import { openServer, placeAt, TOWN_SQUARE } from './server.js';
 
 export const UNKNOWN_CODE = 'ZZZZZ22222';
-export const DEFAULT_OFFER = { title: 'Coffee', cost: 300, stock: 5, terms: 'Eat in only.' };
+const DEFAULT_OFFER = { title: 'Coffee', cost: 300, stock: 5, terms: 'Eat in only.' };
 
 export const getWrongPin = (pin) => (pin === '000000' ? '000001' : '000000');
 

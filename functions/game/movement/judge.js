@@ -22,7 +22,7 @@ export function inOrder(points) {
     .filter((point, i, sorted) => i === 0 || byMoment(sorted[i - 1], point) !== 0);
 }
 
-function inSegments(points) {
+export function splitIntoSegments(points) {
   const segments = [];
   points.forEach((point, i) => {
     if (i === 0 || segmentOf(point) !== segmentOf(points[i - 1])) segments.push([]);
@@ -46,7 +46,7 @@ export const sumOf = (fixes, field) => fixes.reduce((sum, fix) => sum + fix[fiel
  */
 export function judgeTrack(points, mode) {
   const fixes = [];
-  for (const segment of inSegments(inOrder(points))) {
+  for (const segment of splitIntoSegments(inOrder(points))) {
     const judged = judgeSegment(segment, mode);
     absorbShortHalts(judged);
     doubtLastHalt(judged);
