@@ -153,7 +153,7 @@ class AppPage {
   }
 
   async restartApp() {
-    // Lets the throttled write of the query cache finish.
+    // Lets pending IndexedDB writes finish.
     await this.page.waitForTimeout(700);
     await this.page.reload();
     await this.page.waitForFunction(() => window.cobblehop);

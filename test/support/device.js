@@ -14,7 +14,7 @@ import {
 } from './device/outputs.js';
 import { createProcess } from './device/process.js';
 import { createFakeDatabase, createFakeServer } from './device/remote.js';
-import { createFakeCompass, createFakeLocation } from './device/sensors.js';
+import { createFakeLocation } from './device/sensors.js';
 import { createFakeAppState, createFakeAuth, createFakeNetwork } from './device/system.js';
 
 export { CITY_CENTER, createPlace, createWalk, publishTestCity } from './device/fixtures.js';
@@ -40,7 +40,6 @@ function createFakes(options, clock, backend) {
     storage: createFakeStorage(options),
     files: createFakeFiles(),
     location: createFakeLocation(options, appState),
-    compass: createFakeCompass(),
     notifications: createFakeNotifications(options, clock),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(options),

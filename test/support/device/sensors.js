@@ -48,15 +48,3 @@ export function createFakeLocation({ locationPermissions }, appState) {
   };
   return location;
 }
-
-export function createFakeCompass() {
-  const listeners = new Set();
-  return {
-    listeners,
-    emitHeading: (headingDeg) => callListeners(listeners, headingDeg),
-    createDriver: (appProcess) =>
-      appProcess.wrapMethods({
-        watchHeading: (listener) => appProcess.addListener(listeners, listener),
-      }),
-  };
-}

@@ -5,7 +5,6 @@ export function createFakeAppState() {
   const appState = {
     isActive: true,
     settingsOpenCount: 0,
-    openedUrls: [],
     setActive(isActive) {
       appState.isActive = isActive;
       callListeners(listeners, isActive);
@@ -15,7 +14,6 @@ export function createFakeAppState() {
       onActiveChange: (listener) => appProcess.addListener(listeners, listener),
       ...appProcess.wrapMethods({
         openSystemSettings: () => void (appState.settingsOpenCount += 1),
-        openUrl: (url) => void appState.openedUrls.push(url),
       }),
     }),
   };
