@@ -10,6 +10,14 @@ import { MovementSection } from './MovementSection.js';
 import { OutputSection } from './OutputSection.js';
 import { WatchFace } from './WatchFace.js';
 
+// An open dialog takes back the focus on every 'focus' event that reaches the document.
+function exemptFromFocusTrap(element) {
+  function handleFocus(event) {
+    if (event.composedPath().includes(element)) event.stopPropagation();
+  }
+  window.addEventListener('focus', handleFocus, { capture: true });
+}
+
 /** Frames the app as a phone and renders the controls beside it. `devApi` is `window.cobblehop`. */
 export function mountDevPanel(devApi) {
   const { documentElement, body } = document;
@@ -22,6 +30,7 @@ export function mountDevPanel(devApi) {
     ariaLabel: 'Dev panel',
   });
   body.append(container);
+  exemptFromFocusTrap(container);
   createRoot(container).render(
     <div className="sections">
       <MovementSection {...devApi} />

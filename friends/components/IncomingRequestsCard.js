@@ -47,7 +47,7 @@ function IncomingRequestRow({ request }) {
           />
         }
       />
-      <Notice tone="danger" text={error?.message} />
+      <Notice tone="danger" text={error?.message} style={styles.error} />
       <ButtonRow>
         <Button
           title="Decline"
@@ -108,4 +108,5 @@ export function IncomingRequestsCard() {
 const styles = StyleSheet.create({
   card: { paddingTop: space.tight },
   request: { gap: space.hair },
+  error: { marginBottom: space.tight },
 });

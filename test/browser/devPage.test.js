@@ -65,3 +65,16 @@ test('a second tab starts the app only after the first tab closes', async (t) =>
 
   await secondPage.getByRole('button', { name: 'Sign in' }).waitFor();
 });
+
+test('the dev panel accepts typed QR content while the scanner is open', async (t) => {
+  const app = await openDevPage(t);
+  await app.pressButton(/Check a voucher/);
+  await app.pressButton('Scan a voucher');
+  await app.waitForRole('dialog', 'Scan a voucher');
+
+  await app.getByRole('textbox', 'QR content').click();
+  await app.page.keyboard.type('https://example.com');
+  await app.pressButton('Show to camera');
+
+  await app.waitForText('That QR code isn’t a Cobblehop voucher.');
+});

@@ -39,6 +39,7 @@ async function scanText(app, text) {
   await app.pressButton('Add a friend');
   await app.pressButton('Scan a QR code');
   await app.waitForRole('heading', 'Scan a QR code');
+  await app.checkScreen('qr scanner');
   await app.scanQrCode(text);
 }
 
