@@ -1,6 +1,7 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { Refusal } from '../game/refusals/index.js';
+import { countOpenCall } from './rateLimit.js';
 
 /**
  * Runs a callable: `{ input, run, open }`, where `input` is a zod schema and `open` admits callers
@@ -19,6 +20,7 @@ export async function invoke(backend, name, { input, run, open = false }, reques
   }
 
   const call = { ...backend, name, uid, token: request.auth?.token, ip: request.rawRequest?.ip };
+  if (open && call.ip) countOpenCall(call.ip, backend.now());
   try {
     return await run({ ...call, now: backend.now(), input: parsed.data });
   } catch (error) {
