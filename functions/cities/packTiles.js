@@ -5,23 +5,31 @@ import { DISCOVERY_RADIUS_M } from '../game/rules.js';
 import { markerOf, markerRow, storyRow } from '../game/tiles.js';
 
 // About 2,500 markers or 300 stories: a quarter of Firestore's limit, and quick on a weak signal.
-const TILE_BYTES = 240_000;
+const MAX_TILE_BYTES = 240_000;
+// Most of a wide tile lies outside the viewport, and the map waits for its marker tiles.
+const WIDE_TILE_SPAN_M = 4000;
+const MAX_WIDE_TILE_BYTES = { markers: 64_000, stories: MAX_TILE_BYTES };
 
 export const digest = (text) => createHash('sha256').update(text).digest('hex').slice(0, 20);
 
-/** Halves across the longer side until each part fits, so tiles are small where places are dense. */
-function split(rows) {
-  if (rows.reduce((sum, { bytes }) => sum + bytes, 0) <= TILE_BYTES || rows.length === 1) {
-    return rows.length ? [rows] : [];
-  }
+/** Halves `rows` across their longer side until each part is within the size limit for its span. */
+function splitRows(rows, maxWideTileBytes) {
+  if (rows.length === 0) return [];
   const { south, west, north, east } = boundsOf(rows.map(({ marker }) => marker));
   const corner = { lat: south, lon: west };
-  const isWide =
-    distanceM(corner, { lat: south, lon: east }) > distanceM(corner, { lat: north, lon: west });
-  const axis = isWide ? 'lon' : 'lat';
-  const sorted = rows.toSorted((a, b) => a.marker[axis] - b.marker[axis]);
-  const half = sorted.length >> 1;
-  return [...split(sorted.slice(0, half)), ...split(sorted.slice(half))];
+  const widthM = distanceM(corner, { lat: south, lon: east });
+  const heightM = distanceM(corner, { lat: north, lon: west });
+  const maxBytes = Math.max(widthM, heightM) > WIDE_TILE_SPAN_M ? maxWideTileBytes : MAX_TILE_BYTES;
+  const byteCount = rows.reduce((sum, { bytes }) => sum + bytes, 0);
+  if (byteCount <= maxBytes || rows.length === 1) return [rows];
+
+  const axis = widthM > heightM ? 'lon' : 'lat';
+  const sortedRows = rows.toSorted((a, b) => a.marker[axis] - b.marker[axis]);
+  const middleIndex = Math.floor(sortedRows.length / 2);
+  return [
+    ...splitRows(sortedRows.slice(0, middleIndex), maxWideTileBytes),
+    ...splitRows(sortedRows.slice(middleIndex), maxWideTileBytes),
+  ];
 }
 
 function pack(kind, places, rowOf) {
@@ -29,7 +37,7 @@ function pack(kind, places, rowOf) {
     const text = JSON.stringify(rowOf(place));
     return { marker: markerOf(place), text, bytes: Buffer.byteLength(text) + 1 };
   });
-  return split(rows).map((part) => {
+  return splitRows(rows, MAX_WIDE_TILE_BYTES[kind]).map((part) => {
     const text = `[${part.map((row) => row.text)}]`;
     const extent = part.flatMap(({ marker }) => [marker, ...marker.outline.flat()]);
     return {

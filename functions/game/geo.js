@@ -46,6 +46,9 @@ export const centreOf = ({ south, west, north, east }) => ({
   lon: (west + east) / 2,
 });
 
+export const getDiagonalM = ({ south, west, north, east }) =>
+  distanceM({ lat: south, lon: west }, { lat: north, lon: east });
+
 export const holds = ({ south, west, north, east }, { lat, lon }) =>
   lat >= south && lat <= north && lon >= west && lon <= east;
 

@@ -1,10 +1,27 @@
-import { boundsOf, centreOf, distanceM, holds, overlaps } from '../../functions/game/geo.js';
+import {
+  boundsOf,
+  centreOf,
+  distanceM,
+  getDiagonalM,
+  holds,
+  overlaps,
+} from '../../functions/game/geo.js';
 import { CITY_MARGIN_M } from '../../functions/game/rules.js';
 import { readStoryTile } from '../../functions/game/tiles.js';
 
-// Manifests plus tiles. With the directory, a viewport costs at most 12 document reads.
-const MAX_DOCUMENT_COUNT = 11;
 const MAX_CITY_COUNT = 3;
+
+// Manifests plus tiles for an area, by its diagonal. With the directory, a city centre costs at most
+// 12 reads. An area larger than any city loads nothing.
+const DOCUMENT_BUDGETS = [
+  { maxDiagonalM: 15_000, documentCount: 11 },
+  { maxDiagonalM: 300_000, documentCount: 40 },
+];
+
+function getDocumentBudget(bounds) {
+  const diagonalM = getDiagonalM(bounds);
+  return DOCUMENT_BUDGETS.find(({ maxDiagonalM }) => diagonalM <= maxDiagonalM)?.documentCount ?? 0;
+}
 
 function selectNearest(items, position, maxCount) {
   const getDistanceM = ({ bounds }) =>
@@ -13,6 +30,7 @@ function selectNearest(items, position, maxCount) {
 }
 
 function findCities(tileCache, bounds) {
+  if (getDocumentBudget(bounds) === 0) return [];
   const center = centreOf(bounds);
   const centerArea = boundsOf([center], CITY_MARGIN_M);
   const cities = (tileCache.getCities() ?? []).filter(
@@ -30,7 +48,7 @@ export function findListedTiles(tileCache, bounds, kind) {
       .filter((tile) => tile.kind === kind && overlaps(tile.bounds, bounds))
       .map((tile) => ({ ...tile, cityId })),
   );
-  return selectNearest(tiles, centreOf(bounds), MAX_DOCUMENT_COUNT - cities.length);
+  return selectNearest(tiles, centreOf(bounds), getDocumentBudget(bounds) - cities.length);
 }
 
 /** Downloads missing manifests, then returns the `tiles`. `isComplete` is false if one failed. */

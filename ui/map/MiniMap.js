@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { boundsOf, distanceM } from '../../functions/game/geo.js';
+import { boundsOf, getDiagonalM } from '../../functions/game/geo.js';
 import { colors, radius } from '../theme.js';
 import { BaseMap } from './BaseMap.js';
 
@@ -10,8 +10,7 @@ const MARGIN_FRACTION = 0.1;
 
 /** Bounds that contain `positions` with a margin proportional to their extent. */
 export function getPaddedBounds(positions) {
-  const { south, west, north, east } = boundsOf(positions);
-  const diagonalM = distanceM({ lat: south, lon: west }, { lat: north, lon: east });
+  const diagonalM = getDiagonalM(boundsOf(positions));
   return boundsOf(positions, Math.max(MIN_MARGIN_M, diagonalM * MARGIN_FRACTION));
 }
 

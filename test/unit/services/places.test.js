@@ -12,9 +12,10 @@ import {
 } from '../../support/device.js';
 
 const CENTER_BOUNDS = boundsOf([CITY_CENTER], 500);
+const INNER_CITY_BOUNDS = boundsOf([CITY_CENTER], 5000);
 const CORNER = moveBy(moveBy(CITY_CENTER, 9000, 180), 9000, 270);
 
-// A 20 by 20 grid whose long texts split the city into 16 marker tiles and 16 story tiles.
+// A 20 by 20 grid whose long texts split the city into more tiles of each kind than 12.
 const PLACES = Array.from({ length: 400 }, (_, index) =>
   createPlace(moveBy(moveBy(CORNER, (index % 20) * 900, 90), Math.floor(index / 20) * 900, 0), {
     name: 'n'.repeat(8000),
@@ -46,8 +47,20 @@ async function launchWithViewport(bounds = CENTER_BOUNDS) {
   return { device, city };
 }
 
-test('a viewport over a whole city costs at most 12 reads', async () => {
+test('a viewport over a whole city loads all of its markers', async () => {
   const { device } = await launchWithViewport(boundsOf([CITY_CENTER], 10_000));
+
+  assert.equal(getPlacesState(device).markers.length, PLACES.length);
+});
+
+test('a viewport over a continent downloads no tile', async () => {
+  const { device } = await launchWithViewport(boundsOf([CITY_CENTER], 1_000_000));
+
+  assert.deepEqual(listTileFiles(device), []);
+});
+
+test('a viewport 10 km across costs at most 12 reads', async () => {
+  const { device } = await launchWithViewport(INNER_CITY_BOUNDS);
 
   assert.ok(hasMarker(device, CENTER_PLACE));
   assert.ok(listMapReads(device).length <= 12);
@@ -55,11 +68,11 @@ test('a viewport over a whole city costs at most 12 reads', async () => {
 
 test('a viewport over three overlapping cities costs at most 12 reads', async () => {
   const device = createTestDevice();
-  const { bounds } = await publishTestCity(device, PLACES);
+  await publishTestCity(device, PLACES);
   await publishTestCity(device, [NEW_PLACE], { id: 'second-city' });
   await publishTestCity(device, [CENTER_PLACE], { id: 'third-city' });
 
-  await openViewport(device, bounds);
+  await openViewport(device, INNER_CITY_BOUNDS);
 
   assert.ok(hasMarker(device, NEW_PLACE));
   assert.ok(listMapReads(device).length <= 12);
