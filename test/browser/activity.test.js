@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { createUser, openApp } from '../support/browser.js';
 import { createEastwardLegs, EMPTY_AREA, LEGS_TO_MUSEUM, MUSEUM } from '../support/munich.js';
+import { advanceToDaytime } from '../support/progress.js';
 
 async function recordInEmptyArea(t, buttonName, sections) {
   const user = await createUser();
@@ -112,6 +113,22 @@ test('the summary celebrates a new badge', async (t) => {
   await app.pressButton('Finish');
 
   await app.waitForText('New badge: First find');
+});
+
+test('the summary celebrates a met daily goal', async (t) => {
+  await advanceToDaytime();
+  const { app } = await recordInEmptyArea(t, 'Bike', [{ metres: 3050, kmh: 20 }]);
+  await app.pressButton('Finish');
+
+  await app.waitForText('Daily goal met');
+});
+
+test('the summary celebrates a new level', async (t) => {
+  const { app, user } = await recordInEmptyArea(t, 'Walk', [{ metres: 250, kmh: 5 }]);
+  await user.ref.update({ totalPoints: 499 });
+  await app.pressButton('Finish');
+
+  await app.waitForText('You reached level 1');
 });
 
 test('the live screen warns of a weak signal', async (t) => {
