@@ -1,8 +1,9 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button } from './Button.js';
 import { Card } from './Card.js';
+import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { IconTile } from './IconTile.js';
 import { Notice } from './Notice.js';
 import { FONT_SCALE_LIMITS, FontScaleLimitContext, Text } from './Text.js';
@@ -57,14 +58,14 @@ export function Dialog({
               {text ? <Text color="muted">{text}</Text> : null}
               {children}
               <Notice tone="danger" text={errorText} />
-              <View style={styles.actions}>
+              <DoubleTapGuard style={styles.actions}>
                 {actions.map((action) => (
                   <Button key={action.title} {...action} />
                 ))}
                 {dismissTitle && (
                   <Button title={dismissTitle} variant="secondary" onPress={onDismiss} />
                 )}
-              </View>
+              </DoubleTapGuard>
             </Card>
           </FontScaleLimitContext>
         </ScrollView>

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { createUser, openApp } from '../support/browser.js';
+import { backend, createUser, openApp } from '../support/browser.js';
 import { createEastwardLegs, EMPTY_AREA, LEGS_TO_MUSEUM } from '../support/munich.js';
+import { grantPoints } from '../support/rewards.js';
 
 /** Runs in the page, so that a slow machine cannot delay the second tap. */
 function tapTwiceInPage(firstButton, nextButtonName) {
@@ -68,4 +69,16 @@ test('a double tap on "Finish" does not close the summary', async (t) => {
 
   await app.waitForText('Confirmed');
   await app.pressButton('Done');
+});
+
+test('a double tap on "Redeem" does not confirm its dialog', async (t) => {
+  const user = await createUser();
+  await grantPoints(backend, user, 100);
+  const app = await openApp(t, { user });
+  await app.openTab('Rewards');
+
+  await doubleTapButton(app, 'Redeem A warm pretzel', 'Spend 100 points');
+
+  await app.pressButton('Not now');
+  assert.equal((await user.profile()).spendablePoints, 100);
 });
