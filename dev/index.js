@@ -9,7 +9,6 @@ import { createGpsSimulator } from './simulator/gps.js';
 import { createRoutePlayer } from './simulator/routePlayer.js';
 import { createClockStandIn } from './standIns/clock.js';
 import { createStandInDrivers } from './standIns/index.js';
-
 import { acquireTabLock } from './tabLock.js';
 
 const RUN_ID_KEY = 'dev/run-id';
