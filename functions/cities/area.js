@@ -3,7 +3,7 @@ import { LRUCache } from 'lru-cache';
 import { boundsOf, holds, overlaps } from '../game/geo.js';
 import { indexPlaces } from '../game/reach.js';
 import { CITY_MARGIN_M } from '../game/rules.js';
-import { readMarkerTile } from '../game/tiles.js';
+import { readMarkerTile, readTileList } from '../game/tiles.js';
 import { windowsBetween } from '../multipliers/windows.js';
 import { cityRef, directoryRef } from '../platform/paths.js';
 
@@ -35,7 +35,9 @@ export async function areaOf(db, fixes) {
 export async function placeIndexesAlong(db, cities, fixes) {
   const perCity = cities.map(async ({ id, version }) => {
     const ref = cityRef(db, id);
-    const tiles = await remembered(`${id}/${version}`, async () => (await ref.get()).data().tiles);
+    const tiles = await remembered(`${id}/${version}`, async () =>
+      readTileList((await ref.get()).data()),
+    );
     const entered = tiles.filter(
       ({ kind, bounds }) => kind === 'markers' && fixes.some((fix) => holds(bounds, fix)),
     );

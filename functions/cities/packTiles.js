@@ -8,7 +8,7 @@ import { markerOf, markerRow, storyRow } from '../game/tiles.js';
 const MAX_TILE_BYTES = 240_000;
 // Most of a wide tile lies outside the viewport, and the map waits for its marker tiles.
 const WIDE_TILE_SPAN_M = 4000;
-const MAX_WIDE_TILE_BYTES = { markers: 64_000, stories: MAX_TILE_BYTES };
+const MAX_WIDE_TILE_BYTES = { markers: 32_000, stories: MAX_TILE_BYTES };
 
 export const digest = (text) => createHash('sha256').update(text).digest('hex').slice(0, 20);
 

@@ -1,5 +1,6 @@
 import { centreOf } from '../game/geo.js';
 import { CATEGORIES } from '../game/rules.js';
+import { createCityDocument, readTileList } from '../game/tiles.js';
 import { cityRef, directoryRef } from '../platform/paths.js';
 import { writeAll } from '../platform/writeAll.js';
 import { digest, packTiles } from './packTiles.js';
@@ -44,13 +45,13 @@ export async function publishMap(db, { id, name, timeZone, bounds }, stored) {
   };
   await db
     .batch()
-    .set(ref, { ...listing, tiles })
+    .set(ref, createCityDocument(listing, tiles))
     .set(directoryRef(db), { cities: { [id]: listing } }, { merge: true })
     .commit();
 
   // The version before stays, for whoever is in the middle of reading it.
   if (previous && previous.version !== listing.version) {
-    const kept = new Set([...tiles, ...previous.tiles].map((tile) => tile.id));
+    const kept = new Set([...tiles, ...readTileList(previous)].map((tile) => tile.id));
     await writeAll(
       db,
       present.filter((doc) => !kept.has(doc.id)).map((doc) => [doc, null]),

@@ -44,3 +44,11 @@ export const storyOf = ({ osmRef, history, facts, source, sourceUrl, licence, la
 export const storyRow = (place) => [place.id, storyOf(place)];
 
 export const readStoryTile = (text) => new Map(JSON.parse(text));
+
+/** A city document lists its tiles as JSON text, which decodes faster than an array of Firestore maps. */
+export const createCityDocument = (listing, tiles) => ({
+  ...listing,
+  tilesJson: JSON.stringify(tiles),
+});
+
+export const readTileList = (cityDocument) => JSON.parse(cityDocument.tilesJson);

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 
 import { overlaps } from '../../functions/game/geo.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
+import { readTileList } from '../../functions/game/tiles.js';
 import { parseStoredJson } from '../storedJson.js';
 
 const INDEX_PATH = 'index.json';
@@ -91,7 +92,8 @@ export async function createTileCache({ database, files, uiEvents }) {
   /** Switches to the latest manifest only after every cached tile has a cached replacement. */
   const refreshManifest = (cityId) =>
     deduplicate(`city:${cityId}`, async () => {
-      const { version, tiles } = await fetchDocument(`cities/${cityId}`);
+      const cityDocument = await fetchDocument(`cities/${cityId}`);
+      const tiles = readTileList(cityDocument);
       const oldTiles = index.manifests[cityId]?.tiles ?? [];
       const cachedOldTiles = oldTiles.filter(hasTile);
       const wasFullyCached = oldTiles.length > 0 && cachedOldTiles.length === oldTiles.length;
@@ -100,7 +102,7 @@ export async function createTileCache({ database, files, uiEvents }) {
           oldTile.kind === tile.kind && overlaps(oldTile.bounds, tile.bounds);
         if (wasFullyCached || cachedOldTiles.some(isReplaced)) await cacheTile(cityId, tile);
       }
-      index.manifests[cityId] = { version, tiles };
+      index.manifests[cityId] = { version: cityDocument.version, tiles };
       await saveIndex();
       return index.manifests[cityId];
     });

@@ -1,6 +1,7 @@
 import { digest, packTiles } from '../../../functions/cities/packTiles.js';
 import { placeIdOf } from '../../../functions/cities/placeId.js';
 import { boundsOf, centreOf } from '../../../functions/game/geo.js';
+import { createCityDocument } from '../../../functions/game/tiles.js';
 import { trackOf } from '../tracks.js';
 
 export const CITY_CENTER = { lat: 50, lon: 10 };
@@ -47,7 +48,7 @@ export async function publishTestCity(device, places, overrides) {
   for (const place of places) documents.set(`places/${place.id}`, place);
   for (const tile of packedTiles)
     documents.set(`cities/${id}/tiles/${tile.id}`, { text: tile.text });
-  documents.set(`cities/${id}`, { ...listing, tiles });
+  documents.set(`cities/${id}`, createCityDocument(listing, tiles));
   const cities = { ...documents.get('directory/cities')?.cities, [id]: listing };
   await device.database.setDocument('directory/cities', { cities });
   await device.waitUntilIdle();

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boundsOf, moveBy } from '../../../functions/game/geo.js';
+import { readTileList } from '../../../functions/game/tiles.js';
 import { MINUTE_MS } from '../../../functions/game/rules.js';
 import {
   CITY_CENTER,
@@ -214,7 +215,7 @@ test('a saved city has exactly the new tiles after a republish', async () => {
 
   await publishTestCity(device, [...PLACES, NEW_PLACE]);
 
-  const { tiles } = device.backend.getDocument(`cities/${city.id}`);
+  const tiles = readTileList(device.backend.getDocument(`cities/${city.id}`));
   const cachedIds = listTileFiles(device).map((path) => path.split('/').pop());
   assert.deepEqual(new Set(cachedIds), new Set(tiles.map(({ id }) => id)));
 });
