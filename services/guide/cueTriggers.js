@@ -29,7 +29,7 @@ export function createCueTriggers(account, guide) {
   const getOuting = () => guide.itinerary.store.getState().outing;
 
   // Initialised from the current state, so that a relaunch does not repeat past cues.
-  let maxTotalM = recorder.store.getState().totalM ?? 0;
+  let lastTotalM = recorder.store.getState().totalM ?? 0;
   let wasOutingComplete = isOutingComplete(getOuting());
   let lastWindowId = null;
   let lastDirection = null;
@@ -68,10 +68,9 @@ export function createCueTriggers(account, guide) {
 
   function takeDistanceCue() {
     const units = getUnits();
-    const previousUnitCount = Math.floor(units.convertDistance(maxTotalM));
-    // The provisional `totalM` can decrease when the movement rules review recent fixes.
-    maxTotalM = Math.max(maxTotalM, recorder.store.getState().totalM);
-    const unitCount = Math.floor(units.convertDistance(maxTotalM));
+    const previousUnitCount = Math.floor(units.convertDistance(lastTotalM));
+    lastTotalM = recorder.store.getState().totalM;
+    const unitCount = Math.floor(units.convertDistance(lastTotalM));
     if (unitCount === previousUnitCount) return null;
 
     const distanceM = unitCount * units.metresPerUnit;

@@ -54,6 +54,8 @@ export function reduceRecorderState(state, event) {
       return {
         ...state,
         ...event.metrics,
+        // The movement rules can reclassify a short move as drift. The displayed distance only grows.
+        totalM: Math.max(state.totalM, event.metrics.totalM),
         fixCount: state.fixCount + event.fixes.length,
         lastFixAt: Math.max(state.lastFixAt, event.fixes.at(-1)?.t ?? 0),
         // Fixes received in the background mean that the OS relaunched the app without a gap.

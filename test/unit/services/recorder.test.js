@@ -218,3 +218,14 @@ test('a recording finishes automatically at MAX_FIXES', async () => {
   assert.equal(getRecorderState(device).status, 'idle');
   assert.equal((await device.account.recorder.readTrack(activityId)).length, MAX_FIXES);
 });
+
+test('the live distance does not decrease when the user stops just after starting', async () => {
+  const device = await launchDevice();
+  const start = { ...CITY_CENTER, t: device.clock.timeMs + 1000 };
+
+  await startRecording(device, trackOf(start, [{ metres: 60, kmh: 5 }, { standS: 30 }]), {
+    batchSize: 1,
+  });
+
+  assert.ok(getRecorderState(device).totalM >= 55);
+});

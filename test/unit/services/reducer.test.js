@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { EMPTY_METRICS } from '../../../services/recorder/liveMetrics.js';
 import {
   findSegmentIndex,
   getElapsedMs,
@@ -17,10 +18,16 @@ const ALL_ACTIONS = [...USER_ACTIONS, 'restart', 'relaunch'];
 const createLoadedEvent = (intervals, isInterrupted) => ({
   type: 'loaded',
   metadata: { id: 'activity-1', startedAt: START_MS },
+  metrics: EMPTY_METRICS,
   intervals,
   isInterrupted,
 });
-const createFixEvent = (fixes) => ({ type: 'fixes-added', fixes, isAppActive: true });
+const createFixEvent = (fixes) => ({
+  type: 'fixes-added',
+  fixes,
+  metrics: EMPTY_METRICS,
+  isAppActive: true,
+});
 
 /** Returns the events that the recorder dispatches for `action` in `state`. */
 function createEvents(action, { state, timeMs, fixes }) {
