@@ -27,8 +27,14 @@ export async function createGuide(account) {
   }
 
   const updateTargets = () => store.setState(computeTargets(), true);
-  for (const service of [itinerary, recorder, locationTracker, places, album])
+  for (const service of [itinerary, locationTracker, places, album])
     addCleanup(service.store.subscribe(updateTargets));
+  // Every fix also changes the recorder's store, but the targets depend only on its `status`.
+  addCleanup(
+    recorder.store.subscribe(({ status }, previousState) => {
+      if (status !== previousState.status) updateTargets();
+    }),
+  );
   updateTargets();
 
   const guide = { store, itinerary };
