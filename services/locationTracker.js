@@ -46,12 +46,13 @@ export function createLocationTracker({ location, appState }) {
     return permissions;
   }
 
-  /** Returns `source` ('background', 'foreground' or 'none') and `didStartTask`. */
+  /** Returns `source` ('background', 'foreground' or 'none'), `didStartTask` and any `blocker`. */
   async function startTracking() {
     const wasTaskRunning = await location.isBackgroundTaskRunning();
     isTaskRunning = wasTaskRunning;
     const permissions = await syncWatcher();
-    if (getRecordingBlocker(permissions)) return { source: 'none' };
+    const blocker = getRecordingBlocker(permissions);
+    if (blocker) return { source: 'none', blocker };
 
     // Android restores the task of a killed process without its foreground service, which limits it
     // to a few fixes an hour. Registering the task again from the foreground starts the service.
@@ -68,7 +69,7 @@ export function createLocationTracker({ location, appState }) {
       await syncWatcher();
     }
     if (isTaskRunning) return { source: 'background', didStartTask: !wasTaskRunning };
-    return { source: stopWatcher ? 'foreground' : 'none' };
+    return stopWatcher ? { source: 'foreground' } : { source: 'none', blocker: 'open-app' };
   }
 
   async function stopTracking() {

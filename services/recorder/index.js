@@ -4,7 +4,6 @@ import { looksLikeRide } from '../../functions/game/movement.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { GOAL_KM, MAX_ACTIVITY_MS, MAX_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
 import { createEventEmitter } from '../eventEmitter.js';
-import { getRecordingBlocker } from '../locationTracker.js';
 import {
   enqueueActivity,
   enqueueRecoveredActivities,
@@ -35,9 +34,8 @@ export async function createRecorder(account) {
   /** Returns null, or 'no-permission', 'location-off', 'approximate', 'open-app' or 'storage-full'. */
   async function startActivity(mode) {
     if (getState().status !== 'idle') return null;
-    const { source } = await locationTracker.startTracking();
-    if (source === 'none')
-      return getRecordingBlocker(locationTracker.store.getState().permissions) ?? 'open-app';
+    const { source, blocker } = await locationTracker.startTracking();
+    if (blocker) return blocker;
 
     const metadata = {
       id: ids.createUuid(),

@@ -1,4 +1,3 @@
-import { getRecordingBlocker } from '../../services/locationTracker.js';
 import { showStartNotification } from './startNotification.js';
 
 async function startActivity({ recorder, drivers }, mode) {
@@ -14,9 +13,8 @@ async function pauseActivity({ recorder }) {
 
 async function resumeActivity({ recorder, locationTracker }) {
   // Without a source of fixes, the stopwatch would run while nothing is recorded.
-  const { source } = await locationTracker.startTracking();
-  if (source === 'none')
-    return getRecordingBlocker(locationTracker.store.getState().permissions) ?? 'open-app';
+  const { blocker } = await locationTracker.startTracking();
+  if (blocker) return blocker;
   await recorder.resumeActivity();
   return null;
 }
