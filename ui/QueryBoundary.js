@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { useIsOnline } from '../services/hooks/context.js';
 import { EmptyState } from './EmptyState.js';
+import { formatError } from './format.js';
 import { Spinner } from './Spinner.js';
 import { colors, space } from './theme.js';
 
@@ -29,7 +30,7 @@ export function QueryBoundary({
       icon="error-outline"
       iconColor={colors.caution}
       title="This didn’t load"
-      text={query.error.reason ? query.error.message : 'Something went wrong on the way.'}
+      text={formatError(query.error, 'Something went wrong on the way.')}
       actionTitle="Try again"
       onAction={query.refetch}
     />

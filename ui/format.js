@@ -2,10 +2,11 @@ import { MINUTE_MS } from '../functions/game/rules.js';
 
 // The interface is in English, so dates and numbers use one locale regardless of the device's.
 const LOCALE = 'en-GB';
+const NUMBER_FORMAT = new Intl.NumberFormat(LOCALE);
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
-export const formatNumber = (value) => value.toLocaleString(LOCALE);
+export const formatNumber = (value) => NUMBER_FORMAT.format(value);
 
 export const formatCount = (count, singular, plural = `${singular}s`) =>
   `${formatNumber(count)} ${count === 1 ? singular : plural}`;
@@ -54,3 +55,6 @@ export const formatBytes = (byteCount) =>
   byteCount < 1_000_000
     ? `${Math.ceil(byteCount / 1000)} kB`
     : `${(byteCount / 1_000_000).toFixed(1)} MB`;
+
+/** Only an error with a coded `reason` has a `message` that is written for users. */
+export const formatError = (error, fallbackText) => (error.reason ? error.message : fallbackText);

@@ -6,6 +6,7 @@ import { useAccount, useRecorder } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Dialog } from '../../ui/Dialog.js';
+import { formatError } from '../../ui/format.js';
 import { colors, modes } from '../../ui/theme.js';
 
 export function LiveControls({ activityId, mode }) {
@@ -19,9 +20,7 @@ export function LiveControls({ activityId, mode }) {
   function showFailure(error) {
     // A toast is not visible below an open dialog.
     closeDialog();
-    const text = error.reason
-      ? error.message
-      : 'That didn’t work. Your recording is safe, so try again.';
+    const text = formatError(error, 'That didn’t work. Your recording is safe, so try again.');
     uiEvents.showToast(text, 'danger');
   }
 

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useAccount, useSetting, useUnits } from '../../services/hooks/context.js';
+import { useAccount, useHasPosition, useSetting, useUnits } from '../../services/hooks/context.js';
 import { useGuide } from '../../services/hooks/guide.js';
 import { Card } from '../../ui/Card.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -36,8 +35,7 @@ function Direction({ leg, title, color, skipLabel, onSkip }) {
 }
 
 function NoDirection() {
-  const { locationTracker } = useAccount();
-  const hasPosition = useStore(locationTracker.store, (state) => Boolean(state.position));
+  const hasPosition = useHasPosition();
   return (
     <>
       <IconTile

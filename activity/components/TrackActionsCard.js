@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { useAccount } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Dialog } from '../../ui/Dialog.js';
+import { formatError } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors, modes } from '../../ui/theme.js';
@@ -17,7 +18,7 @@ function ExportRow({ activity }) {
       await drivers.sharing.shareFile(buildGpxFile(activity, fixes));
     },
     onError(error) {
-      const message = error.reason ? error.message : 'The file couldn’t be shared. Try again.';
+      const message = formatError(error, 'The file couldn’t be shared. Try again.');
       uiEvents.showToast(message, 'danger');
     },
   });

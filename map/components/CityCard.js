@@ -5,7 +5,7 @@ import { usePlaces, useServices, useUnits } from '../../services/hooks/context.j
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
-import { formatBytes, formatCount } from '../../ui/format.js';
+import { formatBytes, formatCount, formatError } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';
@@ -39,11 +39,7 @@ export function CityCard({ city, position, onShowOnMap }) {
       {download.isError && !isSaved && (
         <Notice
           tone="danger"
-          text={
-            download.error.reason
-              ? download.error.message
-              : 'The city couldn’t be saved. Try again.'
-          }
+          text={formatError(download.error, 'The city couldn’t be saved. Try again.')}
         />
       )}
       <ButtonRow>

@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { useStore } from 'zustand';
 
 import { boundsOf } from '../../functions/game/geo.js';
-import { useServices } from '../../services/hooks/context.js';
+import { useHasPosition } from '../../services/hooks/context.js';
 import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
 import { CategoryFilter } from '../../ui/CategoryFilter.js';
 import { BaseMap } from '../../ui/map/BaseMap.js';
@@ -26,8 +25,7 @@ const STREET_VIEW_RADIUS_M = 320;
 const CITY_VIEW_RADIUS_M = 900;
 
 export function MapScreen({ route }) {
-  const { locationTracker } = useServices();
-  const hasPosition = useStore(locationTracker.store, (state) => Boolean(state.position));
+  const hasPosition = useHasPosition();
   const cityCenter = useCurrentCity()?.centre;
   const camera = useFollowCamera(STREET_VIEW_RADIUS_M);
   const starter = useActivityStarter();

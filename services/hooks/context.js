@@ -48,6 +48,9 @@ export const useIsOnline = () =>
 export const usePosition = () =>
   useForegroundStore(useServices().locationTracker.store, (state) => state.position);
 
+export const useHasPosition = () =>
+  useStore(useServices().locationTracker.store, (state) => Boolean(state.position));
+
 export const useLocationPermissions = () =>
   useStore(useServices().locationTracker.store, (state) => state.permissions);
 

@@ -1,4 +1,4 @@
-import { createContext, useCallback, useContext, useMemo, useState } from 'react';
+import { createContext, useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDrivers } from '../../services/hooks/context.js';
@@ -11,11 +11,10 @@ const ViewportContext = createContext(null);
 /** The enclosing map's `{ bounds, width }`, or null until the map is ready. */
 export const useViewport = () => useContext(ViewportContext);
 
-/** The map driver's MapView plus the data credit. Props are those of MapView in drivers/README.md. */
+/** The map driver's MapView plus the data credit. It sets `onBoundsChange` and forwards other props. */
 export function BaseMap({
   insets = NO_INSETS,
   isInteractive = true,
-  onBoundsChange,
   style = StyleSheet.absoluteFill,
   children,
   ...mapProps
@@ -24,14 +23,6 @@ export function BaseMap({
   const [bounds, setBounds] = useState(null);
   const [width, setWidth] = useState(0);
   const viewport = useMemo(() => (bounds && width > 0 ? { bounds, width } : null), [bounds, width]);
-
-  const handleBoundsChange = useCallback(
-    (nextBounds) => {
-      setBounds(nextBounds);
-      onBoundsChange?.(nextBounds);
-    },
-    [onBoundsChange],
-  );
 
   function handleLayout({ nativeEvent }) {
     // A screen hidden by the navigator reports width 0, which would unmount every marker.
@@ -45,7 +36,7 @@ export function BaseMap({
           {...mapProps}
           insets={insets}
           isInteractive={isInteractive}
-          onBoundsChange={handleBoundsChange}
+          onBoundsChange={setBounds}
           style={StyleSheet.absoluteFill}
         >
           {children}
