@@ -1,9 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import { DAY_MS } from '../../functions/game/rules.js';
 import { profileRef } from '../../functions/platform/paths.js';
 import { submitEntry } from './history.js';
-import { callerFor } from './inProcess.js';
+import { addRequestId, callerFor } from './inProcess.js';
 
 // These profiles have no login. `routeName` is a key of `world.routes`.
 const SAMPLE_FRIENDS = [
@@ -55,8 +53,7 @@ export async function seedFriends(backend, world) {
   await Promise.all(explorers.map((explorer) => seedSampleExplorer(backend, world, explorer)));
 
   const code = (await profileRef(backend.db, 'regular').get()).get('friendCode');
-  const callAs = (uid, name, input) =>
-    callerFor(backend, uid)(name, { requestId: randomUUID(), ...input });
+  const callAs = (uid, name, input) => callerFor(backend, uid)(name, addRequestId(input));
 
   for (const profileId of ['neighbour', ...SAMPLE_FRIENDS.map(({ uid }) => uid)]) {
     await callAs(profileId, 'sendFriendRequest', { code });

@@ -10,6 +10,8 @@ export const callerFor =
   (name, data) =>
     invoke(backend, name, callables[name], { data, auth: uid && { uid, token } });
 
+export const addRequestId = (input) => ({ requestId: randomUUID(), ...input });
+
 /** What a phone sends to submitActivity for these fixes. */
 export const activityInput = (points, overrides) => ({
   requestId: randomUUID(),

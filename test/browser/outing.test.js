@@ -7,8 +7,7 @@ import { DAY_MS, HOUR_MS } from '../../functions/game/rules.js';
 import { advanceClockTo, backend, createUser, openApp } from '../support/browser.js';
 import { EMPTY_AREA } from '../support/munich.js';
 import { trackOf } from '../support/tracks.js';
-
-const METRIC_DISTANCE = /\d ?k?m\b|\/km|metre/;
+import { METRIC_PATTERN } from '../support/units.js';
 
 const getGuideSnapshot = (app) =>
   app.page.evaluate(() => {
@@ -56,7 +55,7 @@ async function assertNoSpoilerOrMetricUnit(app) {
     .filter((name) => output.includes(name) && !discoveredNames.join('\n').includes(name));
 
   assert.deepEqual(spoiledNames, []);
-  assert.doesNotMatch(`${cueText}\n${await app.page.innerText('body')}`, METRIC_DISTANCE);
+  assert.doesNotMatch(`${cueText}\n${await app.page.innerText('body')}`, METRIC_PATTERN);
 }
 
 /** Returns a user who walked `metres` earlier on the same local day. */

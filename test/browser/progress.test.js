@@ -10,8 +10,7 @@ import { backend, createUser, openApp } from '../support/browser.js';
 import { createEastwardLegs, EMPTY_AREA } from '../support/munich.js';
 import { advanceToDaytime, recordWalk } from '../support/progress.js';
 import { trackOf } from '../support/tracks.js';
-
-const METRIC_PATTERN = /\d ?(km|m)\b/;
+import { METRIC_PATTERN } from '../support/units.js';
 
 /** Creates a user who walked 1.5 km on each of the days in `daysAgoList`. */
 async function createUserWithWalks(daysAgoList) {

@@ -4,10 +4,10 @@ import { test } from 'node:test';
 import { createUser, openApp } from '../support/browser.js';
 import { createFriendship } from '../support/friends.js';
 import { createEastwardLegs, EMPTY_AREA } from '../support/munich.js';
+import { METRIC_PATTERN } from '../support/units.js';
 
 // The Progress screens, outings, spoken cues and watch messages are checked in their own test files.
 
-const METRIC_PATTERN = /\d\s?k?m\b|\bkm\b|metre/;
 const IMPERIAL_PATTERN = /\b(mi|ft)\b/;
 
 async function openAppInMiles(t, options) {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { activityInput } from '../../dev/seed/inProcess.js';
+import { activityInput, addRequestId } from '../../dev/seed/inProcess.js';
 import { moveBy } from '../../functions/game/geo.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
 import { createAccount, createWalkTrack } from './accounts.js';
@@ -13,8 +13,6 @@ const TIME_ZONE = 'Europe/Berlin';
 const OFFER_COST = 10;
 const DISCOVERED_PLACE = placeAt(moveBy(TOWN_SQUARE, 100, 90));
 const UNDISCOVERED_PLACE = placeAt(moveBy(TOWN_SQUARE, 400, 90));
-
-const addRequestId = (input) => ({ requestId: randomUUID(), ...input });
 
 async function createActivityInputs(server, user) {
   const activity = await user.submit(createWalkTrack(server, 200));

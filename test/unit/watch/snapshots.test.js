@@ -4,6 +4,7 @@ import { describe, test } from 'node:test';
 import { startWatchLink } from '../../../watch/services/index.js';
 import { SNAPSHOT_INTERVAL_MS } from '../../../watch/services/publisher.js';
 import { createWalk } from '../../support/device.js';
+import { METRIC_PATTERN } from '../../support/units.js';
 import { createProfile, launchAndWalk, launchWatchDevice, PLACES } from './watchDevice.js';
 
 const getCurrentSnapshot = async (watch) => (await watch.sendCommand('sync')).snapshot;
@@ -48,7 +49,7 @@ for (const type of ['start-walk', 'start-ride']) {
     const json = JSON.stringify([startReply, finishReply, watch.receivedSnapshots]);
 
     assert.match(json, /"660 ft"/);
-    assert.doesNotMatch(json, /\bkm\b|\d m\b|metre/);
+    assert.doesNotMatch(json, METRIC_PATTERN);
   });
 }
 
