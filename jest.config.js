@@ -2,6 +2,7 @@
 const TRANSFORMED_PACKAGE_PREFIXES = [
   '@expo',
   '@firebase',
+  '@formatjs',
   '@gorhom',
   '@react-native',
   '@react-navigation',
@@ -10,6 +11,7 @@ const TRANSFORMED_PACKAGE_PREFIXES = [
   'firebase',
   'flatbush',
   'flatqueue',
+  'intl-messageformat',
   'kdbush',
   'p-limit',
   'pbf',
