@@ -2,24 +2,36 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
-const features = ['account', 'map', 'activity', 'album', 'progress', 'friends', 'rewards', 'watch'];
-const tooling = ['dev', 'test', 'bench'];
-const aboveDrivers = ['shell', ...features, 'services', 'ui'];
-const product = [...aboveDrivers, 'drivers', 'functions', 'operator'];
-const inside = (folders) => folders.map((folder) => `${folder}/**/*.js`);
+import { APP_LAYERS, LIBRARY_LAYERS, SERVER_LAYERS } from './layers.js';
 
-/** Imports point one way: entry, shell, features, services and ui, functions/game. */
+const app = APP_LAYERS.flat();
+const libraries = LIBRARY_LAYERS.flat();
+const server = SERVER_LAYERS.flat();
+const product = ['index.js', 'drivers', ...app, ...libraries, ...server, 'operator'];
+const tooling = ['dev', 'test', 'bench'];
+const belowApp = [...libraries, 'functions/game', 'assets', 'node_modules'];
+
+const createGlobs = (paths) =>
+  paths.map((path) => (path.endsWith('.js') ? path : `${path}/**/*.js`));
+
+/** Restricts each path in `layers` to importing itself, the lower layers and `basePaths`. */
+const createZones = (layers, basePaths) =>
+  layers.flatMap((layer, index) =>
+    layer.map((target) => ({
+      target,
+      from: '.',
+      except: [target, ...layers.slice(index + 1).flat(), ...basePaths],
+      message: `${target} may import only the layers below it in layers.js.`,
+    })),
+  );
+
 const zones = [
-  { target: [...product, 'index.js'], from: tooling },
-  { target: aboveDrivers, from: ['drivers', 'operator'] },
-  { target: [...aboveDrivers, 'drivers'], from: 'functions', except: ['./game'] },
-  ...features.map((target) => ({
-    target,
-    from: ['shell', ...features.filter((other) => other !== target)],
-  })),
-  { target: ['services', 'ui', 'drivers'], from: ['shell', ...features] },
-  { target: 'functions', from: [...aboveDrivers, 'drivers', 'operator'] },
-  { target: 'functions/game', from: 'functions', except: ['./game', './node_modules'] },
+  ...createZones([['index.js']], ['drivers', ...app, ...belowApp]),
+  ...createZones([['drivers']], ['ui/theme.js', 'services/platform/eventEmitter.js', ...belowApp]),
+  ...createZones(APP_LAYERS, belowApp),
+  ...createZones(LIBRARY_LAYERS, ['functions/game', 'node_modules']),
+  ...createZones([['operator']], [...libraries, ...server, 'node_modules']),
+  ...createZones(SERVER_LAYERS, ['functions/node_modules']),
 ];
 
 const deviceModules = {
@@ -49,7 +61,7 @@ export default defineConfig([
     },
   },
   {
-    files: [...inside(product), 'index.js'],
+    files: createGlobs(product),
     rules: {
       'no-restricted-syntax': [
         'error',
@@ -61,7 +73,7 @@ export default defineConfig([
     },
   },
   {
-    files: inside([...aboveDrivers, 'functions/game']),
+    files: createGlobs([...app, ...libraries, 'functions/game']),
     rules: {
       'no-restricted-imports': [
         'error',
@@ -72,7 +84,29 @@ export default defineConfig([
       ],
     },
   },
-  { files: inside([...tooling, 'operator']), rules: { 'no-console': 'off' } },
-  { files: inside(['test']), rules: { 'max-lines-per-function': 'off' } },
-  { files: inside(['test/phone']), languageOptions: { globals: globals.jest } },
+  {
+    files: ['*/**/*.{js,cjs,mjs}'],
+    ignores: [...product, ...tooling, 'plugins'].flatMap((path) => [path, `${path}/**`]),
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'Program',
+          message: 'This file is in no layer. Add its directory to layers.js.',
+        },
+      ],
+    },
+  },
+  {
+    files: createGlobs(['index.js', 'drivers', ...app, ...libraries, 'functions/game']),
+    rules: {
+      'import/no-extraneous-dependencies': [
+        'error',
+        { packageDir: import.meta.dirname, devDependencies: false },
+      ],
+    },
+  },
+  { files: createGlobs([...tooling, 'operator']), rules: { 'no-console': 'off' } },
+  { files: createGlobs(['test']), rules: { 'max-lines-per-function': 'off' } },
+  { files: createGlobs(['test/phone']), languageOptions: { globals: globals.jest } },
 ]);

@@ -8,4 +8,10 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: false, inlineRequires: false },
 });
 
+// functions/game must resolve its libraries to the app's copies, or each would be bundled twice.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]functions[\\/]node_modules[\\/]/,
+].flat();
+
 module.exports = config;

@@ -1,5 +1,5 @@
 import { inOrder, splitIntoSegments } from '../functions/game/movement/judge.js';
-import { formatIsoDate, formatTimeOfDay } from '../ui/format.js';
+import { formatIsoDate, formatTimeOfDay } from '../i18n/format.js';
 import { modes } from '../ui/theme.js';
 
 const TRACK_TYPES = { walk: 'walking', bike: 'cycling' };

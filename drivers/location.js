@@ -3,7 +3,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
-import { createEventEmitter } from '../services/eventEmitter.js';
+import { createEventEmitter } from '../services/platform/eventEmitter.js';
 import { colors } from '../ui/theme.js';
 import { toPermissionStatus } from './permissionStatus.js';
 

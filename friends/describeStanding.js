@@ -1,4 +1,4 @@
-import { formatPoints } from '../ui/format.js';
+import { formatPoints } from '../i18n/format.js';
 
 /** One sentence about the user `uid` in `rankedEntries`, which must include at least one friend. */
 export function describeStanding(rankedEntries, uid) {

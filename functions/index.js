@@ -1,4 +1,4 @@
-import { buildFunctions } from './platform/deploy.js';
+import { buildFunctions } from './deploy.js';
 
 export const {
   deleteAccount,

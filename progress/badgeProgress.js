@@ -1,5 +1,5 @@
 import { BADGES } from '../functions/game/badges.js';
-import { formatNumber } from '../ui/format.js';
+import { formatNumber } from '../i18n/format.js';
 
 const isDistanceStat = (stat) => stat.endsWith('M');
 

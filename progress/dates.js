@@ -1,5 +1,5 @@
 import { addDays, mondayOf, monthOf } from '../functions/game/calendar.js';
-import { formatLocalDate } from '../ui/format.js';
+import { formatLocalDate } from '../i18n/format.js';
 
 // A date is 'YYYY-MM-DD' and a month is 'YYYY-MM', both on the user's local calendar.
 

@@ -1,5 +1,5 @@
 import { dayMetres } from '../functions/game/streak.js';
-import { formatCount, formatNumber, formatPoints } from '../ui/format.js';
+import { formatCount, formatNumber, formatPoints } from '../i18n/format.js';
 import { colors } from '../ui/theme.js';
 
 function formatDistanceValue(metres, units) {

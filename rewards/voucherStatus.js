@@ -1,6 +1,6 @@
 import { DAY_MS } from '../functions/game/rules.js';
 import { getVoucherState } from '../functions/game/vouchers.js';
-import { formatDateTime } from '../ui/format.js';
+import { formatDateTime } from '../i18n/format.js';
 
 const EXPIRY_WARNING_MS = 3 * DAY_MS;
 

@@ -1,9 +1,9 @@
-import { createConnectivity } from './connectivity.js';
-import { createLocationTracker } from './locationTracker.js';
-import { createNotificationPermission } from './notificationPermission.js';
+import { createSession } from './account/session.js';
 import { createPlaceService } from './places/index.js';
-import { createSession } from './session.js';
-import { createUiEvents } from './uiEvents.js';
+import { createConnectivity } from './platform/connectivity.js';
+import { createLocationTracker } from './platform/locationTracker.js';
+import { createNotificationPermission } from './platform/notificationPermission.js';
+import { createUiEvents } from './platform/uiEvents.js';
 
 async function loadServices(baseServices) {
   const [places, notificationPermission] = await Promise.all([

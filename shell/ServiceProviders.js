@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { AccountContext, ServicesContext } from '../services/hooks/context.js';
-import { createQueryClient } from '../services/queryCache.js';
+import { createQueryClient } from '../services/platform/queryCache.js';
 
 /** Remounts `children` when the account changes, so no component state crosses accounts. */
 export function ServiceProviders({ services, children }) {

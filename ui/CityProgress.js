@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatNumber } from './format.js';
+import { formatCount, formatNumber } from '../i18n/format.js';
 import { Icon } from './Icon.js';
 import { ProgressBar } from './ProgressBar.js';
 import { Row } from './Row.js';

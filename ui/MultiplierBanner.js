@@ -1,9 +1,9 @@
 import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { formatStopwatch } from '../i18n/format.js';
 import { useAccount } from '../services/hooks/context.js';
 import { useClock, useTimeMs } from '../services/hooks/time.js';
-import { formatStopwatch } from './format.js';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { distanceToPlace } from '../functions/game/reach.js';
 import { DISCOVERY_POINTS, DISCOVERY_RADIUS_M } from '../functions/game/rules.js';
+import { formatDate } from '../i18n/format.js';
 import { findAlbumEntry } from '../services/discoveries/album.js';
 import {
   useAccount,
@@ -13,7 +14,6 @@ import {
   useUnits,
 } from '../services/hooks/context.js';
 import { Button } from './Button.js';
-import { formatDate } from './format.js';
 import { CategoryIcon } from './IconTile.js';
 import { getUndiscoveredTitle } from './map/PlaceMarker.js';
 import { ModeControl } from './ModeControl.js';

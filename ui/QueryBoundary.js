@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
+import { formatError } from '../i18n/format.js';
 import { useIsOnline } from '../services/hooks/context.js';
 import { EmptyState } from './EmptyState.js';
-import { formatError } from './format.js';
 import { Spinner } from './Spinner.js';
 import { colors, space } from './theme.js';
 

@@ -1,3 +1,5 @@
+import { categoryLabels, modeLabels } from '../i18n/labels.js';
+
 export const colors = {
   screen: '#101014',
   bar: '#0D0F14',
@@ -41,17 +43,17 @@ export const googleLogoColors = {
 };
 
 export const categories = {
-  castle: { label: 'Castle', plural: 'Castles', icon: 'castle', color: '#FB7185' },
-  palace: { label: 'Palace', plural: 'Palaces', icon: 'account-balance', color: '#C084FC' },
-  museum: { label: 'Museum', plural: 'Museums', icon: 'museum', color: '#38BDF8' },
-  park: { label: 'Park', plural: 'Parks', icon: 'park', color: '#86E05A' },
-  viewpoint: { label: 'Viewpoint', plural: 'Viewpoints', icon: 'landscape', color: '#2DD4BF' },
-  hidden: { label: 'Hidden corner', plural: 'Hidden corners', icon: 'vpn-key', color: '#F59AD0' },
+  castle: { ...categoryLabels.castle, icon: 'castle', color: '#FB7185' },
+  palace: { ...categoryLabels.palace, icon: 'account-balance', color: '#C084FC' },
+  museum: { ...categoryLabels.museum, icon: 'museum', color: '#38BDF8' },
+  park: { ...categoryLabels.park, icon: 'park', color: '#86E05A' },
+  viewpoint: { ...categoryLabels.viewpoint, icon: 'landscape', color: '#2DD4BF' },
+  hidden: { ...categoryLabels.hidden, icon: 'vpn-key', color: '#F59AD0' },
 };
 
 export const modes = {
-  walk: { label: 'Walk', noun: 'walk', icon: 'directions-walk' },
-  bike: { label: 'Ride', noun: 'ride', icon: 'directions-bike' },
+  walk: { ...modeLabels.walk, icon: 'directions-walk' },
+  bike: { ...modeLabels.bike, icon: 'directions-bike' },
 };
 
 /** A theme colour at a low opacity, as a ground for that same colour. */

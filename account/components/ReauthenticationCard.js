@@ -1,6 +1,5 @@
 import { Keyboard } from 'react-native';
 
-import { passwordForm } from '../../functions/game/inputs/account.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -8,6 +7,7 @@ import { FormField } from '../../ui/FormField.js';
 import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { passwordForm } from '../signInForms.js';
 import { ProviderButtons } from './ProviderButtons.js';
 
 // Apple is first because its token can be revoked only with a new authorization code.

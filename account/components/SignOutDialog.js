@@ -1,9 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { DAY_MS, MAX_UPLOAD_AGE_MS } from '../../functions/game/rules.js';
+import { formatCount } from '../../i18n/format.js';
 import { useRecorder, useServices } from '../../services/hooks/context.js';
 import { Dialog } from '../../ui/Dialog.js';
-import { formatCount } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { modes } from '../../ui/theme.js';
 import { usePendingUploadCount } from '../hooks/usePendingUploadCount.js';

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { shareAccountExport } from '../../services/accountExport.js';
+import { formatCount, formatNumber } from '../../i18n/format.js';
+import { shareAccountExport } from '../../services/account/export.js';
 import { useAccount, useIsOnline } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { formatCount, formatNumber } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { resetForm } from '../../functions/game/inputs/signIn.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -10,6 +9,7 @@ import { Notice } from '../../ui/Notice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { resetForm } from '../signInForms.js';
 
 export function ResetPasswordScreen({ navigation, route }) {
   const { auth } = useDrivers();

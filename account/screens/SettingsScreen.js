@@ -1,9 +1,9 @@
 import { Avatar } from '../../ui/Avatar.js';
 import { useState } from 'react';
 
+import { formatNumber } from '../../i18n/format.js';
 import { useAccount, useProfile, useSetting } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatNumber } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Screen } from '../../ui/Screen.js';

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { signInForm, signUpForm } from '../../functions/game/inputs/signIn.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -15,6 +14,7 @@ import { space, TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { ProviderButtons } from '../components/ProviderButtons.js';
+import { signInForm, signUpForm } from '../signInForms.js';
 
 const FORM_MODES = [
   { value: 'sign-in', title: 'I have an account' },

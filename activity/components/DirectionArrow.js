@@ -8,8 +8,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
+import { formatCompassPoint } from '../../i18n/units.js';
 import { colors, radius } from '../../ui/theme.js';
-import { formatCompassPoint } from '../../ui/units.js';
 import { useCompassHeading } from '../hooks/useCompassHeading.js';
 
 export const ARROW_SIZE = 56;

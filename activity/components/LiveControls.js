@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { formatError } from '../../i18n/format.js';
 import { useAccount, useRecorder } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Dialog } from '../../ui/Dialog.js';
-import { formatError } from '../../ui/format.js';
 import { colors, modes } from '../../ui/theme.js';
 
 export function LiveControls({ activityId, mode }) {

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatStopwatch } from '../../i18n/format.js';
+import { getProvisionalPoints } from '../../services/discoveries/provisionalPoints.js';
 import {
   useAccount,
   useAlbumEntries,
@@ -8,9 +10,7 @@ import {
   useUnits,
 } from '../../services/hooks/context.js';
 import { useTimeMs } from '../../services/hooks/time.js';
-import { getProvisionalPoints } from '../../services/provisionalPoints.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
-import { formatStopwatch } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { Row } from '../../ui/Row.js';
 import { Stat, StatRow } from '../../ui/Stat.js';

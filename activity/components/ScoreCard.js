@@ -1,9 +1,9 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { formatPoints, formatStopwatch } from '../../i18n/format.js';
 import { useIsOnline, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatPoints, formatStopwatch } from '../../ui/format.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';

@@ -1,13 +1,13 @@
 import { View } from 'react-native';
 
 import { distanceM } from '../../functions/game/geo.js';
-import { estimateOuting } from '../../functions/game/outing/estimate.js';
 import { distanceToPlace } from '../../functions/game/reach.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
+import { formatDuration } from '../../i18n/format.js';
+import { estimateOuting } from '../../planner/estimate.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
 import { useAccount, usePosition, useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
-import { formatDuration } from '../../ui/format.js';
 import { CategoryIcon } from '../../ui/IconTile.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Sheet } from '../../ui/Sheet.js';

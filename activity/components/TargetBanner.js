@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatCompassPoint } from '../../i18n/units.js';
 import { useAccount, useHasPosition, useSetting, useUnits } from '../../services/hooks/context.js';
 import { useGuide } from '../../services/hooks/guide.js';
 import { Card } from '../../ui/Card.js';
@@ -7,7 +8,6 @@ import { IconButton } from '../../ui/IconButton.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';
 import { categories, colors, space } from '../../ui/theme.js';
-import { formatCompassPoint } from '../../ui/units.js';
 import { ARROW_SIZE, DirectionArrow } from './DirectionArrow.js';
 import { SkipButton } from './SkipButton.js';
 

@@ -1,10 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { formatError } from '../../i18n/format.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Dialog } from '../../ui/Dialog.js';
-import { formatError } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors, modes } from '../../ui/theme.js';

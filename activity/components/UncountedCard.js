@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { DAILY_CAP_M } from '../../functions/game/rules.js';
+import { formatStopwatch, formatTimeOfDay } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { formatStopwatch, formatTimeOfDay } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';

@@ -4,10 +4,10 @@ import { partsOf, priceDistance } from '../../functions/game/distanceScore.js';
 import { judgeTrack } from '../../functions/game/movement.js';
 import { buildPointLines } from '../../functions/game/pointLines.js';
 import { drawnStretches } from '../../functions/game/stretches.js';
+import { formatIsoDate } from '../../i18n/format.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
 import { useDocument } from '../../services/hooks/serverData.js';
-import { MEMORY_ONLY } from '../../services/queryCache.js';
-import { formatIsoDate } from '../../ui/format.js';
+import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
 
 /** Scores a queued activity on the device, in the shape of the server's activity document. */
 async function buildProvisionalActivity({ recorder, multipliers, discoveries }, { id, payload }) {

@@ -3,10 +3,10 @@ import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { formatDateTime, formatDuration } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { formatDateTime, formatDuration } from '../../ui/format.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { BaseMap } from '../../ui/map/BaseMap.js';

@@ -1,10 +1,10 @@
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 
+import { formatDateTime } from '../../i18n/format.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { formatDateTime } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';

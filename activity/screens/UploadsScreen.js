@@ -1,10 +1,10 @@
 import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { formatDateTime } from '../../i18n/format.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
-import { isPendingUpload } from '../../services/uploadQueue.js';
+import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { formatDateTime } from '../../ui/format.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';

@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { formatDate } from '../../i18n/format.js';
 import { Card } from '../../ui/Card.js';
-import { formatDate } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';

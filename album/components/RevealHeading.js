@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { formatPoints } from '../../i18n/format.js';
 import { useAlbumEntries, useUploadQueue } from '../../services/hooks/context.js';
-import { formatPoints } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';

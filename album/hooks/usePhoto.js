@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '../../services/hooks/context.js';
 import { resolvePhotoId } from '../../services/photos/changeStore.js';
-import { MEMORY_ONLY } from '../../services/queryCache.js';
+import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
 
 // Short, because a data URI holds the whole JPEG and the file is quick to read again.
 const URI_RETENTION_MS = 5000;

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { formatCount } from '../../i18n/format.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { useSource } from '../../services/hooks/serverData.js';
 import { useCityProgress } from '../../services/hooks/useCityProgress.js';
@@ -9,7 +10,6 @@ import { Card } from '../../ui/Card.js';
 import { CategoryFilter } from '../../ui/CategoryFilter.js';
 import { CityProgress } from '../../ui/CityProgress.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { formatCount } from '../../ui/format.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';

@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDateTime, formatPoints } from '../../i18n/format.js';
 import { useAlbumEntries } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
-import { formatDateTime, formatPoints } from '../../ui/format.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
 import { Row } from '../../ui/Row.js';

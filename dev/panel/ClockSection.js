@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/game/rules.js';
-import { formatDateTime } from '../../ui/format.js';
+import { formatDateTime } from '../../i18n/format.js';
 import { askLauncher } from '../askLauncher.js';
 import { Section, useActionRunner } from './controls.js';
 

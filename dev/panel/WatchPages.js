@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { formatStopwatch } from '../../ui/format.js';
+import { formatStopwatch } from '../../i18n/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { categories } from '../../ui/theme.js';
 import { WatchButton } from './WatchViews.js';

@@ -1,7 +1,7 @@
 import { bearingDeg, distanceM, moveBy, rulerAt, toPair } from '../../functions/game/geo.js';
-import { seededRandom } from '../../functions/game/outing/random.js';
 import { distanceToPlace } from '../../functions/game/reach.js';
 import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
+import { seededRandom } from '../../planner/random.js';
 import { buildGridGraph, buildStreetGraph, findShortestPath } from '../city/streetGraph.js';
 
 const CLEARANCE_M = DISCOVERY_RADIUS_M + 10;

@@ -3,7 +3,7 @@ process.env.METADATA_SERVER_DETECTION = 'none';
 
 const { readFileSync } = require('node:fs');
 
-const { buildFunctions } = require('../../functions/platform/deploy.js');
+const { buildFunctions } = require('../../functions/deploy.js');
 
 // The launcher keeps the dev clock's lead over real time in this file.
 const lead = () => Number(readFileSync(process.env.COBBLEHOP_CLOCK_FILE, 'utf8'));

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { createEventEmitter } from '../../services/eventEmitter.js';
+import { createEventEmitter } from '../../services/platform/eventEmitter.js';
 import { createLocalStore } from '../localStore.js';
 
 const TICK_MS = 100;

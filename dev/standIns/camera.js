@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { createEventEmitter } from '../../services/eventEmitter.js';
+import { createEventEmitter } from '../../services/platform/eventEmitter.js';
 import { Icon } from '../../ui/Icon.js';
 import { colors } from '../../ui/theme.js';
 import { answerPermissionPrompt } from '../simulator/device.js';

@@ -1,4 +1,4 @@
-import { createEventEmitter } from '../../services/eventEmitter.js';
+import { createEventEmitter } from '../../services/platform/eventEmitter.js';
 import { createLocalStore } from '../localStore.js';
 import { answerPermissionPrompt } from '../simulator/device.js';
 

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
-import { formatInvitation, formatQrText } from '../../functions/game/friendCodeText.js';
 import { useProfile, useServices } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { QrCode } from '../../ui/QrCode.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
+import { formatInvitation, formatQrText } from '../friendCodeText.js';
 
 /** The user's friend code as a QR code and as text, with Copy and Share. */
 export function FriendCodePanel() {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { addDays } from '../../functions/game/calendar.js';
-import { formatLocalDate } from '../../ui/format.js';
+import { formatLocalDate } from '../../i18n/format.js';
 import { Row } from '../../ui/Row.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { Text } from '../../ui/Text.js';

@@ -1,12 +1,12 @@
 import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber, formatPoints } from '../../i18n/format.js';
+import { Avatar } from '../../ui/Avatar.js';
 import { Card } from '../../ui/Card.js';
-import { formatNumber, formatPoints } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radius, space, tint } from '../../ui/theme.js';
-import { Avatar } from '../../ui/Avatar.js';
 
 /** `entry` comes from `rankEntries`. */
 export function LeaderboardRow({ entry, isOwnEntry, onPress }) {

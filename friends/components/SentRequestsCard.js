@@ -1,6 +1,6 @@
 import { spacedCode } from '../../functions/game/codes.js';
+import { formatDate } from '../../i18n/format.js';
 import { Card } from '../../ui/Card.js';
-import { formatDate } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { useRelations } from '../hooks/useRelations.js';
 import { RelationActionButton } from './RelationActionButton.js';

@@ -1,17 +1,17 @@
-import { hasLargeText } from '../../ui/hasLargeText.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
+import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { BADGES } from '../../functions/game/badges.js';
+import { formatCount, formatNumber } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
+import { Avatar } from '../../ui/Avatar.js';
 import { Card } from '../../ui/Card.js';
-import { formatCount, formatNumber } from '../../ui/format.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Stat } from '../../ui/Stat.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
-import { Avatar } from '../../ui/Avatar.js';
 
 function BadgesCard({ badgeIds }) {
   const badges = BADGES.filter(({ id }) => badgeIds.includes(id));

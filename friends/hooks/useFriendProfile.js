@@ -3,7 +3,7 @@ import { useCallback } from 'react';
 
 import { useIsOnline } from '../../services/hooks/context.js';
 import { useFunctionQuery } from '../../services/hooks/serverData.js';
-import { MEMORY_ONLY } from '../../services/queryCache.js';
+import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
 import { useRefreshOnFocus } from './useRefreshOnFocus.js';
 
 const getQueryKey = (profileId) => [MEMORY_ONLY, 'friendProfile', profileId];

@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { rankEntries } from '../../functions/game/leaderboard.js';
 import {
   buildLeaderboardEntry,
   getLeaderboardMondays,
@@ -9,6 +8,7 @@ import {
 import { useDrivers, useProfile } from '../../services/hooks/context.js';
 import { useFunctionQuery } from '../../services/hooks/serverData.js';
 import { useToday } from '../../services/hooks/time.js';
+import { rankEntries } from '../rankEntries.js';
 import { useRefreshOnFocus } from './useRefreshOnFocus.js';
 import { useRelations } from './useRelations.js';
 

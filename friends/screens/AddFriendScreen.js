@@ -1,7 +1,6 @@
 import { StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
-import { friendCodeForm, friendCodeText } from '../../functions/game/inputs/friends.js';
 import { useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -15,6 +14,7 @@ import { Text } from '../../ui/Text.js';
 import { fonts } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { FriendCodePanel } from '../components/FriendCodePanel.js';
+import { friendCodeForm, friendCodeText } from '../friendCodeText.js';
 import { ALWAYS_SHARED_TEXT } from '../sharingText.js';
 
 const SUCCESS_TEXT_BY_RELATION_TYPE = {

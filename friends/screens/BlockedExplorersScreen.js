@@ -1,8 +1,8 @@
 import { FlatList, StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { formatDate } from '../../i18n/format.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { formatDate } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';

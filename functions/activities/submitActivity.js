@@ -4,12 +4,12 @@ import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
 import { drawnStretches, mainFault } from '../game/stretches.js';
 import { encodeTrack } from '../game/trackCodec.js';
-import { incrementTrackRevision } from '../history/trackRevision.js';
 import { ownedRef, profileRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
-import { cover, coverageRefs, spansOf, withoutCovered } from './coverage.js';
+import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
+import { timeFault, timeSpanOf } from '../tracks/limits.js';
+import { incrementTrackRevision } from '../tracks/trackRevision.js';
 import { credit } from './credit.js';
-import { timeFault, timeSpanOf } from './limits.js';
 
 const limit = { most: 60, perMs: HOUR_MS };
 const CHUNK_FIXES = 20_000;

@@ -5,7 +5,8 @@ import { indexPlaces } from '../game/reach.js';
 import { CITY_MARGIN_M } from '../game/rules.js';
 import { readMarkerTile, readTileList } from '../game/tiles.js';
 import { windowsBetween } from '../multipliers/windows.js';
-import { cityRef, directoryRef } from '../platform/paths.js';
+import { listCities } from '../platform/listCities.js';
+import { cityRef } from '../platform/paths.js';
 
 // Versions and tiles are named by their content, so an instance may keep them as long as it likes.
 const unchanging = new LRUCache({
@@ -14,9 +15,6 @@ const unchanging = new LRUCache({
   ignoreFetchAbort: true,
 });
 const remembered = (key, load) => unchanging.fetch(key, { context: load });
-
-export const listCities = async (db) =>
-  Object.values((await directoryRef(db).get()).data()?.cities ?? {});
 
 /** The cities that a time-ordered track comes near, and their multiplier windows during it. */
 export async function areaOf(db, fixes) {

@@ -1,5 +1,3 @@
-import { coverageRefs, withoutCovered } from '../activities/coverage.js';
-import { timeFault, timeSpanOf } from '../activities/limits.js';
 import { areaOf } from '../cities/area.js';
 import { arrival } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
@@ -8,6 +6,8 @@ import { HOUR_MS, MAX_DISCOVERIES } from '../game/rules.js';
 import { ownedRef, placeRef, profileRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { post } from '../profiles/ledger.js';
+import { coverageRefs, withoutCovered } from '../tracks/coverage.js';
+import { timeFault, timeSpanOf } from '../tracks/limits.js';
 import { arrivalAt, discoveryRef, newDiscovery, saveDiscovery } from './records.js';
 
 const limit = { most: 300, perMs: HOUR_MS };

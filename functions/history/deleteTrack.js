@@ -3,7 +3,7 @@ import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS } from '../game/rules.js';
 import { ownedRef, profileRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
-import { incrementTrackRevision } from './trackRevision.js';
+import { incrementTrackRevision } from '../tracks/trackRevision.js';
 
 const RATE_LIMIT = { most: 200, perMs: HOUR_MS };
 

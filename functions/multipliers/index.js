@@ -1,4 +1,4 @@
-import { listCities } from '../cities/area.js';
+import { listCities } from '../platform/listCities.js';
 import { announceOpenWindows, BEAT_MINUTES, createWindows } from './windows.js';
 
 export const multipliers = {

@@ -1,4 +1,3 @@
 import { createProfile } from './createProfile.js';
-import { updateDisplayName } from './updateDisplayName.js';
 
-export const profiles = { callables: { createProfile, updateDisplayName } };
+export const profiles = { callables: { createProfile } };

@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { distanceM } from '../../functions/game/geo.js';
+import { formatBytes, formatCount, formatError } from '../../i18n/format.js';
 import { usePlaces, useServices, useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
-import { formatBytes, formatCount, formatError } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 
 import { streakOn } from '../../functions/game/streak.js';
+import { formatPoints } from '../../i18n/format.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
-import { formatPoints } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Row } from '../../ui/Row.js';

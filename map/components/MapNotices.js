@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { boundsOf, overlaps } from '../../functions/game/geo.js';
 import { CITY_MARGIN_M } from '../../functions/game/rules.js';
+import { formatCount } from '../../i18n/format.js';
 import {
   useAccount,
   useIsOnline,
@@ -12,9 +13,8 @@ import {
   useSetting,
   useUploadQueue,
 } from '../../services/hooks/context.js';
-import { canReadPosition } from '../../services/locationTracker.js';
-import { isPendingUpload } from '../../services/uploadQueue.js';
-import { formatCount } from '../../ui/format.js';
+import { canReadPosition } from '../../services/platform/locationTracker.js';
+import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
 import { Notice } from '../../ui/Notice.js';
 

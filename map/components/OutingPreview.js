@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatCount, formatNumber } from '../../i18n/format.js';
 import { useDrivers, usePlaces, useUnits } from '../../services/hooks/context.js';
-import { formatCount, formatNumber } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { DashedLine } from '../../ui/map/DashedLine.js';
 import { pins } from '../../ui/map/markerImages.js';

@@ -1,7 +1,7 @@
-import { streetM } from '../../functions/game/outing/estimate.js';
+import { formatCount } from '../../i18n/format.js';
+import { streetM } from '../../planner/estimate.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatCount } from '../../ui/format.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ReturnRow, StopRow } from '../../ui/StopRow.js';
 import { colors } from '../../ui/theme.js';

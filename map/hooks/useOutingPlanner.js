@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 
-import { planOuting } from '../../functions/game/outing/plan.js';
-import { dropStop } from '../../functions/game/outing/reorder.js';
+import { planOuting } from '../../planner/plan.js';
+import { dropStop } from '../../planner/reorder.js';
 import { findAlbumEntry } from '../../services/discoveries/album.js';
 import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
 import { useRemainingGoalM } from './useRemainingGoalM.js';

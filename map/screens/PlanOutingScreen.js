@@ -7,7 +7,7 @@ import {
   useRecorder,
   useUnits,
 } from '../../services/hooks/context.js';
-import { canReadPosition } from '../../services/locationTracker.js';
+import { canReadPosition } from '../../services/platform/locationTracker.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { EmptyState } from '../../ui/EmptyState.js';

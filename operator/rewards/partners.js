@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { listCities } from '../../functions/cities/area.js';
 import { cityAt } from '../../functions/game/points.js';
+import { listCities } from '../../functions/platform/listCities.js';
 import { getPartnerId, getPartnerRef } from '../../functions/rewards/paths.js';
 import { createCredentials, generatePin } from '../../functions/rewards/pins.js';
 import { InputError } from '../InputError.js';

@@ -1,8 +1,8 @@
 import { writeFile } from 'node:fs/promises';
 
-import { listCities } from '../../functions/cities/area.js';
 import { spacedCode } from '../../functions/game/codes.js';
 import { getVoucherState } from '../../functions/game/vouchers.js';
+import { listCities } from '../../functions/platform/listCities.js';
 import { csvText } from '../csv.js';
 import { InputError } from '../InputError.js';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Calendar } from 'react-native-calendars';
 
 import { monthOf } from '../../functions/game/calendar.js';
+import { formatIsoDate } from '../../i18n/format.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatIsoDate } from '../../ui/format.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space, tint } from '../../ui/theme.js';

@@ -2,9 +2,9 @@ import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
+import { formatDate } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatDate } from '../../ui/format.js';
 import { formatBadgeRule } from '../../ui/formatBadgeRule.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';

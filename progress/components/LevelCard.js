@@ -1,9 +1,9 @@
 import { StyleSheet } from 'react-native';
 
 import { pointsForLevel, settledPoints } from '../../functions/game/levels.js';
+import { formatPoints } from '../../i18n/format.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatPoints } from '../../ui/format.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';

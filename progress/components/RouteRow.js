@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { formatDateTime, formatDuration, formatPoints } from '../../i18n/format.js';
 import { useAccount, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatDateTime, formatDuration, formatPoints } from '../../ui/format.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
 import { modes, space } from '../../ui/theme.js';

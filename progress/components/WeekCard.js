@@ -1,13 +1,13 @@
 import { useState } from 'react';
 
 import { addDays, mondayOf } from '../../functions/game/calendar.js';
+import { formatIsoDate } from '../../i18n/format.js';
 import { useProfile } from '../../services/hooks/context.js';
+import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { Card } from '../../ui/Card.js';
-import { formatIsoDate } from '../../ui/format.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { formatWeek, listWeekDates } from '../dates.js';
-import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { WEEK_METRICS } from '../weekMetrics.js';
 import { PeriodPager } from './PeriodPager.js';
 import { WeekChart } from './WeekChart.js';

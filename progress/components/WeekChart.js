@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { countsAsActive } from '../../functions/game/streak.js';
+import { formatCount } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
-import { formatCount } from '../../ui/format.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';

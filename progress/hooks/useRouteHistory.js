@@ -1,6 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
 
-import { getNextCursor } from '../../services/history.js';
+import { getNextCursor } from '../../services/history/index.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
 import { useSource } from '../../services/hooks/serverData.js';
 import { prependQueuedActivities } from '../historyItems.js';

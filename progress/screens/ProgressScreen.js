@@ -1,8 +1,8 @@
+import { formatCount } from '../../i18n/format.js';
 import { useProfile, useUploadQueue } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
-import { isPendingUpload } from '../../services/uploadQueue.js';
+import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { Card } from '../../ui/Card.js';
-import { formatCount } from '../../ui/format.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';

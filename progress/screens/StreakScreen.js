@@ -1,8 +1,8 @@
 import { ACTIVE_DAY_M } from '../../functions/game/streak.js';
+import { formatNumber } from '../../i18n/format.js';
 import { useProfile, useUnits } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
 import { Card } from '../../ui/Card.js';
-import { formatNumber } from '../../ui/format.js';
 import { Screen } from '../../ui/Screen.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { settledPoints } from '../../functions/game/levels.js';
+import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { Card } from '../../ui/Card.js';
-import { formatNumber, formatPoints } from '../../ui/format.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
+import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { formatNumber, formatPoints } from '../../ui/format.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';

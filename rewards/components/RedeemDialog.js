@@ -1,6 +1,6 @@
 import { VOUCHER_VALIDITY_DAYS } from '../../functions/game/vouchers.js';
+import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { Dialog } from '../../ui/Dialog.js';
-import { formatNumber, formatPoints } from '../../ui/format.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';

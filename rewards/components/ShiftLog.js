@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { formatCount, formatDateTime } from '../../i18n/format.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { Dialog } from '../../ui/Dialog.js';
-import { formatCount, formatDateTime } from '../../ui/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';

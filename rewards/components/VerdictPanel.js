@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
+import { formatDateTime } from '../../i18n/format.js';
 import { useDrivers } from '../../services/hooks/context.js';
-import { formatDateTime } from '../../ui/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radius, space, tint } from '../../ui/theme.js';

@@ -7,9 +7,9 @@ import {
   voucherCodeForm,
 } from '../../functions/game/inputs/rewards.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
+import { formatTimeOfDay } from '../../i18n/format.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { formatTimeOfDay } from '../../ui/format.js';
 import { FormField } from '../../ui/FormField.js';
 import { Notice } from '../../ui/Notice.js';
 import { ScanQrButton } from '../../ui/ScanQrButton.js';

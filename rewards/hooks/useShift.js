@@ -2,9 +2,9 @@ import { useQuery, useQueryClient } from '@tanstack/react-query';
 
 import { useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
-import { MEMORY_ONLY } from '../../services/queryCache.js';
-import { STORAGE_FORMAT_VERSION } from '../../services/scopedStorage.js';
-import { parseStoredJson } from '../../services/storedJson.js';
+import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
+import { STORAGE_FORMAT_VERSION } from '../../services/platform/scopedStorage.js';
+import { parseStoredJson } from '../../services/platform/storedJson.js';
 
 // A shift belongs to the device, so it is stored outside every account.
 const STORAGE_KEY = `${STORAGE_FORMAT_VERSION}/partner-shift`;

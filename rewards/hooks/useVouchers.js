@@ -2,8 +2,8 @@ import { useInfiniteQuery } from '@tanstack/react-query';
 
 import { useAccount } from '../../services/hooks/context.js';
 import { useSource } from '../../services/hooks/serverData.js';
-import { MEMORY_ONLY } from '../../services/queryCache.js';
-import { VOUCHER_PAGE_SIZE } from '../../services/vouchers.js';
+import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
+import { VOUCHER_PAGE_SIZE } from '../../services/vouchers/index.js';
 import { deduplicateVouchers } from '../ordering.js';
 
 const getNextCursor = (page) => (page?.length === VOUCHER_PAGE_SIZE ? page.at(-1).issuedAt : null);

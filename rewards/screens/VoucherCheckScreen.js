@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { formatDateTime } from '../../ui/format.js';
+import { formatDateTime } from '../../i18n/format.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';

@@ -1,10 +1,10 @@
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
+import { formatDate, formatPoints } from '../../i18n/format.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { useDocument } from '../../services/hooks/serverData.js';
 import { Card } from '../../ui/Card.js';
-import { formatDate, formatPoints } from '../../ui/format.js';
 import { pins } from '../../ui/map/markerImages.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';

@@ -3,7 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { packEntry, readAlbum } from '../../functions/game/album.js';
 import { idsOf } from '../../functions/game/reach.js';
-import { isPendingUpload } from '../uploadQueue.js';
+import { isPendingUpload } from '../platform/uploadQueue.js';
 
 /** Returns the entry of `place` or of a place merged into it, or undefined if it is undiscovered. */
 export const findAlbumEntry = (entries, place) =>

@@ -1,8 +1,8 @@
 import { discoveryPoints } from '../../functions/game/points.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
-import { createEventEmitter } from '../eventEmitter.js';
-import { createPersistedStore } from '../persistedStore.js';
+import { createEventEmitter } from '../platform/eventEmitter.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 import { createStoryLoader } from './stories.js';
 import { registerDiscoveryUploads } from './uploads.js';
 

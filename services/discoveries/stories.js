@@ -1,6 +1,6 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { storyOf } from '../../functions/game/tiles.js';
-import { parseStoredJson } from '../storedJson.js';
+import { parseStoredJson } from '../platform/storedJson.js';
 
 async function fetchStoryFromServer(database, placeId) {
   const place = await database.getDocument(`places/${placeId}`);

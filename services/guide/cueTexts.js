@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../functions/game/rules.js';
-import { formatCount, formatPoints } from '../../ui/format.js';
-import { categories } from '../../ui/theme.js';
-import { formatCompassPoint } from '../../ui/units.js';
+import { formatCount, formatPoints } from '../../i18n/format.js';
+import { categoryLabels } from '../../i18n/labels.js';
+import { formatCompassPoint } from '../../i18n/units.js';
 import { countStops } from './outing.js';
 
 const formatLeg = ({ distanceM, bearingDeg }, units) =>
@@ -11,7 +11,7 @@ const formatLeg = ({ distanceM, bearingDeg }, units) =>
 export function formatDirectionCue(leg, outing, units) {
   if (!leg.place) return `Back to your start, ${formatLeg(leg, units)}.`;
 
-  const direction = `A ${categories[leg.place.category].label.toLowerCase()}, ${formatLeg(leg, units)}.`;
+  const direction = `A ${categoryLabels[leg.place.category].label.toLowerCase()}, ${formatLeg(leg, units)}.`;
   if (outing?.remainingStops[0]?.id !== leg.place.id) return direction;
   return `Stop ${outing.reachedStops.length + 1} of ${countStops(outing)}. ${direction}`;
 }

@@ -1,5 +1,5 @@
-import { UNIT_SYSTEMS } from '../../ui/units.js';
-import { getProvisionalPoints } from '../provisionalPoints.js';
+import { UNIT_SYSTEMS } from '../../i18n/units.js';
+import { getProvisionalPoints } from '../discoveries/provisionalPoints.js';
 import {
   formatDirectionCue,
   formatDistanceCue,

@@ -1,7 +1,7 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
-import { createEventEmitter } from '../eventEmitter.js';
-import { createPersistedStore } from '../persistedStore.js';
+import { createEventEmitter } from '../platform/eventEmitter.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 import { applyArrivals, createOuting, removeStop } from './outing.js';
 
 const EMPTY_ITINERARY = { activityId: null, chosenPlace: null, skippedIds: [], outing: null };

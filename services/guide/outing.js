@@ -1,4 +1,4 @@
-import { dropStop, reorderStops } from '../../functions/game/outing/reorder.js';
+import { dropStop, reorderStops } from '../../planner/reorder.js';
 
 // An outing in progress is `{ reachedStops, remainingStops, end }`. `end` is the position to return
 // to after the last stop. It is null for a one-way outing, and once the user has returned.

@@ -1,7 +1,7 @@
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
 
-import { UNIT_SYSTEMS } from '../../ui/units.js';
+import { UNIT_SYSTEMS } from '../../i18n/units.js';
 
 export const ServicesContext = createContext(null);
 export const AccountContext = createContext(null);
@@ -9,7 +9,7 @@ export const AccountContext = createContext(null);
 /** The services that exist without a signed-in user. See services/index.js. */
 export const useServices = () => useContext(ServicesContext);
 
-/** The services of the signed-in account. See services/account.js. */
+/** The services of the signed-in account. See services/account/index.js. */
 export const useAccount = () => useContext(AccountContext);
 
 export const useDrivers = () => useServices().drivers;

@@ -2,13 +2,13 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 
 import { MINUTE_MS } from '../../functions/game/rules.js';
-import { MEMORY_ONLY } from '../queryCache.js';
+import { MEMORY_ONLY } from '../platform/queryCache.js';
 import { useAccount, useDrivers } from './context.js';
 
 // Every read hook returns { data, error, refetch }. `data` is the cached value until the server
 // responds. ui/QueryBoundary.js renders the loading, offline and error states from that object.
 
-/** Syncs a `source` from services/queryCache.js while the component is mounted. */
+/** Syncs a `source` from services/platform/queryCache.js while the component is mounted. */
 export function useSource(source, enabled = true) {
   const data = useSyncExternalStore(source.subscribe, source.getData);
   const [failure, setFailure] = useState(null);

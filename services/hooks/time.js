@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { formatIsoDate } from '../../ui/format.js';
+import { formatIsoDate } from '../../i18n/format.js';
 import { useDrivers, useIsAppActive } from './context.js';
 
 /**

@@ -1,6 +1,6 @@
 import { monthOf } from '../../functions/game/calendar.js';
 import { EMPTY_DAY } from '../../functions/game/streak.js';
-import { listRecordedMonths } from '../history.js';
+import { listRecordedMonths } from '../history/index.js';
 import { useAccount, useProfile } from './context.js';
 import { useDocument } from './serverData.js';
 

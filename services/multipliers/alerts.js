@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { formatTimeOfDay } from '../../ui/format.js';
-import { createPersistedStore } from '../persistedStore.js';
+import { formatTimeOfDay } from '../../i18n/format.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 
 // iOS keeps at most 64 pending notifications per app.
 const MAX_SCHEDULED_COUNT = 42;

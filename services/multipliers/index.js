@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { cityAt, factorAt, windowAt } from '../../functions/game/points.js';
 import { DAY_MS } from '../../functions/game/rules.js';
-import { createPersistedStore } from '../persistedStore.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 
 /** Syncs the multiplier `windows` of the city that contains the last known position. */
 export async function createMultiplierService(account) {

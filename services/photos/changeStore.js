@@ -1,4 +1,4 @@
-import { createPersistedStore } from '../persistedStore.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 
 /** The photo to display for an album `entry`: an unsent `change` overrides the server's. */
 export const resolvePhotoId = (entry, change) =>

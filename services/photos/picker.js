@@ -1,5 +1,5 @@
 import { Refusal, sentenceFor } from '../../functions/game/refusals/index.js';
-import { createPersistedStore } from '../persistedStore.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 import { encodePhoto } from './encodePhoto.js';
 
 /** The sentence for a failed photo change, including a native error that has no `reason`. */

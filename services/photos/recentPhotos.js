@@ -1,4 +1,4 @@
-import { createPersistedStore } from '../persistedStore.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 
 // A full-size file holds at most 1.34 MB of base64, so these take at most 54 MB.
 export const MAX_CACHED_FULL_COUNT = 40;

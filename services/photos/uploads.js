@@ -1,5 +1,5 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
-import { isPendingUpload } from '../uploadQueue.js';
+import { isPendingUpload } from '../platform/uploadQueue.js';
 
 /** Registers the 'photo' queue handler. Returns `syncQueue`, to be called after each change. */
 export function registerPhotoUploads(account, changeStore, photoFiles) {

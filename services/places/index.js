@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { boundsOf, centreOf, distanceM } from '../../functions/game/geo.js';
 import { indexPlaces } from '../../functions/game/reach.js';
-import { createScopedStorage, STORAGE_FORMAT_VERSION } from '../scopedStorage.js';
+import { createScopedStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
 import { createMarkerLoader } from './markerLoader.js';
 import { createTileCache } from './tileCache.js';
 import { findCachedStory, findListedTiles, findStory, findTiles } from './tileLookup.js';

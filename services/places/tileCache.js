@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { overlaps } from '../../functions/game/geo.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { readTileList } from '../../functions/game/tiles.js';
-import { parseStoredJson } from '../storedJson.js';
+import { parseStoredJson } from '../platform/storedJson.js';
 
 const INDEX_PATH = 'index.json';
 const TILE_DIRECTORY = 'tiles';

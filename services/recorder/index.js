@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import { looksLikeRide } from '../../functions/game/movement.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { GOAL_KM, MAX_ACTIVITY_MS, MAX_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
-import { createEventEmitter } from '../eventEmitter.js';
+import { createEventEmitter } from '../platform/eventEmitter.js';
 import {
   enqueueActivity,
   enqueueRecoveredActivities,

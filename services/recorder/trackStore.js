@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { decodeTrack, encodeTrack } from '../../functions/game/trackCodec.js';
-import { parseStoredJson, readJsonItems } from '../storedJson.js';
+import { parseStoredJson, readJsonItems } from '../platform/storedJson.js';
 
 // A batch rewrites only the last chunk, so the write cost per fix is constant.
 const FIXES_PER_CHUNK = 60;

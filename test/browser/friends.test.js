@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { formatQrText } from '../../functions/game/friendCodeText.js';
+import { formatQrText } from '../../friends/friendCodeText.js';
 import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { getLeaderboardMondays } from '../../functions/game/sharedProfile.js';
 import { localDate } from '../../functions/profiles/localDate.js';

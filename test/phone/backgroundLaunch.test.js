@@ -1,6 +1,9 @@
 import { storage } from '../../drivers/storage.js';
+import {
+  createAccountStorage,
+  STORAGE_FORMAT_VERSION,
+} from '../../services/platform/scopedStorage.js';
 import { createTrackStore } from '../../services/recorder/trackStore.js';
-import { createAccountStorage, STORAGE_FORMAT_VERSION } from '../../services/scopedStorage.js';
 import { REQUIRED_SETTINGS } from '../support/phoneSettings.js';
 import { launchApp } from './support/launchApp.js';
 import { createNativeLocation, executeTask } from './support/location.js';

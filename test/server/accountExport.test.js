@@ -3,7 +3,7 @@ import { before, describe, test } from 'node:test';
 
 import { DAY_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
-import { shareAccountExport } from '../../services/accountExport.js';
+import { shareAccountExport } from '../../services/account/export.js';
 import {
   createAccount,
   createPopulatedAccount,

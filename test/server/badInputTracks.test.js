@@ -5,9 +5,9 @@ import { before, beforeEach, describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { moveBy } from '../../functions/game/geo.js';
-import { seededRandom } from '../../functions/game/outing/random.js';
 import { MAX_FIXES, MAX_RECENT_FIXES } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
+import { seededRandom } from '../../planner/random.js';
 import { assertCodedOutcome } from '../support/callOutcomes.js';
 import {
   assertLedgerBalances,

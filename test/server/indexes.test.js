@@ -11,7 +11,7 @@ const EXCLUDED_PATH = /^(android|ios|bench|dev|dist|test)$|(^|\/)(\.|node_module
 const FORWARDING_FILES = [
   'drivers/firebase/database.js',
   'services/hooks/serverData.js',
-  'services/queryCache.js',
+  'services/platform/queryCache.js',
 ];
 
 const indexConfig = JSON.parse(readFileSync('firestore.indexes.json', 'utf8'));

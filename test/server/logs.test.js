@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { before, describe, mock, test } from 'node:test';
 import { inspect } from 'node:util';
 
+import { buildFunctions } from '../../functions/deploy.js';
 import { decodeTrack } from '../../functions/game/trackCodec.js';
-import { buildFunctions } from '../../functions/platform/deploy.js';
 import { schedules } from '../../functions/subjects.js';
 import { openServer } from '../support/server.js';
 import { createValidInputs } from '../support/validInputs.js';

@@ -1,5 +1,5 @@
 import { bearingDeg, distanceM, moveBy } from '../../functions/game/geo.js';
-import { seededRandom } from '../../functions/game/outing/random.js';
+import { seededRandom } from '../../planner/random.js';
 
 function pointAt(t, { lat, lon }, { accuracyM = 5, kmh = 0, segment, mocked }) {
   return {

@@ -1,4 +1,4 @@
-import { seededRandom } from '../../functions/game/outing/random.js';
+import { seededRandom } from '../../planner/random.js';
 
 const MAX_ATTEMPTS = 10;
 const DUPLICATE_PROBABILITY = 0.15;

@@ -1,4 +1,4 @@
-import { watchCommand, watchCommandHeader } from '../../functions/game/inputs/watch.js';
+import { watchCommand, watchCommandHeader } from './commandSchemas.js';
 
 export const PROTOCOL_VERSION = 1;
 

@@ -1,9 +1,9 @@
-import { getProvisionalPoints } from '../../services/provisionalPoints.js';
+import { formatNumber, formatPoints } from '../../i18n/format.js';
+import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
+import { getProvisionalPoints } from '../../services/discoveries/provisionalPoints.js';
+import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
-import { isPendingUpload } from '../../services/uploadQueue.js';
-import { formatNumber, formatPoints } from '../../ui/format.js';
 import { categories, modes } from '../../ui/theme.js';
-import { formatCompassPoint, UNIT_SYSTEMS } from '../../ui/units.js';
 import { PROTOCOL_VERSION } from './protocol.js';
 
 const WARNING_TEXTS = {

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { createEventEmitter } from '../../../services/eventEmitter.js';
+import { createEventEmitter } from '../../../services/platform/eventEmitter.js';
 import { MapLibreView } from './MapView.js';
 import { Marker as MapLibreMarker, Polygon, Polylines } from './overlays.js';
 import { createMapStyle } from './style.js';

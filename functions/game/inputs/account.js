@@ -2,12 +2,9 @@ import { z } from 'zod';
 
 import { change } from './fields.js';
 import { displayName } from './profile.js';
-import { signInForm } from './signIn.js';
 
 export const displayNameUpdate = change({ displayName });
 
 export const accountDeletionRequest = change({
   appleAuthorizationCode: z.string().min(1).max(1000).nullish(),
 });
-
-export const passwordForm = signInForm.pick({ password: true });

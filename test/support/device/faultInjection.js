@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 
-import { pickOne, seededRandom } from '../../../functions/game/outing/random.js';
+import { pickOne, seededRandom } from '../../../planner/random.js';
 import { createWalk } from '../device.js';
 import {
   getQueueItems,

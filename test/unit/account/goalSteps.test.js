@@ -5,7 +5,7 @@ import fc from 'fast-check';
 
 import { findAdjacentGoals, formatGoal } from '../../../account/goalSteps.js';
 import { GOAL_KM } from '../../../functions/game/rules.js';
-import { UNIT_SYSTEMS } from '../../../ui/units.js';
+import { UNIT_SYSTEMS } from '../../../i18n/units.js';
 
 const { km: KILOMETRES, mi: MILES } = UNIT_SYSTEMS;
 

@@ -1,8 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { formatInvitation, formatQrText } from '../../../functions/game/friendCodeText.js';
-import { friendCodeText } from '../../../functions/game/inputs/friends.js';
+import { formatInvitation, formatQrText, friendCodeText } from '../../../friends/friendCodeText.js';
 
 const FRIEND_CODE = 'AB23CD45';
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { describeStanding } from '../../../friends/describeStanding.js';
-import { rankEntries } from '../../../functions/game/leaderboard.js';
+import { rankEntries } from '../../../friends/rankEntries.js';
 
 const MONDAY = '2027-02-01';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { alwaysNearest } from '../../../bench/planner/nearest.js';
-import { planOuting } from '../../../functions/game/outing/plan.js';
+import { planOuting } from '../../../planner/plan.js';
 import { HOME, idsOf, placeAt } from './scenes.js';
 
 const stroll = { start: HOME, isDiscovered: () => false, mode: 'walk', minutes: 20 };

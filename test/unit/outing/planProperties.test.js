@@ -4,9 +4,9 @@ import fc from 'fast-check';
 import { generatedCity } from '../../../bench/planner/generatedCity.js';
 import { alwaysNearest } from '../../../bench/planner/nearest.js';
 import { distanceM } from '../../../functions/game/geo.js';
-import { planOuting } from '../../../functions/game/outing/plan.js';
-import { outingWorth } from '../../../functions/game/outing/worth.js';
 import { CATEGORIES, MODES } from '../../../functions/game/rules.js';
+import { planOuting } from '../../../planner/plan.js';
+import { outingWorth } from '../../../planner/worth.js';
 import { check, crossesItself, HOME, idsOf, townOf } from './scenes.js';
 
 const anyTown = townOf({ min: 0, max: 400 }, { min: 0, max: 6000 });

@@ -1,9 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { estimateOuting } from '../../../functions/game/outing/estimate.js';
-import { planOuting } from '../../../functions/game/outing/plan.js';
-import { dropStop, reorderStops } from '../../../functions/game/outing/reorder.js';
+import { estimateOuting } from '../../../planner/estimate.js';
+import { planOuting } from '../../../planner/plan.js';
+import { dropStop, reorderStops } from '../../../planner/reorder.js';
 import { check, HOME, idsOf, placeAt, townOf } from './scenes.js';
 
 const mode = 'walk';

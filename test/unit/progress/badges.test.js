@@ -2,8 +2,8 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { BADGES, badgesDue, EMPTY_STATS } from '../../../functions/game/badges.js';
+import { UNIT_SYSTEMS } from '../../../i18n/units.js';
 import { formatBadgeProgress, groupBadges } from '../../../progress/badgeProgress.js';
-import { UNIT_SYSTEMS } from '../../../ui/units.js';
 
 const listIds = (badges) => badges.map(({ id }) => id);
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { sentenceFor } from '../../../functions/game/refusals/index.js';
-import { STORAGE_FORMAT_VERSION } from '../../../services/scopedStorage.js';
+import { STORAGE_FORMAT_VERSION } from '../../../services/platform/scopedStorage.js';
 import { CITY_CENTER, createPlace, createWalk } from '../../support/device.js';
 import {
   finishRecording,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { watchCommand } from '../../../functions/game/inputs/watch.js';
+import { watchCommand } from '../../../watch/services/commandSchemas.js';
 import { REFUSAL_TEXTS } from '../../../watch/services/protocol.js';
 import { createWalk } from '../../support/device.js';
 import { EXAMPLES, readProjectFile } from './projectFiles.js';

@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { watchCommand } from '../../../functions/game/inputs/watch.js';
 import { categories, colors } from '../../../ui/theme.js';
+import { watchCommand } from '../../../watch/services/commandSchemas.js';
 import { PROTOCOL_VERSION } from '../../../watch/services/protocol.js';
 import { parseDeclarations } from './nativeSource.js';
 import { EXAMPLES, readProjectFile } from './projectFiles.js';

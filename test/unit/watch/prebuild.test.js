@@ -9,7 +9,7 @@ import { ROOT_DIRECTORY } from './projectFiles.js';
 
 // Prebuild writes to package.json and watch/apple, so those are copied instead of linked.
 const COPIED_PATHS = ['app.config.js', 'package.json', 'watch'];
-const LINKED_PATHS = ['assets', 'drivers', 'node_modules', 'plugins', 'ui'];
+const LINKED_PATHS = ['assets', 'drivers', 'i18n', 'node_modules', 'plugins', 'ui'];
 
 /** Generates both native projects in a temporary directory. This needs no platform SDK. */
 async function runPrebuild(setting) {

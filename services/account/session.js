@@ -1,10 +1,10 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { createAccountServices } from './account.js';
-import { createAccountDeletion, deleteDeviceData } from './accountDeletion.js';
-import { STORAGE_FORMAT_VERSION } from './scopedStorage.js';
-import { isPendingUpload } from './uploadQueue.js';
+import { STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
+import { isPendingUpload } from '../platform/uploadQueue.js';
+import { createAccountDeletion, deleteDeviceData } from './deletion.js';
+import { createAccountServices } from './index.js';
 
 const LAST_UID_KEY = `${STORAGE_FORMAT_VERSION}/last-uid`;
 

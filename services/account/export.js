@@ -1,6 +1,6 @@
-import { Refusal } from '../functions/game/refusals/index.js';
-import { decodeTrack } from '../functions/game/trackCodec.js';
-import { formatIsoDate } from '../ui/format.js';
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { decodeTrack } from '../../functions/game/trackCodec.js';
+import { formatIsoDate } from '../../i18n/format.js';
 
 const decodeActivity = ({ trackChunks, ...activity }) => ({
   ...activity,

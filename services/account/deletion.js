@@ -1,9 +1,9 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { Refusal } from '../functions/game/refusals/index.js';
-import { createAccountStorage, STORAGE_FORMAT_VERSION } from './scopedStorage.js';
-import { parseStoredJson } from './storedJson.js';
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { createAccountStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
+import { parseStoredJson } from '../platform/storedJson.js';
 
 const PENDING_REQUEST_KEY = `${STORAGE_FORMAT_VERSION}/pending-deletion`;
 

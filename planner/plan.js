@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CATEGORIES, MODES } from '../rules.js';
+import { CATEGORIES, MODES } from '../functions/game/rules.js';
 import { distanceBudget, timeBudget } from './budget.js';
 import { nearestFirst, placesInReach, shortlist } from './candidates.js';
 import { estimateOuting } from './estimate.js';

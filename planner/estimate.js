@@ -1,5 +1,5 @@
-import { distanceM } from '../geo.js';
-import { DISCOVERY_POINTS, POINTS_PER_KM } from '../rules.js';
+import { distanceM } from '../functions/game/geo.js';
+import { DISCOVERY_POINTS, POINTS_PER_KM } from '../functions/game/rules.js';
 
 export const MAX_STOPS = 20;
 /** 4.8 km/h on foot and 15 km/h by bike. */

@@ -1,5 +1,5 @@
-import { holds } from '../functions/game/geo.js';
-import { CATEGORIES } from '../functions/game/rules.js';
+import { holds } from '../../functions/game/geo.js';
+import { CATEGORIES } from '../../functions/game/rules.js';
 
 const sumField = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 

@@ -1,16 +1,16 @@
-import { createAlbum } from './discoveries/album.js';
-import { createDiscoveryService } from './discoveries/index.js';
-import { createGuide } from './guide/index.js';
-import { createHistoryService } from './history.js';
-import { startMultiplierAlerts } from './multipliers/alerts.js';
-import { createMultiplierService } from './multipliers/index.js';
-import { createPhotoService } from './photos/index.js';
-import { createQueryCache } from './queryCache.js';
-import { createRecorder } from './recorder/index.js';
-import { createAccountStorage } from './scopedStorage.js';
-import { createSettingsStore } from './settings.js';
-import { createUploadQueue } from './uploadQueue.js';
-import { createVoucherService } from './vouchers.js';
+import { createAlbum } from '../discoveries/album.js';
+import { createDiscoveryService } from '../discoveries/index.js';
+import { createGuide } from '../guide/index.js';
+import { createHistoryService } from '../history/index.js';
+import { startMultiplierAlerts } from '../multipliers/alerts.js';
+import { createMultiplierService } from '../multipliers/index.js';
+import { createPhotoService } from '../photos/index.js';
+import { createQueryCache } from '../platform/queryCache.js';
+import { createAccountStorage } from '../platform/scopedStorage.js';
+import { createSettingsStore } from '../platform/settings.js';
+import { createUploadQueue } from '../platform/uploadQueue.js';
+import { createRecorder } from '../recorder/index.js';
+import { createVoucherService } from '../vouchers/index.js';
 
 /** Creates the services of the account `uid` from device storage, without any network request. */
 export async function createAccountServices(appServices, uid) {

@@ -6,7 +6,7 @@ import {
 import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
-import { DAY_MS } from '../functions/game/rules.js';
+import { DAY_MS } from '../../functions/game/rules.js';
 
 const RETENTION_MS = 90 * DAY_MS;
 const RESUBSCRIBE_DELAY_MS = 15_000;

@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 
-import { decodeLine, encodeLine } from '../functions/game/lines.js';
-import { simplifyLine } from '../functions/game/simplifyLine.js';
-import { MEMORY_ONLY } from './queryCache.js';
-import { parseStoredJson } from './storedJson.js';
+import { decodeLine, encodeLine } from '../../functions/game/lines.js';
+import { simplifyLine } from '../../functions/game/simplifyLine.js';
+import { MEMORY_ONLY } from '../platform/queryCache.js';
+import { parseStoredJson } from '../platform/storedJson.js';
 
-// The file holds { revision, linesByActivityId }. See functions/history/trackRevision.js.
+// The file holds { revision, linesByActivityId }. See functions/tracks/trackRevision.js.
 const FILE_PATH = 'route-lines.json';
 const QUERY_KEY = [MEMORY_ONLY, 'route-lines'];
 const EMPTY_INDEX = { revision: 0, linesByActivityId: {} };

@@ -13,3 +13,5 @@ export const signUpForm = z.object({
 });
 
 export const resetForm = z.object({ email });
+
+export const passwordForm = signInForm.pick({ password: true });

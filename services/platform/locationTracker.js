@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
-import { isFix } from '../functions/game/trackCodec.js';
+import { isFix } from '../../functions/game/trackCodec.js';
 import { createEventEmitter } from './eventEmitter.js';
 
 /** True when `permissions` allow at least an approximate position. */

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
-import { Refusal } from '../functions/game/refusals/index.js';
-import { MINUTE_MS } from '../functions/game/rules.js';
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { MINUTE_MS } from '../../functions/game/rules.js';
 import { readJsonItems } from './storedJson.js';
 
 const KEY_PREFIX = 'uploads/';

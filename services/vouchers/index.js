@@ -1,4 +1,4 @@
-import { DAY_MS } from '../functions/game/rules.js';
+import { DAY_MS } from '../../functions/game/rules.js';
 
 export const VOUCHER_PAGE_SIZE = 10;
 

@@ -4,10 +4,10 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
-import { Refusal } from '../game/refusals/index.js';
-import { callables, schedules } from '../subjects.js';
-import { invoke } from './invoke.js';
-import { redactError } from './redactError.js';
+import { Refusal } from './game/refusals/index.js';
+import { invoke } from './platform/invoke.js';
+import { redactError } from './platform/redactError.js';
+import { callables, schedules } from './subjects.js';
 
 /** Every Cloud Function by name, running on the clock that is handed in. */
 export function buildFunctions({ now }) {

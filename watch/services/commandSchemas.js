@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { id, instant } from './fields.js';
+import { id, instant } from '../../functions/game/inputs/fields.js';
 
 /** The part of a command that is the same in every protocol version. */
 export const watchCommandHeader = z.object({ version: z.int(), id: z.uuid() });

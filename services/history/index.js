@@ -1,7 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { decodeTrack } from '../functions/game/trackCodec.js';
-import { MEMORY_ONLY } from './queryCache.js';
+import { decodeTrack } from '../../functions/game/trackCodec.js';
+import { MEMORY_ONLY } from '../platform/queryCache.js';
 import { createRouteLineCache } from './routeLines.js';
 
 const HISTORY_PAGE_SIZE = 20;

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { sentenceFor } from '../functions/game/refusals/index.js';
+import { sentenceFor } from '../../functions/game/refusals/index.js';
 
 /** Lets services without a screen request a toast or a navigation. The shell consumes both. */
 export function createUiEvents() {
