@@ -2,7 +2,7 @@ import { basename, join } from 'node:path';
 
 import { parseCityOptions } from '../../operator/city/cityOptions.js';
 import { placesFromFile } from '../../operator/city/placesFromFile.js';
-import { editKey } from '../../operator/city/stories/edits.js';
+import { editKey } from '../../operator/city/stories/editRecord.js';
 import { InputError } from '../../operator/InputError.js';
 import { munich } from '../munich/index.js';
 import { DEV } from '../stack/processes.js';
@@ -11,12 +11,18 @@ import { planSampleRoutes } from './sampleRoutes.js';
 
 const CACHE_DIRECTORY = join(DEV, '.cache/backdrops');
 
-// The demo city's names, categories and stories, in the form of an operator's stored corrections.
+/** Converts a demo place into an operator's stored correction. */
+function createDemoEdit({ category, name, names, history, facts, translations, ...place }) {
+  const credit = { source: place.source, sourceUrl: place.sourceUrl, licence: place.licence };
+  const texts = { en: { name, history, facts, ...credit } };
+  for (const { language, ...text } of translations) {
+    texts[language] = { name: names?.[language] ?? name, ...text };
+  }
+  return { category, texts };
+}
+
 const DEMO_EDITS = new Map(
-  munich.places.map(({ osmRef, mergedRefs, lat, lon, outline, ...edit }) => [
-    editKey(osmRef),
-    edit,
-  ]),
+  munich.places.map((place) => [editKey(place.osmRef), createDemoEdit(place)]),
 );
 
 /** Derives "New York" from "new-york-latest.osm.pbf". */

@@ -1,4 +1,5 @@
 import { boundsOf } from '../../functions/game/geo.js';
+import { getGermanFields } from './german/index.js';
 import { castles } from './places/castles.js';
 import { churches } from './places/churches.js';
 import { fountains } from './places/fountains.js';
@@ -18,7 +19,14 @@ const places = Object.entries({
   viewpoint: viewpoints,
   hidden: [...churches, ...fountains, ...landmarks],
 }).flatMap(([category, list]) =>
-  list.map((place) => ({ category, language: 'en', mergedRefs: [], outline: [], ...place })),
+  list.map((place) => ({
+    category,
+    language: 'en',
+    mergedRefs: [],
+    outline: [],
+    ...place,
+    ...getGermanFields(place),
+  })),
 );
 
 export const munich = {

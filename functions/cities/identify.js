@@ -1,4 +1,5 @@
 import { encodeLine } from '../game/lines.js';
+import { pickNames } from '../game/placeNames.js';
 import { placeRef, readAll } from '../platform/paths.js';
 import { placeIdOf } from './placeId.js';
 
@@ -26,7 +27,7 @@ async function readStored(db, wanted) {
 }
 
 const contentOf = (place) => ({
-  name: place.name,
+  ...pickNames(place),
   category: place.category,
   lat: rounded(place.lat),
   lon: rounded(place.lon),
@@ -37,6 +38,7 @@ const contentOf = (place) => ({
   sourceUrl: place.sourceUrl ?? '',
   licence: place.licence ?? '',
   language: place.language ?? '',
+  ...(place.translations && { translations: place.translations }),
 });
 
 /**

@@ -1,3 +1,5 @@
+import { packNames, readNames } from './placeNames.js';
+
 // The album's index is spread over a fixed number of pages, so that opening it costs the same few
 // reads however much has been discovered. A page is { entries: { placeId: JSON }, photos }.
 
@@ -5,12 +7,12 @@ const PAGES = 8;
 
 export const albumPageOf = (placeId) => String(parseInt(placeId[0], 16) % PAGES);
 
-export const packEntry = ({ name, category, lat, lon, discoveredAt, points }) =>
-  JSON.stringify([name, category, lat, lon, discoveredAt, points]);
+export const packEntry = ({ name, names, category, lat, lon, discoveredAt, points }) =>
+  JSON.stringify([packNames({ name, names }), category, lat, lon, discoveredAt, points]);
 
 function readEntry(placeId, text, photoId = null) {
   const [name, category, lat, lon, discoveredAt, points] = JSON.parse(text);
-  return { placeId, name, category, lat, lon, discoveredAt, points, photoId };
+  return { placeId, ...readNames(name), category, lat, lon, discoveredAt, points, photoId };
 }
 
 /** Every discovery by its place's id. */

@@ -1,3 +1,4 @@
+import { pickNames } from './placeNames.js';
 import { GOAL_BONUS } from './rules.js';
 
 /** Itemises an activity's points. `distance` is the result of priceDistance. */
@@ -7,8 +8,18 @@ export function buildPointLines(distance, discoveries, goalDates) {
   if (earningM > 0)
     lines.push({ kind: 'distance', metres: earningM, points: distance.points - boost.points });
   if (boost.metres > 0) lines.push({ kind: 'multiplier', ...boost });
-  for (const { placeId, name, category, lat, lon, factor, points } of discoveries) {
-    lines.push({ kind: 'discovery', placeId, name, category, lat, lon, factor, points });
+  for (const discovery of discoveries) {
+    const { placeId, category, lat, lon, factor, points } = discovery;
+    lines.push({
+      kind: 'discovery',
+      placeId,
+      ...pickNames(discovery),
+      category,
+      lat,
+      lon,
+      factor,
+      points,
+    });
   }
   for (const date of goalDates) lines.push({ kind: 'goal', date, points: GOAL_BONUS });
   return lines;

@@ -1,4 +1,5 @@
 import { decodeLine } from './lines.js';
+import { packNames, readNames } from './placeNames.js';
 import { CATEGORIES } from './rules.js';
 
 // A tile is one JSON text that holds many places, so that an area costs a few reads.
@@ -11,7 +12,7 @@ export const markerRow = (place) => [
   CATEGORIES.indexOf(place.category),
   place.lat,
   place.lon,
-  place.name,
+  packNames(place),
   place.history ? 1 : 0,
   ...(place.outline.length || place.formerIds.length ? [place.outline, place.formerIds] : []),
 ];
@@ -23,7 +24,7 @@ const readMarker = ([id, category, lat, lon, name, hasStory, outline, formerIds 
   category: CATEGORIES[category],
   lat,
   lon,
-  name,
+  ...readNames(name),
   hasStory: Boolean(hasStory),
   outline: outline?.map(decodeLine) ?? NONE,
   formerIds,
@@ -31,7 +32,7 @@ const readMarker = ([id, category, lat, lon, name, hasStory, outline, formerIds 
 
 export const readMarkerTile = (text) => JSON.parse(text).map(readMarker);
 
-export const storyOf = ({ osmRef, history, facts, source, sourceUrl, licence, language }) => ({
+export const storyOf = ({
   osmRef,
   history,
   facts,
@@ -39,6 +40,16 @@ export const storyOf = ({ osmRef, history, facts, source, sourceUrl, licence, la
   sourceUrl,
   licence,
   language,
+  translations,
+}) => ({
+  osmRef,
+  history,
+  facts,
+  source,
+  sourceUrl,
+  licence,
+  language,
+  ...(translations && { translations }),
 });
 
 export const storyRow = (place) => [place.id, storyOf(place)];

@@ -4,9 +4,10 @@ import { CATEGORIES } from '../../functions/game/rules.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
 import { pickForPlaces, selectPlaces } from './places/select.js';
+import { buildNames, detectLocalLanguage } from './places/translatedNames.js';
 import { composeStory, preferredWikis } from './stories/compose.js';
 import { downloadAddresses } from './stories/downloads.js';
-import { editKey } from './stories/edits.js';
+import { editKey } from './stories/editRecord.js';
 import { readStoryFiles } from './stories/files.js';
 import { openLibrary } from './stories/library.js';
 
@@ -46,13 +47,17 @@ export async function placesFromFile(file, { stories = [], recall, onProgress } 
   );
   const { chosen, skipped } = selectPlaces(osm, (osmRef) => edits.get(osmRef) ?? {});
 
-  const wikis = preferredWikis(chosen);
-  const told = await library.consult((get) => chosen.map((one) => composeStory(one, get, wikis)));
+  const localLanguage = detectLocalLanguage(chosen);
+  const languages = { wikis: preferredWikis(chosen), localLanguage };
+  const told = await library.consult((get) =>
+    chosen.map((one) => composeStory(one, get, languages)),
+  );
   const places = chosen.map(({ osmRef, mergedRefs, name, category, marker, outline }, at) => ({
     id: placeIdOf(osmRef),
     osmRef,
     mergedRefs,
     name,
+    names: buildNames(chosen[at], localLanguage),
     category,
     ...marker,
     ...told[at].story,

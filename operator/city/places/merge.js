@@ -1,4 +1,5 @@
 import { CATEGORIES } from '../../../functions/game/rules.js';
+import { getEditedField, mergeEdits } from '../stories/editRecord.js';
 import { isMonument } from './categories.js';
 import { encloses, indexByBounds, widen } from './geometry.js';
 import { bestKnownName, nameKey } from './names.js';
@@ -25,18 +26,19 @@ function joined(group) {
   const extent = ({ shape, bounds }) =>
     shape.isArea ? (bounds.north - bounds.south) * (bounds.east - bounds.west) : 0;
   const widest = group.reduce((a, b) => (extent(b) > extent(a) ? b : a));
-  const firstWins = (key) => Object.assign({}, ...group.map((one) => one[key]).reverse());
-  const edit = firstWins('edit');
+  const edit = mergeEdits(group.map(({ edit }) => edit));
+  const mappedName = bestKnownName(group);
   return {
     ...widest,
     osmRef: first.osmRef,
     mergedRefs: rest.map(({ osmRef }) => osmRef).sort(),
-    name: edit.name ?? bestKnownName(group),
+    name: getEditedField(edit, 'name') ?? mappedName,
+    mappedName,
     category:
       edit.category ??
       CATEGORIES.find((category) => group.some((one) => one.category === category)),
     worth: first.worth,
-    tags: firstWins('tags'),
+    tags: Object.assign({}, ...group.map(({ tags }) => tags).reverse()),
     edit,
   };
 }

@@ -5,6 +5,8 @@ import { gapM, indexByBounds } from './geometry.js';
 
 export const NAMED_AFTER_WITHIN_M = 300;
 
+const UNNAMED_VIEWPOINT = { name: 'Viewpoint', generatedName: { viewpointNear: '' } };
+
 const NO_NAME =
   /^[^\p{L}\p{N}]*$|^(untitled|unknown|ohne titel|sans titre|senza titolo|sin título)$/iu;
 
@@ -32,7 +34,8 @@ export function bestKnownName(group) {
 
 /**
  * Names each unnamed viewpoint after a place that is reached along with it, or else a street or
- * hill. A place further off comes last, since its name is a spoiler.
+ * hill. A place further off comes last, since its name is a spoiler. The phone words
+ * `generatedName` in the explorer's language.
  */
 export function withViewpointNames(places) {
   const namedIn = indexByBounds(
@@ -52,9 +55,13 @@ export function withViewpointNames(places) {
       ...neighbours,
     ]
       .filter(({ metres }) => metres <= NAMED_AFTER_WITHIN_M)
-      .map(({ name, metres }) => `Viewpoint ${metres === 0 ? 'at' : 'near'} ${name}`);
-    const name = choices.find((choice) => !taken.has(choice)) ?? choices[0] ?? 'Viewpoint';
-    taken.add(name);
-    return { ...place, name };
+      .map(({ name, metres }) =>
+        metres === 0
+          ? { name: `Viewpoint at ${name}`, generatedName: { viewpointAt: name } }
+          : { name: `Viewpoint near ${name}`, generatedName: { viewpointNear: name } },
+      );
+    const choice = choices.find(({ name }) => !taken.has(name)) ?? choices[0] ?? UNNAMED_VIEWPOINT;
+    taken.add(choice.name);
+    return { ...place, ...choice };
   });
 }

@@ -1,4 +1,5 @@
 import { boundsOf } from '../../../functions/game/geo.js';
+import { getEditedField } from '../stories/editRecord.js';
 import { classify, isKnown } from './categories.js';
 import { reasonInTags, strayReason, surroundingsReason } from './exclusions.js';
 import { mergeDuplicates } from './merge.js';
@@ -29,7 +30,7 @@ function candidateOf({ osmRef, picked: { tags, row } }, shape, edit) {
     osmRef,
     tags,
     edit,
-    name: nameIn(tags) || (edit.name ?? ''),
+    name: nameIn(tags) || (getEditedField(edit, 'name') ?? ''),
     category: row?.category ?? edit.category,
     worth: worthOf(tags, row, shape),
     shape,

@@ -1,17 +1,31 @@
-import { NO_STORY } from './edits.js';
-import { detailsInTags, factsFrom, storyInTags } from './facts.js';
+import { LANGUAGES } from '../../../i18n/languages.js';
+import { listStoriesInTags } from './descriptions.js';
+import { ANY_LANGUAGE, getEditedField, listEditedTexts } from './editRecord.js';
+import { detailsInTags, factsFrom } from './facts.js';
 import { isArticleAbout, isItemAbout } from './subject.js';
 import { itemInTags, itemKey } from './wikidata.js';
 import { ANY_WIKI, articleKey, articlesInTags, articleUrl } from './wikipedia.js';
 
-/** English, which the app speaks, then the wikis that the city's mappers link to most. */
+const NO_STORY = { history: '', source: '', sourceUrl: '', licence: '', language: '' };
+const MAX_LOCAL_WIKIS = 2;
+
+/** The wikis that the city's mappers link to most, and those of the app's languages. */
 export function preferredWikis(places) {
-  const counts = new Map([['en', Infinity]]);
+  const counts = new Map();
   for (const { wiki } of places.flatMap(({ tags }) => articlesInTags(tags))) {
-    counts.set(wiki, (counts.get(wiki) ?? 0) + 1);
+    if (wiki !== 'en') counts.set(wiki, (counts.get(wiki) ?? 0) + 1);
   }
-  return [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a)).slice(0, 3);
+  const localWikis = [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
+  return [...new Set([...localWikis.slice(0, MAX_LOCAL_WIKIS), ...Object.keys(LANGUAGES)])];
 }
+
+const keepFirstBy = (items, getKey) =>
+  items.filter(
+    (item, index) => items.findIndex((other) => getKey(other) === getKey(item)) === index,
+  );
+
+const sortEnglishFirst = (stories) =>
+  stories.toSorted((a, b) => (b.language === 'en') - (a.language === 'en'));
 
 /** The articles that may tell a place's story, best first. */
 function linksOf(tags, item, wikis) {
@@ -62,39 +76,82 @@ function lookUp(place, get, wikis) {
   const choices = withArticles(linksOf(place.tags, item, wikis), place.tags, get);
   const read = choices.filter(({ article }) => article?.text);
   const subjectOf = (article) => (article.item ? get(itemKey(article.item)) : tagged);
-  const chosen = read.find(({ article }) => isArticleAbout(place, article, subjectOf(article)));
-  const isOffTopic = !chosen && (read.length > 0 || Boolean(tagged && !item));
+  const chosen = read.filter(({ article }) => isArticleAbout(place, article, subjectOf(article)));
+  const isOffTopic = chosen.length === 0 && (read.length > 0 || Boolean(tagged && !item));
   const trusted = isOffTopic && !item?.position ? undefined : item;
 
-  const next = choices.find((choice) => choice === chosen || !choice.article);
+  // Each of the app's languages needs its own article. Any other is only a fallback.
+  const selectUseful = (candidates) =>
+    keepFirstBy(candidates, ({ link }) => link.wiki).filter(
+      ({ link }, index) => index === 0 || link.wiki in LANGUAGES,
+    );
+  const missing = selectUseful(
+    choices.filter((choice) => chosen.includes(choice) || !choice.article),
+  ).filter(({ article }) => !article);
   const ids = [id, ...Object.values(trusted?.links ?? {}).flat()].filter(Boolean);
   return {
-    story: chosen && storyInArticle(chosen),
+    stories: selectUseful(chosen).map(storyInArticle),
     details: trusted ? detailsInItem(trusted, get) : {},
     wanted: {
-      articles: next && next !== chosen && !isOffTopic ? [next.link] : [],
+      articles: isOffTopic ? [] : missing.map(({ link }) => link),
       items: ids.filter((one) => !get(itemKey(one))),
     },
   };
 }
 
+/** Returns the best story in each language, the default one first. */
+function selectStories(editedTexts, importedStories) {
+  const editedStories = editedTexts
+    .filter(({ history }) => history)
+    .map(({ name, facts, language, ...story }) => ({
+      ...NO_STORY,
+      ...story,
+      language: language === ANY_LANGUAGE ? '' : language,
+    }));
+  if (editedStories.some(({ language }) => !language)) return editedStories;
+  return keepFirstBy([...editedStories, ...importedStories], ({ language }) => language).filter(
+    ({ language }, index) => language || index === 0,
+  );
+}
+
+/** Returns `stories` with the operator's facts in each language that differ from `defaultFacts`. */
+function buildTranslations(stories, editedTexts, defaultFacts) {
+  const translations = new Map(stories.map((story) => [story.language, story]));
+  for (const { language, facts } of editedTexts) {
+    if (facts && facts !== defaultFacts) {
+      translations.set(language, { ...translations.get(language), language, facts });
+    }
+  }
+  return [...translations.values()];
+}
+
 /**
- * A place's `story` (history, facts and credit), and the articles and items `wanted` to better it.
- * The operator's text wins over Wikipedia's, and Wikipedia's over the map's description.
+ * A place's `story` (history, facts, credit and `translations`), and the articles and items `wanted`
+ * to better it. In each language, the operator's text wins over Wikipedia's, and Wikipedia's over
+ * the map's description.
  */
-export function composeStory(place, get, wikis) {
-  const { name, category, facts, ...written } = place.edit;
+export function composeStory(place, get, { wikis, localLanguage }) {
   const found = lookUp(place, get, wikis);
-  const text = written.history
-    ? written
-    : (found.story ?? storyInTags(place.tags, place.osmRef) ?? written);
+  const editedTexts = listEditedTexts(place.edit);
+  const editedFacts = getEditedField(place.edit, 'facts');
+  const [story, ...otherStories] = selectStories(editedTexts, [
+    ...found.stories,
+    ...sortEnglishFirst(listStoriesInTags(place, localLanguage)),
+  ]);
+  const translations = buildTranslations(otherStories, editedTexts, editedFacts);
+  // Without a history, the operator's credit applies to the facts.
+  const { name, facts, language, ...editedCredit } = editedTexts[0] ?? {};
   const mapped = Object.entries(detailsInTags(place.tags)).filter(([, words]) => words.length > 0);
+  const isEdited = ({ wiki }) =>
+    editedTexts.some(
+      (text) => text.history && ([wiki, ANY_LANGUAGE].includes(text.language) || !LANGUAGES[wiki]),
+    );
   return {
     story: {
-      ...NO_STORY,
-      ...text,
-      facts: facts ?? factsFrom({ ...found.details, ...Object.fromEntries(mapped) }),
+      ...(story ?? { ...NO_STORY, ...editedCredit }),
+      facts: editedFacts ?? factsFrom({ ...found.details, ...Object.fromEntries(mapped) }),
+      ...(translations.length > 0 && { translations }),
     },
-    wanted: { ...found.wanted, ...(written.history && { articles: [] }) },
+    wanted: { ...found.wanted, articles: found.wanted.articles.filter((link) => !isEdited(link)) },
   };
 }

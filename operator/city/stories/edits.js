@@ -5,19 +5,26 @@ import { InputError } from '../../InputError.js';
 import { oneLine } from '../../textFile.js';
 import { osmUrl, parseOsmRef } from '../osm/reference.js';
 import { nameKey } from '../places/names.js';
+import { TEXT_FIELDS } from './editRecord.js';
 import { paragraphs } from './text.js';
 
 /** In a cell, takes back what an earlier file said. An empty cell changes nothing. */
 const FORGET = '-';
-
-export const NO_STORY = { history: '', source: '', sourceUrl: '', licence: '', language: '' };
 
 const atMost = (length) => z.string().max(length, `is longer than ${length} characters`);
 const line = (length) => z.string().transform(oneLine).pipe(atMost(length));
 const cell = (schema) =>
   z.preprocess((text) => (text === FORGET ? null : text), schema.nullish()).optional();
 
-const rowSchema = z.object({
+/** Parses a language tag into its primary subtag, which is what the phone selects texts by. */
+export const languageSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .regex(/^[a-z]{2,3}([-_][a-z0-9]{2,8})*$/, 'use a code such as en or de')
+  .transform((tag) => tag.split(/[-_]/)[0]);
+
+export const rowSchema = z.object({
   osmRef: z
     .string()
     .transform(oneLine)
@@ -45,12 +52,7 @@ const rowSchema = z.object({
   source: cell(line(200)),
   sourceUrl: cell(line(1000).pipe(z.httpUrl('write an address that starts with https://'))),
   licence: cell(line(100)),
-  language: cell(
-    z
-      .string()
-      .toLowerCase()
-      .regex(/^[a-z]{2,3}(-[a-z0-9]{2,8})?$/, 'use a code such as en or de'),
-  ),
+  language: cell(languageSchema),
 });
 
 const ALIASES = {
@@ -62,34 +64,31 @@ const ALIASES = {
 };
 const FOR_READING = ['currentName', 'currentCategory', 'map'];
 
-export const editKey = (osmRef) => `osm:${osmRef}`;
-
-/** An edit after a row's `changes`, in which null forgets a field. A new text has its own credit. */
-export function applyChanges(edit, changes) {
-  const isNewText = 'history' in changes && changes.history !== edit.history;
-  const kept = Object.entries(edit).filter(([field]) => !(isNewText && field in NO_STORY));
-  const all = { ...Object.fromEntries(kept), ...changes };
-  return Object.fromEntries(Object.entries(all).filter(([, value]) => value !== null));
-}
-
 /** The operator's CSV as `{ rows: [{ osmRef, changes, where }], warnings }`. */
 export async function readEdits(path) {
   const table = await readCsv(path, rowSchema, ALIASES);
   const said = new Map();
   const rows = table.rows.map(({ row, values: { osmRef, ...changes } }) => {
-    for (const [field, value] of Object.entries(changes)) {
-      const earlier = said.get(`${osmRef} ${field}`);
+    const { language, ...fields } = changes;
+    for (const [field, value] of Object.entries(fields)) {
+      const isText = TEXT_FIELDS.includes(field);
+      const key = [osmRef, field, isText ? language : ''].join();
+      const earlier = said.get(key);
       if (earlier && String(earlier.value) !== String(value)) {
+        const remedy = isText ? 'Keep one, or give each its own language' : 'Keep one';
         throw new InputError(
-          `${path}, rows ${earlier.row} and ${row} differ in the ${field} of ${osmRef}. Keep one.`,
+          `${path}, rows ${earlier.row} and ${row} differ in the ${field} of ${osmRef}. ${remedy}.`,
         );
       }
-      said.set(`${osmRef} ${field}`, { row, value });
+      said.set(key, { row, value });
     }
     return { osmRef, changes, where: `${path}, row ${row}` };
   });
   return {
-    rows: rows.filter(({ changes }) => Object.keys(changes).length > 0),
+    // A row without a language replaces all languages, so it is applied before the others.
+    rows: rows
+      .filter(({ changes }) => Object.keys(changes).some((field) => field !== 'language'))
+      .sort((a, b) => Boolean(a.changes.language) - Boolean(b.changes.language)),
     warnings: table.unknownColumns
       .filter((heading) => !FOR_READING.map(nameKey).includes(nameKey(heading)))
       .map((heading) => `${path}: the column "${heading}" is unknown and was not read.`),

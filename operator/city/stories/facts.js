@@ -1,5 +1,4 @@
 import { oneLine } from '../../textFile.js';
-import { osmUrl } from '../osm/reference.js';
 
 const list = new Intl.ListFormat('en-GB');
 const ordinals = new Intl.PluralRules('en', { type: 'ordinal' });
@@ -63,21 +62,5 @@ export function detailsInTags(tags) {
     inscription: [text('inscription:en', 'inscription')].filter(
       (words) => !/^(yes|no|)$/.test(words),
     ),
-  };
-}
-
-/** The description among the tags as a credited story, in English where there is a choice. */
-export function storyInTags(tags, osmRef) {
-  const translated = Object.keys(tags).filter((key) => /^description:[a-z]{2,3}$/.test(key));
-  const key = ['description:en', 'description', ...translated.sort()].find(
-    (one) => tags[one]?.trim() && !/^(https?:|www\.)\S*$/.test(tags[one]),
-  );
-  if (!key) return undefined;
-  return {
-    history: oneLine(tags[key]),
-    source: 'OpenStreetMap contributors',
-    sourceUrl: osmUrl(osmRef),
-    licence: 'ODbL 1.0',
-    language: key.split(':')[1] ?? '',
   };
 }

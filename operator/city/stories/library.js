@@ -1,4 +1,4 @@
-import { applyChanges, editKey } from './edits.js';
+import { applyChanges, editKey } from './editRecord.js';
 
 /**
  * Edits, articles and items by key: those in this run's files, over those that `recall(keys)`

@@ -64,6 +64,14 @@ test('every story says it is model-written and links to a source it names', () =
   }
 });
 
+test('every place has its history and each of its facts in German', () => {
+  for (const { name, history, facts, translations } of places) {
+    const german = translations.find(({ language }) => language === 'de');
+    assert.ok(german.history && german.history !== history, name);
+    assert.equal(german.facts.length, facts.length, name);
+  }
+});
+
 test('markers are more than 40 m apart', () => {
   for (const [index, place] of places.entries()) {
     for (const other of places.slice(index + 1)) {

@@ -7,7 +7,7 @@ import { extract, museum, newFolder, saved, statue } from './town.js';
 
 const CLI = join(import.meta.dirname, '../../../operator/cli.js');
 const town = extract([
-  museum(1, [0, 0], { description: 'A mill.' }),
+  museum(1, [0, 0], { description: 'A mill built in 1712.' }),
   museum(2, [200, 0], { wikidata: 'Q2' }),
   statue(3, [400, 0], { access: 'private', name: 'Gnome\u001b[2J' }),
 ]);

@@ -15,8 +15,8 @@ const asked = (downloads, parameter) =>
 test('the tags give a credited history and facts', async () => {
   const { place } = await imported(
     mill({
-      description: 'Eine Mühle.',
-      'description:en': 'A mill.',
+      description: 'Eine Mühle von 1712.',
+      'description:en': 'A mill built in 1712.',
       start_date: '1712',
       architect: 'the guild;the abbey',
       artist_name: 'a workshop',
@@ -27,7 +27,7 @@ test('the tags give a credited history and facts', async () => {
   );
   assert.deepEqual(
     [place.history, place.language, place.licence, place.sourceUrl],
-    ['A mill.', 'en', 'ODbL 1.0', 'https://www.openstreetmap.org/node/1'],
+    ['A mill built in 1712.', 'en', 'ODbL 1.0', 'https://www.openstreetmap.org/node/1'],
   );
   assert.deepEqual(place.facts, [
     'Dates from 1712.',
@@ -62,7 +62,7 @@ test('a date in free text gives its first year, or nothing', () => {
 test("an article's opening wins over the description, with its link, licence and language", async () => {
   const extract = '<p>The <b>Old Mill</b> ground rye &amp; oats.</p>\n<h2>Later</h2><p>More.</p>';
   const { place } = await imported(
-    mill({ description: 'A mill.' }),
+    mill({ description: 'A mill built in 1712.' }),
     wikipediaReply([{ ...MILL, extract }]),
   );
   assert.deepEqual(
@@ -138,7 +138,7 @@ test("a person's item gives neither history nor facts", async () => {
   assert.deepEqual([place.history, place.facts], ['', []]);
 });
 
-test('a redirected item gives facts, and leads to its English article and the labels it lacks', async () => {
+test('a redirected item gives facts, and leads to its articles and the labels it lacks', async () => {
   const items = wikidataReply({
     Q1: {
       id: 'Q2',
@@ -155,7 +155,7 @@ test('a redirected item gives facts, and leads to its English article and the la
   assert.deepEqual(place.facts, ['Dates from the 14th century.', 'Style: Gothic.']);
   assert.deepEqual(
     [asked(downloads, 'ids'), asked(downloads, 'titles')],
-    [[['Q4']], [['Old Mill']]],
+    [[['Q4']], [['Alte Mühle'], ['Old Mill']]],
   );
   assert.equal((await imported(town, wikipediaReply([MILL]), items)).place.history, MILL.extract);
 });
