@@ -1,61 +1,84 @@
-import { createReadStream } from 'node:fs';
-import { pipeline } from 'node:stream/promises';
-import { OSMTransform } from 'osm-pbf-parser-node';
+import { open } from 'node:fs/promises';
+import { inflateSync } from 'node:zlib';
+import { PbfReader } from 'pbf';
 import { InputError } from '../../InputError.js';
+import { readDataBlock, readHeaderBounds } from './pbfBlock.js';
 
-const NANODEGREES = 1e9;
+// The limit and the field numbers are those of OpenStreetMap's fileformat.proto.
+const MAX_BLOCK_BYTES = 32 * 2 ** 20;
 
-const cutOff = (path, detail) =>
+const createDamageError = (path, detail) =>
   new InputError(`${path} is cut off or damaged (${detail}). Download it again.`);
 
-/** The parser throws from inside the stream, which would end the process with no cause given. */
-class Parser extends OSMTransform {
-  constructor(path) {
-    super({ withTags: true }, { readableHighWaterMark: 1 });
-    this.path = path;
-  }
+function readHeaderField(field, header, pbf) {
+  if (field === 1) header.type = pbf.readString();
+  else if (field === 3) header.blobSize = pbf.readVarint();
+}
 
-  _transform(chunk, encoding, next) {
-    try {
-      super._transform(chunk, encoding, next);
-    } catch ({ message }) {
-      next(cutOff(this.path, message));
-    }
-  }
+function readBlobField(field, blob, pbf) {
+  if (field === 1) blob.bytes = pbf.readBytes();
+  else if (field === 3)
+    blob.bytes = inflateSync(pbf.readBytes(), { maxOutputLength: MAX_BLOCK_BYTES });
+}
 
-  _flush(done) {
-    try {
-      super._flush(done);
-    } catch {
-      done(cutOff(this.path, 'it ends in the middle of a block'));
-    }
+/** Yields each block of an open file as `{ type, bytes, endOffset }`. */
+async function* readBlocks(file) {
+  const { size } = await file.stat();
+  let offset = 0;
+
+  async function readBytes(length) {
+    if (length > MAX_BLOCK_BYTES) throw new Error(`a block declares ${length} bytes`);
+    if (offset + length > size) throw new Error('it ends in the middle of a block');
+    const { buffer } = await file.read(Buffer.alloc(length), 0, length, offset);
+    offset += length;
+    return buffer;
+  }
+  const readMessage = async (length, readField) =>
+    new PbfReader(await readBytes(length)).readFields(readField, {});
+
+  while (offset < size) {
+    const headerSize = (await readBytes(4)).readUInt32BE();
+    const { type, blobSize = 0 } = await readMessage(headerSize, readHeaderField);
+    const { bytes } = await readMessage(blobSize, readBlobField);
+    if (!bytes) throw new Error('a block holds neither raw nor zlib data');
+    yield { type, bytes, endOffset: offset };
   }
 }
 
-const boundsFrom = ({ bottom, left, top, right }) => ({
-  south: bottom / NANODEGREES,
-  west: left / NANODEGREES,
-  north: top / NANODEGREES,
-  east: right / NANODEGREES,
-});
-
-/** Hands each element of an .osm.pbf file to `take`, and gives the bounds it declares, if any. */
-export async function readPbf(path, take, onBytesRead) {
-  const file = createReadStream(path);
+/**
+ * Passes the elements of an .osm.pbf file to `handlers` (see readDataBlock), and returns the bounds
+ * that the file declares, if any.
+ */
+export async function readPbf(path, handlers, onBytesRead) {
   let bounds;
   let hasWayNodes = false;
   let hasWays = false;
-  await pipeline(file, new Parser(path), async (blocks) => {
-    for await (const block of blocks) {
-      for (const element of block) {
-        if (element.type) take(element);
-        else if (element.bbox) bounds = boundsFrom(element.bbox);
-        hasWayNodes ||= element.type === 'node' && !element.tags;
-        hasWays ||= element.type === 'way';
-      }
-      onBytesRead(file.bytesRead);
+  const checkedHandlers = {
+    ...handlers,
+    onNode(id, lat, lon, tags) {
+      hasWayNodes ||= !tags;
+      handlers.onNode(id, lat, lon, tags);
+    },
+    onWay(way) {
+      hasWays = true;
+      handlers.onWay(way);
+    },
+  };
+
+  const file = await open(path);
+  try {
+    for await (const { type, bytes, endOffset } of readBlocks(file)) {
+      if (type === 'OSMHeader') bounds = readHeaderBounds(bytes);
+      else if (type === 'OSMData') readDataBlock(bytes, checkedHandlers);
+      else throw new Error('a block has an unknown type');
+      onBytesRead(endOffset);
     }
-  });
-  if (hasWayNodes && !hasWays) throw cutOff(path, 'it ends before its streets and buildings');
+  } catch ({ message }) {
+    throw createDamageError(path, message);
+  } finally {
+    await file.close();
+  }
+  if (hasWayNodes && !hasWays)
+    throw createDamageError(path, 'it ends before its streets and buildings');
   return bounds;
 }

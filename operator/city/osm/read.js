@@ -1,70 +1,160 @@
 import { createReadStream } from 'node:fs';
 import { buffer } from 'node:stream/consumers';
+import { boundsOf } from '../../../functions/game/geo.js';
 import { InputError } from '../../InputError.js';
 import { sizeOfInput } from '../../textFile.js';
-import { readOverpass } from './overpass.js';
 import { readPbf } from './pbf.js';
 import { assembleShape, isLoop } from './shape.js';
-import { GeometryStore } from './store.js';
+import { GeometryStore, MISSING_ROW } from './store.js';
+import { StreetStore } from './streets.js';
 
 /** Goes by the content, since a failed download keeps the name of the file that was asked for. */
-async function readElements(path, take, onProgress) {
+async function readElements(path, handlers, onProgress) {
   const size = await sizeOfInput(path);
   const start = (await buffer(createReadStream(path, { end: 255 }))).toString('latin1');
   if (start.startsWith('OSMHeader', 6)) {
-    return readPbf(path, take, (bytes) => onProgress?.(bytes / size));
+    return readPbf(path, handlers, (bytes) => onProgress?.(bytes / size));
   }
-  if (/^[\s\0\xbb\xbf\xef\xfe\xff]*[{[<]/.test(start)) return readOverpass(path, take);
-  throw new InputError(
-    `${path} is neither an .osm.pbf extract nor Overpass JSON. If it is compressed, unpack it first.`,
-  );
+  if (!/^[\s\0\xbb\xbf\xef\xfe\xff]*[{[<]/.test(start)) {
+    throw new InputError(
+      `${path} is neither an .osm.pbf extract nor Overpass JSON. If it is compressed, unpack it first.`,
+    );
+  }
+  const { readOverpass } = await import('./overpass.js');
+  return readOverpass(path, (element) => {
+    const { type, id, lat, lon, tags } = element;
+    if (type === 'node') handlers.onNode(id, lat, lon, tags);
+    else if (type === 'way') handlers.onWay(element);
+    else if (type === 'relation') handlers.onRelation(element);
+  });
 }
 
-/** What it takes to work out an element's shape after the whole file is read. */
-function originOf({ type, id, tags, refs, geometry, members, centre }) {
-  if (type === 'relation') return { members: members ?? [], relationType: tags.type, centre };
-  const isClosed = refs
-    ? refs.length > 3 && refs[0] === refs.at(-1)
-    : isLoop(geometry?.filter(Boolean) ?? []);
-  return { type, ref: id, isClosed, centre };
+/** A picked element. It holds little, because every building of a city can be one. */
+class Feature {
+  constructor(type, id, picked, details) {
+    this.type = type;
+    this.id = id;
+    this.picked = picked;
+    /** `{ members, relationType, centre }`, where the element has any of them. */
+    this.details = details;
+  }
+
+  get osmRef() {
+    return `${this.type}/${this.id}`;
+  }
+}
+
+/** Builds shapes on demand. `inlineLines` maps a way's id to the geometry that Overpass gave it. */
+function createShapeReader(store, inlineLines) {
+  function getLine({ type, ref, geometry, lat, lon }) {
+    if (type === 'way') {
+      const inlineLine = geometry ?? inlineLines.get(ref);
+      if (inlineLine) return inlineLine.filter(Boolean);
+      const wayRow = store.findWayRow(ref);
+      return wayRow === MISSING_ROW ? [] : store.getLine(wayRow);
+    }
+    if (type !== 'node') return [];
+    if (Number.isFinite(lat) && Number.isFinite(lon)) return [{ lat, lon }];
+    const nodeRow = store.findNodeRow(ref);
+    return nodeRow === MISSING_ROW ? [] : [store.getPosition(nodeRow)];
+  }
+
+  function isWayPartial({ ref, geometry = inlineLines.get(ref) }) {
+    if (geometry) return geometry.includes(null);
+    const wayRow = store.findWayRow(ref);
+    return wayRow === MISSING_ROW || store.listNodeRows(wayRow).includes(MISSING_ROW);
+  }
+
+  function isWayClosed(id) {
+    const wayRow = store.findWayRow(id);
+    if (wayRow !== MISSING_ROW) return store.isClosed(wayRow);
+    return isLoop(getLine({ type: 'way', ref: id }));
+  }
+
+  function shapeOf({ type, id, details }) {
+    const origin = { type, ref: id, isClosed: type === 'way' && isWayClosed(id), ...details };
+    const shape = assembleShape(origin, getLine);
+    shape.isPartial = (origin.members ?? [origin]).some(
+      (member) => member.type === 'way' && isWayPartial(member),
+    );
+    return shape;
+  }
+
+  function getBounds(feature) {
+    const isStoredWay = feature.type === 'way' && !feature.details && !inlineLines.has(feature.id);
+    const wayRow = isStoredWay ? store.findWayRow(feature.id) : MISSING_ROW;
+    if (wayRow !== MISSING_ROW) return store.getWayBounds(wayRow);
+    const { parts } = shapeOf(feature);
+    return parts.length > 0 ? boundsOf(parts.flat()) : undefined;
+  }
+
+  return { shapeOf, getBounds };
 }
 
 /**
- * Reads an .osm.pbf or Overpass JSON file in one pass. `pick(tags, type)` gives what to keep of an
- * element, or nothing. Gives `{ features: [{ osmRef, picked }], shapeOf(feature), declaredBounds }`.
- * A shape is built when asked for, so that a city's buildings are never in memory all at once.
+ * Reads an .osm.pbf or Overpass JSON file in one pass. `pick(tags, type)` returns what to keep of
+ * an element, or nothing. Returns:
+ * - `features`, each `{ osmRef, picked }`, and the file's `declaredBounds`;
+ * - `shapeOf(feature)`, which builds `{ parts, isArea, isPartial }` on demand, so that a city's
+ *   buildings are never in memory all at once, and `getBounds(feature)`, which is cheaper;
+ * - `streets`, the StreetStore of the file, and its `findStreets(bounds)`.
  */
 export async function readOsm(path, pick, onProgress) {
   const store = new GeometryStore();
-  const drawnWays = new Map();
-  const features = new Map();
+  const streets = new StreetStore(store);
+  const inlineLines = new Map();
+  const features = [];
+  const lastIds = { node: -Infinity, way: -Infinity, relation: -Infinity };
+  let mayHaveDuplicates = false;
 
-  function take(element) {
-    const { type, id, tags } = element;
-    if (type === 'node') {
-      if (Number.isFinite(element.lat) && Number.isFinite(element.lon)) store.addNode(element);
-    } else if (type === 'way') {
-      if (element.geometry) drawnWays.set(id, element.geometry);
-      else if (element.refs) store.addWay(element);
-    } else if (type !== 'relation') return;
-    const picked = tags && pick(tags, type);
+  function pickFeature(type, id, tags, details) {
+    const picked = pick(tags, type);
     if (!picked) return;
-    const osmRef = `${type}/${id}`;
-    features.set(osmRef, { osmRef, picked, origin: originOf(element) });
+    mayHaveDuplicates ||= id <= lastIds[type];
+    lastIds[type] = id;
+    features.push(new Feature(type, id, picked, details));
   }
 
-  function lineOf({ type, ref, geometry, lat, lon }) {
-    if (type === 'way')
-      return (geometry ?? drawnWays.get(ref))?.filter(Boolean) ?? store.lineOf(ref);
-    if (type !== 'node') return [];
-    if (Number.isFinite(lat) && Number.isFinite(lon)) return [{ lat, lon }];
-    return [store.positionOf(ref)].filter(Boolean);
+  function onNode(id, lat, lon, tags) {
+    if (Number.isFinite(lat) && Number.isFinite(lon)) {
+      const nodeRow = store.addNode(id, lat, lon);
+      if (tags?.barrier) streets.addBarrier(nodeRow, tags);
+    }
+    if (tags) pickFeature('node', id, tags);
   }
 
-  const declaredBounds = await readElements(path, take, onProgress);
+  function onWay({ id, refs, tags, geometry, centre }) {
+    if (geometry) inlineLines.set(id, geometry);
+    if (refs) {
+      if (geometry)
+        refs.forEach((ref, index) => onNode(ref, geometry[index]?.lat, geometry[index]?.lon));
+      const wayRow = store.addWay(id, refs);
+      if (tags?.highway) streets.addWay(wayRow, tags);
+      if (tags?.highway && tags.area === 'yes' && store.isClosed(wayRow))
+        streets.addArea([id], tags);
+    }
+    if (tags) pickFeature('way', id, tags, centre ? { centre } : undefined);
+  }
+
+  function onRelation({ id, members, tags, centre }) {
+    if (!tags) return;
+    const details = { members: members ?? [], relationType: tags.type, centre };
+    if (tags.highway && tags.type === 'multipolygon') {
+      const wayIds = details.members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
+      streets.addArea(wayIds, tags);
+    }
+    pickFeature('relation', id, tags, details);
+  }
+
+  const declaredBounds = await readElements(path, { onNode, onWay, onRelation }, onProgress);
+  store.resolveWayNodes();
   return {
-    features: [...features.values()],
-    shapeOf: ({ origin }) => assembleShape(origin, lineOf),
+    features: mayHaveDuplicates
+      ? [...new Map(features.map((feature) => [feature.osmRef, feature])).values()]
+      : features,
     declaredBounds,
+    ...createShapeReader(store, inlineLines),
+    streets,
+    findStreets: (bounds) => streets.findWithin(bounds),
   };
 }

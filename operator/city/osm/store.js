@@ -1,94 +1,109 @@
-// A city has millions of nodes, so they are kept in typed arrays and not as objects.
+import { Column, IdIndex } from './columns.js';
 
 const UNITS_PER_DEGREE = 1e7;
 
-class Column {
-  length = 0;
+/** The row of a node that a way refers to and the file lacks. */
+export const MISSING_ROW = -1;
 
-  constructor(Type) {
-    this.values = new Type(1024);
-  }
-
-  push(value) {
-    if (this.length === this.values.length) {
-      const larger = new this.values.constructor(this.length * 2);
-      larger.set(this.values);
-      this.values = larger;
-    }
-    this.values[this.length++] = value;
-  }
-}
-
-class Ids extends Column {
-  #isSorted = true;
-  #order;
-
-  push(id) {
-    if (this.length > 0 && id < this.values[this.length - 1]) this.#isSorted = false;
-    super.push(id);
-  }
-
-  /** The row of an id, or -1. Asked only once every id is in. */
-  rowOf(id) {
-    const { values, length } = this;
-    if (!this.#isSorted) {
-      this.#order ??= new Uint32Array(length)
-        .map((_, row) => row)
-        .sort((a, b) => values[a] - values[b]);
-    }
-    let low = 0;
-    let high = length - 1;
-    while (low <= high) {
-      const middle = (low + high) >>> 1;
-      const row = this.#order ? this.#order[middle] : middle;
-      if (values[row] === id) return row;
-      if (values[row] < id) low = middle + 1;
-      else high = middle - 1;
-    }
-    return -1;
-  }
-}
-
-/** Where every node of a file lies, and which nodes every way has. */
+/** The position of every node of a file and the nodes of every way, addressed by row. */
 export class GeometryStore {
-  #nodeIds = new Ids(Float64Array);
+  #nodeIds = new IdIndex();
   #lats = new Column(Int32Array);
   #lons = new Column(Int32Array);
-  #wayIds = new Ids(Float64Array);
-  #wayEnds = new Column(Uint32Array);
-  #wayNodes = new Column(Float64Array);
+  #wayIds = new IdIndex();
+  #wayEnds = new Column(Int32Array);
+  #wayIsClosed = new Column(Int32Array);
+  #wayNodeRows = new Column(Int32Array);
+  #unresolvedIndexes = new Column(Int32Array);
+  #unresolvedIds = new Column(Float64Array);
 
-  addNode({ id, lat, lon }) {
+  get nodeCount() {
+    return this.#lats.length;
+  }
+
+  /** Returns the node's row. */
+  addNode(id, lat, lon) {
     this.#nodeIds.push(id);
     this.#lats.push(Math.round(lat * UNITS_PER_DEGREE));
     this.#lons.push(Math.round(lon * UNITS_PER_DEGREE));
+    return this.#lats.length - 1;
   }
 
-  addWay({ id, refs }) {
+  /** Returns the way's row. */
+  addWay(id, nodeIds) {
     this.#wayIds.push(id);
-    for (const ref of refs) this.#wayNodes.push(ref);
-    this.#wayEnds.push(this.#wayNodes.length);
+    for (const nodeId of nodeIds) {
+      const row = this.#nodeIds.isSorted ? this.#nodeIds.findRow(nodeId) : MISSING_ROW;
+      if (row === MISSING_ROW) {
+        this.#unresolvedIndexes.push(this.#wayNodeRows.length);
+        this.#unresolvedIds.push(nodeId);
+      }
+      this.#wayNodeRows.push(row);
+    }
+    this.#wayIsClosed.push(nodeIds.length > 3 && nodeIds[0] === nodeIds.at(-1) ? 1 : 0);
+    this.#wayEnds.push(this.#wayNodeRows.length);
+    return this.#wayEnds.length - 1;
   }
 
-  positionOf(nodeId) {
-    const row = this.#nodeIds.rowOf(nodeId);
-    if (row < 0) return undefined;
+  /** Call once after the last element: in an unsorted file, a way can precede its nodes. */
+  resolveWayNodes() {
+    for (let index = 0; index < this.#unresolvedIds.length; index++) {
+      const row = this.#nodeIds.findRow(this.#unresolvedIds.get(index));
+      this.#wayNodeRows.set(this.#unresolvedIndexes.get(index), row);
+    }
+  }
+
+  findNodeRow(id) {
+    return this.#nodeIds.findRow(id);
+  }
+
+  findWayRow(id) {
+    return this.#wayIds.findRow(id);
+  }
+
+  getPosition(nodeRow) {
     return {
-      lat: this.#lats.values[row] / UNITS_PER_DEGREE,
-      lon: this.#lons.values[row] / UNITS_PER_DEGREE,
+      lat: this.#lats.get(nodeRow) / UNITS_PER_DEGREE,
+      lon: this.#lons.get(nodeRow) / UNITS_PER_DEGREE,
     };
   }
 
+  isClosed(wayRow) {
+    return this.#wayIsClosed.get(wayRow) === 1;
+  }
+
+  /** The result can contain MISSING_ROW. */
+  listNodeRows(wayRow) {
+    const end = this.#wayEnds.get(wayRow);
+    const nodeRows = [];
+    for (let index = wayRow === 0 ? 0 : this.#wayEnds.get(wayRow - 1); index < end; index++)
+      nodeRows.push(this.#wayNodeRows.get(index));
+    return nodeRows;
+  }
+
   /** A way's positions, without the nodes that the extract's edge cut away. */
-  lineOf(wayId) {
-    const row = this.#wayIds.rowOf(wayId);
-    if (row < 0) return [];
-    const ends = this.#wayEnds.values;
+  getLine(wayRow) {
     const line = [];
-    for (let at = row === 0 ? 0 : ends[row - 1]; at < ends[row]; at++) {
-      const position = this.positionOf(this.#wayNodes.values[at]);
-      if (position) line.push(position);
+    for (const row of this.listNodeRows(wayRow)) {
+      if (row !== MISSING_ROW) line.push(this.getPosition(row));
     }
     return line;
+  }
+
+  /** Returns undefined when the file has none of the way's nodes. */
+  getWayBounds(wayRow) {
+    let south = Infinity;
+    let west = Infinity;
+    let north = -Infinity;
+    let east = -Infinity;
+    for (const row of this.listNodeRows(wayRow)) {
+      if (row === MISSING_ROW) continue;
+      const { lat, lon } = this.getPosition(row);
+      if (lat < south) south = lat;
+      if (lat > north) north = lat;
+      if (lon < west) west = lon;
+      if (lon > east) east = lon;
+    }
+    return south === Infinity ? undefined : { south, west, north, east };
   }
 }

@@ -1,0 +1,118 @@
+import { PbfReader } from 'pbf';
+
+// Field numbers are those of OpenStreetMap's osmformat.proto. Blocks are decoded here because the
+// published parsers allocate an object for every node, which would take most of an import's time.
+
+const NANODEGREES = 1e9;
+const MEMBER_TYPES = ['node', 'way', 'relation'];
+const BOUNDS_SIDES = [undefined, 'west', 'east', 'north', 'south'];
+
+function readDeltas(pbf) {
+  const values = pbf.readPackedSVarint();
+  for (let index = 1; index < values.length; index++) values[index] += values[index - 1];
+  return values;
+}
+
+function readBlockField(field, block, pbf) {
+  if (field === 1) pbf.readMessage(() => block.strings.push(pbf.readString()));
+  else if (field === 2) block.groups.push(pbf.readBytes());
+  else if (field === 17) block.granularity = pbf.readVarint();
+  else if (field === 19) block.latOffset = pbf.readVarint(true);
+  else if (field === 20) block.lonOffset = pbf.readVarint(true);
+}
+
+function readDenseField(field, dense, pbf) {
+  if (field === 1) dense.ids = readDeltas(pbf);
+  else if (field === 8) dense.lats = readDeltas(pbf);
+  else if (field === 9) dense.lons = readDeltas(pbf);
+  else if (field === 10) pbf.readPackedVarint(dense.keysAndValues);
+}
+
+function readTagField(field, element, pbf) {
+  if (field === 2) pbf.readPackedVarint(element.keys);
+  else if (field === 3) pbf.readPackedVarint(element.values);
+}
+
+function readNodeField(field, node, pbf) {
+  if (field === 1) node.id = pbf.readSVarint();
+  else if (field === 8) node.lat = pbf.readSVarint();
+  else if (field === 9) node.lon = pbf.readSVarint();
+  else readTagField(field, node, pbf);
+}
+
+function readWayField(field, way, pbf) {
+  if (field === 1) way.id = pbf.readVarint(true);
+  else if (field === 8) way.refs = readDeltas(pbf);
+  else readTagField(field, way, pbf);
+}
+
+function readRelationField(field, relation, pbf) {
+  if (field === 1) relation.id = pbf.readVarint(true);
+  else if (field === 8) pbf.readPackedVarint(relation.roles);
+  else if (field === 9) relation.refs = readDeltas(pbf);
+  else if (field === 10) pbf.readPackedVarint(relation.types);
+  else readTagField(field, relation, pbf);
+}
+
+/** Calls `onNode(id, lat, lon, tags)`, `onWay(way)` and `onRelation(relation)` for a data block. */
+export function readDataBlock(bytes, { onNode, onWay, onRelation }) {
+  const { strings, groups, granularity, latOffset, lonOffset } = new PbfReader(bytes).readFields(
+    readBlockField,
+    { strings: [], groups: [], granularity: 100, latOffset: 0, lonOffset: 0 },
+  );
+  const toDegrees = (offset, value) => (offset + granularity * value) / NANODEGREES;
+
+  function createTags({ keys, values }) {
+    if (keys.length === 0) return undefined;
+    const tags = {};
+    for (let index = 0; index < keys.length; index++)
+      tags[strings[keys[index]]] = strings[values[index]];
+    return tags;
+  }
+
+  function emitDenseNodes({ ids, lats, lons, keysAndValues }) {
+    // The key and value pairs of each node end with a 0.
+    for (let index = 0, cursor = 0; index < ids.length; index++, cursor++) {
+      let tags;
+      for (; keysAndValues[cursor] > 0; cursor += 2) {
+        tags ??= {};
+        tags[strings[keysAndValues[cursor]]] = strings[keysAndValues[cursor + 1]];
+      }
+      const lat = toDegrees(latOffset, lats[index]);
+      onNode(ids[index], lat, toDegrees(lonOffset, lons[index]), tags);
+    }
+  }
+
+  function readGroupField(field, _, pbf) {
+    const element = { id: 0, keys: [], values: [], refs: [] };
+    if (field === 1) {
+      const { id, lat, lon } = pbf.readMessage(readNodeField, element);
+      onNode(id, toDegrees(latOffset, lat), toDegrees(lonOffset, lon), createTags(element));
+    } else if (field === 2) {
+      emitDenseNodes(pbf.readMessage(readDenseField, { ids: [], keysAndValues: [] }));
+    } else if (field === 3) {
+      const { id, refs } = pbf.readMessage(readWayField, element);
+      onWay({ id, refs, tags: createTags(element) });
+    } else if (field === 4) {
+      const relation = pbf.readMessage(readRelationField, { ...element, roles: [], types: [] });
+      const members = relation.refs.map((ref, index) => ({
+        type: MEMBER_TYPES[relation.types[index]],
+        ref,
+        role: strings[relation.roles[index]],
+      }));
+      onRelation({ id: relation.id, members, tags: createTags(relation) });
+    }
+  }
+
+  for (const group of groups) new PbfReader(group).readFields(readGroupField);
+}
+
+/** Returns the bounds that a header block declares, if any. */
+export function readHeaderBounds(bytes) {
+  const readSide = (field, bounds, pbf) =>
+    (bounds[BOUNDS_SIDES[field]] = pbf.readSVarint() / NANODEGREES);
+  const readField = (field, header, pbf) => {
+    if (field === 1) header.bounds = pbf.readMessage(readSide, {});
+  };
+  return new PbfReader(bytes).readFields(readField, {}).bounds;
+}

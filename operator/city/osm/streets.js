@@ -1,0 +1,92 @@
+import Flatbush from 'flatbush';
+import { getBlockedAccess, getHighwayAccess } from './access.js';
+import { Column } from './columns.js';
+import { MISSING_ROW } from './store.js';
+
+const KINDS = [undefined, 'main', 'street', 'service', 'path', 'sidewalk', 'square'];
+
+/** Returns undefined for a highway that a map of the surface does not show. */
+function getStreetKind({ highway, tunnel, indoor, area, footway }) {
+  if (tunnel === 'yes' || indoor === 'yes') return undefined;
+  if (area === 'yes') return 'square';
+  if (footway === 'sidewalk' || footway === 'crossing') return 'sidewalk';
+  if (/^(footway|path|cycleway|steps|track|bridleway)$/.test(highway)) return 'path';
+  if (/^(residential|unclassified|living_street|pedestrian|road)$/.test(highway)) return 'street';
+  if (/^(motorway|trunk|primary|secondary|tertiary)/.test(highway)) return 'main';
+  return highway === 'service' ? 'service' : undefined;
+}
+
+/** The highways and barriers of a file. Their geometry stays in the GeometryStore `geometry`. */
+export class StreetStore {
+  /** Maps the row of a node to the ACCESS flags that it blocks. */
+  barriers = new Map();
+  #wayRows = new Column(Int32Array);
+  #accessFlags = new Column(Int32Array);
+  #kinds = new Column(Int32Array);
+  #areas = [];
+  #index;
+
+  constructor(geometry) {
+    this.geometry = geometry;
+  }
+
+  addBarrier(nodeRow, tags) {
+    const blockedAccess = getBlockedAccess(tags);
+    if (blockedAccess) this.barriers.set(nodeRow, blockedAccess);
+  }
+
+  addWay(wayRow, tags) {
+    this.#wayRows.push(wayRow);
+    this.#accessFlags.push(getHighwayAccess(tags));
+    this.#kinds.push(KINDS.indexOf(getStreetKind(tags)));
+  }
+
+  /** Adds an open area, such as a square, whose outer and inner rings consist of `wayIds`. */
+  addArea(wayIds, tags) {
+    const access = getHighwayAccess(tags);
+    if (access) this.#areas.push({ wayIds, access });
+  }
+
+  /** Calls `visit(nodeRows, access)` for each way that is open on foot or by bike. */
+  forEachOpenWay(visit) {
+    for (let index = 0; index < this.#wayRows.length; index++) {
+      const access = this.#accessFlags.get(index);
+      if (access) visit(this.geometry.listNodeRows(this.#wayRows.get(index)), access);
+    }
+  }
+
+  /** Returns `{ lines, access, isComplete }` for each open area. A line is a list of node rows. */
+  listOpenAreas() {
+    return this.#areas.map(({ wayIds, access }) => {
+      const lines = wayIds
+        .map((id) => this.geometry.findWayRow(id))
+        .map((row) => (row === MISSING_ROW ? [MISSING_ROW] : this.geometry.listNodeRows(row)));
+      return { lines, access, isComplete: !lines.some((line) => line.includes(MISSING_ROW)) };
+    });
+  }
+
+  #buildIndex() {
+    const index = new Flatbush(this.#wayRows.length);
+    for (let item = 0; item < this.#wayRows.length; item++) {
+      const bounds = this.geometry.getWayBounds(this.#wayRows.get(item));
+      const { west = 0, south = 0, east = 0, north = 0 } = bounds ?? {};
+      index.add(west, south, east, north);
+    }
+    index.finish();
+    return index;
+  }
+
+  /** Returns `{ kind, positions }` for each street on the surface whose box overlaps the bounds. */
+  findWithin({ west, south, east, north }) {
+    if (this.#wayRows.length === 0) return [];
+    this.#index ??= this.#buildIndex();
+    return this.#index
+      .search(west, south, east, north, (item) => this.#kinds.get(item) > 0)
+      .sort((a, b) => a - b)
+      .map((item) => ({
+        kind: KINDS[this.#kinds.get(item)],
+        positions: this.geometry.getLine(this.#wayRows.get(item)),
+      }))
+      .filter(({ positions }) => positions.length > 1);
+  }
+}
