@@ -9,6 +9,7 @@ import { seedMunich, seedWorld } from './seed/city.js';
 import { startBackend } from './stack/backend.js';
 import { checkPrerequisites } from './stack/prerequisites.js';
 import { runThenStop, SetupError } from './stack/processes.js';
+import { reportProgress } from './stack/progress.js';
 import { runSchedules } from './stack/schedules.js';
 import { serveLive } from './stack/web.js';
 
@@ -61,13 +62,15 @@ async function createCitySeeder({ city: file, name, timeZone }) {
 await runThenStop(async () => {
   const seedCity = await createCitySeeder(options);
   await checkPrerequisites();
-  console.log('Starting the emulators and building the app. The first time takes a minute or two.');
+  console.log(
+    'Starting the emulators and building the app. The first time can take several minutes.',
+  );
 
   let ready = false;
   const onOutput = (text) => ready && !ROUTINE.test(text) && process.stdout.write(text);
   const [{ backend, world, emulators }, metro] = await Promise.all([
-    startBackend({ seedCity, onOutput }),
-    serveLive(onOutput),
+    reportProgress('Starting and seeding the emulators', startBackend({ seedCity, onOutput })),
+    reportProgress('Bundling the app', serveLive(onOutput)),
   ]);
   ready = true;
   console.log(welcome(world));

@@ -3,10 +3,14 @@ import { seedFriends } from './friends.js';
 import { seedHistory } from './history.js';
 import { seedRewards } from './rewards.js';
 
-/** Seeds the sample accounts and partners. `world.city` must already be published. */
-export async function seedSamples(backend, world) {
+/** Seeds the test logins with their histories and friends. `world.city` must be published. */
+export async function seedLogins(backend, world) {
   await seedAccounts(backend, world);
   await seedHistory(backend, world);
   await seedFriends(backend, world);
+}
+
+export async function seedSamples(backend, world) {
+  await seedLogins(backend, world);
   await seedRewards(backend, world);
 }

@@ -7,9 +7,8 @@ import { startControl } from './control.js';
 import { startEmulators } from './emulators.js';
 
 /** Everything behind the dev page: seeded emulators on the dev clock, and the launcher's controls. */
-export async function startBackend({ seedCity = seedMunich, startTimeMs = 0, onOutput } = {}) {
+export async function startBackend({ seedCity = seedMunich, onOutput } = {}) {
   const clock = createDevClock();
-  clock.leadBy(startTimeMs - Date.now());
   const emulators = await startEmulators({ clock, onOutput });
   const backend = { ...openProject(PROJECT), now: clock.now };
   const world = await seedCity(backend);

@@ -2,20 +2,23 @@ import { renameSync, writeFileSync } from 'node:fs';
 
 import { scratch } from './processes.js';
 
-/** The dev clock: real time plus a lead that only grows. The dev server reads it from `file`. */
+/** The dev clock: real time plus a lead, which the dev server reads from `file`. */
 export function createDevClock() {
   const file = scratch('clock');
-  let lead = -1;
+  let leadMs;
 
-  function leadBy(wanted) {
-    if (wanted > lead) {
-      lead = wanted;
-      writeFileSync(`${file}.next`, String(lead));
-      renameSync(`${file}.next`, file);
-    }
-    return lead;
+  function setLead(nextLeadMs) {
+    leadMs = nextLeadMs;
+    writeFileSync(`${file}.next`, String(leadMs));
+    renameSync(`${file}.next`, file);
   }
 
-  leadBy(0);
-  return { file, leadBy, now: () => Date.now() + lead };
+  /** Raises the lead to `minLeadMs` if it is lower. Returns the lead. */
+  function leadBy(minLeadMs) {
+    if (minLeadMs > leadMs) setLead(minLeadMs);
+    return leadMs;
+  }
+
+  setLead(0);
+  return { file, setLead, leadBy, now: () => Date.now() + leadMs };
 }

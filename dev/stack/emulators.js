@@ -1,8 +1,8 @@
-import { existsSync, mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
+import { mkdirSync, symlinkSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 
-import { FUNCTIONS_URL, HOST, PORTS, PROJECT } from '../addresses.js';
-import { DEV, scratch, SetupError, start, whenReady } from './processes.js';
+import { FUNCTIONS_URL, HOST, PORTS, PROJECT, urlOf } from '../addresses.js';
+import { DEV, ROOT, scratch, SetupError, start, whenReady } from './processes.js';
 
 /** Points this process's firebase-admin, and its children's, at the emulators. */
 function aimAtEmulators() {
@@ -14,10 +14,27 @@ function aimAtEmulators() {
   });
 }
 
-// The CLI reads nothing outside dev/, so the real rules and libraries are linked in.
-function link(target, path) {
-  mkdirSync(dirname(path), { recursive: true });
-  if (!existsSync(path)) symlinkSync(target, path);
+/** Writes this run's Firebase project. The CLI reads nothing outside it, so the sources are linked. */
+function writeProjectDirectory() {
+  mkdirSync(scratch('server'));
+  symlinkSync(join(ROOT, 'firestore.rules'), scratch('firestore.rules'));
+  symlinkSync(join(ROOT, 'functions/node_modules'), scratch('server/node_modules'));
+  for (const path of ['server/index.cjs', 'server/package.json'])
+    symlinkSync(join(DEV, path), scratch(path));
+
+  const getAddress = (name) => ({ host: HOST, port: PORTS[name] });
+  const names = ['auth', 'functions', 'eventarc', 'tasks', 'hub', 'logging'];
+  const config = {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'server', runtime: 'nodejs24' },
+    emulators: {
+      ...Object.fromEntries(names.map((name) => [name, getAddress(name)])),
+      firestore: { ...getAddress('firestore'), websocketPort: PORTS.firestoreSocket },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+  writeFileSync(scratch('firebase.json'), JSON.stringify(config));
 }
 
 /** Settings under which the CLI asks the internet for no news, updates or versions. */
@@ -32,6 +49,8 @@ function quietCli() {
     npm_config_offline: 'true',
     METADATA_SERVER_DETECTION: 'none',
     FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+    // Discovery would otherwise listen on a random port, which may be one of another stack's.
+    FIREBASE_FUNCTIONS_DISCOVERY_OUTPUT_PATH: 'true',
   };
 }
 
@@ -47,15 +66,13 @@ async function proveFunctions(cli) {
 
 /** Starts Auth and Firestore, and the functions too when given a dev clock for them to run on. */
 export async function startEmulators({ clock, onOutput }) {
-  link('../../firestore.rules', join(DEV, '.cache/firestore.rules'));
-  link('../../functions/node_modules', join(DEV, 'server/node_modules'));
+  writeProjectDirectory();
 
   // With an inspector, all functions share one process instead of taking 170 MB and 2 s each.
   const parts = clock
     ? ['auth,firestore,functions', '--inspect-functions', PORTS.inspector]
     : ['auth,firestore'];
-  const config = ['--config', join(DEV, 'firebase.json'), '--project', PROJECT];
-  const cli = start('firebase', ['emulators:start', ...config, '--only', ...parts], {
+  const cli = start('firebase', ['emulators:start', '--project', PROJECT, '--only', ...parts], {
     cwd: scratch('.'),
     env: { ...quietCli(), COBBLEHOP_CLOCK_FILE: clock?.file },
     onOutput,
@@ -64,4 +81,16 @@ export async function startEmulators({ clock, onOutput }) {
   if (clock) await proveFunctions(cli);
   aimAtEmulators();
   return cli;
+}
+
+/** Deletes every document and user of PROJECT. */
+export async function clearEmulators() {
+  const urls = [
+    `${urlOf('firestore')}/emulator/v1/projects/${PROJECT}/databases/(default)/documents`,
+    `${urlOf('auth')}/emulator/v1/projects/${PROJECT}/accounts`,
+  ];
+  for (const url of urls) {
+    const response = await fetch(url, { method: 'DELETE' });
+    if (!response.ok) throw new Error(`DELETE ${url} returned status ${response.status}.`);
+  }
 }

@@ -3,8 +3,10 @@ import { createServer } from 'node:net';
 
 import which from 'which';
 
-import { HOST, PORTS } from '../addresses.js';
+import { HOST, PORT_OFFSET, PORTS } from '../addresses.js';
 import { SetupError } from './processes.js';
+
+const MAX_PORT_OFFSET = 50_000;
 
 const PROGRAMS = {
   java: 'Java is missing. The Firestore emulator needs Java 17 or later on the PATH.',
@@ -14,7 +16,9 @@ const PROGRAMS = {
 async function requireFreePort([name, port]) {
   const server = createServer().listen(port, HOST);
   await once(server, 'listening').catch(() => {
-    throw new SetupError(`Port ${port} (${name}) is busy. Stop what is using it and try again.`);
+    throw new SetupError(
+      `Port ${port} (${name}) is busy. Stop what is using it, or move every port with COBBLEHOP_PORT_OFFSET=${PORT_OFFSET + 100}.`,
+    );
   });
   await once(server.close(), 'close');
 }
@@ -25,6 +29,11 @@ export async function checkPrerequisites() {
   }
   for (const [program, advice] of Object.entries(PROGRAMS)) {
     if (!which.sync(program, { nothrow: true })) throw new SetupError(advice);
+  }
+  if (!Number.isInteger(PORT_OFFSET) || PORT_OFFSET < 0 || PORT_OFFSET > MAX_PORT_OFFSET) {
+    throw new SetupError(
+      `COBBLEHOP_PORT_OFFSET must be an integer from 0 to ${MAX_PORT_OFFSET}, not "${process.env.COBBLEHOP_PORT_OFFSET}".`,
+    );
   }
   await Promise.all(Object.entries(PORTS).map(requireFreePort));
 }

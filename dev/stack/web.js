@@ -1,6 +1,7 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
+import { createServer, get } from 'node:http';
 import { join } from 'node:path';
+import { text } from 'node:stream/consumers';
 
 import sirv from 'sirv';
 
@@ -23,22 +24,32 @@ const expo = (args, options) =>
     },
   );
 
+/** Uses node:http, which has no timeout. `fetch` gives up after 5 minutes without a response. */
+async function requestFromBundler(path) {
+  const [response] = await once(get(urlOf('web') + path), 'response');
+  return { isOk: response.statusCode === 200, body: await text(response) };
+}
+
 /** Serves the app with live reload, and builds it once so that the first visit is quick. */
 export async function serveLive(onOutput) {
   const metro = expo(['start', '--web', '--localhost', '--port', PORTS.web], { onOutput });
-  const page = () => fetch(urlOf('web')).then((reply) => reply.text());
-  await whenReady(metro, 'Expo', () => page().catch(() => null));
-  const [, script] = /<script src="([^"]+)"/.exec(await page());
-  const bundle = await fetch(urlOf('web') + script);
-  if (!bundle.ok) throw new SetupError(`The app did not build:\n${metro.output}`);
-  await bundle.arrayBuffer();
+  await whenReady(metro, 'Expo', () => requestFromBundler('/').catch(() => null));
+  const page = await requestFromBundler('/');
+  const [, scriptPath] = /<script src="([^"]+)"/.exec(page.body);
+  const bundle = await requestFromBundler(scriptPath);
+  if (!bundle.isOk) throw new SetupError(`The app did not build:\n${metro.output}`);
   return metro;
 }
 
-/** Serves a finished build, which loads much faster: for tests and benchmarks. */
-export async function serveBuild() {
-  const folder = scratch('web');
-  const build = expo(['export', '--platform', 'web', '--no-minify', '--output-dir', folder]);
+/** Exports the app, which then loads much faster: for tests and benchmarks. Returns the directory. */
+export async function exportBuild() {
+  const directory = scratch('web');
+  const build = expo(['export', '--platform', 'web', '--no-minify', '--output-dir', directory]);
   if (await build.ended) throw new SetupError(`The app did not build:\n${build.output}`);
-  await once(createServer(sirv(folder, { dotfiles: true })).listen(PORTS.web, HOST), 'listening');
+  return directory;
+}
+
+export async function serveBuild(directory) {
+  const server = createServer(sirv(directory, { dotfiles: true }));
+  await once(server.listen(PORTS.web, HOST), 'listening');
 }

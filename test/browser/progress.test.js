@@ -6,7 +6,7 @@ import { beforeEach, test } from 'node:test';
 import { logins } from '../../dev/logins.js';
 import { DAY_MS, HOUR_MS } from '../../functions/game/rules.js';
 import { writeAll } from '../../functions/platform/writeAll.js';
-import { backend, createUser, openApp } from '../support/browser.js';
+import { backend, createTestLogins, createUser, openApp } from '../support/browser.js';
 import { createEastwardLegs, EMPTY_AREA } from '../support/munich.js';
 import { advanceToDaytime, recordWalk } from '../support/progress.js';
 import { trackOf } from '../support/tracks.js';
@@ -193,6 +193,7 @@ test('deleting a track removes its map and keeps its points', async (t) => {
 });
 
 test('with miles chosen, no Progress screen of the seeded login is metric', async (t) => {
+  await createTestLogins();
   const app = await openApp(t, { user: logins.regular });
   await app.page.evaluate(() =>
     window.cobblehop.services.session.store.getState().account.settings.setState({ units: 'mi' }),

@@ -30,10 +30,29 @@ export const launchChromium = () =>
       '--disable-quic',
       '--no-first-run',
       '--enable-unsafe-swiftshader',
+      // Only the map needs WebGL. Drawing the whole page on a software GPU takes far more CPU time.
+      '--disable-gpu-compositing',
+      '--disable-gpu-rasterization',
     ],
   });
 
 const isBackendUrl = (url) => BACKEND_PORTS.includes(url.port);
+
+/** Runs in the page. Resolves after 3 frames with no DOM change and no finite CSS animation. */
+async function waitForStableDom() {
+  const deadlineMs = performance.now() + 2000;
+  const isFiniteAnimation = ({ playState, effect }) =>
+    playState === 'running' && effect.getTiming().iterations !== Infinity;
+
+  let stableFrameCount = 0;
+  const observer = new MutationObserver(() => (stableFrameCount = 0));
+  observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+  while (stableFrameCount < 3 && performance.now() < deadlineMs) {
+    await new Promise(requestAnimationFrame);
+    stableFrameCount = document.getAnimations().some(isFiniteAnimation) ? 0 : stableFrameCount + 1;
+  }
+  observer.disconnect();
+}
 
 /** Drives the app in one page as a user would. `window.cobblehop` is defined in dev/index.js. */
 class AppPage {
@@ -167,9 +186,9 @@ class AppPage {
 
   /** Asserts that axe finds nothing serious. With SCREENSHOTS=1, also saves it at 320 and 430 pt. */
   async checkScreen(name) {
-    // Lets entrance animations finish, because axe measures contrast from computed opacity.
-    await this.page.waitForTimeout(500);
-    await this.page.evaluate(axe.source);
+    // Entrance animations must finish, because axe measures contrast from computed opacity.
+    await this.page.evaluate(waitForStableDom);
+    if (await this.page.evaluate(() => !window.axe)) await this.page.evaluate(axe.source);
     const { violations } = await this.page.evaluate(() =>
       window.axe.run({ resultTypes: ['violations'] }),
     );

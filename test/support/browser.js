@@ -4,6 +4,7 @@ import { after } from 'node:test';
 
 import { PROJECT } from '../../dev/addresses.js';
 import { askLauncher } from '../../dev/askLauncher.js';
+import { seedLogins } from '../../dev/seed/index.js';
 import { openProject } from '../../functions/platform/admin.js';
 import { launchChromium, openAppPage } from './appPage.js';
 import { clearWindows, explorerOn } from './server.js';
@@ -13,12 +14,18 @@ const PASSWORD = 'correct horse';
 let clockOffsetMs = 0;
 let browserPromise;
 
-/** The project behind the browser app, with the server's rights and on the shared dev clock. */
+/** The project behind the browser app, with the server's rights and on its stack's dev clock. */
 export const backend = { ...openProject(PROJECT), now: () => Date.now() + clockOffsetMs };
 
-/** Moves the shared dev clock forward to `timeMs`, if it is behind. It never moves backward. */
+/** Moves the dev clock forward to `timeMs`, if it is behind. It never moves backward. */
 export async function advanceClockTo(timeMs) {
   clockOffsetMs = (await askLauncher('/clock', { lead: timeMs - Date.now() })).lead;
+}
+
+/** Creates the accounts of dev/logins.js with their histories. Call at most once in a file. */
+export async function createTestLogins() {
+  await advanceClockTo(0);
+  await seedLogins(backend, await askLauncher('/world'));
 }
 
 export const createCredentials = () => ({
