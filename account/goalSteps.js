@@ -1,4 +1,5 @@
 import { GOAL_KM } from '../functions/game/rules.js';
+import { formatNumber } from '../i18n/format.js';
 
 const STEP_SIZE_BY_UNIT = { km: 1, mi: 0.5 };
 
@@ -14,7 +15,7 @@ function listGoalOptions(units) {
 
 /** '3 km', '1.9 mi'. */
 export const formatGoal = (goalKm, units) =>
-  `${Number(units.convertDistance(goalKm * 1000).toFixed(1))} ${units.symbol}`;
+  `${formatNumber(units.convertDistance(goalKm * 1000), { maximumFractionDigits: 1 })} ${units.symbol}`;
 
 /** Returns the options on either side of `goalKm`. Each is undefined at its end of the range. */
 export function findAdjacentGoals(goalKm, units) {

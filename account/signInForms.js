@@ -1,15 +1,12 @@
 import { z } from 'zod';
 
-const email = z
-  .string()
-  .trim()
-  .regex(z.regexes.unicodeEmail, 'Enter an e-mail address, like name@example.com.');
+const email = z.string().trim().regex(z.regexes.unicodeEmail, 'email-format');
 
-export const signInForm = z.object({ email, password: z.string().min(1, 'Enter your password.') });
+export const signInForm = z.object({ email, password: z.string().min(1, 'password-required') });
 
 export const signUpForm = z.object({
   email,
-  password: z.string().min(8, 'Use at least 8 characters.'),
+  password: z.string().min(8, 'password-length'),
 });
 
 export const resetForm = z.object({ email });

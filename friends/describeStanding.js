@@ -1,4 +1,4 @@
-import { formatPoints } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 
 /** One sentence about the user `uid` in `rankedEntries`, which must include at least one friend. */
 export function describeStanding(rankedEntries, uid) {
@@ -7,11 +7,16 @@ export function describeStanding(rankedEntries, uid) {
 
   const nearestAhead = friendEntries.filter(({ points }) => points > ownPoints).pop();
   if (nearestAhead)
-    return `${formatPoints(nearestAhead.points - ownPoints)} behind ${nearestAhead.displayName}`;
-  if (ownPoints === 0) return 'No points on the board';
+    return t('{points, plural, one {# point} other {# points}} behind {name}', {
+      points: nearestAhead.points - ownPoints,
+      name: nearestAhead.displayName,
+    });
+  if (ownPoints === 0) return t('No points on the board');
 
   const [topFriendEntry] = friendEntries;
   if (topFriendEntry.points === ownPoints)
-    return `Tied for first with ${topFriendEntry.displayName}`;
-  return `First by ${formatPoints(ownPoints - topFriendEntry.points)}`;
+    return t('Tied for first with {name}', { name: topFriendEntry.displayName });
+  return t('First by {points, plural, one {# point} other {# points}}', {
+    points: ownPoints - topFriendEntry.points,
+  });
 }

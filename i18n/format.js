@@ -1,17 +1,42 @@
 import { MINUTE_MS } from '../functions/game/rules.js';
+import { getLocale, t } from './index.js';
+import { formatRefusal } from './refusals.js';
 
-// The interface is in English, so dates and numbers use one locale regardless of the device's.
-const LOCALE = 'en-GB';
-const NUMBER_FORMAT = new Intl.NumberFormat(LOCALE);
+// Constructing an Intl.NumberFormat is slow on Hermes.
+const numberFormats = new Map();
 
 const padTwoDigits = (value) => String(value).padStart(2, '0');
 
-export const formatNumber = (value) => NUMBER_FORMAT.format(value);
+export function formatNumber(value, options) {
+  const key = JSON.stringify([getLocale(), options]);
+  if (!numberFormats.has(key)) numberFormats.set(key, new Intl.NumberFormat(getLocale(), options));
+  return numberFormats.get(key).format(value);
+}
 
-export const formatCount = (count, singular, plural = `${singular}s`) =>
-  `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+export const formatDecimal = (value, fractionDigits) =>
+  formatNumber(value, {
+    minimumFractionDigits: fractionDigits,
+    maximumFractionDigits: fractionDigits,
+  });
 
-export const formatPoints = (points) => formatCount(points, 'point');
+export const formatPercent = (percent) => formatNumber(percent / 100, { style: 'percent' });
+
+export const formatPoints = (points) =>
+  t('{points, plural, one {# point} other {# points}}', { points });
+
+export const formatPlaceCount = (count) =>
+  t('{count, plural, one {# place} other {# places}}', { count });
+
+export const formatDayCount = (count) =>
+  t('{count, plural, one {# day} other {# days}}', { count });
+
+/** 'a, b and c'. Hermes has no Intl.ListFormat. */
+export const formatList = (items) =>
+  items.length < 2
+    ? items.join('')
+    : t('{first} and {last}', { first: items.slice(0, -1).join(', '), last: items.at(-1) });
+
+export const capitalizeText = (text) => text.charAt(0).toUpperCase() + text.slice(1);
 
 /** 'm:ss', or 'h:mm:ss' from one hour. */
 export function formatStopwatch(durationMs) {
@@ -27,14 +52,14 @@ export function formatDuration(durationMs) {
   const totalMinutes = Math.round(durationMs / MINUTE_MS);
   const hours = Math.floor(totalMinutes / 60);
   const minutes = totalMinutes % 60;
-  if (hours === 0) return `${minutes} min`;
-  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+  if (hours === 0) return t('{minutes} min', { minutes });
+  return minutes === 0
+    ? t('{hours} h', { hours })
+    : t('{hours} h {minutes} min', { hours, minutes });
 }
 
-export function formatTimeOfDay(timeMs) {
-  const date = new Date(timeMs);
-  return `${padTwoDigits(date.getHours())}:${padTwoDigits(date.getMinutes())}`;
-}
+export const formatTimeOfDay = (timeMs) =>
+  new Date(timeMs).toLocaleTimeString(getLocale(), { timeStyle: 'short' });
 
 /** The device's local date as 'YYYY-MM-DD'. */
 export function formatIsoDate(timeMs) {
@@ -43,7 +68,7 @@ export function formatIsoDate(timeMs) {
 }
 
 export const formatDate = (timeMs, options = { day: 'numeric', month: 'short', year: 'numeric' }) =>
-  new Date(timeMs).toLocaleDateString(LOCALE, options);
+  new Date(timeMs).toLocaleDateString(getLocale(), options);
 
 /** Formats a 'YYYY-MM-DD' `date`. A date-time without an offset is parsed in the device's zone. */
 export const formatLocalDate = (date, options) =>
@@ -54,7 +79,14 @@ export const formatDateTime = (timeMs) => `${formatDate(timeMs)}, ${formatTimeOf
 export const formatBytes = (byteCount) =>
   byteCount < 1_000_000
     ? `${Math.ceil(byteCount / 1000)} kB`
-    : `${(byteCount / 1_000_000).toFixed(1)} MB`;
+    : `${formatDecimal(byteCount / 1_000_000, 1)} MB`;
 
-/** Only an error with a coded `reason` has a `message` that is written for users. */
-export const formatError = (error, fallbackText) => (error.reason ? error.message : fallbackText);
+/** The sentence of a Refusal, `fallbackText` for any other `error`, and null for no error. */
+export function formatError(error, fallbackText) {
+  if (!error) return null;
+  return error.reason || !fallbackText ? formatRefusal(error.reason) : fallbackText;
+}
+
+// Only services/ reads this. Do not use it in new code.
+export const formatCount = (count, noun) =>
+  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

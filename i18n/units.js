@@ -1,24 +1,28 @@
 import { HOUR_MS } from '../functions/game/rules.js';
-import { formatNumber, formatStopwatch } from './format.js';
+import { formatDecimal, formatNumber, formatStopwatch } from './format.js';
+import { t } from './index.js';
 
 const METRES_PER_MILE = 1609.344;
 const METRES_PER_FOOT = 0.3048;
 // Below this distance, pace is dominated by GPS noise.
 const MIN_PACE_DISTANCE_M = 30;
 
-const COMPASS_POINTS = [
-  'north',
-  'north-east',
-  'east',
-  'south-east',
-  'south',
-  'south-west',
-  'west',
-  'north-west',
-];
+const COMPASS_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'];
+
+const getCompassPoint = (bearingDeg) =>
+  COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
 
 export const formatCompassPoint = (bearingDeg) =>
-  COMPASS_POINTS[Math.round(bearingDeg / 45) % COMPASS_POINTS.length];
+  t(
+    '{point, select, N {north} NE {north-east} E {east} SE {south-east} S {south} SW {south-west} W {west} other {north-west}}',
+    { point: getCompassPoint(bearingDeg) },
+  );
+
+export const formatBearing = (bearingDeg) =>
+  t(
+    'to the {point, select, N {north} NE {north-east} E {east} SE {south-east} S {south} SW {south-west} W {west} other {north-west}}',
+    { point: getCompassPoint(bearingDeg) },
+  );
 
 function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
   const convertDistance = (metres) => metres / longUnit.metres;
@@ -33,26 +37,28 @@ function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
     return { value: Number(longValue.toFixed(longValue < 100 ? 1 : 0)), unit: longUnit };
   }
 
+  /** '250 m', '1.2 km'. */
+  function formatDistance(metres) {
+    const { value, unit } = roundDistance(metres);
+    return `${formatNumber(value)} ${unit.symbol}`;
+  }
+
   return {
     symbol: longUnit.symbol,
     metresPerUnit: longUnit.metres,
     convertDistance,
-
-    /** '250 m', '1.2 km'. */
-    formatDistance(metres) {
-      const { value, unit } = roundDistance(metres);
-      return `${formatNumber(value)} ${unit.symbol}`;
-    },
+    formatDistance,
+    formatDistanceAway: (metres) => t('{distance} away', { distance: formatDistance(metres) }),
 
     /** '250 metres', '1.2 kilometres'. */
     formatSpokenDistance(metres) {
       const { value, unit } = roundDistance(metres);
-      return `${value} ${value === 1 ? unit.singular : unit.plural}`;
+      return unit.formatSpoken(value);
     },
 
     /** Always in the long unit with two decimals: `{ value, unit }` for ui/Stat.js. */
     getDistanceStat: (metres) => ({
-      value: convertDistance(metres).toFixed(2),
+      value: formatDecimal(convertDistance(metres), 2),
       unit: longUnit.symbol,
     }),
 
@@ -62,12 +68,12 @@ function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
       const msPerUnit = durationMs / convertDistance(metres);
       return mode === 'bike'
         ? {
-            label: 'Speed',
-            value: isMeasurable ? (HOUR_MS / msPerUnit).toFixed(1) : '–',
+            label: t('Speed'),
+            value: isMeasurable ? formatDecimal(HOUR_MS / msPerUnit, 1) : '–',
             unit: speedSymbol,
           }
         : {
-            label: 'Pace',
+            label: t('Pace'),
             value: isMeasurable ? formatStopwatch(msPerUnit) : '–',
             unit: `/${longUnit.symbol}`,
           };
@@ -77,13 +83,30 @@ function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
 
 export const UNIT_SYSTEMS = {
   km: createUnitSystem({
-    longUnit: { metres: 1000, symbol: 'km', singular: 'kilometre', plural: 'kilometres' },
-    shortUnit: { metres: 1, symbol: 'm', singular: 'metre', plural: 'metres' },
+    longUnit: {
+      metres: 1000,
+      symbol: 'km',
+      formatSpoken: (value) =>
+        t('{value, plural, one {# kilometre} other {# kilometres}}', { value }),
+    },
+    shortUnit: {
+      metres: 1,
+      symbol: 'm',
+      formatSpoken: (value) => t('{value, plural, one {# metre} other {# metres}}', { value }),
+    },
     speedSymbol: 'km/h',
   }),
   mi: createUnitSystem({
-    longUnit: { metres: METRES_PER_MILE, symbol: 'mi', singular: 'mile', plural: 'miles' },
-    shortUnit: { metres: METRES_PER_FOOT, symbol: 'ft', singular: 'foot', plural: 'feet' },
+    longUnit: {
+      metres: METRES_PER_MILE,
+      symbol: 'mi',
+      formatSpoken: (value) => t('{value, plural, one {# mile} other {# miles}}', { value }),
+    },
+    shortUnit: {
+      metres: METRES_PER_FOOT,
+      symbol: 'ft',
+      formatSpoken: (value) => t('{value, plural, one {# foot} other {# feet}}', { value }),
+    },
     speedSymbol: 'mph',
   }),
 };

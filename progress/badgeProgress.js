@@ -1,5 +1,6 @@
 import { BADGES } from '../functions/game/badges.js';
 import { formatNumber } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 
 const isDistanceStat = (stat) => stat.endsWith('M');
 
@@ -21,7 +22,11 @@ export function groupBadges({ stats, badges }) {
 
 /** '3 of 10' or '42.5 of 100 km'. A distance is rounded down, so it never reads as complete early. */
 export function formatBadgeProgress({ stat, value, target }, units) {
-  if (!isDistanceStat(stat)) return `${value} of ${target}`;
+  if (!isDistanceStat(stat))
+    return t('{value} of {total}', { value: formatNumber(value), total: formatNumber(target) });
   const distance = Math.floor(units.convertDistance(value) * 10) / 10;
-  return `${formatNumber(distance)} of ${units.formatDistance(target)}`;
+  return t('{value} of {total}', {
+    value: formatNumber(distance),
+    total: units.formatDistance(target),
+  });
 }

@@ -1,11 +1,17 @@
 import { addDays, mondayOf, monthOf } from '../functions/game/calendar.js';
 import { formatLocalDate } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 
 // A date is 'YYYY-MM-DD' and a month is 'YYYY-MM', both on the user's local calendar.
 
-export const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
+const REFERENCE_MONDAY = '2024-01-01';
 
-export const listWeekDates = (monday) => WEEKDAY_INITIALS.map((_, index) => addDays(monday, index));
+export const listWeekDates = (monday) =>
+  Array.from({ length: 7 }, (_, index) => addDays(monday, index));
+
+export const formatWeekdayInitial = (date) => formatLocalDate(date, { weekday: 'narrow' });
+
+export const listWeekdayInitials = () => listWeekDates(REFERENCE_MONDAY).map(formatWeekdayInitial);
 
 export const getPreviousMonth = (month) => monthOf(addDays(`${month}-01`, -1));
 
@@ -18,8 +24,8 @@ export const formatMonth = (month) =>
   formatLocalDate(`${month}-01`, { month: 'long', year: 'numeric' });
 
 export function formatWeek(monday, today) {
-  if (monday === mondayOf(today)) return 'This week';
-  if (monday === addDays(mondayOf(today), -7)) return 'Last week';
+  if (monday === mondayOf(today)) return t('This week');
+  if (monday === addDays(mondayOf(today), -7)) return t('Last week');
   const sunday = addDays(monday, 6);
   const month = monthOf(monday) === monthOf(sunday) ? undefined : 'short';
   const year = sunday.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';

@@ -1,36 +1,38 @@
 import { dayMetres } from '../functions/game/streak.js';
-import { formatCount, formatNumber, formatPoints } from '../i18n/format.js';
+import { formatDecimal, formatNumber, formatPoints } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 import { colors } from '../ui/theme.js';
 
 function formatDistanceValue(metres, units) {
   const distance = units.convertDistance(metres);
-  return distance.toFixed(distance < 100 ? 1 : 0);
+  return formatDecimal(distance, distance < 100 ? 1 : 0);
 }
 
 /** The weekly chart's metrics. `formatValue` omits the unit and `formatTotal` includes it. */
-export const WEEK_METRICS = {
+export const getWeekMetrics = () => ({
   distance: {
-    title: 'Distance',
-    emptyText: 'No walks or rides in this week',
+    title: t('Distance'),
+    emptyText: t('No walks or rides in this week'),
     color: colors.link,
     getValue: dayMetres,
     formatValue: formatDistanceValue,
     formatTotal: (metres, units) => `${formatDistanceValue(metres, units)} ${units.symbol}`,
   },
   points: {
-    title: 'Points',
-    emptyText: 'No points in this week',
+    title: t('Points'),
+    emptyText: t('No points in this week'),
     color: colors.points,
     getValue: (day) => day.points,
     formatValue: (points) => formatNumber(points),
     formatTotal: (points) => formatPoints(points),
   },
   discoveries: {
-    title: 'Discoveries',
-    emptyText: 'No new places in this week',
+    title: t('Discoveries'),
+    emptyText: t('No new places in this week'),
     color: colors.goText,
     getValue: (day) => day.discoveries,
     formatValue: (count) => formatNumber(count),
-    formatTotal: (count) => formatCount(count, 'discovery', 'discoveries'),
+    formatTotal: (count) =>
+      t('{count, plural, one {# discovery} other {# discoveries}}', { count }),
   },
-};
+});

@@ -1,6 +1,7 @@
 import { DAY_MS } from '../functions/game/rules.js';
 import { getVoucherState } from '../functions/game/vouchers.js';
 import { formatDateTime } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 
 const EXPIRY_WARNING_MS = 3 * DAY_MS;
 
@@ -9,17 +10,17 @@ export function getVoucherStatus(voucher, timeMs) {
   const state = getVoucherState(voucher, timeMs);
   if (state === 'used') {
     const detail = formatDateTime(voucher.usedAt);
-    return { state, title: 'Used', detail, icon: 'check-circle', color: 'link' };
+    return { state, title: t('Used'), detail, icon: 'check-circle', color: 'link' };
   }
 
   const expiryText = formatDateTime(voucher.expiresAt);
   if (state === 'expired') {
-    return { state, title: 'Expired', detail: expiryText, icon: 'event-busy', color: 'muted' };
+    return { state, title: t('Expired'), detail: expiryText, icon: 'event-busy', color: 'muted' };
   }
   return {
     state,
-    title: 'Issued',
-    detail: `Valid until ${expiryText}`,
+    title: t('Issued'),
+    detail: t('Valid until {date}', { date: expiryText }),
     icon: 'confirmation-number',
     color: voucher.expiresAt - timeMs < EXPIRY_WARNING_MS ? 'caution' : 'goText',
   };

@@ -2,6 +2,7 @@ import { NavigationContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
+import { t } from '../i18n/index.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { Screen } from '../ui/Screen.js';
 import { colors } from '../ui/theme.js';
@@ -15,9 +16,9 @@ export function CrashScreen({ resetErrorBoundary }) {
       <EmptyState
         icon="construction"
         iconColor={colors.caution}
-        title="This screen stumbled"
-        text="Your walks are safe, and a recording carries on in the meantime."
-        actionTitle={canGoBack ? 'Go back' : 'Try again'}
+        title={t('This screen stumbled')}
+        text={t('Your walks are safe, and a recording carries on in the meantime.')}
+        actionTitle={canGoBack ? t('Go back') : t('Try again')}
         onAction={canGoBack ? navigation.goBack : resetErrorBoundary}
       />
     </Screen>

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { albumTabScreens } from '../album/screens/index.js';
 import { useRelations } from '../friends/hooks/useRelations.js';
 import { friendsTabScreens } from '../friends/screens/index.js';
+import { t } from '../i18n/index.js';
 import { mapTabScreens } from '../map/screens/index.js';
 import { progressTabScreens } from '../progress/screens/index.js';
 import { rewardsTabScreens } from '../rewards/screens/index.js';
@@ -15,12 +16,12 @@ import { StackNavigator } from './StackNavigator.js';
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 58;
 
-const TABS = [
-  { name: 'MapTab', title: 'Map', icon: 'map', screens: mapTabScreens },
-  { name: 'AlbumTab', title: 'Album', icon: 'photo-library', screens: albumTabScreens },
-  { name: 'ProgressTab', title: 'Progress', icon: 'insights', screens: progressTabScreens },
-  { name: 'RewardsTab', title: 'Rewards', icon: 'redeem', screens: rewardsTabScreens },
-  { name: 'FriendsTab', title: 'Friends', icon: 'group', screens: friendsTabScreens },
+const getTabs = () => [
+  { name: 'MapTab', title: t('Map'), icon: 'map', screens: mapTabScreens },
+  { name: 'AlbumTab', title: t('Album'), icon: 'photo-library', screens: albumTabScreens },
+  { name: 'ProgressTab', title: t('Progress'), icon: 'insights', screens: progressTabScreens },
+  { name: 'RewardsTab', title: t('Rewards'), icon: 'redeem', screens: rewardsTabScreens },
+  { name: 'FriendsTab', title: t('Friends'), icon: 'group', screens: friendsTabScreens },
 ];
 
 export function TabNavigator() {
@@ -39,7 +40,7 @@ export function TabNavigator() {
 
   return (
     <Tab.Navigator screenOptions={screenOptions}>
-      {TABS.map(({ name, title, icon, screens }) => (
+      {getTabs().map(({ name, title, icon, screens }) => (
         <Tab.Screen
           key={name}
           name={name}

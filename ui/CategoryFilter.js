@@ -1,5 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { t } from '../i18n/index.js';
+import { formatCategoryPlural } from '../i18n/labels.js';
 import { Chip } from './Chip.js';
 import { categories, space } from './theme.js';
 
@@ -7,13 +9,18 @@ import { categories, space } from './theme.js';
 export function CategoryFilter({ value, onChange }) {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
-      <View role="radiogroup" aria-label="Kind of place" style={styles.row}>
-        <Chip role="radio" title="All" isSelected={value === null} onPress={() => onChange(null)} />
-        {Object.entries(categories).map(([category, { plural, icon, color }]) => (
+      <View role="radiogroup" aria-label={t('Kind of place')} style={styles.row}>
+        <Chip
+          role="radio"
+          title={t('All')}
+          isSelected={value === null}
+          onPress={() => onChange(null)}
+        />
+        {Object.entries(categories).map(([category, { icon, color }]) => (
           <Chip
             key={category}
             role="radio"
-            title={plural}
+            title={formatCategoryPlural(category)}
             icon={icon}
             iconColor={color}
             isSelected={value === category}

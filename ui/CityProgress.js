@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatNumber } from '../i18n/format.js';
+import { formatNumber, formatPercent } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
+import { formatCategoryPlural } from '../i18n/labels.js';
 import { Icon } from './Icon.js';
 import { ProgressBar } from './ProgressBar.js';
 import { Row } from './Row.js';
@@ -9,13 +11,13 @@ import { categories, space } from './theme.js';
 
 /** Rounds down, so that '100%' means every place. A share between 0 and 1% is '<1%'. */
 export function formatDiscoveredPercent({ discoveredCount, totalCount }) {
-  if (discoveredCount === 0) return '0%';
+  if (discoveredCount === 0) return formatPercent(0);
   const percent = Math.floor((100 * discoveredCount) / totalCount);
-  return percent === 0 ? '<1%' : `${percent}%`;
+  return percent === 0 ? `<${formatPercent(1)}` : formatPercent(percent);
 }
 
 function CategoryProgress({ category, discoveredCount, totalCount, fraction }) {
-  const { plural, icon, color } = categories[category];
+  const { icon, color } = categories[category];
   return (
     <View style={styles.category}>
       <Row aria-hidden gap={space.hair}>
@@ -28,7 +30,11 @@ function CategoryProgress({ category, discoveredCount, totalCount, fraction }) {
       <ProgressBar
         fraction={fraction}
         color={color}
-        label={`${plural}: ${discoveredCount} of ${totalCount}`}
+        label={t('{label}: {count, number} of {total, number}', {
+          label: formatCategoryPlural(category),
+          count: discoveredCount,
+          total: totalCount,
+        })}
       />
     </View>
   );
@@ -43,12 +49,15 @@ export function CityProgress({ progress }) {
         <View style={styles.titles}>
           <Text variant="section">{city.name}</Text>
           <Text variant="caption" color="muted">
-            {`${formatNumber(discoveredCount)} of ${formatCount(totalCount, 'place')} discovered`}
+            {t('{count, number} of {total, plural, one {# place} other {# places}} discovered', {
+              count: discoveredCount,
+              total: totalCount,
+            })}
           </Text>
         </View>
         <Text variant="figure">{formatDiscoveredPercent(progress)}</Text>
       </Row>
-      <ProgressBar fraction={fraction} label={`${city.name} discovered`} />
+      <ProgressBar fraction={fraction} label={t('{city} discovered', { city: city.name })} />
       <Row isWrapping>
         {byCategory.map((categoryProgress) => (
           <CategoryProgress key={categoryProgress.category} {...categoryProgress} />

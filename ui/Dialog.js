@@ -1,6 +1,7 @@
 import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '../i18n/index.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { DoubleTapGuard } from './DoubleTapGuard.js';
@@ -21,7 +22,7 @@ export function Dialog({
   text,
   errorText,
   actions = [],
-  dismissTitle = 'Cancel',
+  dismissTitle = t('Cancel'),
   onDismiss,
   children,
 }) {

@@ -2,6 +2,8 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 
+import { formatFieldError } from '../i18n/fieldErrors.js';
+import { t } from '../i18n/index.js';
 import { IconButton } from './IconButton.js';
 import { Text } from './Text.js';
 import { colors, fonts, radius, space, TOUCH } from './theme.js';
@@ -15,7 +17,8 @@ export function FormField({ control, name, label, hint, isPassword, style, ...in
   } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const [isPasswordVisible, setIsPasswordVisible] = useState(false);
-  useIosAnnouncement(error?.message);
+  const errorText = error && formatFieldError(error.message);
+  useIosAnnouncement(errorText);
 
   function handleBlur() {
     setIsFocused(false);
@@ -53,7 +56,7 @@ export function FormField({ control, name, label, hint, isPassword, style, ...in
         {isPassword && (
           <IconButton
             icon={isPasswordVisible ? 'visibility-off' : 'visibility'}
-            label={isPasswordVisible ? 'Hide password' : 'Show password'}
+            label={isPasswordVisible ? t('Hide password') : t('Show password')}
             color={colors.muted}
             onPress={() => setIsPasswordVisible(!isPasswordVisible)}
             style={styles.visibilityToggle}
@@ -62,7 +65,7 @@ export function FormField({ control, name, label, hint, isPassword, style, ...in
       </View>
       {error && (
         <Text role="alert" aria-live="polite" variant="caption" color="dangerText">
-          {error.message}
+          {errorText}
         </Text>
       )}
       {!error && hint ? (

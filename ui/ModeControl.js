@@ -1,15 +1,16 @@
+import { t } from '../i18n/index.js';
 import { SegmentedControl } from './SegmentedControl.js';
 
-const MODE_OPTIONS = [
-  { value: 'walk', title: 'Walk' },
-  { value: 'bike', title: 'Bike' },
+const getModeOptions = () => [
+  { value: 'walk', title: t('Walk') },
+  { value: 'bike', title: t('Bike') },
 ];
 
 export function ModeControl({ value, onChange }) {
   return (
     <SegmentedControl
-      label="Walk or bike"
-      options={MODE_OPTIONS}
+      label={t('Walk or bike')}
+      options={getModeOptions()}
       value={value}
       onChange={onChange}
     />

@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatStopwatch } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 import { useAccount } from '../services/hooks/context.js';
 import { useClock, useTimeMs } from '../services/hooks/time.js';
 import { Icon } from './Icon.js';
@@ -13,7 +14,7 @@ function Countdown({ endsAt }) {
   const nowMs = useTimeMs();
   return (
     <Text variant="strong" color="ink" style={styles.countdown}>
-      {formatStopwatch(endsAt - nowMs)} left
+      {t('{time} left', { time: formatStopwatch(endsAt - nowMs) })}
     </Text>
   );
 }
@@ -35,7 +36,7 @@ export function MultiplierBanner() {
     <Row accessible role="timer" gap={space.tight} style={styles.banner}>
       <Icon name="bolt" color={colors.ink} />
       <Text variant="strong" color="ink" style={styles.title}>
-        ×{openWindow.factor} points
+        {t('×{factor, number} points', { factor: openWindow.factor })}
       </Text>
       <Countdown endsAt={openWindow.endsAt} />
     </Row>

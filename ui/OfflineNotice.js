@@ -1,9 +1,10 @@
+import { t } from '../i18n/index.js';
 import { useIsOnline } from '../services/hooks/context.js';
 import { Notice } from './Notice.js';
 
 /** Renders only while the device is offline. */
 export function OfflineNotice({
-  text = 'You’re offline. This is what your phone last saw.',
+  text = t('You’re offline. This is what your phone last saw.'),
   style,
 }) {
   const isOnline = useIsOnline();

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { distanceToPlace } from '../functions/game/reach.js';
 import { DISCOVERY_POINTS, DISCOVERY_RADIUS_M } from '../functions/game/rules.js';
 import { formatDate } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 import { findAlbumEntry } from '../services/discoveries/album.js';
 import {
   useAccount,
@@ -27,10 +28,10 @@ function DiscoveredContent({ entry, onOpenStory }) {
     <>
       <Text color="muted">
         {entry.isPending
-          ? 'Awaiting confirmation.'
-          : `You discovered it on ${formatDate(entry.discoveredAt)}.`}
+          ? t('Awaiting confirmation.')
+          : t('You discovered it on {date}.', { date: formatDate(entry.discoveredAt) })}
       </Text>
-      <Button title="Read its story" icon="auto-stories" onPress={onOpenStory} />
+      <Button title={t('Read its story')} icon="auto-stories" onPress={onOpenStory} />
     </>
   );
 }
@@ -41,11 +42,13 @@ function UndiscoveredContent({ isIdle, onGoThere }) {
   return (
     <>
       <Text color="muted">
-        Get within {units.formatDistance(DISCOVERY_RADIUS_M)} to reveal its name and story, and earn{' '}
-        {DISCOVERY_POINTS} points.
+        {t(
+          'Get within {distance} to reveal its name and story, and earn {points, plural, one {# point} other {# points}}.',
+          { distance: units.formatDistance(DISCOVERY_RADIUS_M), points: DISCOVERY_POINTS },
+        )}
       </Text>
       {isIdle && <ModeControl value={mode} onChange={setMode} />}
-      <Button title="Go there" icon="near-me" variant="go" onPress={() => onGoThere(mode)} />
+      <Button title={t('Go there')} icon="near-me" variant="go" onPress={() => onGoThere(mode)} />
     </>
   );
 }
@@ -79,7 +82,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
     <Sheet
       leading={<CategoryIcon category={place.category} isDiscovered={Boolean(entry)} size={48} />}
       title={entry ? entry.name : getUndiscoveredTitle(place.category)}
-      subtitle={position && `${units.formatDistance(distanceToPlace(place, position))} away`}
+      subtitle={position && units.formatDistanceAway(distanceToPlace(place, position))}
       onDismiss={onDismiss}
     >
       {entry ? (
@@ -89,7 +92,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
       )}
       <Touchable onPress={() => openPlaceRoute('ReportPlace')} style={styles.reportLink}>
         <Text variant="label" color="muted">
-          Report a problem
+          {t('Report a problem')}
         </Text>
       </Touchable>
     </Sheet>

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { formatError } from '../i18n/format.js';
+import { t } from '../i18n/index.js';
 import { useIsOnline } from '../services/hooks/context.js';
 import { EmptyState } from './EmptyState.js';
 import { Spinner } from './Spinner.js';
@@ -9,7 +10,7 @@ import { colors, space } from './theme.js';
 /** Renders `children(query.data)`, or the loading, offline or error state when there is no data. */
 export function QueryBoundary({
   query,
-  offlineText = 'This will load when you’re back online.',
+  offlineText = t('This will load when you’re back online.'),
   children,
 }) {
   const isOnline = useIsOnline();
@@ -20,7 +21,7 @@ export function QueryBoundary({
       <EmptyState
         icon="cloud-off"
         iconColor={colors.muted}
-        title="You’re offline"
+        title={t('You’re offline')}
         text={offlineText}
       />
     );
@@ -29,9 +30,9 @@ export function QueryBoundary({
     <EmptyState
       icon="error-outline"
       iconColor={colors.caution}
-      title="This didn’t load"
-      text={formatError(query.error, 'Something went wrong on the way.')}
-      actionTitle="Try again"
+      title={t('This didn’t load')}
+      text={formatError(query.error, t('Something went wrong on the way.'))}
+      actionTitle={t('Try again')}
       onAction={query.refetch}
     />
   );

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { t } from '../i18n/index.js';
 import { useServices } from '../services/hooks/context.js';
 import { Button } from './Button.js';
 import { Dialog } from './Dialog.js';
@@ -8,7 +9,7 @@ import { radius } from './theme.js';
 
 /** Opens the QR scanner and calls `onScan(text)` once. Hidden after the camera is refused. */
 export function ScanQrButton({
-  title = 'Scan a QR code',
+  title = t('Scan a QR code'),
   instruction,
   variant = 'secondary',
   disabled,
@@ -30,7 +31,7 @@ export function ScanQrButton({
     hasScannedRef.current = false;
     setIsScanning(isGranted);
     setIsCameraRefused(!isGranted);
-    if (!isGranted) uiEvents.showToast('No camera, no problem: type the code instead.');
+    if (!isGranted) uiEvents.showToast(t('No camera, no problem: type the code instead.'));
   }
 
   function handleScan(text) {

@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '../i18n/index.js';
 import { IconButton } from './IconButton.js';
 import { FONT_SCALE_LIMITS, FontScaleLimitContext, Text } from './Text.js';
 import { colors, space } from './theme.js';
@@ -13,7 +14,9 @@ function Header({ title, hasBackButton, headerRight }) {
   const navigation = useContext(NavigationContext);
   return (
     <View style={[styles.header, hasBackButton && styles.headerWithBack]}>
-      {hasBackButton && <IconButton icon="arrow-back" label="Back" onPress={navigation.goBack} />}
+      {hasBackButton && (
+        <IconButton icon="arrow-back" label={t('Back')} onPress={navigation.goBack} />
+      )}
       <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
         {title}
       </Text>

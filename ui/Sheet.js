@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { t } from '../i18n/index.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -15,7 +16,7 @@ function Backdrop(props) {
       appearsOnIndex={0}
       disappearsOnIndex={-1}
       opacity={0.35}
-      accessibilityLabel="Dismiss"
+      accessibilityLabel={t('Dismiss')}
     />
   );
 }
@@ -86,7 +87,12 @@ export function Sheet({ leading, title, subtitle, onDismiss, children }) {
                 </Text>
               ) : null}
             </View>
-            <IconButton icon="close" label="Close" color={colors.muted} onPress={dismissSheet} />
+            <IconButton
+              icon="close"
+              label={t('Close')}
+              color={colors.muted}
+              onPress={dismissSheet}
+            />
           </Row>
           {children}
         </View>

@@ -1,9 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../i18n/index.js';
+import { formatCategory } from '../i18n/labels.js';
 import { IconTile } from './IconTile.js';
 import { ListRow } from './ListRow.js';
 import { Text } from './Text.js';
-import { categories, colors, radius } from './theme.js';
+import { colors, radius } from './theme.js';
 
 export const STOP_ICON_SIZE = 32;
 
@@ -19,7 +21,7 @@ export function StopRow({ stopNumber, place, subtitle, trailing }) {
   return (
     <ListRow
       leading={numberBadge}
-      title={categories[place.category].label}
+      title={formatCategory(place.category)}
       subtitle={subtitle}
       trailing={trailing}
     />
@@ -30,7 +32,7 @@ export function ReturnRow({ subtitle }) {
   return (
     <ListRow
       leading={<IconTile icon="sports-score" color={colors.text} size={STOP_ICON_SIZE} />}
-      title="Back to your start"
+      title={t('Back to your start')}
       subtitle={subtitle}
     />
   );

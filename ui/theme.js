@@ -1,4 +1,4 @@
-import { categoryLabels, modeLabels } from '../i18n/labels.js';
+import { t } from '../i18n/index.js';
 
 export const colors = {
   screen: '#101014',
@@ -43,17 +43,17 @@ export const googleLogoColors = {
 };
 
 export const categories = {
-  castle: { ...categoryLabels.castle, icon: 'castle', color: '#FB7185' },
-  palace: { ...categoryLabels.palace, icon: 'account-balance', color: '#C084FC' },
-  museum: { ...categoryLabels.museum, icon: 'museum', color: '#38BDF8' },
-  park: { ...categoryLabels.park, icon: 'park', color: '#86E05A' },
-  viewpoint: { ...categoryLabels.viewpoint, icon: 'landscape', color: '#2DD4BF' },
-  hidden: { ...categoryLabels.hidden, icon: 'vpn-key', color: '#F59AD0' },
+  castle: { icon: 'castle', color: '#FB7185' },
+  palace: { icon: 'account-balance', color: '#C084FC' },
+  museum: { icon: 'museum', color: '#38BDF8' },
+  park: { icon: 'park', color: '#86E05A' },
+  viewpoint: { icon: 'landscape', color: '#2DD4BF' },
+  hidden: { icon: 'vpn-key', color: '#F59AD0' },
 };
 
 export const modes = {
-  walk: { ...modeLabels.walk, icon: 'directions-walk' },
-  bike: { ...modeLabels.bike, icon: 'directions-bike' },
+  walk: { icon: 'directions-walk' },
+  bike: { icon: 'directions-bike' },
 };
 
 /** A theme colour at a low opacity, as a ground for that same colour. */
@@ -64,10 +64,10 @@ export const radius = { control: 10, card: 16, chip: 20, round: 999 };
 export const TOUCH = 44;
 
 export const fonts = {
-  regular: 'Inter_400Regular',
-  medium: 'Inter_600SemiBold',
-  bold: 'Inter_700Bold',
-  heavy: 'Inter_800ExtraBold',
+  regular: t('Inter_400Regular'),
+  medium: t('Inter_600SemiBold'),
+  bold: t('Inter_700Bold'),
+  heavy: t('Inter_800ExtraBold'),
 };
 
 const tabular = { fontVariant: ['tabular-nums'] };

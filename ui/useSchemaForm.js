@@ -1,9 +1,13 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
 import { useForm } from 'react-hook-form';
 
+import { formatFieldError } from '../i18n/fieldErrors.js';
+import { formatRefusal } from '../i18n/refusals.js';
+
 /**
  * A form validated by a zod `schema`. `submitForm` calls `onSubmit` with the parsed values. If that
- * rejects, `submitError` holds the error's message and the typed values are kept.
+ * rejects, `submitError` holds the refusal's sentence and the typed values are kept. The form's
+ * errors hold codes, which are translated at render.
  */
 export function useSchemaForm({ schema, defaultValues, onSubmit }) {
   const form = useForm({ resolver: standardSchemaResolver(schema), defaultValues });
@@ -13,7 +17,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     try {
       await onSubmit(values);
     } catch (error) {
-      form.setError('root', { message: error.message });
+      form.setError('root', { type: 'refusal', message: error.reason });
     }
   });
 
@@ -21,5 +25,7 @@ export function useSchemaForm({ schema, defaultValues, onSubmit }) {
     if (!isSubmitting) validateAndSubmit();
   }
 
-  return { ...form, submitForm, isSubmitting, submitError: errors.root?.message };
+  const formatRootError = errors.root?.type === 'refusal' ? formatRefusal : formatFieldError;
+  const submitError = errors.root && formatRootError(errors.root.message);
+  return { ...form, submitForm, isSubmitting, submitError };
 }

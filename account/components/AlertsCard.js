@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
+import { t } from '../../i18n/index.js';
 import { useAccount, useSetting } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -17,38 +18,38 @@ export function AlertsCard() {
     permissionStatus !== 'granted' && (hasArrivalAlerts || hasMultiplierAlerts);
 
   return (
-    <Card title="Alerts" isList>
+    <Card title={t('Alerts')} isList>
       {needsPermission && (
         <Notice
           tone="caution"
           icon="notifications-off"
-          text="Your phone isn’t showing Cobblehop’s notifications."
-          actionTitle={permissionStatus === 'blocked' ? 'Open phone settings' : 'Allow them'}
+          text={t('Your phone isn’t showing Cobblehop’s notifications.')}
+          actionTitle={permissionStatus === 'blocked' ? t('Open phone settings') : t('Allow them')}
           onPress={notificationPermission.requestPermission}
           style={styles.permissionNotice}
         />
       )}
       <SettingSwitchRow
         settingName="arrivalAlerts"
-        title="Arrivals"
-        subtitle="When you reach a place, screen off"
+        title={t('Arrivals')}
+        subtitle={t('When you reach a place, screen off')}
       />
       <SettingSwitchRow
         settingName="multiplierAlerts"
-        title="Extra points"
-        subtitle="When a multiplier starts in your city"
+        title={t('Extra points')}
+        subtitle={t('When a multiplier starts in your city')}
       />
       {hasMultiplierAlerts && drivers.notifications.hasExactAlarmSetting && (
         <ListRow
-          title="On-time alerts"
-          subtitle="Allow alarms and reminders, or Android may tell you too late"
+          title={t('On-time alerts')}
+          subtitle={t('Allow alarms and reminders, or Android may tell you too late')}
           onPress={() => drivers.notifications.openExactAlarmSettings()}
         />
       )}
       <SettingSwitchRow
         settingName="voice"
-        title="Spoken guidance"
-        subtitle="Hear where the next place is while you’re out"
+        title={t('Spoken guidance')}
+        subtitle={t('Hear where the next place is while you’re out')}
       />
     </Card>
   );

@@ -1,6 +1,8 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { GOAL_BONUS } from '../../functions/game/rules.js';
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useIsOnline, useProfile, useUnits } from '../../services/hooks/context.js';
 import { useProfileFieldMutation } from '../../services/hooks/serverData.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -29,7 +31,7 @@ export function DailyGoalStepper() {
       <Row>
         <IconButton
           icon="remove"
-          label="Lower the daily goal"
+          label={t('Lower the daily goal')}
           disabled={!isOnline || !lowerGoalKm}
           onPress={() => changeGoal(lowerGoalKm)}
           style={styles.stepButton}
@@ -39,19 +41,28 @@ export function DailyGoalStepper() {
             {formatGoal(goalKm, units)}
           </Text>
           <Text variant="caption" color="muted" isCentered>
-            {isOnline ? `Earns ${GOAL_BONUS} bonus points` : 'Connect to change it'}
+            {isOnline
+              ? t('Earns {points, plural, one {# bonus point} other {# bonus points}}', {
+                  points: GOAL_BONUS,
+                })
+              : t('Connect to change it')}
           </Text>
         </View>
         <IconButton
           icon="add"
-          label="Raise the daily goal"
+          label={t('Raise the daily goal')}
           disabled={!isOnline || !higherGoalKm}
           onPress={() => changeGoal(higherGoalKm)}
           style={styles.stepButton}
         />
       </Row>
       {goalUpdate.isError && (
-        <Notice tone="danger" text={`Your goal wasn’t saved. ${goalUpdate.error.message}`} />
+        <Notice
+          tone="danger"
+          text={t('Your goal wasn’t saved. {explanation}', {
+            explanation: formatError(goalUpdate.error),
+          })}
+        />
       )}
     </>
   );

@@ -1,4 +1,5 @@
 import { nameForm } from '../../functions/game/inputs/profile.js';
+import { t } from '../../i18n/index.js';
 import { useAccount, useProfile } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Dialog } from '../../ui/Dialog.js';
@@ -23,9 +24,9 @@ export function DisplayNameDialog({ onDismiss }) {
 
   return (
     <Dialog
-      title="Change your name"
+      title={t('Change your name')}
       errorText={form.submitError}
-      actions={[{ title: 'Save', isLoading: form.isSubmitting, onPress: form.submitForm }]}
+      actions={[{ title: t('Save'), isLoading: form.isSubmitting, onPress: form.submitForm }]}
       onDismiss={onDismiss}
     >
       <DisplayNameField form={form} autoFocus />

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { FormField } from '../../ui/FormField.js';
 
 export function DisplayNameField({ form, ...inputProps }) {
@@ -5,7 +6,7 @@ export function DisplayNameField({ form, ...inputProps }) {
     <FormField
       control={form.control}
       name="displayName"
-      label="Display name"
+      label={t('Display name')}
       hint="3 to 20 characters. Only friends see it."
       autoCapitalize="words"
       autoComplete="nickname"

@@ -1,5 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Icon } from '../../ui/Icon.js';
@@ -7,13 +9,13 @@ import { Notice } from '../../ui/Notice.js';
 import { colors } from '../../ui/theme.js';
 import { GoogleLogo } from './GoogleLogo.js';
 
-const BUTTON_PROPS_BY_PROVIDER = {
+const getButtonPropsByProvider = () => ({
   'apple.com': {
-    title: 'Continue with Apple',
+    title: t('Continue with Apple'),
     leading: <Icon name="apple" size={26} color={colors.ink} />,
   },
-  'google.com': { title: 'Continue with Google', leading: <GoogleLogo /> },
-};
+  'google.com': { title: t('Continue with Google'), leading: <GoogleLogo /> },
+});
 
 /** One button for each of `providerIds`. `onCredential` is awaited, and not called on cancellation. */
 export function ProviderButtons({ providerIds, onCredential }) {
@@ -30,14 +32,14 @@ export function ProviderButtons({ providerIds, onCredential }) {
       {providerIds.map((providerId) => (
         <Button
           key={providerId}
-          {...BUTTON_PROPS_BY_PROVIDER[providerId]}
+          {...getButtonPropsByProvider()[providerId]}
           variant="light"
           isLoading={authentication.isPending && authentication.variables === providerId}
           disabled={authentication.isPending}
           onPress={() => authentication.mutate(providerId)}
         />
       ))}
-      <Notice tone="danger" text={authentication.error?.message} />
+      <Notice tone="danger" text={formatError(authentication.error)} />
     </>
   );
 }

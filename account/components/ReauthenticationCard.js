@@ -1,5 +1,6 @@
 import { Keyboard } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -32,14 +33,14 @@ function PasswordForm({ onReauthenticated }) {
       <FormField
         control={form.control}
         name="password"
-        label="Password"
+        label={t('Password')}
         isPassword
         autoComplete="current-password"
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
       <Notice tone="danger" text={form.submitError} />
-      <Button title="Continue" isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button title={t('Continue')} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </>
   );
 }
@@ -61,12 +62,14 @@ export function ReauthenticationCard({ user, onReauthenticated }) {
     return (
       <Notice
         tone="caution"
-        text="The way you signed in isn’t available on this phone. Sign out, set a password with “Forgot your password?”, and come back."
+        text={t(
+          'The way you signed in isn’t available on this phone. Sign out, set a password with “Forgot your password?”, and come back.',
+        )}
       />
     );
   }
   return (
-    <Card title="Confirm it’s you">
+    <Card title={t('Confirm it’s you')}>
       {user.email ? <Text color="muted">{user.email}</Text> : null}
       {providerId === 'password' ? (
         <PasswordForm onReauthenticated={onReauthenticated} />

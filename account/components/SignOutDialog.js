@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { DAY_MS, MAX_UPLOAD_AGE_MS } from '../../functions/game/rules.js';
-import { formatCount } from '../../i18n/format.js';
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useRecorder, useServices } from '../../services/hooks/context.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { Notice } from '../../ui/Notice.js';
@@ -18,16 +19,19 @@ export function SignOutDialog({ onDismiss }) {
   return (
     <Dialog
       icon="logout"
-      title="Sign out?"
+      title={t('Sign out?')}
       text={
         hasUnsentData
-          ? `Anything not yet uploaded stays on this phone. Sign in here within ${MAX_UPLOAD_AGE_MS / DAY_MS} days of a walk and it still counts.`
-          : 'You’ll need a connection to sign in again.'
+          ? t(
+              'Anything not yet uploaded stays on this phone. Sign in here within {days, plural, one {# day} other {# days}} of a walk and it still counts.',
+              { days: MAX_UPLOAD_AGE_MS / DAY_MS },
+            )
+          : t('You’ll need a connection to sign in again.')
       }
-      errorText={signOut.error?.message}
+      errorText={formatError(signOut.error)}
       actions={[
         {
-          title: recordingMode ? 'Finish and sign out' : 'Sign out',
+          title: recordingMode ? t('Finish and sign out') : t('Sign out'),
           isLoading: signOut.isPending,
           onPress: signOut.mutate,
         },
@@ -38,14 +42,20 @@ export function SignOutDialog({ onDismiss }) {
         <Notice
           tone="caution"
           icon={modes[recordingMode].icon}
-          text={`Your ${modes[recordingMode].noun} is still recording. Signing out finishes it.`}
+          text={
+            recordingMode === 'bike'
+              ? t('Your ride is still recording. Signing out finishes it.')
+              : t('Your walk is still recording. Signing out finishes it.')
+          }
         />
       )}
       {pendingCount > 0 && (
         <Notice
           tone="caution"
           icon="cloud-upload"
-          text={`${formatCount(pendingCount, 'item is', 'items are')} waiting to upload.`}
+          text={t('{count, plural, one {# item is} other {# items are}} waiting to upload.', {
+            count: pendingCount,
+          })}
         />
       )}
     </Dialog>

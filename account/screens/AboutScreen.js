@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
@@ -7,30 +8,32 @@ import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
 import { HowItWorksCard } from '../components/HowItWorksCard.js';
 
-const CREDITS = [
+const getCredits = () => [
   {
-    title: 'Places',
-    subtitle: '© OpenStreetMap contributors, under the Open Database License',
+    title: t('Places'),
+    subtitle: t('© OpenStreetMap contributors, under the Open Database License'),
     url: 'https://www.openstreetmap.org/copyright',
   },
   {
-    title: 'Stories',
-    subtitle: 'Shortened from Wikipedia, under CC BY-SA 4.0, unless a story names another source',
+    title: t('Stories'),
+    subtitle: t(
+      'Shortened from Wikipedia, under CC BY-SA 4.0, unless a story names another source',
+    ),
     url: 'https://creativecommons.org/licenses/by-sa/4.0/',
   },
   {
-    title: 'Facts',
-    subtitle: 'From Wikidata, under CC0, and from OpenStreetMap',
+    title: t('Facts'),
+    subtitle: t('From Wikidata, under CC0, and from OpenStreetMap'),
     url: 'https://www.wikidata.org/wiki/Wikidata:Licensing',
   },
   {
-    title: 'Typeface',
-    subtitle: 'Inter, under the SIL Open Font License 1.1',
+    title: t('Typeface'),
+    subtitle: t('Inter, under the SIL Open Font License 1.1'),
     url: 'https://openfontlicense.org',
   },
   {
-    title: 'Icons',
-    subtitle: 'Material Icons, under the Apache License 2.0',
+    title: t('Icons'),
+    subtitle: t('Material Icons, under the Apache License 2.0'),
     url: 'https://www.apache.org/licenses/LICENSE-2.0',
   },
 ];
@@ -39,37 +42,43 @@ export function AboutScreen() {
   const { appState } = useDrivers();
 
   return (
-    <Screen title="About Cobblehop">
+    <Screen title={t('About Cobblehop')}>
       <HowItWorksCard />
-      <Card title="What we store">
+      <Card title={t('What we store')}>
         <Text color="muted">
-          Your e-mail address and name, the route of each walk and ride, and your discoveries,
-          photos, points, badges, friends, vouchers and reports. They’re kept on Google’s Firebase
-          servers, with a copy on this phone, until you delete them.
+          {t(
+            'Your e-mail address and name, the route of each walk and ride, and your discoveries, photos, points, badges, friends, vouchers and reports. They’re kept on Google’s Firebase servers, with a copy on this phone, until you delete them.',
+          )}
         </Text>
         <Text color="muted">
-          Your route is recorded only between Start and Finish. There are no ads and no analytics.
+          {t(
+            'Your route is recorded only between Start and Finish. There are no ads and no analytics.',
+          )}
         </Text>
       </Card>
-      <Card title="Who sees it" isList>
+      <Card title={t('Who sees it')} isList>
         <ListRow
           icon="group"
-          title="Friends"
-          subtitle="Your name, your weekly points and what you choose under Privacy. Never a route, position, photo or e-mail address."
+          title={t('Friends')}
+          subtitle={t(
+            'Your name, your weekly points and what you choose under Privacy. Never a route, position, photo or e-mail address.',
+          )}
         />
         <ListRow
           icon="storefront"
-          title="Shops"
-          subtitle="The voucher you show them, and nothing about you."
+          title={t('Shops')}
+          subtitle={t('The voucher you show them, and nothing about you.')}
         />
         <ListRow
           icon="build"
-          title="The Cobblehop team"
-          subtitle="The problems you report. Those who run the service can also access its database."
+          title={t('The Cobblehop team')}
+          subtitle={t(
+            'The problems you report. Those who run the service can also access its database.',
+          )}
         />
       </Card>
-      <Card title="Credits and licences" isList>
-        {CREDITS.map(({ title, subtitle, url }) => (
+      <Card title={t('Credits and licences')} isList>
+        {getCredits().map(({ title, subtitle, url }) => (
           <ListRow
             key={title}
             role="link"

@@ -1,4 +1,5 @@
 import { nameForm } from '../../functions/game/inputs/profile.js';
+import { t } from '../../i18n/index.js';
 import { useAccount, useServices } from '../../services/hooks/context.js';
 import { useSource } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -26,13 +27,17 @@ function NewProfileForm({ onDeleteAccount }) {
 
   return (
     <>
-      <Card title="What shall we call you?">
+      <Card title={t('What shall we call you?')}>
         <DisplayNameField form={form} />
         <Notice tone="danger" text={form.submitError} />
-        <Button title="Start exploring" isLoading={form.isSubmitting} onPress={form.submitForm} />
+        <Button
+          title={t('Start exploring')}
+          isLoading={form.isSubmitting}
+          onPress={form.submitForm}
+        />
       </Card>
       <HowItWorksCard />
-      <Button title="Delete account" variant="link" isCompact onPress={onDeleteAccount} />
+      <Button title={t('Delete account')} variant="link" isCompact onPress={onDeleteAccount} />
     </>
   );
 }
@@ -44,13 +49,15 @@ export function ChooseNameScreen({ navigation }) {
 
   return (
     <Screen
-      title="Welcome"
+      title={t('Welcome')}
       hasBackButton={false}
-      headerRight={<Button title="Sign out" variant="link" isCompact onPress={session.signOut} />}
+      headerRight={
+        <Button title={t('Sign out')} variant="link" isCompact onPress={session.signOut} />
+      }
     >
       <QueryBoundary
         query={profileQuery}
-        offlineText="Connect once to fetch your profile. After that, Cobblehop works offline."
+        offlineText={t('Connect once to fetch your profile. After that, Cobblehop works offline.')}
       >
         {() => <NewProfileForm onDeleteAccount={() => navigation.navigate('DeleteAccount')} />}
       </QueryBoundary>

@@ -1,6 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfile, useServices } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -24,18 +26,18 @@ function ConfirmDeletionDialog({ reauthentication, onDismiss }) {
     <Dialog
       icon="delete-forever"
       iconColor={colors.dangerText}
-      title="Delete your account?"
-      text="This can’t be undone."
-      errorText={deletion.error?.message}
+      title={t('Delete your account?')}
+      text={t('This can’t be undone.')}
+      errorText={formatError(deletion.error)}
       actions={[
         {
-          title: 'Delete for good',
+          title: t('Delete for good'),
           variant: 'danger',
           isLoading: deletion.isPending,
           onPress: deletion.mutate,
         },
       ]}
-      dismissTitle="Keep my account"
+      dismissTitle={t('Keep my account')}
       onDismiss={onDismiss}
     />
   );
@@ -48,16 +50,16 @@ export function DeleteAccountScreen({ navigation }) {
   const [reauthentication, setReauthentication] = useState(null);
 
   return (
-    <Screen title="Delete account">
-      <OfflineNotice text="You’re offline. Connect to delete your account." />
+    <Screen title={t('Delete account')}>
+      <OfflineNotice text={t('You’re offline. Connect to delete your account.')} />
       {hasProfile && (
-        <Card title="What you’ll lose" isList>
+        <Card title={t('What you’ll lose')} isList>
           <AccountContentRows iconColor={colors.dangerText} />
           <ListRow
             icon="phonelink-erase"
             iconColor={colors.dangerText}
-            title="The copy on this phone"
-            subtitle="Also what’s recording or waiting to upload"
+            title={t('The copy on this phone')}
+            subtitle={t('Also what’s recording or waiting to upload')}
           />
         </Card>
       )}
@@ -68,7 +70,7 @@ export function DeleteAccountScreen({ navigation }) {
       )}
       {hasProfile && (
         <Button
-          title="Export my data first"
+          title={t('Export my data first')}
           variant="link"
           isCompact
           onPress={() => navigation.navigate('ExportData')}

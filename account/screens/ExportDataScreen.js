@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 
-import { formatCount, formatNumber } from '../../i18n/format.js';
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { shareAccountExport } from '../../services/account/export.js';
 import { useAccount, useIsOnline } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
@@ -13,13 +14,12 @@ import { Text } from '../../ui/Text.js';
 import { AccountContentRows } from '../components/AccountContentRows.js';
 import { usePendingUploadCount } from '../hooks/usePendingUploadCount.js';
 
-const LARGE_SECTION_LABELS = { activities: 'walks and rides', photos: 'photos' };
-
 function describeProgress(progress) {
-  const sectionLabel = LARGE_SECTION_LABELS[progress?.section];
-  return sectionLabel
-    ? `Gathering your ${sectionLabel}: ${formatNumber(progress.recordCount)} so far.`
-    : 'Gathering your data.';
+  const { section, recordCount: count } = progress ?? {};
+  if (section === 'activities')
+    return t('Gathering your walks and rides: {count, number} so far.', { count });
+  if (section === 'photos') return t('Gathering your photos: {count, number} so far.', { count });
+  return t('Gathering your data.');
 }
 
 export function ExportDataScreen() {
@@ -41,15 +41,15 @@ export function ExportDataScreen() {
 
   return (
     <Screen
-      title="Export my data"
+      title={t('Export my data')}
       footer={
         <>
           {dataExport.isPending && (
-            <Notice text={`${describeProgress(progress)} Keep this screen open.`} />
+            <Notice text={`${describeProgress(progress)} ${t('Keep this screen open.')}`} />
           )}
-          <Notice tone="danger" text={dataExport.error?.message} />
+          <Notice tone="danger" text={formatError(dataExport.error)} />
           <Button
-            title="Create the file"
+            title={t('Create the file')}
             icon="file-download"
             isLoading={dataExport.isPending}
             disabled={!isOnline}
@@ -58,19 +58,24 @@ export function ExportDataScreen() {
         </>
       }
     >
-      <OfflineNotice text="You’re offline. Connect to export your data." />
+      <OfflineNotice text={t('You’re offline. Connect to export your data.')} />
       {pendingCount > 0 && (
         <Notice
           tone="caution"
           icon="cloud-upload"
-          text={`${formatCount(pendingCount, 'item')} still waiting to upload won’t be in the file.`}
+          text={t(
+            '{count, plural, one {# item} other {# items}} still waiting to upload won’t be in the file.',
+            { count: pendingCount },
+          )}
         />
       )}
-      <Card title="Everything, in one JSON file" isList>
+      <Card title={t('Everything, in one JSON file')} isList>
         <AccountContentRows />
       </Card>
       <Text variant="caption" color="muted">
-        The file shows where you’ve been, so keep it somewhere private. With many photos, use Wi-Fi.
+        {t(
+          'The file shows where you’ve been, so keep it somewhere private. With many photos, use Wi-Fi.',
+        )}
       </Text>
     </Screen>
   );

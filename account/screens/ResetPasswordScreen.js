@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -26,29 +27,35 @@ export function ResetPasswordScreen({ navigation, route }) {
   });
 
   return (
-    <Screen title="Reset password">
+    <Screen title={t('Reset password')}>
       {recipient ? (
         <EmptyState
           icon="mark-email-read"
-          title="Check your inbox"
-          text={`If ${recipient} has an account, a link to choose a new password is on its way.`}
-          actionTitle="Back to sign in"
+          title={t('Check your inbox')}
+          text={t('If {recipient} has an account, a link to choose a new password is on its way.', {
+            recipient,
+          })}
+          actionTitle={t('Back to sign in')}
           onAction={navigation.goBack}
         />
       ) : (
         <Card>
-          <Text color="muted">We’ll e-mail you a link to choose a new password.</Text>
+          <Text color="muted">{t('We’ll e-mail you a link to choose a new password.')}</Text>
           <FormField
             control={form.control}
             name="email"
-            label="E-mail"
+            label={t('E-mail')}
             inputMode="email"
             autoComplete="email"
             enterKeyHint="send"
             onSubmitEditing={form.submitForm}
           />
           <Notice tone="danger" text={form.submitError} />
-          <Button title="Send the link" isLoading={form.isSubmitting} onPress={form.submitForm} />
+          <Button
+            title={t('Send the link')}
+            isLoading={form.isSubmitting}
+            onPress={form.submitForm}
+          />
         </Card>
       )}
     </Screen>

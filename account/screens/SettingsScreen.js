@@ -1,7 +1,7 @@
+import { t } from '../../i18n/index.js';
 import { Avatar } from '../../ui/Avatar.js';
 import { useState } from 'react';
 
-import { formatNumber } from '../../i18n/format.js';
 import { useAccount, useProfile, useSetting } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
@@ -16,9 +16,9 @@ import { SignOutDialog } from '../components/SignOutDialog.js';
 import { useAuthUser } from '../hooks/useAuthUser.js';
 import { usePendingUploadCount } from '../hooks/usePendingUploadCount.js';
 
-const UNIT_OPTIONS = [
-  { value: 'km', title: 'Kilometres' },
-  { value: 'mi', title: 'Miles' },
+const getUnitOptions = () => [
+  { value: 'km', title: t('Kilometres') },
+  { value: 'mi', title: t('Miles') },
 ];
 
 export function SettingsScreen({ navigation }) {
@@ -31,24 +31,24 @@ export function SettingsScreen({ navigation }) {
   const closeDialog = () => setOpenDialog(null);
 
   return (
-    <Screen title="Settings">
+    <Screen title={t('Settings')}>
       <Card isList>
         <ListRow
           leading={<Avatar displayName={displayName} />}
           title={displayName}
-          subtitle="Change your name"
+          subtitle={t('Change your name')}
           trailing={<Icon name="edit" size={20} color={colors.muted} />}
           hasChevron={false}
           onPress={() => setOpenDialog('display-name')}
         />
       </Card>
-      <Card title="Daily goal">
+      <Card title={t('Daily goal')}>
         <DailyGoalStepper />
       </Card>
-      <Card title="Units">
+      <Card title={t('Units')}>
         <SegmentedControl
-          label="Units"
-          options={UNIT_OPTIONS}
+          label={t('Units')}
+          options={getUnitOptions()}
           value={units}
           onChange={(value) => settings.setState({ units: value })}
         />
@@ -57,45 +57,49 @@ export function SettingsScreen({ navigation }) {
       <Card isList>
         <ListRow
           icon="visibility"
-          title="Privacy"
-          subtitle="What your friends see"
+          title={t('Privacy')}
+          subtitle={t('What your friends see')}
           onPress={() => navigation.navigate('Privacy')}
         />
         <ListRow
           icon="download-for-offline"
-          title="Cities"
-          subtitle="Save one to explore with no signal"
+          title={t('Cities')}
+          subtitle={t('Save one to explore with no signal')}
           onPress={() => navigation.navigate('Cities')}
         />
         <ListRow
           icon="cloud-upload"
           iconColor={pendingCount > 0 ? colors.caution : colors.link}
-          title="Uploads"
-          subtitle={pendingCount > 0 ? `${formatNumber(pendingCount)} waiting` : 'Nothing waiting'}
+          title={t('Uploads')}
+          subtitle={
+            pendingCount > 0
+              ? t('{count, plural, one {# waiting} other {# waiting}}', { count: pendingCount })
+              : t('Nothing waiting')
+          }
           onPress={() => navigation.navigate('Uploads')}
         />
         <ListRow
           icon="storefront"
-          title="Check a voucher"
-          subtitle="For partner staff"
+          title={t('Check a voucher')}
+          subtitle={t('For partner staff')}
           onPress={() => navigation.navigate('VoucherCheck')}
         />
         <ListRow
           icon="info"
-          title="About"
-          subtitle="The game, your data, credits"
+          title={t('About')}
+          subtitle={t('The game, your data, credits')}
           onPress={() => navigation.navigate('About')}
         />
       </Card>
-      <Card title="Account" isList>
+      <Card title={t('Account')} isList>
         <ListRow
           icon="file-download"
-          title="Export my data"
+          title={t('Export my data')}
           onPress={() => navigation.navigate('ExportData')}
         />
         <ListRow
           icon="logout"
-          title="Sign out"
+          title={t('Sign out')}
           subtitle={user?.email}
           hasChevron={false}
           onPress={() => setOpenDialog('sign-out')}
@@ -103,7 +107,7 @@ export function SettingsScreen({ navigation }) {
         <ListRow
           icon="delete-forever"
           iconColor={colors.dangerText}
-          title="Delete account"
+          title={t('Delete account')}
           onPress={() => navigation.navigate('DeleteAccount')}
         />
       </Card>

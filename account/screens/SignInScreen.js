@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -16,9 +17,9 @@ import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { ProviderButtons } from '../components/ProviderButtons.js';
 import { signInForm, signUpForm } from '../signInForms.js';
 
-const FORM_MODES = [
-  { value: 'sign-in', title: 'I have an account' },
-  { value: 'sign-up', title: 'I’m new here' },
+const getFormModes = () => [
+  { value: 'sign-in', title: t('I have an account') },
+  { value: 'sign-up', title: t('I’m new here') },
 ];
 
 export function SignInScreen({ navigation }) {
@@ -46,20 +47,20 @@ export function SignInScreen({ navigation }) {
           Cobblehop
         </Text>
         <Text color="muted" isCentered>
-          Walk or ride to the city’s hidden places, and hear what they have to tell.
+          {t('Walk or ride to the city’s hidden places, and hear what they have to tell.')}
         </Text>
       </View>
       <Card>
         <SegmentedControl
-          label="Account"
-          options={FORM_MODES}
+          label={t('Account')}
+          options={getFormModes()}
           value={formMode}
           onChange={changeFormMode}
         />
         <FormField
           control={form.control}
           name="email"
-          label="E-mail"
+          label={t('E-mail')}
           inputMode="email"
           autoComplete="email"
           enterKeyHint="next"
@@ -68,8 +69,8 @@ export function SignInScreen({ navigation }) {
         <FormField
           control={form.control}
           name="password"
-          label="Password"
-          hint={isSignUp ? 'At least 8 characters.' : null}
+          label={t('Password')}
+          hint={isSignUp ? t('At least 8 characters.') : null}
           isPassword
           autoComplete={isSignUp ? 'new-password' : 'current-password'}
           enterKeyHint="done"
@@ -77,13 +78,13 @@ export function SignInScreen({ navigation }) {
         />
         <Notice tone="danger" text={form.submitError} />
         <Button
-          title={isSignUp ? 'Create account' : 'Sign in'}
+          title={isSignUp ? t('Create account') : t('Sign in')}
           isLoading={form.isSubmitting}
           onPress={form.submitForm}
         />
         {!isSignUp && (
           <Button
-            title="Forgot your password?"
+            title={t('Forgot your password?')}
             variant="link"
             isCompact
             onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
@@ -93,7 +94,7 @@ export function SignInScreen({ navigation }) {
       {socialAuth.providerIds.length > 0 && (
         <View style={styles.providers}>
           <Text variant="caption" color="muted" isCentered>
-            or
+            {t('or')}
           </Text>
           <ProviderButtons
             providerIds={socialAuth.providerIds}
@@ -103,9 +104,9 @@ export function SignInScreen({ navigation }) {
       )}
       <Touchable onPress={() => navigation.navigate('VoucherCheck')} style={styles.partnerLink}>
         <Text variant="caption" color="muted" isCentered>
-          Partner staff?{' '}
+          {t('Partner staff?')}{' '}
           <Text variant="label" color="link">
-            Check a voucher
+            {t('Check a voucher')}
           </Text>
         </Text>
       </Touchable>

@@ -1,10 +1,11 @@
+import { formatBadgeRule, formatBadgeTitle } from '../../i18n/badges.js';
+import { t } from '../../i18n/index.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { StyleSheet } from 'react-native';
 
 import { BADGES } from '../../functions/game/badges.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatBadgeRule } from '../../ui/formatBadgeRule.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
@@ -16,15 +17,18 @@ export function AchievementsCard({ activity }) {
   if (!activity.newLevel && !hasMetGoal && badges.length === 0) return null;
 
   return (
-    <Card title="Well done!" isList style={styles.card}>
+    <Card title={t('Well done!')} isList style={styles.card}>
       {activity.newLevel ? (
-        <ListRow icon="military-tech" title={`You reached level ${activity.newLevel}`} />
+        <ListRow
+          icon="military-tech"
+          title={t('You reached level {level}', { level: activity.newLevel })}
+        />
       ) : null}
       {hasMetGoal && (
         <ListRow
           icon="track-changes"
           iconColor={colors.goText}
-          title="Daily goal met"
+          title={t('Daily goal met')}
           subtitle={`${units.formatDistance(activity.goalKm * 1000)} in a day`}
         />
       )}
@@ -33,7 +37,7 @@ export function AchievementsCard({ activity }) {
           key={badge.id}
           icon={badge.icon}
           iconColor={getBadgeColor(badge)}
-          title={`New badge: ${badge.title}`}
+          title={t('New badge: {title}', { title: formatBadgeTitle(badge) })}
           subtitle={formatBadgeRule(badge, units)}
         />
       ))}

@@ -8,7 +8,9 @@ import Animated, {
 } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
-import { formatCompassPoint } from '../../i18n/units.js';
+import { capitalizeText } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatBearing } from '../../i18n/units.js';
 import { colors, radius } from '../../ui/theme.js';
 import { useCompassHeading } from '../hooks/useCompassHeading.js';
 
@@ -16,12 +18,17 @@ export const ARROW_SIZE = 56;
 const UP_ARROW_PATH = 'M12 21V3M5.5 9.5L12 3l6.5 6.5';
 // No ease-in, because each heading update restarts the animation.
 const TURN_ANIMATION = { duration: 250, easing: Easing.out(Easing.quad) };
-const RELATIVE_DIRECTIONS = ['Ahead of you', 'To your right', 'Behind you', 'To your left'];
+const getRelativeDirections = () => [
+  t('Ahead of you'),
+  t('To your right'),
+  t('Behind you'),
+  t('To your left'),
+];
 
 const normalizeAngle = (angleDeg) => ((angleDeg % 360) + 360) % 360;
 
 const formatRelativeDirection = (angleDeg) =>
-  RELATIVE_DIRECTIONS[Math.round(angleDeg / 90) % RELATIVE_DIRECTIONS.length];
+  getRelativeDirections()[Math.round(angleDeg / 90) % 4];
 
 /** Points along `bearingDeg`, relative to the compass heading. Without a compass, north is up. */
 export function DirectionArrow({ bearingDeg, color }) {
@@ -39,7 +46,7 @@ export function DirectionArrow({ bearingDeg, color }) {
   }));
   const label =
     headingDeg === null
-      ? `To the ${formatCompassPoint(bearingDeg)}`
+      ? capitalizeText(formatBearing(bearingDeg))
       : formatRelativeDirection(angleDeg);
 
   return (

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useAccount, useRecorder } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
@@ -14,13 +15,13 @@ export function LiveControls({ activityId, mode }) {
   const { recorder, discoveries, uiEvents } = useAccount();
   const isPaused = useRecorder((state) => state.status === 'paused' || state.isInterrupted);
   const [openDialog, setOpenDialog] = useState(null);
-  const { noun, icon } = modes[mode];
+  const { icon } = modes[mode];
   const closeDialog = () => setOpenDialog(null);
 
   function showFailure(error) {
     // A toast is not visible below an open dialog.
     closeDialog();
-    const text = formatError(error, 'That didn’t work. Your recording is safe, so try again.');
+    const text = formatError(error, t('That didn’t work. Your recording is safe, so try again.'));
     uiEvents.showToast(text, 'danger');
   }
 
@@ -49,12 +50,22 @@ export function LiveControls({ activityId, mode }) {
     <>
       <ButtonRow>
         {isPaused ? (
-          <Button title="Resume" icon="play-arrow" variant="go" onPress={recorder.resumeActivity} />
+          <Button
+            title={t('Resume')}
+            icon="play-arrow"
+            variant="go"
+            onPress={recorder.resumeActivity}
+          />
         ) : (
-          <Button title="Pause" icon="pause" variant="secondary" onPress={recorder.pauseActivity} />
+          <Button
+            title={t('Pause')}
+            icon="pause"
+            variant="secondary"
+            onPress={recorder.pauseActivity}
+          />
         )}
         <Button
-          title="Finish"
+          title={t('Finish')}
           icon="flag"
           isLoading={finishMutation.isPending}
           onPress={finishMutation.mutate}
@@ -62,7 +73,7 @@ export function LiveControls({ activityId, mode }) {
       </ButtonRow>
       {canDiscard && (
         <Button
-          title="Discard"
+          title={t('Discard')}
           icon="delete-outline"
           variant="danger"
           isCompact
@@ -74,28 +85,32 @@ export function LiveControls({ activityId, mode }) {
         <Dialog
           icon="delete-outline"
           iconColor={colors.dangerText}
-          title={`Discard this ${noun}?`}
-          text="Its route is deleted and it earns no points. This can’t be undone."
+          title={mode === 'bike' ? t('Discard this ride?') : t('Discard this walk?')}
+          text={t('Its route is deleted and it earns no points. This can’t be undone.')}
           actions={[
-            { title: `Discard ${noun}`, variant: 'danger', onPress: discardMutation.mutate },
+            {
+              title: mode === 'bike' ? t('Discard ride') : t('Discard walk'),
+              variant: 'danger',
+              onPress: discardMutation.mutate,
+            },
           ]}
-          dismissTitle="Keep it"
+          dismissTitle={t('Keep it')}
           onDismiss={closeDialog}
         />
       )}
       {openDialog === 'score-as-ride' && (
         <Dialog
           icon={modes.bike.icon}
-          title="Were you cycling?"
-          text="This was recorded as a walk, but most of it is too fast to count as one."
+          title={t('Were you cycling?')}
+          text={t('This was recorded as a walk, but most of it is too fast to count as one.')}
           actions={[
             {
-              title: 'Score it as a ride',
+              title: t('Score it as a ride'),
               icon: modes.bike.icon,
               onPress: () => finishMutation.mutate('bike'),
             },
             {
-              title: 'Keep it as a walk',
+              title: t('Keep it as a walk'),
               icon,
               variant: 'secondary',
               onPress: () => finishMutation.mutate('walk'),

@@ -1,8 +1,9 @@
 import { useCallback } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { OUTING_COMPLETE_TEXT } from '../../services/guide/cueTexts.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
 import { useRecorder, useServices } from '../../services/hooks/context.js';
@@ -13,12 +14,12 @@ import { Notice } from '../../ui/Notice.js';
 
 const RESTART_NOTICE_MS = 2 * MINUTE_MS;
 
-const WARNING_TEXTS = {
-  'weak-signal': 'Weak GPS signal. Distance counts again once it clears.',
-  'too-fast': 'You’re moving too fast for this to count.',
-  vehicle: 'Vehicle speed detected. This stretch won’t count.',
-  mocked: 'Your phone reports a simulated location, which doesn’t count.',
-};
+const getWarningTexts = () => ({
+  'weak-signal': t('Weak GPS signal. Distance counts again once it clears.'),
+  'too-fast': t('You’re moving too fast for this to count.'),
+  vehicle: t('Vehicle speed detected. This stretch won’t count.'),
+  mocked: t('Your phone reports a simulated location, which doesn’t count.'),
+});
 
 export function LiveNotices() {
   const { locationTracker } = useServices();
@@ -41,27 +42,29 @@ export function LiveNotices() {
   return (
     <>
       <MultiplierBanner />
-      {isStorageFull && <Notice tone="danger" text={sentenceFor('storage-full')} />}
+      {isStorageFull && <Notice tone="danger" text={formatRefusal('storage-full')} />}
       {source === 'none' && (
         <Notice
           tone="danger"
-          text="Precise location is off, so nothing is being recorded."
-          actionTitle="Turn it on"
+          text={t('Precise location is off, so nothing is being recorded.')}
+          actionTitle={t('Turn it on')}
           onPress={() => locationTracker.requestPermission('foreground')}
         />
       )}
-      <Notice tone="caution" text={WARNING_TEXTS[warning]} />
+      <Notice tone="caution" text={getWarningTexts()[warning]} />
       {isOutingComplete(outing) && <Notice tone="success" text={OUTING_COMPLETE_TEXT} />}
       {wasJustRestarted && (
         <Notice
           tone="caution"
-          text="Your phone stopped the recording for a while. It’s running again, with a gap in the route."
+          text={t(
+            'Your phone stopped the recording for a while. It’s running again, with a gap in the route.',
+          )}
         />
       )}
       {source === 'foreground' && (
         <Notice
-          text="Recording continues only while Cobblehop is open."
-          actionTitle="Allow it in the background"
+          text={t('Recording continues only while Cobblehop is open.')}
+          actionTitle={t('Allow it in the background')}
           onPress={() => locationTracker.requestPermission('background')}
         />
       )}

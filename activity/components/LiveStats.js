@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatStopwatch } from '../../i18n/format.js';
+import { formatNumber, formatStopwatch } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { getProvisionalPoints } from '../../services/discoveries/provisionalPoints.js';
 import {
   useAccount,
@@ -24,15 +25,15 @@ function RecordingStatus({ mode, isPaused }) {
   return (
     <View style={styles.status}>
       {isPaused ? (
-        <Tag title="Paused" icon="pause" color="caution" />
+        <Tag title={t('Paused')} icon="pause" color="caution" />
       ) : (
-        <Tag title="Recording" icon={modes[mode].icon} color="goText" />
+        <Tag title={t('Recording')} icon={modes[mode].icon} color="goText" />
       )}
       {!isOnline && (
         <Row gap={space.hair}>
           <Icon name="cloud-off" size={14} color={colors.muted} />
           <Text variant="caption" color="muted">
-            Saved offline
+            {t('Saved offline')}
           </Text>
         </Row>
       )}
@@ -54,15 +55,23 @@ export function LiveStats() {
   return (
     <>
       <Row isSpread isWrapping gap={0}>
-        <Text role="timer" aria-label={`Time: ${formatStopwatch(elapsedMs)}`} variant="hero">
+        <Text
+          role="timer"
+          aria-label={t('Time: {time}', { time: formatStopwatch(elapsedMs) })}
+          variant="hero"
+        >
           {formatStopwatch(elapsedMs)}
         </Text>
         <RecordingStatus mode={mode} isPaused={status === 'paused' || isInterrupted} />
       </Row>
       <StatRow>
-        <Stat label="Distance" {...units.getDistanceStat(totalM)} />
+        <Stat label={t('Distance')} {...units.getDistanceStat(totalM)} />
         <Stat {...units.getPaceStat(mode, totalM, elapsedMs)} />
-        <Stat label="Points so far" value={getProvisionalPoints(account)} color="points" />
+        <Stat
+          label={t('Points so far')}
+          value={formatNumber(getProvisionalPoints(account))}
+          color="points"
+        />
       </StatRow>
     </>
   );

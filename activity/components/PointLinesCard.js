@@ -1,5 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { formatNumber } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatCategory } from '../../i18n/labels.js';
 import { useAlbumEntries, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -11,26 +14,30 @@ function describeLine(line, mode, units) {
     case 'distance':
       return {
         icon: modes[mode].icon,
-        title: `${units.formatDistance(line.metres)} ${mode === 'walk' ? 'on foot' : 'by bike'}`,
+        title: t('{mode, select, bike {{distance} by bike} other {{distance} on foot}}', {
+          mode,
+          distance: units.formatDistance(line.metres),
+        }),
       };
     case 'multiplier':
       return {
         icon: 'bolt',
         iconColor: colors.points,
-        title: `×${line.factor} multiplier`,
-        subtitle: `For ${units.formatDistance(line.metres)} of the way`,
+        title: t('×{factor, number} multiplier', { factor: line.factor }),
+        subtitle: t('For {distance} of the way', { distance: units.formatDistance(line.metres) }),
       };
     case 'discovery': {
-      const { icon, color, label } = categories[line.category];
+      const { icon, color } = categories[line.category];
+      const label = formatCategory(line.category);
       return {
         icon,
         iconColor: color,
         title: line.name,
-        subtitle: line.factor > 1 ? `${label} · ×${line.factor}` : label,
+        subtitle: line.factor > 1 ? `${label} · ×${formatNumber(line.factor)}` : label,
       };
     }
     default:
-      return { icon: 'track-changes', iconColor: colors.goText, title: 'Daily goal bonus' };
+      return { icon: 'track-changes', iconColor: colors.goText, title: t('Daily goal bonus') };
   }
 }
 
@@ -41,12 +48,12 @@ export function PointLinesCard({ activity }) {
   if (activity.lines.length === 0) return null;
 
   return (
-    <Card title="Your points" isList>
+    <Card title={t('Your points')} isList>
       {activity.lines.map((line, index) => (
         <ListRow
           key={index}
           {...describeLine(line, activity.mode, units)}
-          trailing={<Text variant="strong" color="points">{`+${line.points}`}</Text>}
+          trailing={<Text variant="strong" color="points">{`+${formatNumber(line.points)}`}</Text>}
           onPress={
             line.placeId in albumEntries
               ? () => navigation.navigate('PlaceDetail', { placeId: line.placeId })

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { space } from '../../ui/theme.js';
@@ -15,12 +16,12 @@ export function RouteMap({ activity, onExpand }) {
 
   return (
     <View style={styles.container}>
-      <MiniMap positions={positions} label="Map of your route" height={240}>
+      <MiniMap positions={positions} label={t('Map of your route')} height={240}>
         <RecordedRouteLayer decodedRoute={decodedRoute} />
       </MiniMap>
       <IconButton
         icon="open-in-full"
-        label="Open the full map"
+        label={t('Open the full map')}
         isFloating
         onPress={onExpand}
         style={styles.expandButton}

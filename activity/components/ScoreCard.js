@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { formatPoints, formatStopwatch } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { useIsOnline, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
@@ -13,16 +14,16 @@ function describeStatus(activity, queueItem, isOnline) {
   const refusalReason = activity.reason ?? queueItem?.refusalReason;
   if (refusalReason)
     return {
-      tag: { title: 'No distance counted', icon: 'info-outline', color: 'caution' },
-      text: sentenceFor(refusalReason),
+      tag: { title: t('No distance counted'), icon: 'info-outline', color: 'caution' },
+      text: formatRefusal(refusalReason),
     };
   if (activity.state === 'scored')
-    return { tag: { title: 'Confirmed', icon: 'verified', color: 'goText' } };
+    return { tag: { title: t('Confirmed'), icon: 'verified', color: 'goText' } };
   if (isOnline && !queueItem?.failureCount)
-    return { tag: { title: 'Provisional: uploading', icon: 'cloud-upload' } };
+    return { tag: { title: t('Provisional: uploading'), icon: 'cloud-upload' } };
   return {
-    tag: { title: 'Provisional: waiting to upload', icon: 'cloud-off' },
-    text: 'It’s safe on your phone, and will be scored as soon as it can be sent.',
+    tag: { title: t('Provisional: waiting to upload'), icon: 'cloud-off' },
+    text: t('It’s safe on your phone, and will be scored as soon as it can be sent.'),
   };
 }
 
@@ -58,8 +59,8 @@ export function ScoreCard({ activity, queueItem }) {
         )}
       </View>
       <StatRow>
-        <Stat label="Counted" {...units.getDistanceStat(countedM)} />
-        <Stat label="Time" value={formatStopwatch(activity.durationMs)} />
+        <Stat label={t('Counted')} {...units.getDistanceStat(countedM)} />
+        <Stat label={t('Time')} value={formatStopwatch(activity.durationMs)} />
         <Stat {...units.getPaceStat(activity.mode, countedM, getCountedDurationMs(activity))} />
       </StatRow>
     </Card>

@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { Text } from '../../ui/Text.js';
 import { TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
@@ -8,7 +9,7 @@ export function SkipButton({ label, onPress }) {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
       <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
-        Skip
+        {t('Skip')}
       </Text>
     </Touchable>
   );

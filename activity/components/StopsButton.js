@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { countStops } from '../../services/guide/outing.js';
 import { useOuting } from '../../services/hooks/guide.js';
 import { MapPill } from '../../ui/map/MapPill.js';
@@ -7,8 +8,8 @@ import { StopsSheet } from './StopsSheet.js';
 function formatOutingProgress(outing) {
   const reachedCount = outing.reachedStops.length;
   return outing.remainingStops.length > 0
-    ? `Stop ${reachedCount + 1} of ${countStops(outing)}`
-    : `${reachedCount} found`;
+    ? t('Stop {number} of {total}', { number: reachedCount + 1, total: countStops(outing) })
+    : t('{count, plural, one {# found} other {# found}}', { count: reachedCount });
 }
 
 /** Shows the progress of the outing, if there is one, and opens the list of its stops. */
@@ -23,7 +24,7 @@ export function StopsButton({ mode }) {
       <MapPill
         icon="format-list-numbered"
         title={title}
-        label={`${title}. Show all stops`}
+        label={`${title}. ${t('Show all stops')}`}
         onPress={openSheet}
       />
       {isSheetOpen && <StopsSheet outing={outing} mode={mode} onDismiss={closeSheet} />}

@@ -4,6 +4,7 @@ import { distanceM } from '../../functions/game/geo.js';
 import { distanceToPlace } from '../../functions/game/reach.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { formatDuration } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { estimateOuting } from '../../planner/estimate.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
 import { useAccount, usePosition, useUnits } from '../../services/hooks/context.js';
@@ -19,7 +20,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
   const units = useUnits();
   const position = usePosition();
   const { reachedStops, remainingStops, end } = outing;
-  const formatDistanceAway = (metres) => `${units.formatDistance(metres)} away`;
+  const { formatDistanceAway } = units;
 
   function formatRemainingEstimate() {
     const { metres, minutes } = estimateOuting({
@@ -28,7 +29,10 @@ export function StopsSheet({ outing, mode, onDismiss }) {
       end,
       mode,
     });
-    return `About ${units.formatDistance(metres)} and ${formatDuration(minutes * MINUTE_MS)} to go`;
+    return t('About {distance} and {duration} to go', {
+      distance: units.formatDistance(metres),
+      duration: formatDuration(minutes * MINUTE_MS),
+    });
   }
 
   function skipRemainingStops() {
@@ -38,8 +42,8 @@ export function StopsSheet({ outing, mode, onDismiss }) {
 
   return (
     <Sheet
-      title="Your outing"
-      subtitle={isOutingComplete(outing) ? 'Complete' : position && formatRemainingEstimate()}
+      title={t('Your outing')}
+      subtitle={isOutingComplete(outing) ? t('Complete') : position && formatRemainingEstimate()}
       onDismiss={onDismiss}
     >
       <View>
@@ -48,7 +52,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
             key={place.id}
             leading={<CategoryIcon category={place.category} size={STOP_ICON_SIZE} />}
             title={place.name}
-            subtitle="Discovered"
+            subtitle={t('Discovered')}
           />
         ))}
         {remainingStops.map((place, index) => {
@@ -61,7 +65,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
               subtitle={position && formatDistanceAway(distanceToPlace(place, position))}
               trailing={
                 <SkipButton
-                  label={`Skip stop ${stopNumber}`}
+                  label={t('Skip stop {number}', { number: stopNumber })}
                   onPress={() => itinerary.skipPlace(place.id)}
                 />
               }
@@ -72,7 +76,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
       </View>
       {remainingStops.length > 0 && (
         <Button
-          title={end ? 'Head back now' : 'Skip the remaining stops'}
+          title={end ? t('Head back now') : t('Skip the remaining stops')}
           variant="secondary"
           isCompact
           onPress={skipRemainingStops}

@@ -1,6 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCompassPoint } from '../../i18n/units.js';
+import { t } from '../../i18n/index.js';
+import { formatCategory } from '../../i18n/labels.js';
+import { formatBearing } from '../../i18n/units.js';
 import { useAccount, useHasPosition, useSetting, useUnits } from '../../services/hooks/context.js';
 import { useGuide } from '../../services/hooks/guide.js';
 import { Card } from '../../ui/Card.js';
@@ -26,7 +28,7 @@ function Direction({ leg, title, color, skipLabel, onSkip }) {
           {units.formatDistance(leg.distanceM)}
         </Text>
         <Text variant="caption" color="muted" {...SINGLE_LINE_PROPS}>
-          {`to the ${formatCompassPoint(leg.bearingDeg)}`}
+          {formatBearing(leg.bearingDeg)}
         </Text>
       </View>
       <SkipButton label={skipLabel} onPress={onSkip} />
@@ -45,10 +47,10 @@ function NoDirection() {
       />
       <View accessible style={styles.texts}>
         <Text variant="strong">
-          {hasPosition ? 'No more places nearby' : 'Finding your position'}
+          {hasPosition ? t('No more places nearby') : t('Finding your position')}
         </Text>
         <Text variant="caption" color="muted">
-          {hasPosition ? 'Distance still counts.' : 'It’s quicker outdoors.'}
+          {hasPosition ? t('Distance still counts.') : t('It’s quicker outdoors.')}
         </Text>
       </View>
     </>
@@ -61,13 +63,13 @@ function CurrentDirection() {
   const returnLeg = useGuide((state) => state.returnLeg);
 
   if (target) {
-    const { label, color } = categories[target.place.category];
+    const { color } = categories[target.place.category];
     return (
       <Direction
         leg={target}
-        title={label}
+        title={formatCategory(target.place.category)}
         color={color}
-        skipLabel="Skip this place"
+        skipLabel={t('Skip this place')}
         onSkip={() => itinerary.skipPlace(target.place.id)}
       />
     );
@@ -76,9 +78,9 @@ function CurrentDirection() {
     return (
       <Direction
         leg={returnLeg}
-        title="Your start"
+        title={t('Your start')}
         color={colors.text}
-        skipLabel="Skip the way back"
+        skipLabel={t('Skip the way back')}
         onSkip={itinerary.skipReturn}
       />
     );
@@ -91,11 +93,11 @@ export function TargetBanner() {
   const isVoiceOn = useSetting('voice');
 
   return (
-    <Card role="region" aria-label="Next target" style={styles.banner}>
+    <Card role="region" aria-label={t('Next target')} style={styles.banner}>
       <CurrentDirection />
       <IconButton
         icon={isVoiceOn ? 'volume-up' : 'volume-off'}
-        label={isVoiceOn ? 'Mute the guide' : 'Unmute the guide'}
+        label={isVoiceOn ? t('Mute the guide') : t('Unmute the guide')}
         color={isVoiceOn ? colors.link : colors.muted}
         onPress={() => settings.setState({ voice: !isVoiceOn })}
       />

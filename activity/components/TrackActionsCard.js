@@ -2,12 +2,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Spinner } from '../../ui/Spinner.js';
-import { colors, modes } from '../../ui/theme.js';
+import { colors } from '../../ui/theme.js';
 import { buildGpxFile } from '../gpx.js';
 
 function ExportRow({ activity }) {
@@ -18,7 +19,7 @@ function ExportRow({ activity }) {
       await drivers.sharing.shareFile(buildGpxFile(activity, fixes));
     },
     onError(error) {
-      const message = formatError(error, 'The file couldn’t be shared. Try again.');
+      const message = formatError(error, t('The file couldn’t be shared. Try again.'));
       uiEvents.showToast(message, 'danger');
     },
   });
@@ -26,8 +27,8 @@ function ExportRow({ activity }) {
   return (
     <ListRow
       icon="ios-share"
-      title="Export as GPX"
-      subtitle="A file for other map and fitness apps"
+      title={t('Export as GPX')}
+      subtitle={t('A file for other map and fitness apps')}
       trailing={gpxExport.isPending && <Spinner />}
       hasChevron={false}
       disabled={gpxExport.isPending}
@@ -40,25 +41,28 @@ function DeleteTrackDialog({ activity, onDismiss }) {
   const { history, uiEvents } = useAccount();
   const deletion = useMutation({
     mutationFn: () => history.deleteTrack(activity.id),
-    onSuccess: () => uiEvents.showToast('Track deleted. Your points stay.', 'success'),
+    onSuccess: () => uiEvents.showToast(t('Track deleted. Your points stay.'), 'success'),
   });
 
   return (
     <Dialog
       icon="delete-outline"
       iconColor={colors.dangerText}
-      title="Delete this track?"
-      text={`The map of this ${modes[activity.mode].noun} will be gone for good. Your points, distance and discoveries stay.`}
-      errorText={deletion.error?.message}
+      title={t('Delete this track?')}
+      text={t(
+        '{mode, select, bike {The map of this ride} other {The map of this walk}} will be gone for good. Your points, distance and discoveries stay.',
+        { mode: activity.mode },
+      )}
+      errorText={formatError(deletion.error)}
       actions={[
         {
-          title: 'Delete track',
+          title: t('Delete track'),
           variant: 'danger',
           isLoading: deletion.isPending,
           onPress: deletion.mutate,
         },
       ]}
-      dismissTitle="Keep it"
+      dismissTitle={t('Keep it')}
       onDismiss={onDismiss}
     />
   );
@@ -68,13 +72,13 @@ function DeleteTrackDialog({ activity, onDismiss }) {
 export function TrackActionsCard({ activity }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <Card title="Your track" isList>
+    <Card title={t('Your track')} isList>
       {activity.stretches.length > 0 && <ExportRow activity={activity} />}
       <ListRow
         icon="delete-outline"
         iconColor={colors.dangerText}
-        title="Delete the track"
-        subtitle="Your points stay"
+        title={t('Delete the track')}
+        subtitle={t('Your points stay')}
         hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />

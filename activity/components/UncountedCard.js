@@ -1,9 +1,10 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { DAILY_CAP_M } from '../../functions/game/rules.js';
 import { formatStopwatch, formatTimeOfDay } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -18,7 +19,9 @@ const COLLAPSED_STRETCH_COUNT = 3;
 function formatTimeRange(startMs, endMs) {
   const startText = formatTimeOfDay(startMs);
   const endText = formatTimeOfDay(endMs);
-  return startText === endText ? `At ${startText}` : `${startText} to ${endText}`;
+  return startText === endText
+    ? t('At {time}', { time: startText })
+    : t('{start} to {end}', { start: startText, end: endText });
 }
 
 function VerdictGroup({ group: { verdict, title, explanation, icon, color, stretches } }) {
@@ -42,7 +45,7 @@ function VerdictGroup({ group: { verdict, title, explanation, icon, color, stret
         ))}
         {visibleStretches.length < stretches.length && (
           <Button
-            title={`Show all ${stretches.length}`}
+            title={t('Show all {count, number}', { count: stretches.length })}
             variant="link"
             isCompact
             onPress={() => setIsExpanded(true)}
@@ -61,7 +64,7 @@ export function UncountedCard({ activity }) {
   if (groups.length === 0 && takenBack.length === 0 && !overlapM && !cappedM) return null;
 
   return (
-    <Card title="What didn’t count" isList>
+    <Card title={t('What didn’t count')} isList>
       {groups.map((group) => (
         <VerdictGroup key={group.verdict} group={group} />
       ))}
@@ -69,16 +72,18 @@ export function UncountedCard({ activity }) {
         <ListRow
           icon="layers"
           iconColor={colors.muted}
-          title={`${units.formatDistance(overlapM)} recorded twice`}
-          subtitle={sentenceFor('overlap')}
+          title={t('{distance} recorded twice', { distance: units.formatDistance(overlapM) })}
+          subtitle={formatRefusal('overlap')}
         />
       )}
       {cappedM > 0 && (
         <ListRow
           icon="sports-score"
           iconColor={colors.muted}
-          title={`${units.formatDistance(cappedM)} over the daily limit`}
-          subtitle={`The first ${units.formatDistance(DAILY_CAP_M[mode])} of a day earn points.`}
+          title={t('{distance} over the daily limit', { distance: units.formatDistance(cappedM) })}
+          subtitle={t('The first {distance} of a day earn points.', {
+            distance: units.formatDistance(DAILY_CAP_M[mode]),
+          })}
         />
       )}
       {takenBack.map(({ placeId, name, reason }) => (
@@ -86,8 +91,10 @@ export function UncountedCard({ activity }) {
           key={placeId}
           icon="undo"
           iconColor={colors.caution}
-          title={`${name || 'A place'} wasn’t confirmed`}
-          subtitle={`${sentenceFor(reason)} You can discover it another time.`}
+          title={name ? t('{name} wasn’t confirmed', { name }) : t('A place wasn’t confirmed')}
+          subtitle={t('{explanation} You can discover it another time.', {
+            explanation: formatRefusal(reason),
+          })}
         />
       ))}
     </Card>

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { useOuting } from '../../services/hooks/guide.js';
 import { DashedLine } from '../../ui/map/DashedLine.js';
@@ -18,7 +19,7 @@ export function OutingLayer({ onPlacePress }) {
         firstNumber={reachedStops.length + 1}
         onStopPress={onPlacePress}
       />
-      {end && <Marker position={end} image={pins.finish} label="Your start" zIndex={4} />}
+      {end && <Marker position={end} image={pins.finish} label={t('Your start')} zIndex={4} />}
     </>
   );
 }

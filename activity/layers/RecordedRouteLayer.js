@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { pins } from '../../ui/map/markerImages.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
@@ -27,8 +28,13 @@ export function RecordedRouteLayer({
           onPress={onPlacePress}
         />
       ))}
-      <Marker position={positions[0]} image={pins.start} label="Start" zIndex={5} />
-      <Marker position={positions.at(-1)} image={pins.finish} label="End" zIndex={6} />
+      <Marker
+        position={positions[0]}
+        image={pins.start}
+        label={t('Start', { context: 'of a route' })}
+        zIndex={5}
+      />
+      <Marker position={positions.at(-1)} image={pins.finish} label={t('End')} zIndex={6} />
     </>
   );
 }

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { Notice } from '../../ui/Notice.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -13,7 +14,7 @@ import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
 import { PositionMarker } from '../../ui/map/PositionMarker.js';
 import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
 import { PlaceSheet } from '../../ui/PlaceSheet.js';
-import { colors, modes, radius, space } from '../../ui/theme.js';
+import { colors, radius, space } from '../../ui/theme.js';
 import { useSheet } from '../../ui/useSheet.js';
 import { LiveControls } from '../components/LiveControls.js';
 import { LiveNotices } from '../components/LiveNotices.js';
@@ -57,7 +58,7 @@ function LiveActivity({ activityId, mode, onMinimize }) {
             <StopsButton mode={mode} />
             <IconButton
               icon="close-fullscreen"
-              label="Minimise and keep recording"
+              label={t('Minimise and keep recording')}
               isFloating
               onPress={onMinimize}
             />
@@ -75,7 +76,10 @@ function LiveActivity({ activityId, mode, onMinimize }) {
               {isInterrupted && (
                 <Notice
                   icon="restore"
-                  text={`Cobblehop was closed during this ${modes[mode].noun}. What you recorded is safe: resume it or finish it.`}
+                  text={t(
+                    'Cobblehop was closed {mode, select, bike {during this ride} other {during this walk}}. What you recorded is safe: resume it or finish it.',
+                    { mode },
+                  )}
                 />
               )}
               <LiveStats />

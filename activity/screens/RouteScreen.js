@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatDateTime, formatDuration } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
@@ -42,7 +43,7 @@ function InteractiveRouteMap({ activity }) {
       header={
         <IconButton
           icon="arrow-back"
-          label="Back"
+          label={t('Back')}
           isFloating
           onPress={navigation.goBack}
           style={styles.backButton}
@@ -51,7 +52,7 @@ function InteractiveRouteMap({ activity }) {
       buttons={
         <IconButton
           icon="center-focus-strong"
-          label="Show the whole route"
+          label={t('Show the whole route')}
           isFloating
           onPress={() => mapRef.current.fitBounds(bounds)}
         />
@@ -62,7 +63,10 @@ function InteractiveRouteMap({ activity }) {
             <ListRow
               icon={modes[activity.mode].icon}
               title={formatDateTime(activity.startedAt)}
-              subtitle={`${countedDistance} counted · ${formatDuration(activity.durationMs)}`}
+              subtitle={t('{distance} counted · {duration}', {
+                distance: countedDistance,
+                duration: formatDuration(activity.durationMs),
+              })}
             />
             {decodedRoute.groups.length > 1 && <RouteLegend groups={decodedRoute.groups} />}
           </Card>
@@ -78,9 +82,15 @@ export function RouteScreen({ route }) {
   if (hasPositions) return <InteractiveRouteMap activity={query.data} />;
 
   return (
-    <Screen title="Your route">
+    <Screen title={t('Your route')}>
       <QueryBoundary query={query}>
-        {() => <EmptyState icon="route" title="No map to show" text="This track was deleted." />}
+        {() => (
+          <EmptyState
+            icon="route"
+            title={t('No map to show')}
+            text={t('This track was deleted.')}
+          />
+        )}
       </QueryBoundary>
     </Screen>
   );

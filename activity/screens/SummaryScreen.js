@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 
@@ -9,7 +10,6 @@ import { Notice } from '../../ui/Notice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
-import { modes } from '../../ui/theme.js';
 import { AchievementsCard } from '../components/AchievementsCard.js';
 import { PointLinesCard } from '../components/PointLinesCard.js';
 import { RouteMap } from '../components/RouteMap.js';
@@ -26,8 +26,8 @@ function SummaryContent({ activity, queueItem, onExpandMap }) {
     return (
       <EmptyState
         icon="route"
-        title="Nothing to show"
-        text="This walk or ride isn’t in your history."
+        title={t('Nothing to show')}
+        text={t('This walk or ride isn’t in your history.')}
       />
     );
   return (
@@ -36,7 +36,7 @@ function SummaryContent({ activity, queueItem, onExpandMap }) {
       <AchievementsCard activity={activity} />
       <RouteMap key={activity.id} activity={activity} onExpand={onExpandMap} />
       {isTrackDeleted(activity) && (
-        <Notice icon="location-off" text="You deleted this track, so it has no map." />
+        <Notice icon="location-off" text={t('You deleted this track, so it has no map.')} />
       )}
       {!queueItem?.refusalReason && <PointLinesCard activity={activity} />}
       <UncountedCard activity={activity} />
@@ -59,7 +59,11 @@ export function SummaryScreen({ navigation, route }) {
 
   return (
     <Screen
-      title={activity ? `Your ${modes[activity.mode].noun}` : 'Summary'}
+      title={
+        activity
+          ? t('{mode, select, bike {Your ride} other {Your walk}}', { mode: activity.mode })
+          : t('Summary')
+      }
       headerRight={
         activity && (
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
@@ -69,7 +73,7 @@ export function SummaryScreen({ navigation, route }) {
       }
       footer={
         <DoubleTapGuard>
-          <Button title="Done" onPress={navigation.goBack} />
+          <Button title={t('Done')} onPress={navigation.goBack} />
         </DoubleTapGuard>
       }
     >

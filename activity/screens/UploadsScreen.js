@@ -1,5 +1,6 @@
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { formatDateTime } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { Button } from '../../ui/Button.js';
@@ -19,7 +20,7 @@ function getItemIcon({ kind, payload }) {
 
 function describePendingItem({ createdAt, lastFailureReason }) {
   const hasSpecificReason = lastFailureReason && lastFailureReason !== 'unreachable';
-  return hasSpecificReason ? sentenceFor(lastFailureReason) : formatDateTime(createdAt);
+  return hasSpecificReason ? formatRefusal(lastFailureReason) : formatDateTime(createdAt);
 }
 
 export function UploadsScreen({ navigation }) {
@@ -31,11 +32,11 @@ export function UploadsScreen({ navigation }) {
 
   return (
     <Screen
-      title="Uploads"
+      title={t('Uploads')}
       footer={
         hasPendingItems && (
           <Button
-            title="Try again now"
+            title={t('Try again now')}
             icon="sync"
             isLoading={Boolean(sendingId)}
             onPress={uploadQueue.retryAll}
@@ -47,22 +48,26 @@ export function UploadsScreen({ navigation }) {
         <EmptyState
           icon="cloud-done"
           iconColor={colors.goText}
-          title="Everything is uploaded"
-          text="Walks, discoveries and photos wait here when there’s no signal."
+          title={t('Everything is uploaded')}
+          text={t('Walks, discoveries and photos wait here when there’s no signal.')}
         />
       )}
       {hasPendingItems && (
-        <OfflineNotice text="You’re offline. These are safe on your phone, and go up by themselves when you reconnect." />
+        <OfflineNotice
+          text={t(
+            'You’re offline. These are safe on your phone, and go up by themselves when you reconnect.',
+          )}
+        />
       )}
       {hasPendingItems && (
-        <Card title="Waiting" isList>
+        <Card title={t('Waiting')} isList>
           {pendingItems.map((item) => (
             <ListRow
               key={item.id}
               icon={getItemIcon(item)}
               title={item.title}
               subtitle={describePendingItem(item)}
-              trailing={item.id === sendingId && <Spinner label="Uploading" />}
+              trailing={item.id === sendingId && <Spinner label={t('Uploading')} />}
               onPress={
                 item.kind === 'activity'
                   ? () => navigation.push('Summary', { activityId: item.id })
@@ -73,18 +78,18 @@ export function UploadsScreen({ navigation }) {
         </Card>
       )}
       {refusedItems.length > 0 && (
-        <Card title="Didn’t count" isList>
+        <Card title={t('Didn’t count')} isList>
           {refusedItems.map((item) => (
             <ListRow
               key={item.id}
               icon={getItemIcon(item)}
               iconColor={colors.caution}
               title={item.title}
-              subtitle={sentenceFor(item.refusalReason)}
+              subtitle={formatRefusal(item.refusalReason)}
               trailing={
                 <IconButton
                   icon="close"
-                  label={`Dismiss ${item.title}`}
+                  label={t('Dismiss {title}', { title: item.title })}
                   color={colors.muted}
                   onPress={() => uploadQueue.removeItem(item.id)}
                 />

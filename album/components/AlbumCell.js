@@ -2,6 +2,9 @@ import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { formatDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatCategory } from '../../i18n/labels.js';
+import { useLocale } from '../../i18n/useLocale.js';
 import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
 import { Row } from '../../ui/Row.js';
@@ -12,12 +15,13 @@ import { CategoryArtwork } from './CategoryArtwork.js';
 
 /** One discovery in the grid. Its thumbnail is loaded only while `isVisible`. */
 export const AlbumCell = memo(function AlbumCell({ entry, isVisible, onPress }) {
+  useLocale();
   const { name, category, isPending } = entry;
-  const { label, icon, color } = categories[category];
+  const { icon, color } = categories[category];
   const photo = usePhoto(entry);
   const { data: uri } = usePhotoUri(photo, 'thumbnail', { enabled: isVisible });
-  const caption = isPending ? 'Awaiting confirmation' : formatDate(entry.discoveredAt);
-  const labelParts = [name, caption, label, photo && 'with your photo'];
+  const caption = isPending ? t('Awaiting confirmation') : formatDate(entry.discoveredAt);
+  const labelParts = [name, caption, formatCategory(category), photo && t('with your photo')];
 
   return (
     <Card

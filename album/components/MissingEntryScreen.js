@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { t } from '../../i18n/index.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { Screen } from '../../ui/Screen.js';
 
@@ -10,9 +11,9 @@ export function MissingEntryScreen() {
     <Screen>
       <EmptyState
         icon="place"
-        title="Not in your album"
-        text="This discovery wasn’t confirmed. You can make it another time."
-        actionTitle="Go back"
+        title={t('Not in your album')}
+        text={t('This discovery wasn’t confirmed. You can make it another time.')}
+        actionTitle={t('Go back')}
         onAction={navigation.goBack}
       />
     </Screen>

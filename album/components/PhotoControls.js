@@ -1,5 +1,7 @@
 import { useState } from 'react';
 
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { describePhotoError } from '../../services/photos/picker.js';
 import { Button } from '../../ui/Button.js';
@@ -15,11 +17,11 @@ import { usePhotoActions } from '../hooks/usePhoto.js';
 // A Sheet is not a native modal, so iOS can present the system picker while it closes.
 function PhotoSourceSheet({ title, onSelect, onDismiss }) {
   return (
-    <Sheet title={title} subtitle="Only you can see it." onDismiss={onDismiss}>
-      <ListRow icon="photo-camera" title="Take a photo" onPress={() => onSelect('camera')} />
+    <Sheet title={title} subtitle={t('Only you can see it.')} onDismiss={onDismiss}>
+      <ListRow icon="photo-camera" title={t('Take a photo')} onPress={() => onSelect('camera')} />
       <ListRow
         icon="photo-library"
-        title="Choose from gallery"
+        title={t('Choose from gallery')}
         onPress={() => onSelect('gallery')}
       />
     </Sheet>
@@ -32,8 +34,8 @@ function PhotoErrorNotice({ error }) {
     return (
       <Notice
         tone="caution"
-        text={error.message}
-        actionTitle="Open settings"
+        text={formatError(error)}
+        actionTitle={t('Open settings')}
         onPress={appState.openSystemSettings}
       />
     );
@@ -68,10 +70,15 @@ export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
       {error && <PhotoErrorNotice error={error} />}
       {hasPhoto ? (
         <ButtonRow>
-          <Button title="Replace" label="Replace photo" variant="secondary" {...pickButtonProps} />
           <Button
-            title="Delete"
-            label="Delete photo"
+            title={t('Replace')}
+            label={t('Replace photo')}
+            variant="secondary"
+            {...pickButtonProps}
+          />
+          <Button
+            title={t('Delete')}
+            label={t('Delete photo')}
             icon="delete-outline"
             variant="secondary"
             disabled={isPending}
@@ -79,11 +86,11 @@ export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
           />
         </ButtonRow>
       ) : (
-        <Button title="Add photo" variant={addButtonVariant} {...pickButtonProps} />
+        <Button title={t('Add photo')} variant={addButtonVariant} {...pickButtonProps} />
       )}
       {isSheetOpen && (
         <PhotoSourceSheet
-          title={hasPhoto ? 'Replace your photo' : 'Add your photo'}
+          title={hasPhoto ? t('Replace your photo') : t('Add your photo')}
           onSelect={handleSourceSelect}
           onDismiss={closeSheet}
         />
@@ -92,10 +99,10 @@ export function PhotoControls({ placeId, hasPhoto, addButtonVariant }) {
         <Dialog
           icon="delete-outline"
           iconColor={colors.dangerText}
-          title="Delete this photo?"
-          text="The place stays in your album, and you keep its points."
-          actions={[{ title: 'Delete photo', variant: 'danger', onPress: handleDeleteConfirm }]}
-          dismissTitle="Keep it"
+          title={t('Delete this photo?')}
+          text={t('The place stays in your album, and you keep its points.')}
+          actions={[{ title: t('Delete photo'), variant: 'danger', onPress: handleDeleteConfirm }]}
+          dismissTitle={t('Keep it')}
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Image, StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useIsOnline } from '../../services/hooks/context.js';
 import { Notice } from '../../ui/Notice.js';
 import { Spinner } from '../../ui/Spinner.js';
@@ -14,12 +15,12 @@ function LoadFailureNotice({ onRetry }) {
   return isOnline ? (
     <Notice
       tone="caution"
-      text="Your photo didn’t load."
-      actionTitle="Try again"
+      text={t('Your photo didn’t load.')}
+      actionTitle={t('Try again')}
       onPress={onRetry}
     />
   ) : (
-    <Notice tone="offline" text="Your photo will load when you’re back online." />
+    <Notice tone="offline" text={t('Your photo will load when you’re back online.')} />
   );
 }
 
@@ -34,21 +35,26 @@ export function PlacePhoto({ entry, photo }) {
   if (!uri) {
     return (
       <View style={styles.frame}>
-        <Spinner size="large" label="Loading your photo" />
+        <Spinner size="large" label={t('Loading your photo')} />
       </View>
     );
   }
   return (
     <View>
       <Touchable
-        label={`View your photo of ${entry.name}`}
+        label={t('View your photo of {name}', { name: entry.name })}
         onPress={() => navigation.navigate('Photo', { photo, placeName: entry.name })}
         style={styles.frame}
       >
         <Image aria-hidden source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />
       </Touchable>
       {photo.isUnsent && (
-        <Tag title="Waiting to upload" icon="cloud-upload" color="text" style={styles.status} />
+        <Tag
+          title={t('Waiting to upload')}
+          icon="cloud-upload"
+          color="text"
+          style={styles.status}
+        />
       )}
     </View>
   );

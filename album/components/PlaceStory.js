@@ -1,5 +1,7 @@
 import { StyleSheet } from 'react-native';
 
+import { t } from '../../i18n/index.js';
+import { formatLanguageName } from '../../i18n/labels.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { useStory } from '../../services/hooks/serverData.js';
 import { Card } from '../../ui/Card.js';
@@ -12,7 +14,11 @@ import { Touchable } from '../../ui/Touchable.js';
 
 function StoryCredit({ story: { source, sourceUrl, licence, language } }) {
   const { appState } = useDrivers();
-  const credit = [`Source: ${source}`, licence, language && `Language: ${language.toUpperCase()}`]
+  const credit = [
+    t('Source: {source}', { source }),
+    licence,
+    language && t('Language: {language}', { language: formatLanguageName(language) }),
+  ]
     .filter(Boolean)
     .join(' · ');
   const text = (
@@ -34,23 +40,27 @@ export function PlaceStory({ entry }) {
   return (
     <QueryBoundary
       query={storyQuery}
-      offlineText="This story isn’t on your phone yet. It will be in your album once you’re back online."
+      offlineText={t(
+        'This story isn’t on your phone yet. It will be in your album once you’re back online.',
+      )}
     >
       {(story) => (
         <>
-          <Card title="History">
+          <Card title={t('History')}>
             {story.history ? (
               <Text selectable accessibilityLanguage={story.language || undefined}>
                 {story.history}
               </Text>
             ) : (
               <Text color="muted">
-                We haven’t found a written history of this place yet. Have a good look around.
+                {t(
+                  'We haven’t found a written history of this place yet. Have a good look around.',
+                )}
               </Text>
             )}
           </Card>
           {story.facts.length > 0 && (
-            <Card title="Curious facts">
+            <Card title={t('Curious facts')}>
               {story.facts.map((fact, index) => (
                 <Row key={index} style={styles.fact}>
                   <Icon name="lightbulb-outline" color={categories[entry.category].color} />

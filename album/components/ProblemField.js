@@ -1,13 +1,23 @@
+import { formatFieldError } from '../../i18n/fieldErrors.js';
+import { t } from '../../i18n/index.js';
 import { RadioRow } from '../../ui/RadioRow.js';
 import { useController } from 'react-hook-form';
 
 import { Card } from '../../ui/Card.js';
 import { Notice } from '../../ui/Notice.js';
 
-const PROBLEM_OPTIONS = [
-  { problem: 'unreachable', title: 'I can’t reach it', subtitle: 'Private, fenced off or closed' },
-  { problem: 'unsafe', title: 'It isn’t safe', subtitle: 'Traffic, a drop or another danger' },
-  { problem: 'wrong', title: 'Something is wrong', subtitle: 'Its position, name or story' },
+const getProblemOptions = () => [
+  {
+    problem: 'unreachable',
+    title: t('I can’t reach it'),
+    subtitle: t('Private, fenced off or closed'),
+  },
+  {
+    problem: 'unsafe',
+    title: t('It isn’t safe'),
+    subtitle: t('Traffic, a drop or another danger'),
+  },
+  { problem: 'wrong', title: t('Something is wrong'), subtitle: t('Its position, name or story') },
 ];
 
 /** A radio group bound to the react-hook-form field 'problem'. */
@@ -29,10 +39,10 @@ export function ProblemField({ control }) {
 
   return (
     <>
-      <Card isList role="radiogroup" aria-label="Problem">
-        {PROBLEM_OPTIONS.map(renderOption)}
+      <Card isList role="radiogroup" aria-label={t('Problem')}>
+        {getProblemOptions().map(renderOption)}
       </Card>
-      <Notice tone="danger" text={error?.message} />
+      <Notice tone="danger" text={error && formatFieldError(error.message)} />
     </>
   );
 }

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { useAlbumEntries, useUploadQueue } from '../../services/hooks/context.js';
 import { Notice } from '../../ui/Notice.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
-import { categories, space } from '../../ui/theme.js';
+import { space } from '../../ui/theme.js';
 
 function DiscoveryStatus({ placeId }) {
   const albumEntry = useAlbumEntries()[placeId];
@@ -17,16 +18,16 @@ function DiscoveryStatus({ placeId }) {
   );
 
   if (!albumEntry) {
-    const explanation = refusalReason ? sentenceFor(refusalReason) : 'Your summary says why.';
+    const explanation = refusalReason ? formatRefusal(refusalReason) : t('Your summary says why.');
     return (
       <Notice
         tone="caution"
-        text={`This discovery wasn’t confirmed. ${explanation}`}
+        text={t('This discovery wasn’t confirmed. {explanation}', { explanation })}
         style={styles.notice}
       />
     );
   }
-  if (albumEntry.isPending) return <Tag title="Awaiting confirmation" icon="schedule" />;
+  if (albumEntry.isPending) return <Tag title={t('Awaiting confirmation')} icon="schedule" />;
   return <Text variant="figure" color="points">{`+${formatPoints(albumEntry.points)}`}</Text>;
 }
 
@@ -34,7 +35,10 @@ export function RevealHeading({ entry }) {
   return (
     <View style={styles.heading}>
       <Text variant="label" color="points" isCentered>
-        You discovered a {categories[entry.category].label.toLowerCase()}
+        {t(
+          'You discovered {category, select, castle {a castle} palace {a palace} museum {a museum} park {a park} viewpoint {a viewpoint} hidden {a hidden corner} other {a place}}',
+          { category: entry.category },
+        )}
       </Text>
       <Text role="heading" variant="display" isCentered style={styles.name}>
         {entry.name}

@@ -2,7 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { formatCount } from '../../i18n/format.js';
+import { formatPlaceCount } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { useSource } from '../../services/hooks/serverData.js';
 import { useCityProgress } from '../../services/hooks/useCityProgress.js';
@@ -36,16 +37,19 @@ function getEmptyStateProps(category) {
   if (!category) {
     return {
       icon: 'photo-library',
-      title: 'Your album is waiting',
-      text: 'Walk or ride up to a grey marker to collect your first story.',
+      title: t('Your album is waiting'),
+      text: t('Walk or ride up to a grey marker to collect your first story.'),
     };
   }
-  const { icon, color, plural } = categories[category];
+  const { icon, color } = categories[category];
   return {
     icon,
     iconColor: color,
-    title: `No ${plural.toLowerCase()} yet`,
-    text: 'Look for this icon on a grey marker, then walk or ride up to it.',
+    title: t(
+      '{category, select, castle {No castles yet} palace {No palaces yet} museum {No museums yet} park {No parks yet} viewpoint {No viewpoints yet} hidden {No hidden corners yet} other {No places yet}}',
+      { category },
+    ),
+    text: t('Look for this icon on a grey marker, then walk or ride up to it.'),
   };
 }
 
@@ -77,7 +81,7 @@ export function AlbumScreen({ navigation }) {
       emptyState={
         <EmptyState
           {...getEmptyStateProps(hasEntries ? category : null)}
-          actionTitle="Find a place"
+          actionTitle={t('Find a place')}
           onAction={() => navigation.navigate('MapTab')}
         />
       }
@@ -86,17 +90,17 @@ export function AlbumScreen({ navigation }) {
 
   return (
     <Screen
-      title="Album"
+      title={t('Album')}
       hasBackButton={false}
       isScrollable={false}
-      headerRight={hasEntries && <Tag title={formatCount(entryCount, 'place')} />}
+      headerRight={hasEntries && <Tag title={formatPlaceCount(entryCount)} />}
     >
       {isLoaded || hasEntries ? (
         renderGrid()
       ) : (
         <QueryBoundary
           query={pageQuery}
-          offlineText="Your album will load when you’re back online."
+          offlineText={t('Your album will load when you’re back online.')}
         >
           {renderGrid}
         </QueryBoundary>

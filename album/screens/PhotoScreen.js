@@ -1,5 +1,6 @@
 import { Image, StyleSheet } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { usePhotoUri } from '../hooks/usePhoto.js';
@@ -12,13 +13,13 @@ export function PhotoScreen({ route }) {
     <Screen title={placeName} isScrollable={false}>
       <QueryBoundary
         query={uriQuery}
-        offlineText="The full photo will load when you’re back online."
+        offlineText={t('The full photo will load when you’re back online.')}
       >
         {(uri) => (
           <Image
             accessible
             role="img"
-            aria-label={`Your photo of ${placeName}`}
+            aria-label={t('Your photo of {name}', { name: placeName })}
             source={{ uri }}
             resizeMode="contain"
             style={styles.photo}

@@ -2,6 +2,8 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDateTime, formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatCategory } from '../../i18n/labels.js';
 import { useAlbumEntries } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
@@ -10,7 +12,7 @@ import { Row } from '../../ui/Row.js';
 import { Screen } from '../../ui/Screen.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
-import { categories, radius, space } from '../../ui/theme.js';
+import { radius, space } from '../../ui/theme.js';
 import { CategoryArtwork } from '../components/CategoryArtwork.js';
 import { MissingEntryScreen } from '../components/MissingEntryScreen.js';
 import { PhotoControls } from '../components/PhotoControls.js';
@@ -26,12 +28,12 @@ function PlaceHeading({ entry }) {
       </Text>
       <Row isWrapping gap={space.tight}>
         {entry.isPending ? (
-          <Tag title="Awaiting confirmation" icon="schedule" />
+          <Tag title={t('Awaiting confirmation')} icon="schedule" />
         ) : (
           <Tag title={`+${formatPoints(entry.points)}`} color="points" />
         )}
         <Text variant="caption" color="muted">
-          {`Discovered ${formatDateTime(entry.discoveredAt)}`}
+          {t('Discovered {date}', { date: formatDateTime(entry.discoveredAt) })}
         </Text>
       </Row>
     </View>
@@ -43,7 +45,7 @@ function PlaceDetail({ entry, onReport }) {
   const positions = useMemo(() => [entry], [entry]);
 
   return (
-    <Screen title={categories[entry.category].label}>
+    <Screen title={formatCategory(entry.category)}>
       {photo ? (
         <PlacePhoto entry={entry} photo={photo} />
       ) : (
@@ -54,10 +56,15 @@ function PlaceDetail({ entry, onReport }) {
       <PlaceHeading entry={entry} />
       <PhotoControls placeId={entry.placeId} hasPhoto={Boolean(photo)} />
       <PlaceStory entry={entry} />
-      <MiniMap positions={positions} label={`Map of ${entry.name}`} height={180}>
+      <MiniMap positions={positions} label={t('Map of {name}', { name: entry.name })} height={180}>
         <PlaceMarker place={entry} state="found" />
       </MiniMap>
-      <Button title="Report a problem" icon="outlined-flag" variant="link" onPress={onReport} />
+      <Button
+        title={t('Report a problem')}
+        icon="outlined-flag"
+        variant="link"
+        onPress={onReport}
+      />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { reportForm } from '../../functions/game/inputs/report.js';
+import { t } from '../../i18n/index.js';
 import { useAlbumEntries } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -18,8 +19,6 @@ import { colors, space } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { ProblemField } from '../components/ProblemField.js';
 
-const TITLE = 'Report a problem';
-
 /** Asks for confirmation before any navigation removes the screen while `hasNote`. */
 function DiscardNoteGuard({ navigation, hasNote }) {
   const [blockedAction, setBlockedAction] = useState(null);
@@ -33,10 +32,10 @@ function DiscardNoteGuard({ navigation, hasNote }) {
 
   return (
     <Dialog
-      title="Discard this report?"
-      text="It hasn’t been sent yet."
-      actions={[{ title: 'Discard', variant: 'danger', onPress: discardReport }]}
-      dismissTitle="Keep writing"
+      title={t('Discard this report?')}
+      text={t('It hasn’t been sent yet.')}
+      actions={[{ title: t('Discard'), variant: 'danger', onPress: discardReport }]}
+      dismissTitle={t('Keep writing')}
       onDismiss={() => setBlockedAction(null)}
     />
   );
@@ -45,7 +44,7 @@ function DiscardNoteGuard({ navigation, hasNote }) {
 export function ReportPlaceScreen({ navigation, route }) {
   const { placeId } = route.params;
   // The name comes only from the album, so an undiscovered place stays anonymous.
-  const placeName = useAlbumEntries()[placeId]?.name ?? 'this place';
+  const placeName = useAlbumEntries()[placeId]?.name;
   const { mutateAsync: reportPlace, isSuccess } = useFunctionMutation('reportPlace');
   const { control, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: reportForm,
@@ -56,12 +55,15 @@ export function ReportPlaceScreen({ navigation, route }) {
 
   if (isSuccess) {
     return (
-      <Screen title={TITLE} footer={<Button title="Done" onPress={navigation.goBack} />}>
+      <Screen
+        title={t('Report a problem')}
+        footer={<Button title={t('Done')} onPress={navigation.goBack} />}
+      >
         <EmptyState
           icon="check"
           iconColor={colors.goText}
-          title="Thanks for telling us"
-          text="Your report has gone to the people who look after this city’s map."
+          title={t('Thanks for telling us')}
+          text={t('Your report has gone to the people who look after this city’s map.')}
         />
       </Screen>
     );
@@ -70,20 +72,24 @@ export function ReportPlaceScreen({ navigation, route }) {
   const footer = (
     <>
       <Notice tone="danger" text={submitError} />
-      <Button title="Send report" isLoading={isSubmitting} onPress={submitForm} />
+      <Button title={t('Send report')} isLoading={isSubmitting} onPress={submitForm} />
     </>
   );
 
   return (
-    <Screen title={TITLE} footer={footer}>
-      {!submitError && <OfflineNotice text="You’re offline. A report needs a connection." />}
-      <Text variant="section">{`What’s the matter with ${placeName}?`}</Text>
+    <Screen title={t('Report a problem')} footer={footer}>
+      {!submitError && <OfflineNotice text={t('You’re offline. A report needs a connection.')} />}
+      <Text variant="section">
+        {placeName
+          ? t('What’s the matter with {name}?', { name: placeName })
+          : t('What’s the matter with this place?')}
+      </Text>
       <ProblemField control={control} />
       <FormField
         control={control}
         name="note"
-        label="Details (optional)"
-        placeholder="What did you find there?"
+        label={t('Details (optional)')}
+        placeholder={t('What did you find there?')}
         multiline
         autoCapitalize="sentences"
         autoCorrect

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
@@ -50,12 +51,12 @@ export function RevealScreen({ navigation, route }) {
   const hasNextEntry = remainingCount > 0;
   const continueButton = hasNextEntry ? (
     <Button
-      title={`Next discovery (${remainingCount} more)`}
+      title={t('Next discovery ({count, number} more)', { count: remainingCount })}
       variant="points"
       onPress={() => discoveries.markRevealsSeen([placeId])}
     />
   ) : (
-    <Button title="Keep exploring" variant="points" onPress={navigation.goBack} />
+    <Button title={t('Keep exploring')} variant="points" onPress={navigation.goBack} />
   );
 
   return (
@@ -66,7 +67,7 @@ export function RevealScreen({ navigation, route }) {
       <PlaceStory entry={entry} />
       {albumEntry && !hasNextEntry && (
         <Button
-          title="See it in your album"
+          title={t('See it in your album')}
           icon="photo-library"
           variant="link"
           onPress={() => navigation.popTo('Tabs', { screen: 'AlbumTab' })}

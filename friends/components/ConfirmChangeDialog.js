@@ -1,41 +1,50 @@
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { colors } from '../../ui/theme.js';
 
-const CHANGES = {
+const describeChanges = (name) => ({
   remove: {
     functionName: 'removeFriend',
     icon: 'person-remove',
-    actionTitle: 'Remove',
-    successPrefix: 'You removed',
-    text: 'You’ll leave each other’s leaderboards. They won’t be told, and either of you can ask again.',
+    actionTitle: t('Remove'),
+    title: t('Remove {name}?', { name }),
+    successText: t('You removed {name}.', { name }),
+    text: t(
+      'You’ll leave each other’s leaderboards. They won’t be told, and either of you can ask again.',
+    ),
   },
   block: {
     functionName: 'blockExplorer',
     icon: 'block',
-    actionTitle: 'Block',
-    successPrefix: 'You blocked',
-    text: 'They’ll see nothing of yours, and their requests won’t reach you. They won’t be told. You can unblock them in Privacy.',
+    actionTitle: t('Block'),
+    title: t('Block {name}?', { name }),
+    successText: t('You blocked {name}.', { name }),
+    text: t(
+      'They’ll see nothing of yours, and their requests won’t reach you. They won’t be told. You can unblock them in Privacy.',
+    ),
   },
-};
+});
 
 /** Confirms and sends a change to `relation`. `changeType` is 'remove' or 'block'. */
 export function ConfirmChangeDialog({ changeType, relation, onSuccess, onDismiss }) {
-  const { functionName, icon, actionTitle, successPrefix, text } = CHANGES[changeType];
   const { profileId, displayName } = relation;
+  const { functionName, icon, actionTitle, title, successText, text } =
+    describeChanges(displayName)[changeType];
   const { uiEvents } = useServices();
   const mutation = useFunctionMutation(functionName, {
-    onSuccess: () => uiEvents.showToast(`${successPrefix} ${displayName}.`),
+    onSuccess: () => uiEvents.showToast(successText),
   });
 
   return (
     <Dialog
       icon={icon}
       iconColor={colors.dangerText}
-      title={`${actionTitle} ${displayName}?`}
+      title={title}
       text={text}
-      errorText={mutation.error?.message}
+      errorText={formatError(mutation.error)}
       actions={[
         {
           title: actionTitle,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
@@ -22,14 +23,18 @@ export function FriendCodeCard() {
         <IconTile icon="qr-code-2" />
         <View style={styles.texts}>
           <Text variant="caption" color="muted">
-            Your code and QR
+            {t('Your code and QR')}
           </Text>
           <Text variant="section">{spacedCode(friendCode)}</Text>
         </View>
         <Icon name="chevron-right" color={colors.muted} />
       </Card>
       {isSheetOpen && (
-        <Sheet title="Your code" subtitle="A friend can scan it or type it." onDismiss={closeSheet}>
+        <Sheet
+          title={t('Your code')}
+          subtitle={t('A friend can scan it or type it.')}
+          onDismiss={closeSheet}
+        >
           <FriendCodePanel />
         </Sheet>
       )}

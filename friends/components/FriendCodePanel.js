@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { t } from '../../i18n/index.js';
 import { useProfile, useServices } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
@@ -17,25 +18,25 @@ export function FriendCodePanel() {
   function copyCode() {
     drivers.sharing
       .copyText(friendCode)
-      .then(() => uiEvents.showToast('Code copied.', 'success'))
-      .catch(() => uiEvents.showToast('Your code couldn’t be copied.', 'danger'));
+      .then(() => uiEvents.showToast(t('Code copied.'), 'success'))
+      .catch(() => uiEvents.showToast(t('Your code couldn’t be copied.'), 'danger'));
   }
 
   function shareCode() {
     drivers.sharing
       .shareText(formatInvitation(friendCode))
-      .catch(() => uiEvents.showToast('Sharing didn’t open. Copy your code instead.', 'danger'));
+      .catch(() => uiEvents.showToast(t('Sharing didn’t open. Copy your code instead.'), 'danger'));
   }
 
   return (
     <View style={styles.panel}>
-      <QrCode value={formatQrText(friendCode)} label="Your friend code as a QR code" />
+      <QrCode value={formatQrText(friendCode)} label={t('Your friend code as a QR code')} />
       <Text variant="figure" isCentered aria-label={[...friendCode].join(' ')} style={styles.code}>
         {spacedCode(friendCode)}
       </Text>
       <ButtonRow>
-        <Button title="Copy" icon="content-copy" variant="secondary" onPress={copyCode} />
-        <Button title="Share" icon="share" variant="secondary" onPress={shareCode} />
+        <Button title={t('Copy')} icon="content-copy" variant="secondary" onPress={copyCode} />
+        <Button title={t('Share')} icon="share" variant="secondary" onPress={shareCode} />
       </ButtonRow>
     </View>
   );

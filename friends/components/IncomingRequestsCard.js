@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useIsOnline, useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -12,7 +14,7 @@ import { Notice } from '../../ui/Notice.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
 import { useRelations } from '../hooks/useRelations.js';
-import { ALWAYS_SHARED_TEXT } from '../sharingText.js';
+import { getAlwaysSharedText } from '../sharingText.js';
 import { Avatar } from '../../ui/Avatar.js';
 import { ConfirmChangeDialog } from './ConfirmChangeDialog.js';
 
@@ -26,7 +28,7 @@ function IncomingRequestRow({ request }) {
   const { mutate, isPending, variables, error } = useFunctionMutation('respondFriendRequest', {
     onSuccess({ relationType }) {
       if (relationType === 'friend')
-        uiEvents.showToast(`You and ${displayName} are now friends.`, 'success');
+        uiEvents.showToast(t('You and {name} are now friends.', { name: displayName }), 'success');
     },
   });
   const isDisabled = !isOnline || isPending;
@@ -36,22 +38,22 @@ function IncomingRequestRow({ request }) {
       <ListRow
         leading={<Avatar displayName={displayName} />}
         title={displayName}
-        subtitle="Wants to be friends"
+        subtitle={t('Wants to be friends')}
         trailing={
           <IconButton
             icon="block"
-            label={`Block ${displayName}`}
+            label={t('Block {name}', { name: displayName })}
             color={colors.muted}
             disabled={isDisabled}
             onPress={() => setIsConfirmingBlock(true)}
           />
         }
       />
-      <Notice tone="danger" text={error?.message} style={styles.error} />
+      <Notice tone="danger" text={formatError(error)} style={styles.error} />
       <ButtonRow>
         <Button
-          title="Decline"
-          label={`Decline ${displayName}`}
+          title={t('Decline')}
+          label={t('Decline {name}', { name: displayName })}
           variant="secondary"
           isCompact
           isLoading={isPending && !variables.accept}
@@ -59,8 +61,8 @@ function IncomingRequestRow({ request }) {
           onPress={() => mutate({ profileId, accept: false })}
         />
         <Button
-          title="Accept"
-          label={`Accept ${displayName}`}
+          title={t('Accept')}
+          label={t('Accept {name}', { name: displayName })}
           isCompact
           isLoading={isPending && variables.accept}
           disabled={isDisabled}
@@ -92,14 +94,16 @@ export function IncomingRequestsCard() {
       ))}
       {visibleRequests.length < requests.length && (
         <Button
-          title={`Show all ${requests.length} requests`}
+          title={t('{count, plural, one {Show # request} other {Show all # requests}}', {
+            count: requests.length,
+          })}
           variant="link"
           isCompact
           onPress={() => setIsExpanded(true)}
         />
       )}
       <Text variant="caption" color="muted">
-        {ALWAYS_SHARED_TEXT}
+        {getAlwaysSharedText()}
       </Text>
     </Card>
   );

@@ -2,14 +2,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { addDays } from '../../functions/game/calendar.js';
 import { formatLocalDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { Row } from '../../ui/Row.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
 
-const WEEK_OPTIONS = [
-  { value: 'thisWeek', title: 'This week' },
-  { value: 'lastWeek', title: 'Last week' },
+const getWeekOptions = () => [
+  { value: 'thisWeek', title: t('This week') },
+  { value: 'lastWeek', title: t('Last week') },
 ];
 
 const formatDay = (date) => formatLocalDate(date, { day: 'numeric', month: 'short' });
@@ -20,7 +21,7 @@ export function LeaderboardHeader({ week, monday, standingText, onWeekChange }) 
       <View>
         <Row gap={space.hair} isSpread isWrapping>
           <Text role="heading" aria-level={2} variant="section">
-            Leaderboard
+            {t('Leaderboard')}
           </Text>
           <Text variant="caption" color="muted">
             {`${formatDay(monday)} – ${formatDay(addDays(monday, 6))}`}
@@ -30,7 +31,12 @@ export function LeaderboardHeader({ week, monday, standingText, onWeekChange }) 
           {standingText}
         </Text>
       </View>
-      <SegmentedControl label="Week" options={WEEK_OPTIONS} value={week} onChange={onWeekChange} />
+      <SegmentedControl
+        label={t('Week')}
+        options={getWeekOptions()}
+        value={week}
+        onChange={onWeekChange}
+      />
     </View>
   );
 }

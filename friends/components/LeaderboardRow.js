@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
@@ -27,7 +28,7 @@ export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
   return (
     <Card onPress={onPress} style={[styles.row, isOwnEntry && styles.ownRow]}>
       <Text
-        aria-label={`Rank ${rank}`}
+        aria-label={t('Rank {rank}', { rank })}
         variant="strong"
         color={rank === 1 ? 'text' : 'muted'}
         isCentered
@@ -48,7 +49,7 @@ export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
           {displayName}
         </Text>
         <Text variant="caption" color={isOwnEntry ? 'link' : 'muted'}>
-          {isOwnEntry ? `You · Level ${level}` : `Level ${level}`}
+          {isOwnEntry ? t('You · Level {level}', { level }) : t('Level {level}', { level })}
         </Text>
         {isStacked && pointsText}
       </View>

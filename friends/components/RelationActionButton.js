@@ -1,3 +1,4 @@
+import { formatError } from '../../i18n/format.js';
 import { useIsOnline, useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -7,7 +8,7 @@ export function RelationActionButton({ functionName, profileId, title, label }) 
   const { uiEvents } = useServices();
   const isOnline = useIsOnline();
   const { mutate, isPending } = useFunctionMutation(functionName, {
-    onError: (error) => uiEvents.showToast(error.message, 'danger'),
+    onError: (error) => uiEvents.showToast(formatError(error), 'danger'),
   });
 
   return (

@@ -1,5 +1,6 @@
 import { spacedCode } from '../../functions/game/codes.js';
 import { formatDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { useRelations } from '../hooks/useRelations.js';
@@ -11,18 +12,18 @@ export function SentRequestsCard() {
   if (requests.length === 0) return null;
 
   return (
-    <Card title="Waiting for an answer" isList>
+    <Card title={t('Waiting for an answer')} isList>
       {requests.map(({ profileId, friendCode, createdAt }) => (
         <ListRow
           key={profileId}
           title={spacedCode(friendCode)}
-          subtitle={`Sent ${formatDate(createdAt)}`}
+          subtitle={t('Sent {date}', { date: formatDate(createdAt) })}
           trailing={
             <RelationActionButton
               functionName="cancelFriendRequest"
               profileId={profileId}
-              title="Cancel"
-              label={`Cancel request to ${spacedCode(friendCode)}`}
+              title={t('Cancel', { context: 'a friend request' })}
+              label={t('Cancel request to {code}', { code: spacedCode(friendCode) })}
             />
           }
         />

@@ -1,9 +1,11 @@
+import { formatBadgeTitle } from '../../i18n/badges.js';
+import { t } from '../../i18n/index.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { BADGES } from '../../functions/game/badges.js';
-import { formatCount, formatNumber } from '../../i18n/format.js';
+import { formatDayCount, formatNumber } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Avatar } from '../../ui/Avatar.js';
 import { Card } from '../../ui/Card.js';
@@ -16,16 +18,16 @@ import { space } from '../../ui/theme.js';
 function BadgesCard({ badgeIds }) {
   const badges = BADGES.filter(({ id }) => badgeIds.includes(id));
   return (
-    <Card title="Badges">
+    <Card title={t('Badges')}>
       {badges.length === 0 ? (
-        <Text color="muted">None earned yet.</Text>
+        <Text color="muted">{t('None earned yet.')}</Text>
       ) : (
         <View style={styles.grid}>
           {badges.map((badge) => (
             <View key={badge.id} style={[styles.badgeCell, hasLargeText() && styles.fullWidth]}>
               <IconTile icon={badge.icon} color={getBadgeColor(badge)} size={48} />
               <Text variant="caption" isCentered>
-                {badge.title}
+                {formatBadgeTitle(badge)}
               </Text>
             </View>
           ))}
@@ -38,16 +40,16 @@ function BadgesCard({ badgeIds }) {
 function StatisticsCard({ stats }) {
   const units = useUnits();
   const statProps = [
-    { label: 'Total points', value: formatNumber(stats.totalPoints), color: 'points' },
-    { label: 'Discoveries', value: formatNumber(stats.discoveries) },
-    { label: 'Walked', ...units.getDistanceStat(stats.walkM) },
-    { label: 'Cycled', ...units.getDistanceStat(stats.bikeM) },
-    { label: 'Streak', value: formatCount(stats.streakDays, 'day') },
-    { label: 'Longest streak', value: formatCount(stats.bestStreak, 'day') },
+    { label: t('Total points'), value: formatNumber(stats.totalPoints), color: 'points' },
+    { label: t('Discoveries'), value: formatNumber(stats.discoveries) },
+    { label: t('Walked'), ...units.getDistanceStat(stats.walkM) },
+    { label: t('Cycled'), ...units.getDistanceStat(stats.bikeM) },
+    { label: t('Streak'), value: formatDayCount(stats.streakDays) },
+    { label: t('Longest streak'), value: formatDayCount(stats.bestStreak) },
   ];
 
   return (
-    <Card title="Statistics">
+    <Card title={t('Statistics')}>
       <View style={styles.grid}>
         {statProps.map((props) => (
           <View key={props.label} style={styles.statCell}>
@@ -69,7 +71,7 @@ export function SharedProfile({ sharedProfile }) {
         <Text role="heading" aria-level={2} variant="title" isCentered style={styles.name}>
           {displayName}
         </Text>
-        <Tag title={`Level ${level}`} icon="military-tech" color="link" />
+        <Tag title={t('Level {level}', { level })} icon="military-tech" color="link" />
       </Card>
       {badgeIds && <BadgesCard badgeIds={badgeIds} />}
       {stats && <StatisticsCard stats={stats} />}

@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -15,19 +16,19 @@ import { fonts } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { FriendCodePanel } from '../components/FriendCodePanel.js';
 import { friendCodeForm, friendCodeText } from '../friendCodeText.js';
-import { ALWAYS_SHARED_TEXT } from '../sharingText.js';
+import { getAlwaysSharedText } from '../sharingText.js';
 
-const SUCCESS_TEXT_BY_RELATION_TYPE = {
-  sent: 'Request sent.',
-  friend: 'They had asked you too, so you’re now friends.',
-};
+const getSuccessTextByRelationType = () => ({
+  sent: t('Request sent.'),
+  friend: t('They had asked you too, so you’re now friends.'),
+});
 
 export function AddFriendScreen({ navigation }) {
   const { uiEvents } = useServices();
   const { mutateAsync } = useFunctionMutation('sendFriendRequest');
 
   function handleSuccess({ relationType }) {
-    uiEvents.showToast(SUCCESS_TEXT_BY_RELATION_TYPE[relationType], 'success');
+    uiEvents.showToast(getSuccessTextByRelationType()[relationType], 'success');
     navigation.popTo('Friends');
   }
 
@@ -40,7 +41,7 @@ export function AddFriendScreen({ navigation }) {
   function handleScan(text) {
     const { success, data: friendCode } = friendCodeText.safeParse(text);
     if (!success) {
-      form.setError('root', { message: 'That QR code isn’t a Cobblehop friend code.' });
+      form.setError('root', { message: 'friend-qr-format' });
       return;
     }
     form.setValue('code', spacedCode(friendCode));
@@ -48,14 +49,18 @@ export function AddFriendScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Add a friend">
-      <OfflineNotice text="You’re offline. Sending a request needs a connection, but a friend can still scan your code." />
+    <Screen title={t('Add a friend')}>
+      <OfflineNotice
+        text={t(
+          'You’re offline. Sending a request needs a connection, but a friend can still scan your code.',
+        )}
+      />
       <Card>
         <FormField
           control={form.control}
           name="code"
-          label="Friend’s code"
-          hint="Type it, or paste their message."
+          label={t('Friend’s code')}
+          hint={t('Type it, or paste their message.')}
           autoCapitalize="characters"
           autoComplete="off"
           enterKeyHint="send"
@@ -63,17 +68,17 @@ export function AddFriendScreen({ navigation }) {
           style={styles.codeInput}
         />
         <Notice tone="danger" text={form.submitError} />
-        <Button title="Send request" isLoading={form.isSubmitting} onPress={form.submitForm} />
+        <Button title={t('Send request')} isLoading={form.isSubmitting} onPress={form.submitForm} />
         <ScanQrButton
-          instruction="Point the camera at the code on your friend’s phone."
+          instruction={t('Point the camera at the code on your friend’s phone.')}
           disabled={form.isSubmitting}
           onScan={handleScan}
         />
         <Text variant="caption" color="muted">
-          {`Your request shows your name. ${ALWAYS_SHARED_TEXT}`}
+          {`${t('Your request shows your name.')} ${getAlwaysSharedText()}`}
         </Text>
       </Card>
-      <Card title="Or give them yours">
+      <Card title={t('Or give them yours')}>
         <FriendCodePanel />
       </Card>
     </Screen>

@@ -2,6 +2,7 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
 import { formatDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
@@ -14,7 +15,7 @@ import { useRelations } from '../hooks/useRelations.js';
 /** A relation has neither field when the other user ended it just before the block. */
 function getRelationTitle({ displayName, friendCode }) {
   if (displayName) return displayName;
-  return friendCode ? spacedCode(friendCode) : 'Explorer';
+  return friendCode ? spacedCode(friendCode) : t('Explorer');
 }
 
 function renderRelation({ item: relation }) {
@@ -22,13 +23,13 @@ function renderRelation({ item: relation }) {
   return (
     <ListRow
       title={title}
-      subtitle={`Blocked ${formatDate(relation.createdAt)}`}
+      subtitle={t('Blocked {date}', { date: formatDate(relation.createdAt) })}
       trailing={
         <RelationActionButton
           functionName="unblockExplorer"
           profileId={relation.profileId}
-          title="Unblock"
-          label={`Unblock ${title}`}
+          title={t('Unblock')}
+          label={t('Unblock {name}', { name: title })}
         />
       }
     />
@@ -39,7 +40,7 @@ export function BlockedExplorersScreen() {
   const blockedQuery = useRelations('blocked');
 
   return (
-    <Screen title="Blocked explorers" isScrollable={false}>
+    <Screen title={t('Blocked explorers')} isScrollable={false}>
       <QueryBoundary query={blockedQuery}>
         {(relations) => (
           <FlatList
@@ -47,14 +48,16 @@ export function BlockedExplorersScreen() {
             keyExtractor={(relation) => relation.profileId}
             renderItem={renderRelation}
             ListHeaderComponent={
-              <OfflineNotice text="You’re offline. Unblocking needs a connection." />
+              <OfflineNotice text={t('You’re offline. Unblocking needs a connection.')} />
             }
             ListEmptyComponent={
               <EmptyState
                 icon="block"
                 iconColor={colors.muted}
-                title="Nobody is blocked"
-                text="You can block someone from their request or their profile. They won’t be told."
+                title={t('Nobody is blocked')}
+                text={t(
+                  'You can block someone from their request or their profile. They won’t be told.',
+                )}
               />
             }
             contentContainerStyle={styles.list}

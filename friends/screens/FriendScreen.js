@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useIsOnline } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
@@ -15,7 +16,9 @@ import { useFriendProfile } from '../hooks/useFriendProfile.js';
 import { useRelations } from '../hooks/useRelations.js';
 
 function describePrivateFields({ displayName, badgeIds }) {
-  return `${displayName} keeps their ${badgeIds ? 'statistics' : 'badges and statistics'} private.`;
+  return badgeIds
+    ? t('{name} keeps their statistics private.', { name: displayName })
+    : t('{name} keeps their badges and statistics private.', { name: displayName });
 }
 
 function FriendDetails({ relation, onOpenDialog }) {
@@ -28,7 +31,9 @@ function FriendDetails({ relation, onOpenDialog }) {
     <>
       <QueryBoundary
         query={profileQuery}
-        offlineText="A friend’s profile isn’t kept on your phone. Connect to see it or to make changes."
+        offlineText={t(
+          'A friend’s profile isn’t kept on your phone. Connect to see it or to make changes.',
+        )}
       >
         {(sharedProfile) => (
           <>
@@ -44,8 +49,8 @@ function FriendDetails({ relation, onOpenDialog }) {
       <View style={styles.actions}>
         <ButtonRow>
           <Button
-            title="Remove"
-            label="Remove friend"
+            title={t('Remove')}
+            label={t('Remove friend')}
             icon="person-remove"
             variant="secondary"
             isCompact
@@ -53,8 +58,8 @@ function FriendDetails({ relation, onOpenDialog }) {
             onPress={() => openDialog('remove')}
           />
           <Button
-            title="Block"
-            label="Block friend"
+            title={t('Block')}
+            label={t('Block friend')}
             icon="block"
             variant="secondary"
             isCompact
@@ -85,9 +90,9 @@ export function FriendScreen({ navigation, route }) {
         <EmptyState
           icon="person-off"
           iconColor={colors.muted}
-          title="No longer friends"
-          text="Only friends can see each other’s profiles."
-          actionTitle="Back to friends"
+          title={t('No longer friends')}
+          text={t('Only friends can see each other’s profiles.')}
+          actionTitle={t('Back to friends')}
           onAction={navigation.goBack}
         />
       );
@@ -95,7 +100,7 @@ export function FriendScreen({ navigation, route }) {
   }
 
   return (
-    <Screen title="Friend">
+    <Screen title={t('Friend')}>
       <QueryBoundary query={friendsQuery}>{renderFriend}</QueryBoundary>
       {dialogProps && (
         <ConfirmChangeDialog

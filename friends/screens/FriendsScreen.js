@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { FlatList, RefreshControl, StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useAccount, useIsOnline } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -24,13 +25,13 @@ function NoFriendsCard({ onAddFriend }) {
   return (
     <Card>
       <Text role="heading" aria-level={2} variant="section" isCentered>
-        Better with company
+        {t('Better with company')}
       </Text>
       <Text color="muted" isCentered>
-        Swap codes with a friend and see who earns the most points each week.
+        {t('Swap codes with a friend and see who earns the most points each week.')}
       </Text>
       <FriendCodePanel />
-      <Button title="Enter a friend’s code" onPress={onAddFriend} />
+      <Button title={t('Enter a friend’s code')} onPress={onAddFriend} />
     </Card>
   );
 }
@@ -68,12 +69,14 @@ export function FriendsScreen({ navigation }) {
 
   const listHeader = (
     <View style={styles.section}>
-      <OfflineNotice text="You’re offline. This is what your phone last saw, and changes need a connection." />
+      <OfflineNotice
+        text={t('You’re offline. This is what your phone last saw, and changes need a connection.')}
+      />
       {isOnline && leaderboard.data && leaderboard.error && (
         <Notice
           tone="caution"
-          text="The leaderboard couldn’t be updated."
-          actionTitle="Try again"
+          text={t('The leaderboard couldn’t be updated.')}
+          actionTitle={t('Try again')}
           onPress={handleRefresh}
         />
       )}
@@ -81,7 +84,7 @@ export function FriendsScreen({ navigation }) {
       {!hasNoFriends && <FriendCodeCard />}
       <QueryBoundary
         query={leaderboard}
-        offlineText="The leaderboard will load when you’re back online."
+        offlineText={t('The leaderboard will load when you’re back online.')}
       >
         {(entries) =>
           hasFriends && (
@@ -106,15 +109,15 @@ export function FriendsScreen({ navigation }) {
 
   return (
     <Screen
-      title="Friends"
+      title={t('Friends')}
       hasBackButton={false}
       isScrollable={false}
       headerRight={
         <>
-          <IconButton icon="lock-outline" label="Privacy" onPress={openPrivacy} />
+          <IconButton icon="lock-outline" label={t('Privacy')} onPress={openPrivacy} />
           <Button
-            title="Add"
-            label="Add a friend"
+            title={t('Add')}
+            label={t('Add a friend')}
             icon="person-add"
             isCompact
             onPress={openAddFriend}

@@ -1,3 +1,5 @@
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfileFieldMutation } from '../../services/hooks/serverData.js';
 import { RadioRow } from '../../ui/RadioRow.js';
 import { StyleSheet, View } from 'react-native';
@@ -14,12 +16,12 @@ import { Spinner } from '../../ui/Spinner.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radius, space } from '../../ui/theme.js';
 import { SharedProfile } from '../components/SharedProfile.js';
-import { ALWAYS_SHARED_TEXT } from '../sharingText.js';
+import { getAlwaysSharedText } from '../sharingText.js';
 
-const SHARE_LEVEL_OPTIONS = [
-  { value: 'level', title: 'Level only', subtitle: 'No badges or statistics' },
-  { value: 'badges', title: 'Level and badges', subtitle: 'Adds the badges you’ve earned' },
-  { value: 'full', title: 'Full statistics', subtitle: 'Adds your totals and streaks' },
+const getShareLevelOptions = () => [
+  { value: 'level', title: t('Level only'), subtitle: t('No badges or statistics') },
+  { value: 'badges', title: t('Level and badges'), subtitle: t('Adds the badges you’ve earned') },
+  { value: 'full', title: t('Full statistics'), subtitle: t('Adds your totals and streaks') },
 ];
 
 export function PrivacyScreen({ navigation }) {
@@ -35,18 +37,23 @@ export function PrivacyScreen({ navigation }) {
   const shareLevel = isPending ? pendingShareLevel : profile.shareLevel;
 
   return (
-    <Screen title="Privacy">
-      <OfflineNotice text="You’re offline. Changing what you share needs a connection." />
-      <Notice tone="danger" text={error && `Your choice wasn’t saved. ${error.message}`} />
-      <Card title="Share with friends" isList>
-        <View role="radiogroup" aria-label="Share with friends">
-          {SHARE_LEVEL_OPTIONS.map(({ value, title, subtitle }) => (
+    <Screen title={t('Privacy')}>
+      <OfflineNotice text={t('You’re offline. Changing what you share needs a connection.')} />
+      <Notice
+        tone="danger"
+        text={
+          error && t('Your choice wasn’t saved. {explanation}', { explanation: formatError(error) })
+        }
+      />
+      <Card title={t('Share with friends')} isList>
+        <View role="radiogroup" aria-label={t('Share with friends')}>
+          {getShareLevelOptions().map(({ value, title, subtitle }) => (
             <RadioRow
               key={value}
               isSelected={value === shareLevel}
               title={title}
               subtitle={subtitle}
-              trailing={isPending && value === shareLevel && <Spinner label="Saving" />}
+              trailing={isPending && value === shareLevel && <Spinner label={t('Saving')} />}
               disabled={!isOnline}
               onPress={() => mutate(value)}
             />
@@ -54,11 +61,11 @@ export function PrivacyScreen({ navigation }) {
         </View>
       </Card>
       <Text variant="caption" color="muted">
-        {`${ALWAYS_SHARED_TEXT} They never see your routes, position, photos or e-mail address.`}
+        {`${getAlwaysSharedText()} ${t('They never see your routes, position, photos or e-mail address.')}`}
       </Text>
       <View style={styles.preview}>
         <Text role="heading" aria-level={2} variant="label" color="muted" isCentered>
-          What a friend sees
+          {t('What a friend sees')}
         </Text>
         <SharedProfile sharedProfile={buildSharedProfile({ ...profile, shareLevel }, today)} />
       </View>
@@ -66,7 +73,7 @@ export function PrivacyScreen({ navigation }) {
         <ListRow
           icon="block"
           iconColor={colors.muted}
-          title="Blocked explorers"
+          title={t('Blocked explorers')}
           onPress={() => navigation.navigate('BlockedExplorers')}
         />
       </Card>

@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 
 import { distanceM } from '../../functions/game/geo.js';
-import { formatBytes, formatCount, formatError } from '../../i18n/format.js';
+import { formatBytes, formatError, formatPlaceCount } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { usePlaces, useServices, useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
@@ -20,9 +21,13 @@ export function CityCard({ city, position, onShowOnMap }) {
   const isSaved = cachedFraction === 1;
 
   const placeCount = Object.values(city.counts).reduce((sum, count) => sum + count, 0);
-  const details = [formatCount(placeCount, 'place'), formatBytes(city.bytes)];
+  const details = [formatPlaceCount(placeCount), formatBytes(city.bytes)];
   if (position)
-    details.push(`${units.formatDistance(distanceM(position, city.centre))} from the centre`);
+    details.push(
+      t('{distance} from the centre', {
+        distance: units.formatDistance(distanceM(position, city.centre)),
+      }),
+    );
 
   return (
     <Card>
@@ -30,38 +35,43 @@ export function CityCard({ city, position, onShowOnMap }) {
         <Text role="heading" aria-level={2} variant="section">
           {city.name}
         </Text>
-        {isSaved && <Tag title="Saved on this phone" icon="offline-pin" color="goText" />}
+        {isSaved && <Tag title={t('Saved on this phone')} icon="offline-pin" color="goText" />}
       </Row>
       <Text variant="caption" color="muted">
         {details.join(' · ')}
       </Text>
-      {!isSaved && <ProgressBar fraction={cachedFraction} label={`Share of ${city.name} saved`} />}
+      {!isSaved && (
+        <ProgressBar
+          fraction={cachedFraction}
+          label={t('Share of {city} saved', { city: city.name })}
+        />
+      )}
       {download.isError && !isSaved && (
         <Notice
           tone="danger"
-          text={formatError(download.error, 'The city couldn’t be saved. Try again.')}
+          text={formatError(download.error, t('The city couldn’t be saved. Try again.'))}
         />
       )}
       <ButtonRow>
         <Button
-          title="Show on map"
-          label={`Show on map: ${city.name}`}
+          title={t('Show on map')}
+          label={t('Show on map: {city}', { city: city.name })}
           variant="secondary"
           isCompact
           onPress={onShowOnMap}
         />
         {isSaved ? (
           <Button
-            title="Remove"
-            label={`Remove ${city.name} from this phone`}
+            title={t('Remove')}
+            label={t('Remove {city} from this phone', { city: city.name })}
             variant="secondary"
             isCompact
             onPress={() => places.evictCity(city.id)}
           />
         ) : (
           <Button
-            title="Save this city"
-            label={`Save this city: ${city.name}`}
+            title={t('Save this city')}
+            label={t('Save this city: {city}', { city: city.name })}
             icon="download"
             isCompact
             isLoading={download.isPending}

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useCityProgress } from '../../services/hooks/useCityProgress.js';
 import { formatDiscoveredPercent } from '../../ui/CityProgress.js';
 import { MapPill } from '../../ui/map/MapPill.js';
@@ -9,10 +10,16 @@ export function CityProgressButton() {
   const [isSheetOpen, openSheet, closeSheet] = useSheet();
   if (!progress) return null;
 
-  const title = `${formatDiscoveredPercent(progress)} of ${progress.city.name}`;
+  const percent = formatDiscoveredPercent(progress);
+  const city = progress.city.name;
   return (
     <>
-      <MapPill icon="donut-large" title={title} label={`${title} discovered`} onPress={openSheet} />
+      <MapPill
+        icon="donut-large"
+        title={t('{percent} of {city}', { percent, city })}
+        label={t('{percent} of {city} discovered', { percent, city })}
+        onPress={openSheet}
+      />
       {isSheetOpen && <CitySheet progress={progress} onDismiss={closeSheet} />}
     </>
   );

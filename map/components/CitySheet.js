@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { usePlaces, useSetting } from '../../services/hooks/context.js';
 import { useAllRouteLines } from '../../services/hooks/useAllRouteLines.js';
 import { CityProgress } from '../../ui/CityProgress.js';
@@ -11,9 +12,9 @@ import { Sheet } from '../../ui/Sheet.js';
 import { colors } from '../../ui/theme.js';
 
 function getRoutesSubtitle(isEnabled, { data: lines, error }) {
-  if (!isEnabled || error) return 'See where you’ve been';
-  if (!lines) return 'Loading your routes…';
-  return lines.length > 0 ? 'Shown on the map' : 'No routes yet';
+  if (!isEnabled || error) return t('See where you’ve been');
+  if (!lines) return t('Loading your routes…');
+  return lines.length > 0 ? t('Shown on the map') : t('No routes yet');
 }
 
 function AllRoutesSwitch() {
@@ -24,14 +25,14 @@ function AllRoutesSwitch() {
       <SettingSwitchRow
         settingName="showAllRoutes"
         icon="route"
-        title="Show my routes"
+        title={t('Show my routes')}
         subtitle={getRoutesSubtitle(isEnabled, query)}
       />
       {isEnabled && query.error && (
         <Notice
           tone="offline"
-          text="Your routes couldn’t be loaded."
-          actionTitle="Try again"
+          text={t('Your routes couldn’t be loaded.')}
+          actionTitle={t('Try again')}
           onPress={query.refetch}
         />
       )}
@@ -50,15 +51,15 @@ export function CitySheet({ progress, onDismiss }) {
   }
 
   return (
-    <Sheet title="Your city" onDismiss={onDismiss}>
+    <Sheet title={t('Your city')} onDismiss={onDismiss}>
       <CityProgress progress={progress} />
       <View>
         <AllRoutesSwitch />
         <ListRow
           icon={isSaved ? 'offline-pin' : 'download'}
           iconColor={isSaved ? colors.goText : colors.link}
-          title="Save this city"
-          subtitle={isSaved ? 'Already on this phone' : 'Explore with no signal'}
+          title={t('Save this city')}
+          subtitle={isSaved ? t('Already on this phone') : t('Explore with no signal')}
           onPress={openCities}
         />
       </View>

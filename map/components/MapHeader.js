@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { streakOn } from '../../functions/game/streak.js';
 import { formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
 import { Icon } from '../../ui/Icon.js';
@@ -33,12 +34,12 @@ export function MapHeader() {
         <Counter
           icon="local-fire-department"
           iconColor={streakDays > 0 ? colors.caution : colors.muted}
-          text={`${streakDays}-day streak`}
+          text={t('{days, plural, one {#-day streak} other {#-day streak}}', { days: streakDays })}
         />
       </Touchable>
       <IconButton
         icon="settings"
-        label="Settings"
+        label={t('Settings')}
         isFloating
         onPress={() => navigation.navigate('Settings')}
       />

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 
 import { boundsOf, overlaps } from '../../functions/game/geo.js';
 import { CITY_MARGIN_M } from '../../functions/game/rules.js';
-import { formatCount } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import {
   useAccount,
   useIsOnline,
@@ -26,8 +26,8 @@ function LocationNotice() {
   return (
     <Notice
       icon="location-disabled"
-      text="Cobblehop needs your location to show where you are and record walks."
-      actionTitle={permissions.foreground === 'denied' ? 'Turn it on' : 'Go to settings'}
+      text={t('Cobblehop needs your location to show where you are and record walks.')}
+      actionTitle={permissions.foreground === 'denied' ? t('Turn it on') : t('Go to settings')}
       onPress={() => locationTracker.requestPermission('foreground')}
     />
   );
@@ -47,8 +47,8 @@ function CoverageNotice() {
   return (
     <Notice
       icon="travel-explore"
-      text="There are no hidden places around here yet. Distance still earns points."
-      actionTitle="See our cities"
+      text={t('There are no hidden places around here yet. Distance still earns points.')}
+      actionTitle={t('See our cities')}
       onPress={() => navigation.navigate('Cities')}
     />
   );
@@ -78,8 +78,8 @@ function AlertsNotice() {
     return (
       <Notice
         icon="notifications-none"
-        text="Extra points come up for half an hour at a time."
-        actionTitle="Tell me when"
+        text={t('Extra points come up for half an hour at a time.')}
+        actionTitle={t('Tell me when')}
         onPress={requestNotifications}
       />
     );
@@ -88,8 +88,8 @@ function AlertsNotice() {
   return (
     <Notice
       icon="alarm"
-      text="Android may tell you about extra points too late."
-      actionTitle="Allow on-time alerts"
+      text={t('Android may tell you about extra points too late.')}
+      actionTitle={t('Allow on-time alerts')}
       onPress={requestExactAlarms}
     />
   );
@@ -111,8 +111,10 @@ function SyncNotice() {
     return (
       <Notice
         tone="offline"
-        text={`${formatCount(waitingCount, 'item')} waiting to upload.`}
-        actionTitle="View"
+        text={t('{count, plural, one {# item} other {# items}} waiting to upload.', {
+          count: waitingCount,
+        })}
+        actionTitle={t('View')}
         onPress={openUploads}
       />
     );
@@ -121,8 +123,10 @@ function SyncNotice() {
     return (
       <Notice
         tone="caution"
-        text={`${formatCount(refusedCount, 'upload')} didn’t count.`}
-        actionTitle="See why"
+        text={t('{count, plural, one {# upload} other {# uploads}} didn’t count.', {
+          count: refusedCount,
+        })}
+        actionTitle={t('See why')}
         onPress={openUploads}
       />
     );
@@ -131,11 +135,11 @@ function SyncNotice() {
     return (
       <Notice
         tone="offline"
-        text="Some places here aren’t on your phone yet. They’ll appear when you’re connected."
+        text={t('Some places here aren’t on your phone yet. They’ll appear when you’re connected.')}
       />
     );
   return isOnline ? null : (
-    <Notice tone="offline" text="You’re offline. Walks and discoveries still work." />
+    <Notice tone="offline" text={t('You’re offline. Walks and discoveries still work.')} />
   );
 }
 

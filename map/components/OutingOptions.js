@@ -1,5 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
+import { formatCategoryPlural } from '../../i18n/labels.js';
 import { Chip } from '../../ui/Chip.js';
 import { ModeControl } from '../../ui/ModeControl.js';
 import { Row } from '../../ui/Row.js';
@@ -7,8 +9,9 @@ import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { categories, colors, space } from '../../ui/theme.js';
 import { GOAL_LENGTH } from '../hooks/useOutingPlanner.js';
 
-const TIME_OPTIONS = [20, 45, 90].map((minutes) => ({ value: minutes, title: `${minutes} min` }));
-const GOAL_OPTION = { value: GOAL_LENGTH, title: 'Today’s goal' };
+const getTimeOptions = () =>
+  [20, 45, 90].map((minutes) => ({ value: minutes, title: t('{minutes} min', { minutes }) }));
+const getGoalOption = () => ({ value: GOAL_LENGTH, title: t('Today’s goal') });
 
 /** An empty `value` selects all categories. */
 function CategoryChips({ value, onChange }) {
@@ -19,12 +22,12 @@ function CategoryChips({ value, onChange }) {
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chipScroller}>
-      <Row role="group" aria-label="Kinds of place" gap={space.tight} style={styles.chips}>
-        <Chip title="Anything" isSelected={value.length === 0} onPress={() => onChange([])} />
-        {Object.entries(categories).map(([category, { plural, icon, color }]) => (
+      <Row role="group" aria-label={t('Kinds of place')} gap={space.tight} style={styles.chips}>
+        <Chip title={t('Anything')} isSelected={value.length === 0} onPress={() => onChange([])} />
+        {Object.entries(categories).map(([category, { icon, color }]) => (
           <Chip
             key={category}
-            title={plural}
+            title={formatCategoryPlural(category)}
             icon={icon}
             iconColor={color}
             isSelected={value.includes(category)}
@@ -40,8 +43,8 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
   return (
     <View style={styles.options}>
       <SegmentedControl
-        label="How long"
-        options={hasGoalOption ? [...TIME_OPTIONS, GOAL_OPTION] : TIME_OPTIONS}
+        label={t('How long')}
+        options={hasGoalOption ? [...getTimeOptions(), getGoalOption()] : getTimeOptions()}
         value={options.length}
         onChange={(length) => onChange({ length })}
       />
@@ -50,7 +53,7 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
           <ModeControl value={options.mode} onChange={(mode) => onChange({ mode })} />
         </View>
         <Chip
-          title="End where I began"
+          title={t('End where I began')}
           icon={options.loop ? 'check' : 'loop'}
           iconColor={colors.muted}
           isSelected={options.loop}

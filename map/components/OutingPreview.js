@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatNumber } from '../../i18n/format.js';
+import { formatDecimal, formatNumber } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useDrivers, usePlaces, useUnits } from '../../services/hooks/context.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { DashedLine } from '../../ui/map/DashedLine.js';
@@ -18,12 +19,12 @@ function PlanMap({ plan: { start, stops, end } }) {
     <View style={styles.map}>
       <MiniMap
         positions={positions}
-        label={`Map of ${formatCount(stops.length, 'stop')}`}
+        label={t('Map of {count, plural, one {# stop} other {# stops}}', { count: stops.length })}
         height="100%"
       >
         <DashedLine positions={positions} />
         <StopsLayer stops={stops} />
-        <Marker position={start} image={pins.start} label="Your start" zIndex={6} />
+        <Marker position={start} image={pins.start} label={t('Your start')} zIndex={6} />
       </MiniMap>
     </View>
   );
@@ -34,16 +35,16 @@ function PlanEstimate({ plan }) {
   return (
     <>
       <Text variant="caption" color="muted">
-        Dashes show the order, not a street route.
+        {t('Dashes show the order, not a street route.')}
       </Text>
       <StatRow>
         <Stat
-          label="Distance"
-          value={units.convertDistance(plan.metres).toFixed(1)}
+          label={t('Distance')}
+          value={formatDecimal(units.convertDistance(plan.metres), 1)}
           unit={units.symbol}
         />
-        <Stat label="Time" value={plan.minutes} unit="min" />
-        <Stat label="Points" value={formatNumber(plan.points)} color="points" />
+        <Stat label={t('Time')} value={plan.minutes} unit={t('min')} />
+        <Stat label={t('Points')} value={formatNumber(plan.points)} color="points" />
       </StatRow>
     </>
   );
@@ -56,14 +57,14 @@ function NoStopsMessage() {
   return arePlacesMissing ? (
     <ListRow
       icon="cloud-off"
-      title="No places on your phone yet"
-      subtitle="Connect once to get them. After that, planning works offline."
+      title={t('No places on your phone yet')}
+      subtitle={t('Connect once to get them. After that, planning works offline.')}
     />
   ) : (
     <ListRow
       icon="travel-explore"
-      title="Nothing within reach"
-      subtitle="Try more time, a bike or other kinds of place."
+      title={t('Nothing within reach')}
+      subtitle={t('Try more time, a bike or other kinds of place.')}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { formatCount } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { streetM } from '../../planner/estimate.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
@@ -12,7 +12,12 @@ export function StopList({ plan: { start, stops, end }, onRemoveStop }) {
   const formatLeg = (from, to) => units.formatDistance(streetM(from, to));
 
   return (
-    <Card isList title={formatCount(stops.length, 'mystery stop')}>
+    <Card
+      isList
+      title={t('{count, plural, one {# mystery stop} other {# mystery stops}}', {
+        count: stops.length,
+      })}
+    >
       {stops.map((place, index) => {
         const legText = formatLeg(stops[index - 1] ?? start, place);
         return (
@@ -20,12 +25,14 @@ export function StopList({ plan: { start, stops, end }, onRemoveStop }) {
             key={place.id}
             stopNumber={index + 1}
             place={place}
-            subtitle={place.hasStory ? `${legText} · has a story` : legText}
+            subtitle={
+              place.hasStory ? t('{distance} · has a story', { distance: legText }) : legText
+            }
             trailing={
               stops.length > 1 && (
                 <IconButton
                   icon="remove-circle-outline"
-                  label={`Drop stop ${index + 1}`}
+                  label={t('Drop stop {number}', { number: index + 1 })}
                   color={colors.muted}
                   onPress={() => onRemoveStop(place.id)}
                 />

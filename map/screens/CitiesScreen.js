@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { distanceM } from '../../functions/game/geo.js';
+import { t } from '../../i18n/index.js';
 import { usePlaces, useServices } from '../../services/hooks/context.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
@@ -16,8 +17,8 @@ function CityList({ cities, onShowCity }) {
     return (
       <EmptyState
         icon="travel-explore"
-        title="No cities yet"
-        text="Hidden places are on their way. Your walks and rides already earn points."
+        title={t('No cities yet')}
+        text={t('Hidden places are on their way. Your walks and rides already earn points.')}
       />
     );
   }
@@ -26,10 +27,11 @@ function CityList({ cities, onShowCity }) {
   const compareByName = (a, b) => a.name.localeCompare(b.name);
   return (
     <>
-      <OfflineNotice text="You’re offline. Connect to save a city." />
+      <OfflineNotice text={t('You’re offline. Connect to save a city.')} />
       <Text color="muted">
-        The places around you are saved as you go. Save a whole city before a trip to explore it
-        with no signal.
+        {t(
+          'The places around you are saved as you go. Save a whole city before a trip to explore it with no signal.',
+        )}
       </Text>
       {[...cities].sort(position ? compareByDistance : compareByName).map((city) => (
         <CityCard
@@ -54,7 +56,7 @@ export function CitiesScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Cities">
+    <Screen title={t('Cities')}>
       <QueryBoundary query={{ data: cities ?? undefined }}>
         {() => <CityList cities={cities} onShowCity={showCity} />}
       </QueryBoundary>

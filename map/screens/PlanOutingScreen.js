@@ -1,6 +1,7 @@
 import { CommonActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { t } from '../../i18n/index.js';
 import {
   useAccount,
   useLocationPermissions,
@@ -22,8 +23,6 @@ import { useActivityStarter } from '../hooks/useActivityStarter.js';
 import { GOAL_LENGTH, useOutingPlanner } from '../hooks/useOutingPlanner.js';
 import { useOutingStart } from '../hooks/useOutingStart.js';
 
-const TITLE = 'Plan an outing';
-
 function NoPositionState() {
   const { locationTracker } = useAccount();
   const permissions = useLocationPermissions();
@@ -32,17 +31,17 @@ function NoPositionState() {
     return (
       <EmptyState
         icon="location-searching"
-        title="Finding your position"
-        text="Your outing starts from where you are. It’s quicker outdoors."
+        title={t('Finding your position')}
+        text={t('Your outing starts from where you are. It’s quicker outdoors.')}
       />
     );
   }
   return (
     <EmptyState
       icon="location-disabled"
-      title="Where are you starting from?"
-      text="Cobblehop needs your location to pick stops near you."
-      actionTitle={permissions?.foreground === 'denied' ? 'Allow location' : 'Open settings'}
+      title={t('Where are you starting from?')}
+      text={t('Cobblehop needs your location to pick stops near you.')}
+      actionTitle={permissions?.foreground === 'denied' ? t('Allow location') : t('Open settings')}
       onAction={() => locationTracker.requestPermission('foreground')}
     />
   );
@@ -50,12 +49,14 @@ function NoPositionState() {
 
 function GoalNotice({ plan, remainingGoalM }) {
   const units = useUnits();
-  const remainingText = `${units.formatDistance(remainingGoalM)} to finish today’s goal.`;
+  const remainingText = t('{distance} to finish today’s goal.', {
+    distance: units.formatDistance(remainingGoalM),
+  });
   const shortfallM = remainingGoalM - plan.metres;
   return shortfallM > 0 ? (
     <Notice
       tone="caution"
-      text={`${remainingText} These stops leave you about ${units.formatDistance(shortfallM)} short.`}
+      text={`${remainingText} ${t('These stops leave you about {distance} short.', { distance: units.formatDistance(shortfallM) })}`}
     />
   ) : (
     <Notice icon="track-changes" text={remainingText} />
@@ -72,14 +73,14 @@ function OutingPlanner({ start }) {
   const footer = (
     <ButtonRow>
       <Button
-        title="Shuffle"
+        title={t('Shuffle')}
         icon="shuffle"
         variant="secondary"
         disabled={!hasStops}
         onPress={shufflePlan}
       />
       <Button
-        title="Start"
+        title={t('Start')}
         icon={modes[plan.mode].icon}
         variant="go"
         disabled={!hasStops}
@@ -89,7 +90,7 @@ function OutingPlanner({ start }) {
   );
 
   return (
-    <Screen title={TITLE} footer={footer}>
+    <Screen title={t('Plan an outing')} footer={footer}>
       <OutingPreview plan={plan} />
       <OutingOptions
         options={options}
@@ -122,7 +123,7 @@ export function PlanOutingScreen({ navigation, route }) {
 
   if (start) return <OutingPlanner start={start} />;
   return (
-    <Screen title={TITLE}>
+    <Screen title={t('Plan an outing')}>
       <NoPositionState />
     </Screen>
   );

@@ -4,6 +4,8 @@ import { Calendar } from 'react-native-calendars';
 
 import { monthOf } from '../../functions/game/calendar.js';
 import { formatIsoDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { useLocale } from '../../i18n/useLocale.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Row } from '../../ui/Row.js';
@@ -15,7 +17,7 @@ import {
   formatMonth,
   getNextMonth,
   getPreviousMonth,
-  WEEKDAY_INITIALS,
+  listWeekdayInitials,
 } from '../dates.js';
 import { PeriodPager } from './PeriodPager.js';
 
@@ -24,9 +26,10 @@ const DAY_SIZE = 36;
 const MAX_FONT_SCALE = 1.4;
 
 function WeekdayHeader() {
+  useLocale();
   return (
     <Row aria-hidden gap={0} style={styles.weekdays}>
-      {WEEKDAY_INITIALS.map((initial, index) => (
+      {listWeekdayInitials().map((initial, index) => (
         <Text
           key={index}
           variant="caption"
@@ -43,8 +46,10 @@ function WeekdayHeader() {
 }
 
 function DayCell({ date, marking = {} }) {
+  // The calendar memoizes its cells.
+  useLocale();
   const { isActive, isToday, isRunStart, isRunEnd } = marking;
-  const label = [formatLongDate(date.dateString), isToday && 'today', isActive && 'active']
+  const label = [formatLongDate(date.dateString), isToday && t('today'), isActive && t('active')]
     .filter(Boolean)
     .join(', ');
 

@@ -1,3 +1,5 @@
+import { formatBadgeRule, formatBadgeTitle } from '../../i18n/badges.js';
+import { t } from '../../i18n/index.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
@@ -5,7 +7,6 @@ import { PixelRatio, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { formatBadgeRule } from '../../ui/formatBadgeRule.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
@@ -17,7 +18,8 @@ const MAX_COLUMN_COUNT = 3;
 
 function BadgeCell({ badge, width }) {
   const units = useUnits();
-  const { title, icon, fraction, earnedAt } = badge;
+  const { icon, fraction, earnedAt } = badge;
+  const title = formatBadgeTitle(badge);
   const color = earnedAt ? getBadgeColor(badge) : colors.outline;
   const rule = formatBadgeRule(badge, units);
   const status = earnedAt ? formatDate(earnedAt) : formatBadgeProgress(badge, units);
@@ -26,7 +28,7 @@ function BadgeCell({ badge, width }) {
     <View
       accessible
       role="group"
-      aria-label={`${title}. ${rule}. ${earnedAt ? 'Earned' : 'Locked'}: ${status}`}
+      aria-label={`${title}. ${rule}. ${earnedAt ? t('Earned') : t('Locked')}: ${status}`}
       style={[styles.cell, { width }]}
     >
       <ProgressRing

@@ -1,3 +1,5 @@
+import { formatPercent } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
@@ -17,11 +19,21 @@ import { ProgressRing } from './ProgressRing.js';
 const MIN_REMAINING_M = 5;
 
 function describeGoalStatus(day, remainingM, units) {
-  if (day.goalMet) return `Goal met. You earned ${GOAL_BONUS} bonus points.`;
+  if (day.goalMet)
+    return t('Goal met. You earned {points, plural, one {# bonus point} other {# bonus points}}.', {
+      points: GOAL_BONUS,
+    });
   // The goal was lowered after the last activity, and the server checks it only when scoring.
-  if (remainingM <= 0) return `Your next walk or ride today earns ${GOAL_BONUS} bonus points.`;
+  if (remainingM <= 0)
+    return t(
+      'Your next walk or ride today earns {points, plural, one {# bonus point} other {# bonus points}}.',
+      { points: GOAL_BONUS },
+    );
   const remaining = units.formatDistance(Math.max(remainingM, MIN_REMAINING_M));
-  return `${remaining} to go for ${GOAL_BONUS} bonus points`;
+  return t('{distance} to go for {points, plural, one {# bonus point} other {# bonus points}}', {
+    distance: remaining,
+    points: GOAL_BONUS,
+  });
 }
 
 function GoalProgress({ day }) {
@@ -36,7 +48,7 @@ function GoalProgress({ day }) {
       <ProgressRing
         accessible
         role="progressbar"
-        aria-label="Today’s goal"
+        aria-label={t('Today’s goal')}
         aria-valuemin={0}
         aria-valuemax={100}
         aria-valuenow={percent}
@@ -48,16 +60,21 @@ function GoalProgress({ day }) {
         {day.goalMet ? (
           <Icon name="check" size={44} color={colors.goText} />
         ) : (
-          <Text variant="title" maxFontSizeMultiplier={1.1}>{`${percent}%`}</Text>
+          <Text variant="title" maxFontSizeMultiplier={1.1}>
+            {formatPercent(percent)}
+          </Text>
         )}
       </ProgressRing>
       <View style={[styles.texts, hasLargeText() && styles.textsBelowRing]}>
         <Text role="heading" aria-level={2} variant="label" color="muted">
-          Today’s goal
+          {t('Today’s goal')}
         </Text>
         <Text variant="display">
           {units.getDistanceStat(distanceM).value}
-          <Text variant="strong" color="muted">{` of ${units.formatDistance(goalM)}`}</Text>
+          <Text
+            variant="strong"
+            color="muted"
+          >{` ${t('of {distance}', { distance: units.formatDistance(goalM) })}`}</Text>
         </Text>
         <Text variant="caption" color={day.goalMet ? 'goText' : 'muted'}>
           {describeGoalStatus(day, goalM - distanceM, units)}
@@ -71,7 +88,10 @@ export function GoalCard({ today }) {
   const query = useDayTotals([today]);
   return (
     <Card>
-      <QueryBoundary query={query} offlineText="Today’s goal will load when you’re back online.">
+      <QueryBoundary
+        query={query}
+        offlineText={t('Today’s goal will load when you’re back online.')}
+      >
         {([day]) => <GoalProgress day={day} />}
       </QueryBoundary>
     </Card>

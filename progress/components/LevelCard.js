@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { pointsForLevel, settledPoints } from '../../functions/game/levels.js';
 import { formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
@@ -20,22 +21,30 @@ export function LevelCard() {
   return (
     <Card style={styles.card}>
       <Row isSpread isWrapping gap={space.hair}>
-        <Text role="heading" aria-level={2} variant="section">{`Level ${level}`}</Text>
+        <Text role="heading" aria-level={2} variant="section">
+          {t('Level {level}', { level })}
+        </Text>
         <Text variant="strong" color="points">
           {formatPoints(totalPoints)}
         </Text>
       </Row>
       <ProgressBar
-        label={`Progress to level ${level + 1}`}
+        label={t('Progress to level {level}', { level: level + 1 })}
         fraction={(points - levelThreshold) / (nextThreshold - levelThreshold)}
         color={colors.points}
       />
       <Text variant="caption" color="muted">
-        {`${formatPoints(nextThreshold - points)} to level ${level + 1}`}
+        {t('{points, plural, one {# point} other {# points}} to level {level}', {
+          points: nextThreshold - points,
+          level: level + 1,
+        })}
       </Text>
       {heldPoints > 0 && (
         <Text variant="caption" color="muted">
-          {`${formatPoints(heldPoints)} will count once your walk or ride is scored.`}
+          {t(
+            '{points, plural, one {# point} other {# points}} will count once your walk or ride is scored.',
+            { points: heldPoints },
+          )}
         </Text>
       )}
     </Card>

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { t } from '../../i18n/index.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 
 export function NoRoutesState() {
@@ -7,9 +8,9 @@ export function NoRoutesState() {
   return (
     <EmptyState
       icon="route"
-      title="No routes yet"
-      text="Every walk and ride you finish is kept here, with its map."
-      actionTitle="Open the map"
+      title={t('No routes yet')}
+      text={t('Every walk and ride you finish is kept here, with its map.')}
+      actionTitle={t('Open the map')}
       onAction={() => navigation.navigate('MapTab')}
     />
   );

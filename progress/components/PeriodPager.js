@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
@@ -14,14 +15,14 @@ export function PeriodPager({ title, periodName, hasPrevious, hasNext, onPreviou
       </Text>
       <IconButton
         icon="chevron-left"
-        label={`Previous ${periodName}`}
+        label={periodName === 'week' ? t('Previous week') : t('Previous month')}
         color={hasPrevious ? colors.text : colors.outline}
         disabled={!hasPrevious}
         onPress={onPrevious}
       />
       <IconButton
         icon="chevron-right"
-        label={`Next ${periodName}`}
+        label={periodName === 'week' ? t('Next week') : t('Next month')}
         color={hasNext ? colors.text : colors.outline}
         disabled={!hasNext}
         onPress={onNext}

@@ -2,17 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
 import { formatDateTime, formatDuration, formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatMode } from '../../i18n/labels.js';
 import { useAccount, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
-import { modes, space } from '../../ui/theme.js';
+import { space } from '../../ui/theme.js';
 import { RouteThumbnail } from './RouteThumbnail.js';
 
-const STATUS_BY_STATE = {
-  uploading: { text: 'Waiting to upload', color: 'muted' },
-  rejected: { text: 'No distance counted', color: 'caution' },
-};
+const getStatusByState = () => ({
+  uploading: { text: t('Waiting to upload'), color: 'muted' },
+  rejected: { text: t('No distance counted'), color: 'caution' },
+});
 
 /** A history entry that opens the activity's summary. */
 export function RouteRow({ activity }) {
@@ -20,11 +22,14 @@ export function RouteRow({ activity }) {
   const { history } = useAccount();
   const units = useUnits();
   const { id, mode, state, points } = activity;
-  const status = STATUS_BY_STATE[state];
+  const status = getStatusByState()[state];
   const title =
     state === 'scored'
-      ? `${units.formatDistance(activity.validKm * 1000)} ${modes[mode].noun}`
-      : modes[mode].label;
+      ? t('{mode, select, bike {{distance} ride} other {{distance} walk}}', {
+          mode,
+          distance: units.formatDistance(activity.validKm * 1000),
+        })
+      : formatMode(mode);
 
   function openSummary() {
     if (!activity.isQueued) history.cacheActivity(activity);

@@ -1,12 +1,13 @@
 import { streakOn, wasActive } from '../../functions/game/streak.js';
+import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
 function describeStreak(streakDays, isTodayActive) {
-  if (isTodayActive) return 'Today counts. See you tomorrow!';
-  return streakDays > 0 ? 'Go out today to keep it going.' : 'Go out today to start one.';
+  if (isTodayActive) return t('Today counts. See you tomorrow!');
+  return streakDays > 0 ? t('Go out today to keep it going.') : t('Go out today to start one.');
 }
 
 export function StreakCard({ today, onPress }) {
@@ -17,7 +18,7 @@ export function StreakCard({ today, onPress }) {
       <ListRow
         icon="local-fire-department"
         iconColor={streakDays > 0 ? colors.caution : colors.muted}
-        title={`${streakDays}-day streak`}
+        title={t('{days, plural, one {#-day streak} other {#-day streak}}', { days: streakDays })}
         subtitle={describeStreak(streakDays, wasActive(profile.activeDays, today))}
         onPress={onPress}
       />

@@ -2,17 +2,16 @@ import { useState } from 'react';
 
 import { addDays, mondayOf } from '../../functions/game/calendar.js';
 import { formatIsoDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { Card } from '../../ui/Card.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { formatWeek, listWeekDates } from '../dates.js';
-import { WEEK_METRICS } from '../weekMetrics.js';
+import { getWeekMetrics } from '../weekMetrics.js';
 import { PeriodPager } from './PeriodPager.js';
 import { WeekChart } from './WeekChart.js';
-
-const METRIC_OPTIONS = Object.entries(WEEK_METRICS).map(([value, { title }]) => ({ value, title }));
 
 export function WeekCard({ today }) {
   const { createdAt } = useProfile();
@@ -20,6 +19,7 @@ export function WeekCard({ today }) {
   const [metricName, setMetricName] = useState('distance');
   const monday = addDays(mondayOf(today), -7 * weeksAgo);
   const query = useDayTotals(listWeekDates(monday));
+  const metrics = getWeekMetrics();
 
   return (
     <Card>
@@ -32,13 +32,13 @@ export function WeekCard({ today }) {
         onNext={() => setWeeksAgo(weeksAgo - 1)}
       />
       <SegmentedControl
-        label="Weekly figure"
-        options={METRIC_OPTIONS}
+        label={t('Weekly figure')}
+        options={Object.entries(metrics).map(([value, { title }]) => ({ value, title }))}
         value={metricName}
         onChange={setMetricName}
       />
-      <QueryBoundary query={query} offlineText="This week will load when you’re back online.">
-        {(days) => <WeekChart days={days} metric={WEEK_METRICS[metricName]} today={today} />}
+      <QueryBoundary query={query} offlineText={t('This week will load when you’re back online.')}>
+        {(days) => <WeekChart days={days} metric={metrics[metricName]} today={today} />}
       </QueryBoundary>
     </Card>
   );

@@ -1,12 +1,12 @@
 import { StyleSheet, View } from 'react-native';
 
 import { countsAsActive } from '../../functions/game/streak.js';
-import { formatCount } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
-import { formatLongDate, WEEKDAY_INITIALS } from '../dates.js';
+import { formatLongDate, formatWeekdayInitial } from '../dates.js';
 
 const MAX_BAR_HEIGHT = 88;
 const MIN_BAR_HEIGHT = 4;
@@ -44,7 +44,7 @@ export function WeekChart({ days, metric, today }) {
           color={date === today ? 'text' : 'muted'}
           maxFontSizeMultiplier={1.4}
         >
-          {WEEKDAY_INITIALS[index]}
+          {formatWeekdayInitial(date)}
         </Text>
       </View>
     );
@@ -55,7 +55,9 @@ export function WeekChart({ days, metric, today }) {
       <Row isSpread isWrapping gap={space.hair}>
         <Text variant="figure">{metric.formatTotal(total, units)}</Text>
         <Text variant="caption" color="muted">
-          {formatCount(days.filter(countsAsActive).length, 'active day')}
+          {t('{count, plural, one {# active day} other {# active days}}', {
+            count: days.filter(countsAsActive).length,
+          })}
         </Text>
       </Row>
       <View style={styles.chart}>

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
 import { Screen } from '../../ui/Screen.js';
 import { groupBadges } from '../badgeProgress.js';
@@ -17,9 +18,9 @@ function BadgeSection({ title, badges }) {
 export function BadgesScreen() {
   const { earned, locked } = groupBadges(useProfile());
   return (
-    <Screen title="Badges">
-      <BadgeSection title="Earned" badges={earned} />
-      <BadgeSection title="Still to earn" badges={locked} />
+    <Screen title={t('Badges')}>
+      <BadgeSection title={t('Earned')} badges={earned} />
+      <BadgeSection title={t('Still to earn')} badges={locked} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { formatCount } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfile, useUploadQueue } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
@@ -28,7 +28,10 @@ function SyncNotice() {
   return (
     <Notice
       icon="cloud-upload"
-      text={`${formatCount(pendingCount, 'route')} will be added to these figures once uploaded.`}
+      text={t(
+        '{count, plural, one {# route} other {# routes}} will be added to these figures once uploaded.',
+        { count: pendingCount },
+      )}
     />
   );
 }
@@ -39,8 +42,12 @@ function BadgesPreview({ onSeeAll }) {
   return (
     <>
       <SectionHeader
-        title="Badges"
-        detail={`${earned.length} of ${earned.length + locked.length}`}
+        title={t('Badges')}
+        detail={t('{value} of {total}', {
+          value: earned.length,
+          total: earned.length + locked.length,
+        })}
+        seeAllLabel={t('See all badges')}
         onSeeAll={onSeeAll}
       />
       <BadgeGrid badges={[...earned.slice(0, PREVIEW_COUNT), ...locked.slice(0, PREVIEW_COUNT)]} />
@@ -66,10 +73,14 @@ function RoutesPreview({ onSeeAll }) {
   return (
     <>
       <SectionHeader
-        title="Routes"
+        title={t('Routes')}
+        seeAllLabel={t('See all routes')}
         onSeeAll={query.data?.length > PREVIEW_COUNT ? onSeeAll : undefined}
       />
-      <QueryBoundary query={query} offlineText="Your routes will load when you’re back online.">
+      <QueryBoundary
+        query={query}
+        offlineText={t('Your routes will load when you’re back online.')}
+      >
         {renderRoutes}
       </QueryBoundary>
     </>
@@ -79,7 +90,7 @@ function RoutesPreview({ onSeeAll }) {
 export function ProgressScreen({ navigation }) {
   const today = useToday();
   return (
-    <Screen title="Progress" hasBackButton={false}>
+    <Screen title={t('Progress')} hasBackButton={false}>
       <SyncNotice />
       <GoalCard today={today} />
       <StreakCard today={today} onPress={() => navigation.navigate('Streak')} />

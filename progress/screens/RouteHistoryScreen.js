@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useIsOnline } from '../../services/hooks/context.js';
 import { Notice } from '../../ui/Notice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
@@ -15,12 +16,12 @@ const renderRouteRow = ({ item }) => <RouteRow activity={item} />;
 function PagingFooter({ olderRoutes: { hasNextPage, hasFailed, loadNextPage } }) {
   const isOnline = useIsOnline();
   if (!hasNextPage) return null;
-  if (!hasFailed) return <Spinner label="Loading earlier routes" style={styles.spinner} />;
+  if (!hasFailed) return <Spinner label={t('Loading earlier routes')} style={styles.spinner} />;
   return (
     <Notice
       tone={isOnline ? 'caution' : 'offline'}
-      text={isOnline ? 'Earlier routes didn’t load.' : 'Earlier routes need a connection.'}
-      actionTitle="Try again"
+      text={isOnline ? t('Earlier routes didn’t load.') : t('Earlier routes need a connection.')}
+      actionTitle={t('Try again')}
       onPress={loadNextPage}
     />
   );
@@ -31,7 +32,7 @@ export function RouteHistoryScreen() {
   const olderRoutes = useOlderRoutes(recentRoutes.nextCursor);
 
   return (
-    <Screen title="Routes" isScrollable={false}>
+    <Screen title={t('Routes')} isScrollable={false}>
       <QueryBoundary query={recentRoutes}>
         {(recentActivities) => (
           <FlatList

@@ -1,5 +1,6 @@
 import { ACTIVE_DAY_M } from '../../functions/game/streak.js';
 import { formatNumber } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useProfile, useUnits } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
 import { Card } from '../../ui/Card.js';
@@ -17,20 +18,22 @@ export function StreakScreen() {
   const minDistance = Math.ceil(units.convertDistance(ACTIVE_DAY_M) * 100) / 100;
 
   return (
-    <Screen title="Streak">
+    <Screen title={t('Streak')}>
       <StreakCard today={today} />
       <ActiveDaysCalendar today={today} />
       <Card>
         <StatRow>
           <Stat
-            label="Longest streak"
+            label={t('Longest streak')}
             value={formatNumber(bestStreak)}
-            unit={bestStreak === 1 ? 'day' : 'days'}
+            unit={t('{count, plural, one {day} other {days}}', { count: bestStreak })}
           />
-          <Stat label="Daily goals met" value={formatNumber(goalsMet)} />
+          <Stat label={t('Daily goals met')} value={formatNumber(goalsMet)} />
         </StatRow>
         <Text variant="caption" color="muted">
-          {`A day counts when you walk or ride ${minDistance} ${units.symbol}, or discover a place.`}
+          {t('A day counts when you walk or ride {distance}, or discover a place.', {
+            distance: `${formatNumber(minDistance)} ${units.symbol}`,
+          })}
         </Text>
       </Card>
     </Screen>

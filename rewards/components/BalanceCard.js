@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { settledPoints } from '../../functions/game/levels.js';
-import { formatNumber, formatPoints } from '../../i18n/format.js';
+import { formatNumber } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { Card } from '../../ui/Card.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Row } from '../../ui/Row.js';
@@ -12,10 +13,16 @@ export function BalanceCard({ profile }) {
   const heldPoints = profile.totalPoints - settledPoints(profile);
   return (
     <Card style={styles.card}>
-      <Row accessible role="group" aria-label={`${formatPoints(profile.spendablePoints)} to spend`}>
+      <Row
+        accessible
+        role="group"
+        aria-label={t('{points, plural, one {# point} other {# points}} to spend', {
+          points: profile.spendablePoints,
+        })}
+      >
         <View style={styles.figure}>
           <Text variant="label" color="muted">
-            Points to spend
+            {t('Points to spend')}
           </Text>
           <Text variant="hero" color="points">
             {formatNumber(profile.spendablePoints)}
@@ -25,7 +32,10 @@ export function BalanceCard({ profile }) {
       </Row>
       {heldPoints > 0 && (
         <Text variant="caption" color="muted">
-          {`${formatPoints(heldPoints)} from discoveries will be ready to spend once your walk or ride is finished and scored.`}
+          {t(
+            '{points, plural, one {# point} other {# points}} from discoveries will be ready to spend once your walk or ride is finished and scored.',
+            { points: heldPoints },
+          )}
         </Text>
       )}
     </Card>

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber, formatPoints } from '../../i18n/format.js';
+import { formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { IconTile } from '../../ui/IconTile.js';
@@ -14,8 +15,10 @@ import { PartnerCaption } from './PartnerCaption.js';
 const LOW_STOCK = 5;
 
 function formatStock({ stock, limitPerExplorer }) {
-  const stockText = `${formatNumber(stock)} left`;
-  return limitPerExplorer ? `${stockText} · ${limitPerExplorer} per explorer` : stockText;
+  const stockText = t('{stock, plural, one {# left} other {# left}}', { stock });
+  return limitPerExplorer
+    ? `${stockText} · ${t('{limit, number} per explorer', { limit: limitPerExplorer })}`
+    : stockText;
 }
 
 export function OfferCard({ offer, spendablePoints, isOnline, onRedeem }) {
@@ -55,24 +58,26 @@ export function OfferCard({ offer, spendablePoints, isOnline, onRedeem }) {
             </Text>
           )}
         </View>
-        {!isInStock && <Tag title="Sold out" />}
+        {!isInStock && <Tag title={t('Sold out')} />}
         {isInStock && isAffordable && (
           <Button
-            title="Redeem"
-            label={`Redeem ${offer.title}`}
+            title={t('Redeem')}
+            label={t('Redeem {title}', { title: offer.title })}
             isCompact
             disabled={!isOnline}
             onPress={() => onRedeem(offer)}
           />
         )}
         {isInStock && !isAffordable && (
-          <Text variant="label">{`${formatPoints(missingPoints)} to go`}</Text>
+          <Text variant="label">
+            {t('{points, plural, one {# point} other {# points}} to go', { points: missingPoints })}
+          </Text>
         )}
       </Row>
       {isInStock && !isAffordable && (
         <ProgressBar
           fraction={spendablePoints / offer.cost}
-          label={`Points towards ${offer.title}`}
+          label={t('Points towards {title}', { title: offer.title })}
           color={colors.points}
         />
       )}

@@ -1,5 +1,6 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
@@ -31,20 +32,26 @@ export function OfferList({ city, offersQuery, onRedeem }) {
         <View style={styles.header}>
           <BalanceCard profile={profile} />
           {offers.length > 0 && (
-            <OfflineNotice text="You’re offline. Redeeming needs a connection, but your vouchers still work." />
+            <OfflineNotice
+              text={t(
+                'You’re offline. Redeeming needs a connection, but your vouchers still work.',
+              )}
+            />
           )}
         </View>
       }
       ListEmptyComponent={
         <QueryBoundary
           query={offersQuery}
-          offlineText="Offers need a connection. Your vouchers still work."
+          offlineText={t('Offers need a connection. Your vouchers still work.')}
         >
           {() => (
             <EmptyState
               icon="storefront"
-              title={`No offers ${city ? `in ${city.name}` : 'here'} yet`}
-              text="Keep exploring. Your points will be waiting when local shops join."
+              title={
+                city ? t('No offers in {city} yet', { city: city.name }) : t('No offers here yet')
+              }
+              text={t('Keep exploring. Your points will be waiting when local shops join.')}
             />
           )}
         </QueryBoundary>

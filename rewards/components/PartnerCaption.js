@@ -5,8 +5,8 @@ import { Text } from '../../ui/Text.js';
 /** Shows `text`, followed by the distance to `partnerPosition` when the user's position is known. */
 export function PartnerCaption({ text, partnerPosition }) {
   const position = usePosition();
-  const { formatDistance } = useUnits();
-  const distanceText = position && `${formatDistance(distanceM(position, partnerPosition))} away`;
+  const { formatDistanceAway } = useUnits();
+  const distanceText = position && formatDistanceAway(distanceM(position, partnerPosition));
   return (
     <Text variant="caption" color="muted">
       {[text, distanceText?.replace(/ /g, '\u00a0')].filter(Boolean).join(' · ')}

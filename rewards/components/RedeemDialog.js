@@ -1,18 +1,19 @@
 import { VOUCHER_VALIDITY_DAYS } from '../../functions/game/vouchers.js';
-import { formatNumber, formatPoints } from '../../i18n/format.js';
+import { formatError, formatNumber } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
 
-const UNREACHABLE_TEXT =
-  'Redeeming needs a connection. Check yours and try again: you won’t be charged twice.';
+const getUnreachableText = () =>
+  t('Redeeming needs a connection. Check yours and try again: you won’t be charged twice.');
 
 /** Confirms spending on `offer`. `spendablePoints` is the balance before the redemption. */
 export function RedeemDialog({ offer, spendablePoints, isPending, error, onConfirm, onDismiss }) {
   const isRefused = Boolean(error) && !error.passing;
   const confirmAction = {
-    title: `Spend ${formatPoints(offer.cost)}`,
+    title: t('Spend {points, plural, one {# point} other {# points}}', { points: offer.cost }),
     variant: 'points',
     isLoading: isPending,
     onPress: onConfirm,
@@ -24,24 +25,27 @@ export function RedeemDialog({ offer, spendablePoints, isPending, error, onConfi
       iconColor={colors.points}
       title={offer.title}
       text={[offer.partnerName, offer.terms].filter(Boolean).join('\n')}
-      errorText={error?.reason === 'unreachable' ? UNREACHABLE_TEXT : error?.message}
+      errorText={error?.reason === 'unreachable' ? getUnreachableText() : formatError(error)}
       actions={isRefused ? [] : [confirmAction]}
       // A request that was sent cannot be cancelled.
-      dismissTitle={isPending || error ? 'Close' : 'Not now'}
+      dismissTitle={isPending || error ? t('Close') : t('Not now')}
       onDismiss={onDismiss}
     >
       {!isRefused && (
         <>
           <StatRow>
-            <Stat label="You have" value={formatNumber(spendablePoints)} />
+            <Stat label={t('You have')} value={formatNumber(spendablePoints)} />
             <Stat
-              label="You’ll keep"
+              label={t('You’ll keep')}
               value={formatNumber(spendablePoints - offer.cost)}
               color="points"
             />
           </StatRow>
           <Text variant="caption" color="muted">
-            {`Use it within ${VOUCHER_VALIDITY_DAYS} days: an expired voucher isn’t refunded. Spending never lowers your level.`}
+            {t(
+              'Use it within {days, plural, one {# day} other {# days}}: an expired voucher isn’t refunded. Spending never lowers your level.',
+              { days: VOUCHER_VALIDITY_DAYS },
+            )}
           </Text>
         </>
       )}

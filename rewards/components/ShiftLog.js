@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
 import { spacedCode } from '../../functions/game/codes.js';
-import { formatCount, formatDateTime } from '../../i18n/format.js';
+import { formatDateTime } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -25,8 +26,13 @@ export function ShiftLog({ shift, onShiftEnd }) {
 
   return (
     <>
-      <Card title={`Confirmed this shift: ${confirmedCount}`} isList={confirmedCount > 0}>
-        {confirmedCount === 0 && <Text color="muted">Vouchers you confirm are listed here.</Text>}
+      <Card
+        title={t('Confirmed this shift: {count, number}', { count: confirmedCount })}
+        isList={confirmedCount > 0}
+      >
+        {confirmedCount === 0 && (
+          <Text color="muted">{t('Vouchers you confirm are listed here.')}</Text>
+        )}
         {confirmations.map(({ code, title, usedAt }) => (
           <ListRow
             key={code}
@@ -36,15 +42,25 @@ export function ShiftLog({ shift, onShiftEnd }) {
             subtitle={`${spacedCode(code)} · ${formatDateTime(usedAt)}`}
           />
         ))}
-        {omittedCount > 0 && <ListRow icon="history" title={`And ${omittedCount} earlier`} />}
+        {omittedCount > 0 && (
+          <ListRow
+            icon="history"
+            title={t('{count, plural, one {And # earlier} other {And # earlier}}', {
+              count: omittedCount,
+            })}
+          />
+        )}
       </Card>
-      <Button title="End shift" variant="link" onPress={() => setIsDialogOpen(true)} />
+      <Button title={t('End shift')} variant="link" onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <Dialog
           icon="lock"
-          title="End this shift?"
-          text={`You confirmed ${formatCount(confirmedCount, 'voucher')}. This list is cleared, and the next voucher needs the PIN.`}
-          actions={[{ title: 'End shift', variant: 'danger', onPress: endShift }]}
+          title={t('End this shift?')}
+          text={t(
+            'You confirmed {count, plural, one {# voucher} other {# vouchers}}. This list is cleared, and the next voucher needs the PIN.',
+            { count: confirmedCount },
+          )}
+          actions={[{ title: t('End shift'), variant: 'danger', onPress: endShift }]}
           onDismiss={() => setIsDialogOpen(false)}
         />
       )}

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { formatDateTime } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
@@ -18,49 +19,49 @@ const TONES = {
   },
 };
 
-const VERDICTS = {
+const getVerdicts = () => ({
   valid: {
     tone: 'valid',
     icon: 'confirmation-number',
-    title: 'Valid',
-    formatDetail: () => 'Press Confirm to use it.',
+    title: t('Valid'),
+    formatDetail: () => t('Press Confirm to use it.'),
   },
   confirmed: {
     tone: 'confirmed',
     icon: 'check-circle',
-    title: 'Confirmed',
-    formatDetail: () => 'Hand over the reward.',
+    title: t('Confirmed'),
+    formatDetail: () => t('Hand over the reward.'),
   },
   used: {
     tone: 'refused',
     icon: 'block',
-    title: 'Already used',
-    formatDetail: ({ usedAt }) => `Used on ${formatDateTime(usedAt)}.`,
+    title: t('Already used'),
+    formatDetail: ({ usedAt }) => t('Used on {date}.', { date: formatDateTime(usedAt) }),
   },
   expired: {
     tone: 'refused',
     icon: 'event-busy',
-    title: 'Expired',
-    formatDetail: () => 'This voucher can no longer be used.',
+    title: t('Expired'),
+    formatDetail: () => t('This voucher can no longer be used.'),
   },
   'other-partner': {
     tone: 'refused',
     icon: 'wrong-location',
-    title: 'Another shop’s',
-    formatDetail: () => 'The customer’s voucher says where to use it.',
+    title: t('Another shop’s'),
+    formatDetail: () => t('The customer’s voucher says where to use it.'),
   },
   unknown: {
     tone: 'refused',
     icon: 'help-outline',
-    title: 'Unknown code',
-    formatDetail: () => 'No voucher has this code. Check it and try again.',
+    title: t('Unknown code'),
+    formatDetail: () => t('No voucher has this code. Check it and try again.'),
   },
-};
+});
 
 /** The verdict at a size that reads across a counter, with a haptic and a spoken announcement. */
 export function VerdictPanel({ verdict, voucher, children }) {
   const { haptics } = useDrivers();
-  const { tone, icon, title, formatDetail } = VERDICTS[verdict];
+  const { tone, icon, title, formatDetail } = getVerdicts()[verdict];
   const { backgroundColor, color, detailColor, haptic } = TONES[tone];
 
   useEffect(() => {

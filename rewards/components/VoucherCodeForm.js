@@ -8,6 +8,8 @@ import {
 } from '../../functions/game/inputs/rewards.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { formatTimeOfDay } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { FormField } from '../../ui/FormField.js';
@@ -17,9 +19,12 @@ import { fonts } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { useShiftMutation } from '../hooks/useShift.js';
 
-function formatLockMessage({ message, details }) {
+function formatLockMessage({ reason, details }) {
   // formatTimeOfDay drops the seconds, so the next minute is the first one after the lock.
-  return `${message} Try again at ${formatTimeOfDay(details.retryAt + MINUTE_MS)}.`;
+  return t('{explanation} Try again at {time}.', {
+    explanation: formatRefusal(reason),
+    time: formatTimeOfDay(details.retryAt + MINUTE_MS),
+  });
 }
 
 /** Checks a scanned or typed code. When `shift` is null, it also asks for the PIN and opens one. */
@@ -49,7 +54,7 @@ export function VoucherCodeForm({ shift, onVerdict }) {
       form.submitForm();
     } else {
       openShift.reset();
-      form.setError('root', { message: 'That QR code isn’t a Cobblehop voucher.' });
+      form.setError('root', { message: 'voucher-qr-format' });
     }
   }
 
@@ -60,7 +65,7 @@ export function VoucherCodeForm({ shift, onVerdict }) {
         <FormField
           control={form.control}
           name="pin"
-          label="Shop PIN"
+          label={t('Shop PIN')}
           isPassword
           inputMode="numeric"
           autoComplete="off"
@@ -69,8 +74,8 @@ export function VoucherCodeForm({ shift, onVerdict }) {
         />
       )}
       <ScanQrButton
-        title="Scan a voucher"
-        instruction="Point the camera at the QR code on the customer’s phone."
+        title={t('Scan a voucher')}
+        instruction={t('Point the camera at the QR code on the customer’s phone.')}
         variant="primary"
         disabled={form.isSubmitting}
         onScan={submitScannedText}
@@ -78,8 +83,8 @@ export function VoucherCodeForm({ shift, onVerdict }) {
       <FormField
         control={form.control}
         name="code"
-        label="Voucher code"
-        hint="The 10 characters under the QR code."
+        label={t('Voucher code')}
+        hint={t('The 10 characters under the QR code.')}
         autoCapitalize="characters"
         autoComplete="off"
         enterKeyHint="go"
@@ -91,7 +96,7 @@ export function VoucherCodeForm({ shift, onVerdict }) {
         text={isLocked ? formatLockMessage(openShift.error) : form.submitError}
       />
       <Button
-        title="Check code"
+        title={t('Check code')}
         variant="secondary"
         isLoading={form.isSubmitting}
         onPress={form.submitForm}

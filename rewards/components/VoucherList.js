@@ -1,5 +1,7 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
@@ -44,9 +46,9 @@ function VoucherCard({ voucher, timeMs, onPress }) {
 function OlderVouchersButton({ olderPages }) {
   return (
     <View style={styles.footer}>
-      <Notice tone="danger" text={olderPages.error?.message} />
+      <Notice tone="danger" text={formatError(olderPages.error)} />
       <Button
-        title="Show older vouchers"
+        title={t('Show older vouchers')}
         variant="secondary"
         isLoading={olderPages.isFetching}
         onPress={olderPages.fetchNextPage}
@@ -60,8 +62,8 @@ export function VoucherList({ onOpenVoucher, onShowOffers }) {
   const timeMs = useMinuteTimeMs();
   const { usable, past } = partitionVouchers(vouchersQuery.data ?? [], timeMs);
   const sections = [
-    { key: 'usable', title: 'Ready to use', data: usable },
-    { key: 'past', title: 'Used and expired', data: past },
+    { key: 'usable', title: t('Ready to use'), data: usable },
+    { key: 'past', title: t('Used and expired'), data: past },
   ].filter(({ data }) => data.length > 0);
 
   return (
@@ -83,7 +85,7 @@ export function VoucherList({ onOpenVoucher, onShowOffers }) {
       ListHeaderComponent={
         usable.length > 0 ? (
           <OfflineNotice
-            text="You’re offline. Your vouchers still work at the counter."
+            text={t('You’re offline. Your vouchers still work at the counter.')}
             style={styles.notice}
           />
         ) : null
@@ -98,9 +100,9 @@ export function VoucherList({ onOpenVoucher, onShowOffers }) {
           {() => (
             <EmptyState
               icon="confirmation-number"
-              title="No vouchers yet"
-              text="Redeem an offer and its voucher waits here, even with no signal."
-              actionTitle="See the offers"
+              title={t('No vouchers yet')}
+              text={t('Redeem an offer and its voucher waits here, even with no signal.')}
+              actionTitle={t('See the offers')}
               onAction={onShowOffers}
             />
           )}

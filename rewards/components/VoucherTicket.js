@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { t } from '../../i18n/index.js';
 import { Card } from '../../ui/Card.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { QrCode } from '../../ui/QrCode.js';
@@ -28,12 +29,12 @@ function Perforation() {
 function UsableCode({ code, status }) {
   return (
     <>
-      <QrCode value={code} label="Voucher QR code" size={176} />
+      <QrCode value={code} label={t('Voucher QR code')} size={176} />
       <Text
         selectable
         variant="display"
         isCentered
-        aria-label={`Voucher code ${[...code].join(' ')}`}
+        aria-label={t('Voucher code {code}', { code: [...code].join(' ') })}
         style={styles.code}
       >
         {spacedCode(code)}
@@ -75,7 +76,9 @@ export function VoucherTicket({ voucher, status }) {
           {voucher.title}
         </Text>
         <Text color="muted" isCentered>
-          {status.state === 'issued' ? `Show this at ${voucher.partnerName}` : voucher.partnerName}
+          {status.state === 'issued'
+            ? t('Show this at {shop}', { shop: voucher.partnerName })
+            : voucher.partnerName}
         </Text>
       </View>
       <Perforation />

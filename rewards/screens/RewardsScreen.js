@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useAccount, useProfile } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
@@ -12,9 +14,9 @@ import { RedeemDialog } from '../components/RedeemDialog.js';
 import { VoucherList } from '../components/VoucherList.js';
 import { useOffers } from '../hooks/useOffers.js';
 
-const SECTIONS = [
-  { value: 'offers', title: 'Offers' },
-  { value: 'vouchers', title: 'My vouchers' },
+const getSections = () => [
+  { value: 'offers', title: t('Offers') },
+  { value: 'vouchers', title: t('My vouchers') },
 ];
 
 export function RewardsScreen({ navigation }) {
@@ -38,7 +40,7 @@ export function RewardsScreen({ navigation }) {
     },
     onError(error) {
       const isDialogClosed = selection === null;
-      if (isDialogClosed) uiEvents.showToast(error.message, 'danger');
+      if (isDialogClosed) uiEvents.showToast(formatError(error), 'danger');
     },
   });
 
@@ -52,9 +54,14 @@ export function RewardsScreen({ navigation }) {
   }
 
   return (
-    <Screen title="Rewards" hasBackButton={false} isScrollable={false}>
+    <Screen title={t('Rewards')} hasBackButton={false} isScrollable={false}>
       <View style={styles.sections}>
-        <SegmentedControl label="Show" options={SECTIONS} value={section} onChange={setSection} />
+        <SegmentedControl
+          label={t('Show')}
+          options={getSections()}
+          value={section}
+          onChange={setSection}
+        />
       </View>
       {section === 'offers' ? (
         <OfferList city={city} offersQuery={offersQuery} onRedeem={selectOffer} />

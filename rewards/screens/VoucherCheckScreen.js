@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 
 import { formatDateTime } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
@@ -16,13 +17,13 @@ function ShiftHeading({ shift }) {
       icon="storefront"
       iconColor={colors.goText}
       title={shift.partnerName}
-      subtitle={`Shift open since ${formatDateTime(shift.openedAt)}`}
+      subtitle={t('Shift open since {date}', { date: formatDateTime(shift.openedAt) })}
     />
   ) : (
     <ListRow
       icon="lock"
-      title="Start your shift"
-      subtitle="Enter the PIN once, with your first customer’s voucher."
+      title={t('Start your shift')}
+      subtitle={t('Enter the PIN once, with your first customer’s voucher.')}
     />
   );
 }
@@ -31,13 +32,13 @@ export function VoucherCheckScreen({ navigation }) {
   const { shift, saveShift } = useShift();
 
   return (
-    <Screen title="Voucher check">
+    <Screen title={t('Voucher check')}>
       {shift === undefined ? (
         <Spinner size="large" style={styles.spinner} />
       ) : (
         <>
           <ShiftHeading shift={shift} />
-          <OfflineNotice text="You’re offline. Checking a voucher needs a connection." />
+          <OfflineNotice text={t('You’re offline. Checking a voucher needs a connection.')} />
           <VoucherCodeForm
             shift={shift}
             onVerdict={(result) => navigation.navigate('VoucherVerdict', result)}

@@ -1,7 +1,8 @@
 import { useEffect, useMemo } from 'react';
 import { View } from 'react-native';
 
-import { formatDate, formatPoints } from '../../i18n/format.js';
+import { formatDate } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { useDocument } from '../../services/hooks/serverData.js';
 import { Card } from '../../ui/Card.js';
@@ -19,12 +20,12 @@ function PartnerCard({ voucher: { partnerName, address, lat, lon } }) {
   const { Marker } = useDrivers().map;
   const positions = useMemo(() => [{ lat, lon }], [lat, lon]);
   return (
-    <Card title="Where to go">
+    <Card title={t('Where to go')}>
       <View>
         <Text variant="strong">{partnerName}</Text>
         <PartnerCaption text={address} partnerPosition={positions[0]} />
       </View>
-      <MiniMap positions={positions} label={`Map of ${partnerName}`} height={160}>
+      <MiniMap positions={positions} label={t('Map of {name}', { name: partnerName })} height={160}>
         <Marker position={positions[0]} image={pins.finish} label={partnerName} />
       </MiniMap>
     </Card>
@@ -48,17 +49,20 @@ export function VoucherScreen({ route }) {
   }, [isNewlyUsed, haptics]);
 
   return (
-    <Screen title="Voucher">
+    <Screen title={t('Voucher')}>
       <VoucherTicket voucher={voucher} status={status} />
-      {isUsable && <OfflineNotice text="You’re offline. The shop can still scan this." />}
+      {isUsable && <OfflineNotice text={t('You’re offline. The shop can still scan this.')} />}
       {voucher.terms ? (
-        <Card title="Terms">
+        <Card title={t('Terms')}>
           <Text color="muted">{voucher.terms}</Text>
         </Card>
       ) : null}
       {isUsable && <PartnerCard voucher={voucher} />}
       <Text variant="caption" color="muted" isCentered>
-        {`Redeemed for ${formatPoints(voucher.cost)} on ${formatDate(voucher.issuedAt)}`}
+        {t('Redeemed for {points, plural, one {# point} other {# points}} on {date}', {
+          points: voucher.cost,
+          date: formatDate(voucher.issuedAt),
+        })}
       </Text>
     </Screen>
   );

@@ -1,3 +1,5 @@
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { StyleSheet } from 'react-native';
 
@@ -12,12 +14,12 @@ import { space } from '../../ui/theme.js';
 import { VerdictPanel } from '../components/VerdictPanel.js';
 import { useShift, useShiftMutation } from '../hooks/useShift.js';
 
-const UNREACHABLE_TEXT =
-  'No answer yet. Check the connection and press Confirm again: it can’t count twice.';
+const getUnreachableText = () =>
+  t('No answer yet. Check the connection and press Confirm again: it can’t count twice.');
 
 function getBackTitle(shift, verdict) {
-  if (!shift) return 'Enter the PIN';
-  return verdict === 'unknown' ? 'Try again' : 'Next voucher';
+  if (!shift) return t('Enter the PIN');
+  return verdict === 'unknown' ? t('Try again') : t('Next voucher');
 }
 
 /** `route.params` is `{ code, verdict, voucher }` from the check that opened this screen. */
@@ -28,7 +30,7 @@ export function VoucherVerdictScreen({ route, navigation }) {
   // A refused confirmation carries a newer verdict, as when another till was first.
   const refusal = error?.details?.verdict ? error.details : null;
   const { verdict, voucher } = confirmation ?? refusal ?? route.params;
-  const errorText = error?.reason === 'unreachable' ? UNREACHABLE_TEXT : error?.message;
+  const errorText = error?.reason === 'unreachable' ? getUnreachableText() : formatError(error);
 
   const footer = (
     <>
@@ -36,13 +38,13 @@ export function VoucherVerdictScreen({ route, navigation }) {
       {verdict === 'valid' && shift ? (
         <ButtonRow>
           <Button
-            title="Not now"
+            title={t('Not now')}
             variant="secondary"
             disabled={isPending}
             onPress={navigation.goBack}
           />
           <Button
-            title="Confirm"
+            title={t('Confirm')}
             icon="check"
             isLoading={isPending}
             onPress={() => mutate({ shiftToken: shift.token, code })}
@@ -57,7 +59,7 @@ export function VoucherVerdictScreen({ route, navigation }) {
   );
 
   return (
-    <Screen title="Voucher check" footer={footer}>
+    <Screen title={t('Voucher check')} footer={footer}>
       <VerdictPanel verdict={verdict} voucher={voucher}>
         <Card style={styles.offer}>
           {voucher && (

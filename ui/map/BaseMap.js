@@ -1,6 +1,7 @@
 import { createContext, useContext, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Text } from '../Text.js';
 import { mapColors, space } from '../theme.js';
@@ -48,7 +49,7 @@ export function BaseMap({
         maxFontSizeMultiplier={1.2}
         style={[styles.credit, { bottom: insets.bottom + space.hair }]}
       >
-        © OpenStreetMap contributors
+        {t('© OpenStreetMap contributors')}
       </Text>
     </View>
   );

@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
 import { IconButton } from '../IconButton.js';
 import { colors } from '../theme.js';
@@ -8,14 +9,14 @@ export function LocateButton({ camera }) {
 
   function locateUser() {
     if (!locationTracker.store.getState().position)
-      uiEvents.showToast('Your position isn’t known yet.');
+      uiEvents.showToast(t('Your position isn’t known yet.'));
     camera.startFollowing();
   }
 
   return (
     <IconButton
       icon={camera.isFollowing ? 'my-location' : 'location-searching'}
-      label="Show my position"
+      label={t('Show my position')}
       color={camera.isFollowing ? colors.link : colors.text}
       isFloating
       onPress={locateUser}

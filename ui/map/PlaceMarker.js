@@ -1,16 +1,21 @@
 import { memo } from 'react';
 
+import { t } from '../../i18n/index.js';
+import { useLocale } from '../../i18n/useLocale.js';
 import { useDrivers } from '../../services/hooks/context.js';
-import { categories } from '../theme.js';
 import { placeImage } from './markerImages.js';
 
 const Z_INDEX = { undiscovered: 1, found: 2, target: 4 };
 
 export const getUndiscoveredTitle = (category) =>
-  `Undiscovered ${categories[category].label.toLowerCase()}`;
+  t(
+    '{category, select, castle {Undiscovered castle} palace {Undiscovered palace} museum {Undiscovered museum} park {Undiscovered park} viewpoint {Undiscovered viewpoint} hidden {Undiscovered hidden corner} other {Undiscovered place}}',
+    { category },
+  );
 
 /** `state` is 'undiscovered', 'found' or 'target'. Only a 'found' marker exposes the place's name. */
 export const PlaceMarker = memo(function PlaceMarker({ place, state, onPress }) {
+  useLocale();
   const { Marker } = useDrivers().map;
   return (
     <Marker

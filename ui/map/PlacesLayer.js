@@ -1,6 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useCallback, useEffect, useMemo } from 'react';
 
+import { formatPlaceCount } from '../../i18n/format.js';
+import { useLocale } from '../../i18n/useLocale.js';
 import { findAlbumEntry } from '../../services/discoveries/album.js';
 import {
   useAlbumEntries,
@@ -14,12 +16,13 @@ import { clusterImage } from './markerImages.js';
 import { PlaceMarker } from './PlaceMarker.js';
 
 const ClusterMarker = memo(function ClusterMarker({ clusterId, count, lat, lon, onPress }) {
+  useLocale();
   const { Marker } = useDrivers().map;
   return (
     <Marker
       position={{ lat, lon }}
       image={clusterImage(count)}
-      label={`${count} places`}
+      label={formatPlaceCount(count)}
       zIndex={3}
       onPress={() => onPress(clusterId)}
     />

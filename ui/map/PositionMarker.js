@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { useDrivers, usePosition } from '../../services/hooks/context.js';
 import { pins } from './markerImages.js';
 
@@ -6,7 +7,7 @@ export function PositionMarker() {
   const position = usePosition();
   return (
     position && (
-      <Marker position={position} image={pins.position} label="Your position" zIndex={10} />
+      <Marker position={position} image={pins.position} label={t('Your position')} zIndex={10} />
     )
   );
 }

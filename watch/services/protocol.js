@@ -1,3 +1,4 @@
+import { t } from '../../i18n/index.js';
 import { watchCommand, watchCommandHeader } from './commandSchemas.js';
 
 export const PROTOCOL_VERSION = 1;
@@ -5,19 +6,19 @@ export const PROTOCOL_VERSION = 1;
 const MAX_COMMAND_LENGTH = 1000;
 
 /** Maps each refusal reason to a sentence that is short enough for a watch. */
-export const REFUSAL_TEXTS = {
-  'signed-out': 'Sign in to Cobblehop on your phone.',
-  'no-permission': 'Allow location for Cobblehop on your phone.',
-  'location-off': 'Switch on location on your phone.',
-  approximate: 'Turn on precise location for Cobblehop on your phone.',
-  'open-app': 'Open Cobblehop on your phone to set off.',
-  'storage-full': 'Your phone’s storage is full. Free some space.',
-  'looks-like-ride': 'Were you cycling? Finish on your phone to choose how this is scored.',
-  stale: 'That didn’t reach your phone in time. Try again.',
-  'unsupported-version': 'Update Cobblehop on your phone and your watch.',
-  malformed: 'Your phone didn’t understand that. Try again.',
-  failed: 'That didn’t work. Try again on your phone.',
-};
+export const getRefusalTexts = () => ({
+  'signed-out': t('Sign in to Cobblehop on your phone.'),
+  'no-permission': t('Allow location for Cobblehop on your phone.'),
+  'location-off': t('Switch on location on your phone.'),
+  approximate: t('Turn on precise location for Cobblehop on your phone.'),
+  'open-app': t('Open Cobblehop on your phone to set off.'),
+  'storage-full': t('Your phone’s storage is full. Free some space.'),
+  'looks-like-ride': t('Were you cycling? Finish on your phone to choose how this is scored.'),
+  stale: t('That didn’t reach your phone in time. Try again.'),
+  'unsupported-version': t('Update Cobblehop on your phone and your watch.'),
+  malformed: t('Your phone didn’t understand that. Try again.'),
+  failed: t('That didn’t work. Try again on your phone.'),
+});
 
 function parseJson(json) {
   if (typeof json !== 'string' || json.length > MAX_COMMAND_LENGTH) return null;
@@ -44,6 +45,6 @@ export function parseCommand(json) {
 export const createReply = (commandId, reason, snapshot) => ({
   version: PROTOCOL_VERSION,
   commandId,
-  refusal: reason ? { reason, text: REFUSAL_TEXTS[reason] } : null,
+  refusal: reason ? { reason, text: getRefusalTexts()[reason] } : null,
   snapshot,
 });

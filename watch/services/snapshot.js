@@ -1,17 +1,18 @@
 import { formatNumber, formatPoints } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { formatCategory } from '../../i18n/labels.js';
 import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
 import { getProvisionalPoints } from '../../services/discoveries/provisionalPoints.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
-import { categories, modes } from '../../ui/theme.js';
 import { PROTOCOL_VERSION } from './protocol.js';
 
-const WARNING_TEXTS = {
-  'weak-signal': 'Weak GPS signal',
-  'too-fast': 'Too fast to count',
-  vehicle: 'Vehicle speed',
-  mocked: 'Simulated location',
-};
+const getWarningTexts = () => ({
+  'weak-signal': t('Weak GPS signal'),
+  'too-fast': t('Too fast to count'),
+  vehicle: t('Vehicle speed'),
+  mocked: t('Simulated location'),
+});
 
 /** Returns 'signed-out', 'idle', 'recording' or 'paused'. `account` is null when signed out. */
 export function getWatchState(account) {
@@ -22,15 +23,15 @@ export function getWatchState(account) {
 }
 
 function getNotice({ source, isStorageFull, warning }) {
-  if (source === 'none') return 'Not recording. Open the phone app.';
-  if (isStorageFull) return 'Phone storage is full';
-  return WARNING_TEXTS[warning] ?? null;
+  if (source === 'none') return t('Not recording. Open the phone app.');
+  if (isStorageFull) return t('Phone storage is full');
+  return getWarningTexts()[warning] ?? null;
 }
 
 // Only the category of `place` is sent, because its name stays hidden until arrival.
 const formatTarget = ({ place, distanceM, bearingDeg }, units) => ({
   category: place.category,
-  label: categories[place.category].label,
+  label: formatCategory(place.category),
   distance: units.formatDistance(distanceM),
   bearingDeg: Math.round(bearingDeg) % 360,
   direction: formatCompassPoint(bearingDeg),
@@ -55,12 +56,12 @@ function formatActivity(account, timeMs) {
     id,
     mode,
     elapsedMs,
-    distance: { label: 'Distance', ...units.getDistanceStat(totalM) },
+    distance: { label: t('Distance'), ...units.getDistanceStat(totalM) },
     pace: units.getPaceStat(mode, totalM, elapsedMs),
     points: {
-      label: 'So far',
+      label: t('So far'),
       value: formatNumber(points),
-      unit: points === 1 ? 'point' : 'points',
+      unit: t('{points, plural, one {point} other {points}}', { points }),
     },
     notice: getNotice(recording),
     targets: nearestTargets.map((target) => formatTarget(target, units)),
@@ -74,10 +75,13 @@ function formatSummary({ uploadQueue }, scoredActivity) {
     .items.filter((item) => item.kind === 'activity' && isPendingUpload(item))
     .at(-1);
   if (pendingItem)
-    return { title: `${modes[pendingItem.payload.mode].label} saved`, points: 'Points to follow' };
+    return {
+      title: pendingItem.payload.mode === 'bike' ? t('Ride saved') : t('Walk saved'),
+      points: t('Points to follow'),
+    };
   if (!scoredActivity) return null;
   const { mode, points } = scoredActivity;
-  return { title: `Last ${modes[mode].noun}`, points: formatPoints(points) };
+  return { title: mode === 'bike' ? t('Last ride') : t('Last walk'), points: formatPoints(points) };
 }
 
 /** `scoredActivity` is the server's result for the last finished activity, or null. */

@@ -1,12 +1,12 @@
-import { modes } from '../../ui/theme.js';
-import { REFUSAL_TEXTS } from './protocol.js';
+import { t } from '../../i18n/index.js';
+import { getRefusalTexts } from './protocol.js';
 
 export const showStartNotification = ({ notifications }, mode) =>
   notifications.showNotification({
     id: 'watch-start',
     channel: 'recording',
-    title: `Tap to start your ${modes[mode].noun}`,
-    body: 'Your phone can only start recording while Cobblehop is open.',
+    title: mode === 'bike' ? t('Tap to start your ride') : t('Tap to start your walk'),
+    body: t('Your phone can only start recording while Cobblehop is open.'),
     route: { screen: 'Live', startMode: mode },
   });
 
@@ -19,7 +19,7 @@ export function subscribeToStartNotifications({ drivers: { appState }, session, 
     const mode = pendingMode;
     pendingMode = null;
     const reason = await session.store.getState().account?.recorder.startActivity(mode);
-    if (reason) uiEvents.showToast(REFUSAL_TEXTS[reason], 'danger');
+    if (reason) uiEvents.showToast(getRefusalTexts()[reason], 'danger');
   }
 
   function handleRoute({ pendingRoute }, previousState) {

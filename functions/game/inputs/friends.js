@@ -3,9 +3,7 @@ import { z } from 'zod';
 import { FRIEND_CODE_LENGTH } from '../codes.js';
 import { accountId, change, code, timeZone } from './fields.js';
 
-export const CODE_FORMAT_MESSAGE = `A friend code has ${FRIEND_CODE_LENGTH} letters and digits, and never 0, 1, I, L or O.`;
-
-export const friendCode = code(FRIEND_CODE_LENGTH, CODE_FORMAT_MESSAGE);
+export const friendCode = code(FRIEND_CODE_LENGTH, 'friend-code-format');
 
 export const friendRequestInput = change({ code: friendCode });
 

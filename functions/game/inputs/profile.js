@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import { timeZone } from './fields.js';
 
-const NAME_LENGTH = 'Use 3 to 20 characters.';
 // Joiners stay, because Persian and the Indic scripts are spelt with them.
 const INVISIBLE = /(?![\u200c\u200d])[\p{Cc}\p{Cf}\p{Cs}\u115f\u1160\u2800\u3164\uffa0]/gu;
 
@@ -16,10 +15,10 @@ const fits = (name) =>
 
 export const displayName = z
   .string()
-  .max(100, NAME_LENGTH)
+  .max(100, 'name-length')
   .transform(tidyName)
-  .refine(fits, NAME_LENGTH)
-  .refine((name) => /[\p{L}\p{N}]/u.test(name), 'Include a letter or a digit.');
+  .refine(fits, 'name-length')
+  .refine((name) => /[\p{L}\p{N}]/u.test(name), 'name-characters');
 
 export const nameForm = z.object({ displayName });
 

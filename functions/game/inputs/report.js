@@ -2,16 +2,16 @@ import { z } from 'zod';
 
 import { change, id } from './fields.js';
 
-const MAX_NOTE_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 500;
 // Half of a truncated emoji is not valid UTF-8, and Firestore rejects the whole write.
 const LONE_SURROGATE = /\p{Cs}/gu;
 
 export const reportForm = z.object({
-  problem: z.enum(['unreachable', 'unsafe', 'wrong'], 'Choose what the problem is.'),
+  problem: z.enum(['unreachable', 'unsafe', 'wrong'], 'problem-required'),
   note: z
     .string()
     .trim()
-    .max(MAX_NOTE_LENGTH, `Use at most ${MAX_NOTE_LENGTH} characters.`)
+    .max(MAX_NOTE_LENGTH, 'note-length')
     .transform((note) => note.replace(LONE_SURROGATE, '')),
 });
 

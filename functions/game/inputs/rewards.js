@@ -4,20 +4,15 @@ import { tidyCode, VOUCHER_CODE_LENGTH } from '../codes.js';
 import { PIN_LENGTH } from '../vouchers.js';
 import { change, code, id } from './fields.js';
 
-const PIN_MESSAGE = `Enter the shop’s ${PIN_LENGTH}-digit PIN.`;
-
 const pin = z
   .string()
-  .max(32, PIN_MESSAGE)
+  .max(32, 'pin-format')
   .transform(tidyCode)
-  .pipe(z.string().regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), PIN_MESSAGE));
+  .pipe(z.string().regex(new RegExp(`^\\d{${PIN_LENGTH}}$`), 'pin-format'));
 
 const shiftToken = z.string().regex(/^[0-9a-f]{64}$/);
 
-export const voucherCode = code(
-  VOUCHER_CODE_LENGTH,
-  `A code has ${VOUCHER_CODE_LENGTH} letters and digits, and never 0, O, 1, I or L.`,
-);
+export const voucherCode = code(VOUCHER_CODE_LENGTH, 'voucher-code-format');
 
 export const voucherCodeForm = z.object({ code: voucherCode });
 export const openShiftForm = z.object({ pin, code: voucherCode });

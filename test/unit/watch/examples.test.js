@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { watchCommand } from '../../../watch/services/commandSchemas.js';
-import { REFUSAL_TEXTS } from '../../../watch/services/protocol.js';
+import { getRefusalTexts } from '../../../watch/services/protocol.js';
 import { createWalk } from '../../support/device.js';
 import { EXAMPLES, readProjectFile } from './projectFiles.js';
 import { launchAndWalk, launchWatchDevice } from './watchDevice.js';
@@ -78,7 +78,7 @@ test('the phone sends the example snapshot after a scored walk', async () => {
 
 test('docs/watch.md lists every refusal reason', () => {
   const text = readProjectFile('docs/watch.md');
-  const missingReasons = Object.keys(REFUSAL_TEXTS).filter(
+  const missingReasons = Object.keys(getRefusalTexts()).filter(
     (reason) => !text.includes(`\`${reason}\``),
   );
 
