@@ -60,17 +60,24 @@ describe('EXPO_PUBLIC_WATCH is "on"', async () => {
     );
   });
 
-  test('iOS links only react-native-watch-connectivity', async () => {
-    assert.deepEqual(await listLinkedWatchPackages('on', 'ios'), [
-      'react-native-watch-connectivity',
-    ]);
-  });
+  for (const platform of ['ios', 'android']) {
+    test(`with the search path from prebuild, ${platform} links only the local module`, async () => {
+      assert.deepEqual(await listLinkedWatchPackages('on', platform, ['watch/modules']), [
+        'wear-link',
+      ]);
+    });
 
-  test('with the search path from prebuild, Android links only the local module', async () => {
-    assert.deepEqual(await listLinkedWatchPackages('on', 'android', ['watch/modules']), [
-      'wear-link',
-    ]);
-  });
+    test(`that search path does not unlink modules/system on ${platform}`, async () => {
+      const { modules } = await runAutolinking('on', [
+        'resolve',
+        'watch/modules',
+        '--platform',
+        platform,
+      ]);
+
+      assert.ok(modules.some(({ packageName }) => packageName === 'system'));
+    });
+  }
 
   test('the Wear OS app has the phone app’s application id', () => {
     const gradleSource = readProjectFile('watch/wear/build.gradle.kts');

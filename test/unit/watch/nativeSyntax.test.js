@@ -6,9 +6,11 @@ import { test } from 'node:test';
 import { listSyntaxErrors } from './nativeSource.js';
 import { readProjectFile, ROOT_DIRECTORY } from './projectFiles.js';
 
-const sourcePaths = readdirSync(path.join(ROOT_DIRECTORY, 'watch'), { recursive: true })
-  .filter((filePath) => !filePath.split(path.sep).includes('build'))
-  .map((filePath) => path.join('watch', filePath));
+const sourcePaths = ['watch', 'modules'].flatMap((directory) =>
+  readdirSync(path.join(ROOT_DIRECTORY, directory), { recursive: true })
+    .filter((filePath) => !filePath.split(path.sep).includes('build'))
+    .map((filePath) => path.join(directory, filePath)),
+);
 
 for (const extension of ['.swift', '.kt', '.kts']) {
   test(`every ${extension} file parses`, () => {

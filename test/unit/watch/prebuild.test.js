@@ -26,6 +26,7 @@ async function runPrebuild(setting) {
     });
     return {
       xcodeProject: await readFile(resolvePath('ios/Cobblehop.xcodeproj/project.pbxproj'), 'utf8'),
+      podfile: await readFile(resolvePath('ios/Podfile'), 'utf8'),
       gradleSettings: await readFile(resolvePath('android/settings.gradle'), 'utf8'),
     };
   } finally {
@@ -34,16 +35,20 @@ async function runPrebuild(setting) {
 }
 
 test('with EXPO_PUBLIC_WATCH empty, neither native project references watch code', async () => {
-  const { xcodeProject, gradleSettings } = await runPrebuild('');
+  const { xcodeProject, podfile, gradleSettings } = await runPrebuild('');
 
-  assert.doesNotMatch(xcodeProject + gradleSettings, /watch/i);
+  assert.doesNotMatch(xcodeProject + podfile + gradleSettings, /watch/i);
 });
 
 describe('EXPO_PUBLIC_WATCH is "on"', async () => {
-  const { xcodeProject, gradleSettings } = await runPrebuild('on');
+  const { xcodeProject, podfile, gradleSettings } = await runPrebuild('on');
 
   test('the Xcode project embeds the watchOS app', () => {
     assert.match(xcodeProject, /CobblehopWatch\.app in Embed Watch Content/);
+  });
+
+  test('the Podfile adds watch/modules to the search paths', () => {
+    assert.match(podfile, /use_expo_modules!\(searchPaths: .*\.\.\/watch\/modules/);
   });
 
   test('Gradle adds watch/modules to the search paths before it links the Expo modules', () => {
