@@ -36,8 +36,33 @@ const zones = [
 
 const deviceModules = {
   regex:
-    '^(firebase|@firebase/|@react-native-async-storage/|react-native-(maps|watch)|expo$|expo-(?!font|status-bar))',
+    '^(firebase|@firebase/|@react-native-async-storage/|react-native-maps|expo$|expo-(?!font|status-bar))',
   message: 'Only a driver talks to Firebase or the device.',
+};
+
+const developmentBranch = {
+  selector: 'Identifier[name=/^__DEV__$|^NODE_ENV$|emulator/i]',
+  message: 'Product code is the same in development. Hand a stand-in in from dev/.',
+};
+
+// Node and Chromium have all of these, so no test would fail on them.
+const missingInHermes = [
+  { property: 'toSorted' },
+  { property: 'groupBy' },
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Iterator' },
+  ...['DisplayNames', 'DurationFormat', 'ListFormat', 'RelativeTimeFormat', 'Segmenter'].map(
+    (property) => ({ object: 'Intl', property }),
+  ),
+].map((entry) => ({ ...entry, message: 'Hermes does not implement it.' }));
+
+const iteratorHelper = {
+  selector: [
+    'MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]',
+    '[object.callee.property.name=/^(entries|keys|matchAll|values)$/]',
+    '[object.callee.object.name!="Object"]',
+  ].join(''),
+  message: 'Hermes does not implement iterator helpers. Spread the iterator into an array.',
 };
 
 export default defineConfig([
@@ -63,13 +88,7 @@ export default defineConfig([
   {
     files: createGlobs(product),
     rules: {
-      'no-restricted-syntax': [
-        'error',
-        {
-          selector: 'Identifier[name=/^__DEV__$|^NODE_ENV$|emulator/i]',
-          message: 'Product code is the same in development. Hand a stand-in in from dev/.',
-        },
-      ],
+      'no-restricted-syntax': ['error', developmentBranch],
     },
   },
   {
@@ -104,6 +123,8 @@ export default defineConfig([
         'error',
         { packageDir: import.meta.dirname, devDependencies: false },
       ],
+      'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': ['error', developmentBranch, iteratorHelper],
     },
   },
   { files: createGlobs([...tooling, 'operator']), rules: { 'no-console': 'off' } },
