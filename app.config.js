@@ -53,6 +53,7 @@ const listPlugins = (mapsApiKey) => [
       microphonePermission: false,
     },
   ],
+  'expo-background-task',
   ['expo-notifications', { icon: NOTIFICATION_ICON, color: colors.action }],
   [
     'expo-splash-screen',
@@ -80,6 +81,8 @@ export default function createExpoConfig() {
       appleTeamId: process.env.APPLE_TEAM_ID || undefined,
       usesAppleSignIn: Boolean(process.env.EXPO_PUBLIC_APPLE_SIGN_IN),
       config: { usesNonExemptEncryption: false },
+      // Speech on a locked phone.
+      infoPlist: { UIBackgroundModes: ['audio'] },
     },
     android: {
       package: APPLICATION_ID,

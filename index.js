@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 
 import { appState } from './drivers/appState.js';
+import { backgroundSync } from './drivers/backgroundSync.js';
 import { camera } from './drivers/camera.js';
 import { clock } from './drivers/clock.js';
 import { compass } from './drivers/compass.js';
@@ -19,12 +20,14 @@ import { sharing } from './drivers/sharing.js';
 import { socialAuth } from './drivers/socialAuth.js';
 import { speech } from './drivers/speech.js';
 import { storage } from './drivers/storage.js';
+import { uptime } from './drivers/uptime.js';
 import { watch } from './drivers/watch.js';
 import { startApp } from './shell/startApp.js';
 
 const drivers = {
   ...createFirebaseDrivers(initializeFirebase(readFirebaseSettings())),
   appState,
+  backgroundSync,
   camera,
   clock,
   compass,
@@ -40,6 +43,7 @@ const drivers = {
   socialAuth,
   speech,
   storage,
+  uptime,
   watch,
 };
 

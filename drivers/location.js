@@ -92,10 +92,19 @@ export const location = {
     return () => subscription.remove();
   },
 
+  async getLastFix() {
+    const lastLocation = await Location.getLastKnownPositionAsync();
+    return lastLocation && hasValidCoordinate(lastLocation) ? toFix(lastLocation) : null;
+  },
+
   requestPermission: (kind) => PERMISSION_REQUESTS[kind]().then(toPermissionStatus),
   openServicesSettings,
-  startBackgroundTask: () => Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS),
+  startBackgroundTask: ({ batchIntervalMs }) =>
+    Location.startLocationUpdatesAsync(TASK_NAME, {
+      ...TASK_OPTIONS,
+      deferredUpdatesInterval: batchIntervalMs,
+    }),
   stopBackgroundTask: () => Location.stopLocationUpdatesAsync(TASK_NAME),
-  isBackgroundTaskRunning: () => Location.hasStartedLocationUpdatesAsync(TASK_NAME),
+  isBackgroundTaskRegistered: () => Location.hasStartedLocationUpdatesAsync(TASK_NAME),
   onBackgroundFixes: backgroundFixEvents.subscribe,
 };

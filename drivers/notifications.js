@@ -4,6 +4,7 @@ import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
 import { toPermissionStatus } from './permissionStatus.js';
+import { systemModule } from './systemModule.js';
 
 const ANDROID_12_API_LEVEL = 31;
 
@@ -83,6 +84,11 @@ export const notifications = {
   cancelNotification: (id) => Notifications.cancelScheduledNotificationAsync(id),
   dismissNotification: (id) => Notifications.dismissNotificationAsync(id),
 
+  async clearNotifications() {
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    await Notifications.dismissAllNotificationsAsync();
+  },
+
   async listScheduledIds(channel) {
     const requests = await Notifications.getAllScheduledNotificationsAsync();
     return requests
@@ -92,6 +98,7 @@ export const notifications = {
 
   onNotificationOpen,
 
+  canScheduleExactly: () => Platform.OS !== 'android' || systemModule.canScheduleExactAlarms(),
   hasExactAlarmSetting: Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL,
   openExactAlarmSettings: () =>
     startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {

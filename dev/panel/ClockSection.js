@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/game/rules.js';
 import { formatDateTime } from '../../i18n/format.js';
 import { askLauncher } from '../askLauncher.js';
-import { Section, useActionRunner } from './controls.js';
+import { DeviceSelect, Section, useActionRunner } from './controls.js';
 
 const SKIP_DURATIONS_MS = {
   '+15 min': 15 * MINUTE_MS,
@@ -12,7 +12,21 @@ const SKIP_DURATIONS_MS = {
   '+30 days': 30 * DAY_MS,
 };
 
-export function ClockSection({ clock, gps }) {
+const PHONE_ERRORS_MS = {
+  Right: 0,
+  '2 minutes slow': -2 * MINUTE_MS,
+  'A day slow': -DAY_MS,
+  'An hour fast': HOUR_MS,
+};
+
+const RECEIVER_ERRORS_MS = {
+  Right: 0,
+  '5 minutes slow': -5 * MINUTE_MS,
+  'An hour slow': -HOUR_MS,
+  '1,024 weeks slow': -1024 * 7 * DAY_MS,
+};
+
+export function ClockSection({ clock, device, gps }) {
   const { runAction, errorText } = useActionRunner();
   const [timeMs, setTimeMs] = useState(clock.getTimeMs);
 
@@ -47,6 +61,18 @@ export function ClockSection({ clock, gps }) {
           </button>
         ))}
       </div>
+      <DeviceSelect
+        device={device}
+        field="phoneClockErrorMs"
+        label="Phone’s time"
+        options={PHONE_ERRORS_MS}
+      />
+      <DeviceSelect
+        device={device}
+        field="receiverClockErrorMs"
+        label="Receiver’s time"
+        options={RECEIVER_ERRORS_MS}
+      />
     </Section>
   );
 }

@@ -6,6 +6,7 @@ const DEVICE_FIELDS = [
   { field: 'isOnline', label: 'Network', options: { Online: true, 'Airplane mode': false } },
   { field: 'isAppActive', label: 'App', options: { 'On screen': true, 'In a pocket': false } },
   { field: 'accuracyM', label: 'GPS signal', options: { Good: 5, Weak: 60 } },
+  { field: 'hasGpsFixes', label: 'GPS fixes', options: { Arriving: true, Silent: false } },
   {
     field: 'isPrecise',
     label: 'Location accuracy',
@@ -17,6 +18,12 @@ const DEVICE_FIELDS = [
     field: 'notificationPermission',
     label: 'Notification permission',
     options: PERMISSION_OPTIONS,
+  },
+  { field: 'hasExactAlarms', label: 'Exact alarms', options: { Allowed: true, Refused: false } },
+  {
+    field: 'isSpeechAvailable',
+    label: 'Speech engine',
+    options: { Working: true, 'Shut down': false },
   },
   { field: 'cameraPermission', label: 'Camera permission', options: PERMISSION_OPTIONS },
   {
@@ -32,6 +39,9 @@ export function DeviceSection({ device, drivers }) {
       {DEVICE_FIELDS.map((props) => (
         <DeviceSelect key={props.field} device={device} {...props} />
       ))}
+      <div className="buttons">
+        <button onClick={drivers.backgroundSync.runTask}>Run the background upload</button>
+      </div>
       <form action={(formData) => drivers.camera.presentQrCode(formData.get('text'))}>
         <input name="text" aria-label="QR content" placeholder="QR content" required />
         <button>Show to camera</button>

@@ -19,3 +19,14 @@ export function createClockStandIn(initialOffsetMs) {
     },
   };
 }
+
+/** The clock that the app reads, which the dev panel can set wrong. */
+export const createPhoneClockStandIn = ({ clock, device }) => ({
+  ...clock,
+  getTimeMs: () => clock.getTimeMs() + device.getState().phoneClockErrorMs,
+});
+
+export const createUptimeStandIn = ({ clock }) => ({
+  getUptimeMs: clock.getTimeMs,
+  getBootId: () => 'browser',
+});

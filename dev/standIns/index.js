@@ -1,6 +1,7 @@
 import { ids } from '../../drivers/ids.js';
 import { storage } from '../../drivers/storage.js';
 import { createCameraStandIn } from './camera.js';
+import { createPhoneClockStandIn, createUptimeStandIn } from './clock.js';
 import { files } from './files.js';
 import { createEmulatorDrivers } from './firebase.js';
 import { createImagesStandIn } from './images.js';
@@ -9,17 +10,23 @@ import { createMapStandIn } from './map/index.js';
 import { createNotificationsStandIn } from './notifications.js';
 import { createHapticsStandIn, createSharingStandIn, createSpeechStandIn } from './outputs.js';
 import { createSocialAuthStandIn } from './socialAuth.js';
-import { createAppStateStandIn, createNetworkStandIn } from './system.js';
+import {
+  createAppStateStandIn,
+  createBackgroundSyncStandIn,
+  createNetworkStandIn,
+} from './system.js';
 import { createWatchStandIn } from './watch.js';
 
 /** Implements drivers/README.md for a browser. `simulator` is `{ world, device, clock, gps, outputLog }`. */
 export const createStandInDrivers = (simulator) => ({
   ...createEmulatorDrivers(simulator),
-  clock: simulator.clock,
+  clock: createPhoneClockStandIn(simulator),
+  uptime: createUptimeStandIn(simulator),
   ids,
   storage,
   files,
   appState: createAppStateStandIn(simulator),
+  backgroundSync: createBackgroundSyncStandIn(),
   camera: createCameraStandIn(simulator),
   compass: createCompassStandIn(simulator),
   haptics: createHapticsStandIn(simulator),

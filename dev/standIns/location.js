@@ -9,10 +9,15 @@ export function createLocationStandIn({ device, gps, outputLog }) {
 
   const subscribeWhile = (isDelivering, listener) =>
     gps.onFixes((fixes) => {
-      const { locationPermission, isPrecise } = device.getState();
-      if (locationPermission !== 'granted' || !isDelivering()) return undefined;
+      const { locationPermission, hasGpsFixes, isPrecise, receiverClockErrorMs } =
+        device.getState();
+      if (locationPermission !== 'granted' || !hasGpsFixes || !isDelivering()) return undefined;
       return listener(
-        isPrecise ? fixes : fixes.map((fix) => ({ ...fix, accuracyM: APPROXIMATE_ACCURACY_M })),
+        fixes.map((fix) => ({
+          ...fix,
+          t: fix.t + receiverClockErrorMs,
+          accuracyM: isPrecise ? fix.accuracyM : APPROXIMATE_ACCURACY_M,
+        })),
       );
     });
 
@@ -42,7 +47,9 @@ export function createLocationStandIn({ device, gps, outputLog }) {
     async stopBackgroundTask() {
       isTaskRunning = false;
     },
-    isBackgroundTaskRunning: async () => isTaskRunning,
+    // The stand-in defers no fix, so it has none that is newer than the last one delivered.
+    getLastFix: async () => null,
+    isBackgroundTaskRegistered: async () => isTaskRunning,
     onBackgroundFixes: (listener) => subscribeWhile(() => isTaskRunning, listener),
   };
 }

@@ -21,7 +21,8 @@ export function createNotificationsStandIn({ device, clock, outputLog }) {
   }
 
   function deliverDueNotifications() {
-    for (const notification of getScheduled().filter(({ timeMs }) => timeMs <= clock.getTimeMs())) {
+    const phoneTimeMs = clock.getTimeMs() + device.getState().phoneClockErrorMs;
+    for (const notification of getScheduled().filter(({ timeMs }) => timeMs <= phoneTimeMs)) {
       cancelNotification(notification.id);
       showNotification(notification);
     }
@@ -33,6 +34,10 @@ export function createNotificationsStandIn({ device, clock, outputLog }) {
     cancelNotification,
     dismissNotification: async (id) =>
       outputLog.addEntry({ kind: 'system', text: `Dismissed notification ${id}` }),
+    async clearNotifications() {
+      store.setState({ scheduled: [] });
+      outputLog.addEntry({ kind: 'system', text: 'Removed all notifications' });
+    },
     getPermission: async () => device.getState().notificationPermission,
     requestPermission: async () => answerPermissionPrompt(device, 'notificationPermission'),
     async scheduleNotification(notification, timeMs) {
@@ -45,6 +50,7 @@ export function createNotificationsStandIn({ device, clock, outputLog }) {
         .map(({ id }) => id),
     onNotificationOpen: openEvents.subscribe,
     hasExactAlarmSetting: true,
+    canScheduleExactly: () => device.getState().hasExactAlarms,
     openExactAlarmSettings: async () =>
       outputLog.addEntry({ kind: 'system', text: 'Opened the exact alarm setting' }),
 

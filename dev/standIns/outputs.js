@@ -2,10 +2,12 @@ export const createHapticsStandIn = ({ outputLog }) => ({
   playFeedback: async (pattern) => outputLog.addEntry({ kind: 'haptic', text: pattern }),
 });
 
-export const createSpeechStandIn = ({ outputLog }) => ({
-  canSpeakInBackground: false,
-  speakText: async (text, options) =>
-    outputLog.addEntry({ kind: 'speech', text, language: options?.language }),
+export const createSpeechStandIn = ({ device, outputLog }) => ({
+  async speakText(text, options) {
+    if (!device.getState().isSpeechAvailable)
+      throw new Error('The text-to-speech engine is unavailable.');
+    outputLog.addEntry({ kind: 'speech', text, language: options?.language });
+  },
   stopSpeech: async () => outputLog.addEntry({ kind: 'system', text: 'Stopped speech' }),
 });
 

@@ -32,3 +32,18 @@ export const createNetworkStandIn = ({ device }) => ({
     return subscribeToKey(device, 'isOnline', listener);
   },
 });
+
+export function createBackgroundSyncStandIn() {
+  let isScheduled = false;
+  let handleRun = null;
+  return {
+    async setTaskScheduled(value) {
+      isScheduled = value;
+    },
+    setTaskHandler(handler) {
+      handleRun = handler;
+    },
+    /** Simulates the system running the task. */
+    runTask: () => isScheduled && handleRun(),
+  };
+}

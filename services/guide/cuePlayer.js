@@ -7,7 +7,7 @@ const NOTIFICATION_ID = 'guide';
  * `{ text, language?, hasHaptic?, hasOwnNotification? }`.
  */
 export function createCuePlayer({ drivers, settings }) {
-  const { speech, haptics, notifications, appState } = drivers;
+  const { speech, haptics, notifications } = drivers;
 
   async function speakCues(cues) {
     // Queued synchronously, so that a later cue cannot separate a name from its story.
@@ -33,8 +33,12 @@ export function createCuePlayer({ drivers, settings }) {
   /** Never rejects, because a failed cue must not interrupt the recording. */
   async function playCues(cues) {
     if (!settings.getState().voice) return;
-    const canSpeak = appState.isActive() || speech.canSpeakInBackground;
-    await (canSpeak ? speakCues(cues) : showCueNotification(cues)).catch(console.warn);
+    await speakCues(cues)
+      .catch((error) => {
+        console.warn('Speech failed, so the cue is shown as a notification.', error);
+        return showCueNotification(cues);
+      })
+      .catch(console.warn);
   }
 
   return {

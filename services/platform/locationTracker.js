@@ -5,6 +5,9 @@ import { createStore } from 'zustand/vanilla';
 import { isFix } from '../../functions/game/trackCodec.js';
 import { createEventEmitter } from './eventEmitter.js';
 
+// Off screen, fixes are delivered in batches, because Android charges each delivery to a job quota.
+const BATCH_INTERVAL_MS = 6000;
+
 /** True when `permissions` allow at least an approximate position. */
 export const canReadPosition = ({ foreground, servicesEnabled }) =>
   foreground === 'granted' && servicesEnabled;
@@ -48,7 +51,7 @@ export function createLocationTracker({ location, appState }) {
 
   /** Returns `source` ('background', 'foreground' or 'none'), `didStartTask` and any `blocker`. */
   async function startTracking() {
-    const wasTaskRunning = await location.isBackgroundTaskRunning();
+    const wasTaskRunning = await location.isBackgroundTaskRegistered();
     isTaskRunning = wasTaskRunning;
     const permissions = await syncWatcher();
     const blocker = getRecordingBlocker(permissions);
@@ -59,7 +62,7 @@ export function createLocationTracker({ location, appState }) {
     const needsRegistration = !isTaskRunning || (!hasRegisteredTask && appState.isActive());
     if (needsRegistration && permissions.background === 'granted') {
       try {
-        await location.startBackgroundTask();
+        await location.startBackgroundTask({ batchIntervalMs: BATCH_INTERVAL_MS });
         hasRegisteredTask = true;
         isTaskRunning = true;
       } catch {
@@ -73,7 +76,7 @@ export function createLocationTracker({ location, appState }) {
   }
 
   async function stopTracking() {
-    if (await location.isBackgroundTaskRunning()) await location.stopBackgroundTask();
+    if (await location.isBackgroundTaskRegistered()) await location.stopBackgroundTask();
     isTaskRunning = false;
     await syncWatcher();
   }

@@ -1,6 +1,11 @@
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
+import { Platform } from 'react-native';
 
 import { files } from '../../drivers/files.js';
+import { getNativeModule } from './support/nativeModules.js';
+
+// Read before Jest clears the calls that the driver made at module load.
+const excludedUris = getNativeModule('CobblehopSystem').excludeFromBackup.mock.calls.flat();
 
 afterEach(() => files.deletePath('v1'));
 
@@ -58,4 +63,18 @@ test.each(['v1/account/photo', 'v1/account'])(
 
 test('deletePath accepts a missing path', async () => {
   await expect(files.deletePath('v1/missing')).resolves.toBeUndefined();
+});
+
+test('listFilesRecursively returns the relative path of every file', async () => {
+  await files.writeText('v1/account/cache', '');
+  await files.writeText('v1/account/photos/full/a', '');
+
+  expect((await files.listFilesRecursively('v1/account')).sort()).toEqual([
+    'cache',
+    'photos/full/a',
+  ]);
+});
+
+test('on iOS, the documents directory is excluded from backups', () => {
+  expect(excludedUris).toEqual(Platform.select({ ios: [Paths.document.uri], android: [] }));
 });

@@ -68,13 +68,14 @@ describe('background task', () => {
   });
 
   test('starts with a foreground service, no distance filter and no automatic pause', async () => {
-    await location.startBackgroundTask();
+    await location.startBackgroundTask({ batchIntervalMs: 6000 });
 
     expect(nativeLocation.startLocationUpdatesAsync).toHaveBeenCalledWith(
       TASK_NAME,
       expect.objectContaining({
         accuracy: Accuracy.BestForNavigation,
         activityType: ActivityType.Fitness,
+        deferredUpdatesInterval: 6000,
         distanceInterval: 0,
         pausesUpdatesAutomatically: false,
         foregroundService: expect.objectContaining({ killServiceOnDestroy: false }),
@@ -151,4 +152,18 @@ test('watchPosition reports fixes until it is stopped', async () => {
   emitLocation(2000);
 
   expect(listener.mock.calls).toMatchObject([[[{ t: 1000 }]]]);
+});
+
+test('getLastFix returns the newest fix that the system has', async () => {
+  nativeLocation.getLastKnownPositionAsync.mockResolvedValueOnce(
+    createNativeLocation({ timestamp: 1000 }),
+  );
+
+  expect(await location.getLastFix()).toMatchObject({ t: 1000, lat: 48.137 });
+});
+
+test('getLastFix returns null when the system has none', async () => {
+  nativeLocation.getLastKnownPositionAsync.mockResolvedValueOnce(null);
+
+  expect(await location.getLastFix()).toBeNull();
 });

@@ -147,3 +147,18 @@ if (Platform.OS === 'android') {
     expect(notifications.hasExactAlarmSetting).toBe(false);
   });
 }
+
+test('canScheduleExactly follows the exact alarm permission only on Android', () => {
+  getNativeModule('CobblehopSystem').canScheduleExactAlarms.mockReturnValue(false);
+
+  expect(notifications.canScheduleExactly()).toBe(Platform.OS === 'ios');
+});
+
+test('clearNotifications removes scheduled and delivered notifications', async () => {
+  await notifications.clearNotifications();
+
+  expect(scheduler.cancelAllScheduledNotificationsAsync).toHaveBeenCalled();
+  expect(
+    getNativeModule('ExpoNotificationPresenter').dismissAllNotificationsAsync,
+  ).toHaveBeenCalled();
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { startServices } from '../../services/index.js';
-import { createFakeClock } from './device/clock.js';
+import { createFakeClock, createFakeUptime } from './device/clock.js';
 import { createFakeFiles, createFakeStorage } from './device/disk.js';
 import { createEmulatorBackend } from './device/emulatorBackend.js';
 import { createMemoryBackend } from './device/memoryBackend.js';
@@ -15,7 +15,12 @@ import {
 import { createProcess } from './device/process.js';
 import { createFakeDatabase, createFakeServer } from './device/remote.js';
 import { createFakeLocation } from './device/sensors.js';
-import { createFakeAppState, createFakeAuth, createFakeNetwork } from './device/system.js';
+import {
+  createFakeAppState,
+  createFakeAuth,
+  createFakeBackgroundSync,
+  createFakeNetwork,
+} from './device/system.js';
 
 export { CITY_CENTER, createPlace, createWalk, publishTestCity } from './device/fixtures.js';
 
@@ -25,14 +30,15 @@ const DEFAULT_OPTIONS = {
   timeZone: 'Europe/Berlin',
 };
 
-function createFakes(options, clock, backend) {
-  const appState = createFakeAppState();
+function createFakes(options, { clock, appState, backend }) {
   const network = createFakeNetwork(options);
   const auth = createFakeAuth(options);
   const database = createFakeDatabase(backend, network);
   return {
     clock,
+    uptime: createFakeUptime(clock),
     appState,
+    backgroundSync: createFakeBackgroundSync(),
     network,
     auth,
     database,
@@ -42,7 +48,7 @@ function createFakes(options, clock, backend) {
     location: createFakeLocation(options, appState),
     notifications: createFakeNotifications(options, clock),
     sharing: createFakeSharing(),
-    speech: createFakeSpeech(options),
+    speech: createFakeSpeech(),
     haptics: createFakeHaptics(),
   };
 }
@@ -54,7 +60,7 @@ function createFakes(options, clock, backend) {
  * Options:
  * - `uid` (null for signed out), `timeMs`, `timeZone`, `isOnline`
  * - `locationPermissions`, `notificationPermission`: granted by default
- * - `canSpeakInBackground`: false by default, as on iOS
+ * - `os`: 'android' or 'ios' adds that system's background behaviour; see clock.js and sensors.js
  * - `maxValueBytes`, `maxTotalBytes`: storage caps
  * - `emulator`: the result of `openServer()`, to use the real callables and the Firestore emulator
  * - `createExtraDrivers(appProcess)`: returns further drivers, such as `images` or `watch`
@@ -62,9 +68,10 @@ function createFakes(options, clock, backend) {
 export function createTestDevice(overrides = {}) {
   const { emulator, createExtraDrivers } = overrides;
   const options = { ...DEFAULT_OPTIONS, ...(emulator && { timeMs: emulator.time }), ...overrides };
-  const clock = createFakeClock(options);
+  const appState = createFakeAppState();
+  const clock = createFakeClock(options, appState);
   const backend = emulator ? createEmulatorBackend(emulator, clock) : createMemoryBackend();
-  const fakes = createFakes(options, clock, backend);
+  const fakes = createFakes(options, { clock, appState, backend });
   let appProcess = null;
 
   /** Resolves when no work remains that can proceed without the clock advancing. */
@@ -125,6 +132,18 @@ export function createTestDevice(overrides = {}) {
     },
 
     killApp: () => appProcess.kill(),
+
+    restartPhone() {
+      appProcess.kill();
+      fakes.uptime.bootedAt = clock.timeMs;
+    },
+
+    /** Runs the upload task as the OS does: only if scheduled and online, with no screen. */
+    async runBackgroundSync() {
+      if (!fakes.backgroundSync.isScheduled || !fakes.network.isOnline) return;
+      if (!device.isRunning) device.launchApp({ isActive: false });
+      await device.raceWithExit(fakes.backgroundSync.handleRun());
+    },
 
     /** Kills the process in the middle of its work, after `callCount` more driver calls. */
     scheduleKill(callCount) {

@@ -25,6 +25,13 @@ mocksByName.set('ExpoIntentLauncher', { startActivity: jest.fn() });
 mocksByName.set('ExpoNotificationChannelManager', { setNotificationChannelAsync: jest.fn() });
 mocksByName.set('ExpoNotificationChannelGroupManager', {});
 mocksByName.set('ExpoTopicSubscriptionModule', {});
+mocksByName.set('CobblehopSystem', {
+  getUptimeMs: () => Date.now(),
+  getBootId: () => 'boot-1',
+  canScheduleExactAlarms: jest.fn(() => true),
+  excludeFromBackup: jest.fn(async () => {}),
+  setSpeechSessionActive: jest.fn(async () => {}),
+});
 
 // The app is a standalone build. With jest-expo's mock, libraries behave as they do in Expo Go.
 mocksByName.set('ExpoGo', null);

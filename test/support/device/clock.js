@@ -1,5 +1,8 @@
-/** A clock that moves only through `advanceTo`. */
-export function createFakeClock({ timeMs, timeZone }) {
+/**
+ * `timeMs` is the true time, which moves only through `advanceTo`. The phone's clock reads `errorMs`
+ * ahead of it: assign that to set the clock. With `os` 'android', the app's timers wait off screen.
+ */
+export function createFakeClock({ timeMs, timeZone, os }, appState) {
   const timers = new Set();
 
   function setTimer(delayMs, callback) {
@@ -11,8 +14,26 @@ export function createFakeClock({ timeMs, timeZone }) {
   const findDueTimer = (endMs) =>
     [...timers].filter(({ dueAt }) => dueAt <= endMs).sort((a, b) => a.dueAt - b.dueAt)[0];
 
+  function setAppTimer(appProcess, delayMs, callback) {
+    let isCancelled = false;
+    const runCallback = () => appProcess.isAlive && !isCancelled && callback();
+    const cancelTimer = setTimer(delayMs, () => {
+      if (!appState.isActive && os === 'android') {
+        appState.suspendedCallbacks.push(runCallback);
+        return;
+      }
+      if (!appState.isActive && appProcess.isAlive) appState.wakeUpCount += 1;
+      runCallback();
+    });
+    return () => {
+      isCancelled = true;
+      cancelTimer();
+    };
+  }
+
   const clock = {
     timeMs,
+    errorMs: 0,
     timeZone,
     setTimer,
 
@@ -28,10 +49,21 @@ export function createFakeClock({ timeMs, timeZone }) {
     },
 
     createDriver: (appProcess) => ({
-      getTimeMs: () => clock.timeMs,
+      getTimeMs: () => clock.timeMs + clock.errorMs,
       getTimeZone: () => clock.timeZone,
-      setTimer: (delayMs, callback) => setTimer(delayMs, () => appProcess.isAlive && callback()),
+      setTimer: (delayMs, callback) => setAppTimer(appProcess, delayMs, callback),
     }),
   };
   return clock;
+}
+
+export function createFakeUptime(clock) {
+  const uptime = {
+    bootedAt: clock.timeMs - 1,
+    createDriver: () => ({
+      getUptimeMs: () => clock.timeMs - uptime.bootedAt,
+      getBootId: () => String(uptime.bootedAt),
+    }),
+  };
+  return uptime;
 }

@@ -65,6 +65,8 @@ export function createFakeFiles() {
           listDescendants(directory)
             .map((path) => path.slice(directory.length + 1))
             .filter((name) => !name.includes('/')),
+        listFilesRecursively: (directory) =>
+          listDescendants(directory).map((path) => path.slice(directory.length + 1)),
         deletePath(path) {
           for (const filePath of [path, ...listDescendants(path)]) contents.delete(filePath);
         },

@@ -1,14 +1,31 @@
+import { HOUR_MS } from '../../../functions/game/rules.js';
 import { callListeners } from './process.js';
 
-/** `shown` lists delivered notifications. A `scheduled` one is delivered with no process running. */
+/**
+ * `shown` lists delivered notifications, and `visibleIds` those that are still on the phone.
+ * A `scheduled` one is delivered with no process running.
+ */
 export function createFakeNotifications({ notificationPermission = 'granted' }, clock) {
   const openListeners = new Set();
   const scheduled = new Map();
   const shown = [];
+  const visibleIds = new Set();
   const dismissedIds = [];
 
   function showNotification(notification) {
-    if (notifications.permission === 'granted') shown.push(notification);
+    if (notifications.permission !== 'granted') return;
+    shown.push(notification);
+    visibleIds.add(notification.id);
+  }
+
+  function dismissNotification(id) {
+    dismissedIds.push(id);
+    visibleIds.delete(id);
+  }
+
+  function clearNotifications() {
+    for (const id of [...scheduled.keys()]) cancelNotification(id);
+    visibleIds.clear();
   }
 
   function cancelNotification(id) {
@@ -18,25 +35,32 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
 
   function scheduleNotification(notification, timeMs) {
     cancelNotification(notification.id);
-    const cancelTimer = clock.setTimer(timeMs + notifications.alarmDelayMs - clock.timeMs, () => {
+    // Whether an alarm is exact is fixed here. Android may delay an inexact one by 75% of its lead.
+    const isExact = notifications.hasExactAlarms;
+    const leadMs = timeMs - clock.errorMs - clock.timeMs;
+    const latenessMs = isExact ? notifications.alarmDelayMs : Math.min(0.75 * leadMs, HOUR_MS);
+    const cancelTimer = clock.setTimer(leadMs + latenessMs, () => {
       scheduled.delete(notification.id);
       showNotification(notification);
     });
-    scheduled.set(notification.id, { ...notification, timeMs, cancelTimer });
+    scheduled.set(notification.id, { ...notification, timeMs, isExact, cancelTimer });
   }
 
   const notifications = {
     permission: notificationPermission,
     promptResult: 'granted',
-    /** The lateness of an inexact Android alarm. */
+    hasExactAlarms: true,
+    /** A fixed lateness, as when the system is busy. */
     alarmDelayMs: 0,
     scheduled,
     shown,
+    visibleIds,
     dismissedIds,
     openNotification: ({ route }) => callListeners(openListeners, route),
 
     createDriver: (appProcess) => ({
       hasExactAlarmSetting: false,
+      canScheduleExactly: () => notifications.hasExactAlarms,
       onNotificationOpen: (listener) => appProcess.addListener(openListeners, listener),
       ...appProcess.wrapMethods({
         getPermission: () => notifications.permission,
@@ -44,7 +68,8 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
         showNotification,
         scheduleNotification,
         cancelNotification,
-        dismissNotification: (id) => void dismissedIds.push(id),
+        dismissNotification,
+        clearNotifications,
         listScheduledIds: (channel) =>
           [...scheduled.values()].filter((entry) => entry.channel === channel).map(({ id }) => id),
       }),
@@ -54,17 +79,20 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
 }
 
 /** `utterances` lists `{ text, language }` in the order spoken. */
-export function createFakeSpeech({ canSpeakInBackground = false }) {
+export function createFakeSpeech() {
   const speech = {
+    /** False after Android has destroyed the app's activity, or during a call on iOS. */
+    isAvailable: true,
     utterances: [],
     stopCount: 0,
-    createDriver: (appProcess) => ({
-      canSpeakInBackground,
-      ...appProcess.wrapMethods({
-        speakText: (text, options) => void speech.utterances.push({ text, ...options }),
+    createDriver: (appProcess) =>
+      appProcess.wrapMethods({
+        speakText(text, options) {
+          if (!speech.isAvailable) throw new Error('The text-to-speech engine is unavailable.');
+          speech.utterances.push({ text, ...options });
+        },
         stopSpeech: () => void (speech.stopCount += 1),
       }),
-    }),
   };
   return speech;
 }

@@ -7,22 +7,60 @@ const ALL_GRANTED = {
   servicesEnabled: true,
 };
 
-/** `isTaskRunning` outlives the process, as on a phone. Set it to false to stop the task as the OS. */
-export function createFakeLocation({ locationPermissions }, appState) {
+/**
+ * `isTaskRunning` is Expo's task registry, which outlives the process. Assign `isTaskStalled` to end
+ * deliveries until the task is started again, and `errorMs` to date fixes ahead of the true time.
+ *
+ * With an `os`, the task behaves as in expo-location's native code. Off screen it holds fixes until
+ * their timestamps span the batch interval, and drops them on stop. On Android it also drops each
+ * fix that is not dated after the last delivered one.
+ */
+export function createFakeLocation({ locationPermissions, os }, appState) {
   const watchers = new Set();
   const taskListeners = new Set();
+  let batchIntervalMs = 0;
+  let deferredFixes = [];
+  let lastDeliveredAt = null;
+  let lastFix = null;
+
+  function takeDueFixes(fixes) {
+    if (!os) return fixes;
+    deferredFixes.push(...fixes);
+    const spanMs = deferredFixes.at(-1).t - (lastDeliveredAt ?? deferredFixes[0].t);
+    if (!appState.isActive && spanMs < batchIntervalMs) return [];
+    return deferredFixes.splice(0).filter(({ t }) => {
+      if (os === 'android' && t <= lastDeliveredAt) return false;
+      lastDeliveredAt = t;
+      return true;
+    });
+  }
+
+  async function runTask(fixes) {
+    const dueFixes = takeDueFixes(fixes);
+    if (dueFixes.length === 0) return;
+    if (!appState.isActive) appState.wakeUpCount += 1;
+    appState.resumeTimers();
+    await callListeners(taskListeners, dueFixes);
+  }
 
   const location = {
     permissions: { ...ALL_GRANTED, ...locationPermissions },
     /** The status that the user chooses in a permission prompt. */
     promptResult: 'granted',
     isTaskRunning: false,
+    isTaskStalled: false,
+    errorMs: 0,
 
-    emitFixes: (fixes) =>
-      Promise.all([
-        location.isTaskRunning && callListeners(taskListeners, fixes),
+    async emitFixes(trueFixes) {
+      const { foreground, servicesEnabled } = location.permissions;
+      if (foreground !== 'granted' || !servicesEnabled) return;
+      const fixes = trueFixes.map((fix) => ({ ...fix, t: fix.t + location.errorMs }));
+      lastFix = fixes.at(-1);
+      await Promise.all([
+        location.isTaskRunning && !location.isTaskStalled && runTask(fixes),
         appState.isActive && callListeners(watchers, fixes),
-      ]),
+      ]);
+    },
 
     createDriver: (appProcess) => ({
       onBackgroundFixes: (listener) => appProcess.addListener(taskListeners, listener),
@@ -35,14 +73,19 @@ export function createFakeLocation({ locationPermissions }, appState) {
           location.permissions.servicesEnabled = true;
         },
         watchPosition: (listener) => appProcess.addListener(watchers, listener),
-        startBackgroundTask() {
-          if (!appState.isActive) throw new Error('The task cannot start in the background.');
+        getLastFix: () => lastFix,
+        startBackgroundTask(taskOptions) {
+          if (!appState.isActive && os !== 'ios')
+            throw new Error('The task cannot start in the background.');
+          batchIntervalMs = taskOptions.batchIntervalMs;
           location.isTaskRunning = true;
+          location.isTaskStalled = false;
         },
         stopBackgroundTask() {
           location.isTaskRunning = false;
+          deferredFixes = [];
         },
-        isBackgroundTaskRunning: () => location.isTaskRunning,
+        isBackgroundTaskRegistered: () => location.isTaskRunning,
       }),
     }),
   };

@@ -5,9 +5,17 @@ export function createFakeAppState() {
   const appState = {
     isActive: true,
     settingsOpenCount: 0,
+    /** How often a timer or the location task has run JavaScript off screen. */
+    wakeUpCount: 0,
+    /** Callbacks of timers that came due while Android had suspended them. */
+    suspendedCallbacks: [],
+    resumeTimers() {
+      for (const callback of appState.suspendedCallbacks.splice(0)) callback();
+    },
     setActive(isActive) {
       appState.isActive = isActive;
       callListeners(listeners, isActive);
+      if (isActive) appState.resumeTimers();
     },
     createDriver: (appProcess) => ({
       isActive: () => appState.isActive,
@@ -62,4 +70,19 @@ export function createFakeAuth({ uid }) {
     }),
   };
   return auth;
+}
+
+/** `isScheduled` outlives the process. `device.runBackgroundSync` runs the task. */
+export function createFakeBackgroundSync() {
+  const backgroundSync = {
+    isScheduled: false,
+    handleRun: null,
+    createDriver: (appProcess) => ({
+      setTaskHandler: (handler) => void (backgroundSync.handleRun = handler),
+      ...appProcess.wrapMethods({
+        setTaskScheduled: (isScheduled) => void (backgroundSync.isScheduled = isScheduled),
+      }),
+    }),
+  };
+  return backgroundSync;
 }

@@ -30,8 +30,12 @@ for (const name of ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'ANDROID_MAPS_API_KEY']) 
 }
 
 describe('iOS', () => {
-  test('location is the only background mode', () => {
-    assert.deepEqual(ios.infoPlist.UIBackgroundModes, ['location']);
+  test('the background modes are for speech, recording and uploads', () => {
+    assert.deepEqual(ios.infoPlist.UIBackgroundModes.toSorted(), [
+      'audio',
+      'location',
+      'processing',
+    ]);
   });
 
   test('each permission prompt states its purpose', () => {

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { describe, test } from 'node:test';
+import { beforeEach, describe, test } from 'node:test';
 
 import { MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
 import { CITY_CENTER, createWalk } from '../../support/device.js';
@@ -213,17 +213,20 @@ describe('the voice setting', () => {
 });
 
 describe('in the background', () => {
-  test('cues are spoken when the platform allows it', async () => {
-    const device = await startGuidedWalk([museum], { canSpeakInBackground: true });
+  beforeEach((context) => context.mock.method(console, 'warn', () => {}));
+
+  test('cues are spoken', async () => {
+    const device = await startGuidedWalk([museum]);
     await device.setActive(false);
     await standStill(device);
 
     assert.deepEqual([listSpokenTexts(device), listGuideNotifications(device)], [[MUSEUM_CUE], []]);
   });
 
-  test('without background speech, cues replace each other in one notification', async () => {
+  test('without a speech engine, cues replace each other in one notification', async () => {
     const device = await startGuidedWalk([museum]);
     await device.setActive(false);
+    device.speech.isAvailable = false;
     await standStill(device);
     await walkDistance(device, 150, 45);
 
@@ -241,6 +244,7 @@ describe('in the background', () => {
     const device = await startGuidedWalk([museum]);
     await scheduleWindow(device, MINUTE_MS);
     await device.setActive(false);
+    device.speech.isAvailable = false;
     await walkTo(device, museum);
 
     assert.deepEqual(
@@ -252,6 +256,7 @@ describe('in the background', () => {
   test('the notification is dismissed when the app returns to the foreground', async () => {
     const device = await startGuidedWalk([museum]);
     await device.setActive(false);
+    device.speech.isAvailable = false;
     await standStill(device);
     await device.setActive(true);
 
@@ -261,6 +266,7 @@ describe('in the background', () => {
   test('the notification is dismissed when the activity ends', async () => {
     const device = await startGuidedWalk([museum]);
     await device.setActive(false);
+    device.speech.isAvailable = false;
     await standStill(device);
     await finishRecording(device);
 
