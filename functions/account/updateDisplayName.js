@@ -4,7 +4,6 @@ import { getRelationsRef } from '../friends/paths.js';
 import { displayNameUpdate } from '../game/inputs/account.js';
 import { listRelations } from '../game/relations.js';
 import { HOUR_MS } from '../game/rules.js';
-import { profileRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 
 const RATE_LIMIT = { most: 10, perMs: HOUR_MS };
@@ -29,7 +28,7 @@ export const updateDisplayName = {
     const { displayName } = call.input;
     const options = { limit: RATE_LIMIT, reading: [getRelationsRef(call)] };
     return transact(call, options, async (transaction, profile, [ownRelations]) => {
-      transaction.update(profileRef(call.db, call.uid), { displayName });
+      profile.displayName = displayName;
       await updateNameInRelations(call, transaction, ownRelations);
       return { displayName };
     });

@@ -49,7 +49,7 @@ function awardBadges(call, tx, profile) {
   });
 }
 
-/** Credits judged fixes to `profile`, which the caller saves, and gives the activity's figures. */
+/** Credits judged fixes to `profile` and returns the activity's figures. */
 export async function credit(call, tx, profile, { fixes, area, indexes }) {
   const { mode, timeZone } = call.input;
   const dateAt = localDates(timeZone);

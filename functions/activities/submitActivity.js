@@ -4,7 +4,7 @@ import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
 import { drawnStretches, mainFault } from '../game/stretches.js';
 import { encodeTrack } from '../game/trackCodec.js';
-import { ownedRef, profileRef } from '../platform/paths.js';
+import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
 import { timeFault, timeSpanOf } from '../tracks/limits.js';
@@ -70,7 +70,7 @@ export const submitActivity = {
       tx.create(ref, activity);
       saveTrack(tx, ref, points);
       if (figures.lines.length || scored) cover(tx, days, covered, spans);
-      tx.set(profileRef(db, uid), { ...profile, timeZone });
+      profile.timeZone = timeZone;
       return activity;
     });
   },

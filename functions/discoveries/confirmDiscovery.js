@@ -3,7 +3,7 @@ import { arrival } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
 import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS, MAX_DISCOVERIES } from '../game/rules.js';
-import { ownedRef, placeRef, profileRef } from '../platform/paths.js';
+import { ownedRef, placeRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { post } from '../profiles/ledger.js';
 import { coverageRefs, withoutCovered } from '../tracks/coverage.js';
@@ -16,7 +16,7 @@ const limit = { most: 300, perMs: HOUR_MS };
 export const confirmDiscovery = {
   input: arrival,
   async run(call) {
-    const { db, uid, now } = call;
+    const { db, now } = call;
     const { activityId, placeId, mode, track } = call.input;
     const span = timeSpanOf(track);
     const stored = (await placeRef(db, placeId).get()).data();
@@ -47,10 +47,7 @@ export const confirmDiscovery = {
       const { points } = discovery;
       saveDiscovery(call, tx, discovery);
       post(call, tx, profile, { kind: 'discovery', activityId, placeId, total: points });
-      tx.update(profileRef(db, uid), {
-        totalPoints: profile.totalPoints,
-        held: [...profile.held, { placeId, activityId, points }],
-      });
+      profile.held.push({ placeId, activityId, points });
       return discovery;
     });
   },

@@ -1,7 +1,7 @@
 import { change, id } from '../game/inputs/fields.js';
 import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS } from '../game/rules.js';
-import { ownedRef, profileRef } from '../platform/paths.js';
+import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { incrementTrackRevision } from '../tracks/trackRevision.js';
 
@@ -35,7 +35,6 @@ export const deleteTrack = {
       const trackRevision = incrementTrackRevision(profile);
       const updatedActivity = { ...removePositions(activity), trackRevision };
       tx.set(activityRef, updatedActivity);
-      tx.update(profileRef(call.db, call.uid), { trackRevision });
       return updatedActivity;
     });
   },

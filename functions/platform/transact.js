@@ -1,3 +1,7 @@
+import { isDeepStrictEqual } from 'node:util';
+
+import { FieldValue } from 'firebase-admin/firestore';
+
 import { Refusal } from '../game/refusals/index.js';
 import { DAY_MS } from '../game/rules.js';
 import { ownedRef, profileRef, readAll } from './paths.js';
@@ -26,10 +30,18 @@ function workspace(transaction) {
   };
 }
 
-async function attempt(transaction, work, profile, docs) {
+/** Writes the top-level fields of `profile` that differ from `storedProfile`, if there are any. */
+function saveProfileChanges(tx, ref, storedProfile, profile) {
+  const changes = Object.keys({ ...storedProfile, ...profile })
+    .filter((field) => !isDeepStrictEqual(profile[field], storedProfile[field]))
+    .map((field) => [field, field in profile ? profile[field] : FieldValue.delete()]);
+  if (changes.length > 0) tx.update(ref, Object.fromEntries(changes));
+}
+
+async function attempt(transaction, work) {
   const { tx, commit } = workspace(transaction);
   try {
-    const answer = await work(tx, profile, docs);
+    const answer = await work(tx);
     commit();
     return { answer };
   } catch (error) {
@@ -39,7 +51,8 @@ async function attempt(transaction, work, profile, docs) {
 }
 
 /**
- * Runs `work(tx, profile, docs)` in one transaction for an explorer with a live profile.
+ * Runs `work(tx, profile, docs)` in one transaction for an explorer with a live profile. `work`
+ * changes the profile by mutating `profile`, and never writes that document itself.
  *
  * A repeat of the same `requestId` gets the first final answer or refusal again, unless `remember`
  * is false because the work is its own receipt. A refusal writes nothing but still counts towards
@@ -52,13 +65,18 @@ export async function transact(call, { limit, remember = true, reading = [] }, w
 
   const { answer, refusal } = await db.runTransaction(async (transaction) => {
     const refs = [profileRef(db, uid), counterRef, ...reading, ...receiptRefs];
-    const [profile, counter, ...docs] = await readAll(transaction, refs);
-    if (!profile) throw new Refusal('no-profile');
+    const [storedProfile, counter, ...docs] = await readAll(transaction, refs);
+    if (!storedProfile) throw new Refusal('no-profile');
     const [receipt] = docs.splice(reading.length);
     if (receipt) return JSON.parse(receipt.outcome);
 
     const counted = countCall(counter, limit, now);
-    const outcome = await attempt(transaction, work, profile, docs);
+    const outcome = await attempt(transaction, async (tx) => {
+      const profile = structuredClone(storedProfile);
+      const result = await work(tx, profile, docs);
+      saveProfileChanges(tx, profileRef(db, uid), storedProfile, profile);
+      return result;
+    });
     transaction.set(counterRef, counted);
     for (const ref of receiptRefs) {
       transaction.set(ref, {

@@ -2,10 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { ownedRef } from '../platform/paths.js';
 
-/**
- * The only way points change: writes a ledger entry and moves the totals of `profile` with it. The
- * caller saves the profile in the same transaction.
- */
+/** The only way points change: writes a ledger entry and updates `profile`, which `transact` saves. */
 export function post(call, tx, profile, { total = 0, spendable = 0, ...about }) {
   if (!total && !spendable) return;
   profile.totalPoints += total;

@@ -4,7 +4,7 @@ import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS } from '../game/rules.js';
 import { MAX_DAILY_REDEMPTIONS, VOUCHER_VALIDITY_MS } from '../game/vouchers.js';
 import { createKeyedMutex } from '../platform/keyedMutex.js';
-import { ownedRef, profileRef } from '../platform/paths.js';
+import { ownedRef } from '../platform/paths.js';
 import { randomCode } from '../platform/randomCode.js';
 import { transact } from '../platform/transact.js';
 import { post } from '../profiles/ledger.js';
@@ -53,7 +53,7 @@ function createVoucher({ uid, now }, offer) {
 }
 
 function issueVoucher(call) {
-  const { db, uid, now } = call;
+  const { db, now } = call;
   const { offerId, expectedCost } = call.input;
   const offerRef = getOfferRef(db, offerId);
   const dailyCounterRef = ownedRef(call, 'limits', 'dailyRedemptions');
@@ -78,7 +78,6 @@ function issueVoucher(call) {
       voucherId: voucher.id,
       spendable: -offer.cost,
     });
-    tx.update(profileRef(db, uid), { spendablePoints: profile.spendablePoints });
     return voucher;
   });
 }

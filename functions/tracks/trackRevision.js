@@ -1,7 +1,6 @@
 /**
  * Increments and returns `profile.trackRevision`, the count of track uploads and deletions. The
  * changed activity stores the value, so a client can query the changes after its last revision.
- * The caller saves `profile` in the same transaction.
  */
 export function incrementTrackRevision(profile) {
   profile.trackRevision = (profile.trackRevision ?? 0) + 1;
