@@ -9,7 +9,7 @@ export const APP_LAYERS = [
   ['services/index.js', 'services/hooks'],
   ['services/account'],
   ['services/guide', 'services/photos', 'services/vouchers'],
-  ['services/history'],
+  ['services/history', 'services/scoring'],
   ['services/discoveries'],
   ['services/recorder'],
   ['services/multipliers'],

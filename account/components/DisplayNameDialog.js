@@ -13,7 +13,7 @@ export function DisplayNameDialog({ onDismiss }) {
 
   async function saveName(values) {
     const { displayName } = await nameUpdate.mutateAsync(values);
-    profile.setData({ ...profile.getData(), displayName });
+    profile.patchDocument({ displayName });
     onDismiss();
   }
   const form = useSchemaForm({

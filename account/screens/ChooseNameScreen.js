@@ -15,7 +15,7 @@ function NewProfileForm({ onDeleteAccount }) {
   const { profile, callFunction, drivers } = useAccount();
 
   async function createProfile({ displayName }) {
-    profile.setData(
+    profile.patchDocument(
       await callFunction('createProfile', { displayName, timeZone: drivers.clock.getTimeZone() }),
     );
   }

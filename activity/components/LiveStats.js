@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatNumber, formatStopwatch } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { getProvisionalPoints } from '../../services/discoveries/provisionalPoints.js';
 import {
   useAccount,
   useAlbumEntries,
@@ -12,6 +11,7 @@ import {
 } from '../../services/hooks/context.js';
 import { useTimeMs } from '../../services/hooks/time.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
+import { getProvisionalPoints } from '../../services/scoring/provisionalScore.js';
 import { Icon } from '../../ui/Icon.js';
 import { Row } from '../../ui/Row.js';
 import { Stat, StatRow } from '../../ui/Stat.js';

@@ -1,41 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { partsOf, priceDistance } from '../../functions/game/distanceScore.js';
-import { judgeTrack } from '../../functions/game/movement.js';
-import { buildPointLines } from '../../functions/game/pointLines.js';
-import { drawnStretches } from '../../functions/game/stretches.js';
-import { formatIsoDate } from '../../i18n/format.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
 import { useDocument } from '../../services/hooks/serverData.js';
 import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
-
-/** Scores a queued activity on the device, in the shape of the server's activity document. */
-async function buildProvisionalActivity({ recorder, multipliers, discoveries }, { id, payload }) {
-  const { mode, startedAt } = payload;
-  const judgedTrack = judgeTrack(await recorder.readTrack(id), mode);
-  const parts = partsOf(judgedTrack.fixes, formatIsoDate, multipliers.getFactor);
-  const lines = buildPointLines(
-    priceDistance(mode, parts, () => 0),
-    discoveries.listForActivity(id),
-    [],
-  );
-  const endedAt = judgedTrack.fixes.at(-1)?.t ?? startedAt;
-
-  return {
-    id,
-    mode,
-    state: 'uploading',
-    startedAt,
-    durationMs: payload.durationMs ?? endedAt - startedAt,
-    distanceKm: judgedTrack.totalM / 1000,
-    validKm: judgedTrack.validM / 1000,
-    points: lines.reduce((sum, line) => sum + line.points, 0),
-    lines,
-    stretches: drawnStretches(judgedTrack),
-    takenBack: [],
-    newBadges: [],
-  };
-}
+import { buildProvisionalActivity } from '../../services/scoring/provisionalScore.js';
 
 /** The server's activity once it exists, and a provisional one while it is in the upload queue. */
 export function useActivity(activityId) {

@@ -1,60 +1,57 @@
 import { createAlbum } from '../discoveries/album.js';
+import { createAlbumPages } from '../discoveries/albumPages.js';
 import { createDiscoveryService } from '../discoveries/index.js';
+import { createPendingDiscoveries } from '../discoveries/pendingDiscoveries.js';
+import { startCues } from '../guide/cues.js';
 import { createGuide } from '../guide/index.js';
 import { createHistoryService } from '../history/index.js';
 import { startMultiplierAlerts } from '../multipliers/alerts.js';
 import { createMultiplierService } from '../multipliers/index.js';
 import { createPhotoService } from '../photos/index.js';
-import { createQueryCache } from '../platform/queryCache.js';
-import { createAccountStorage } from '../platform/scopedStorage.js';
-import { createSettingsStore } from '../platform/settings.js';
-import { createUploadQueue } from '../platform/uploadQueue.js';
+import { createAccountPlatform } from '../platform/accountPlatform.js';
 import { createRecorder } from '../recorder/index.js';
 import { createVoucherService } from '../vouchers/index.js';
 
 /** Creates the services of the account `uid` from device storage, without any network request. */
-export async function createAccountServices(appServices, uid) {
-  const scopedStorage = createAccountStorage(appServices.drivers, uid);
-  const cleanups = [];
+export async function createAccountServices({ places, ...appPlatform }, uid) {
+  const platform = await createAccountPlatform(appPlatform, uid);
+  const { queryCache, uploadQueue, addCleanup } = platform;
 
-  const account = {
-    ...appServices,
-    uid,
-    storage: scopedStorage.storage,
-    files: scopedStorage.files,
-    getProfilePath: (subPath) => `profiles/${uid}/${subPath}`,
-    callFunction: (name, data) =>
-      appServices.drivers.server.callFunction(name, { ...data, as: uid }),
-    addCleanup(cleanup) {
-      cleanups.push(cleanup);
-    },
-    async dispose() {
-      await Promise.allSettled(cleanups.map((cleanup) => cleanup()));
-      scopedStorage.blockWrites();
-    },
+  const profile = queryCache.createDocumentSource(`profiles/${uid}`);
+  addCleanup(profile.startSync());
+  addCleanup(places.startSync(queryCache.createDocumentSource('directory/cities')));
+
+  const albumPages = createAlbumPages(platform);
+  const pendingDiscoveries = await createPendingDiscoveries(platform, { albumPages });
+  const album = createAlbum(platform, { albumPages, pendingDiscoveries });
+  const multipliers = await createMultiplierService(platform, { places });
+  const recorder = await createRecorder(platform, { profile, multipliers, pendingDiscoveries });
+  const discoveries = createDiscoveryService(platform, {
+    places,
+    album,
+    pendingDiscoveries,
+    multipliers,
+    recorder,
+  });
+  const photos = await createPhotoService(platform, { album });
+  const history = createHistoryService(platform, { profile });
+  const vouchers = createVoucherService(platform);
+  const guide = await createGuide(platform, { places, album, recorder });
+  startCues(platform, { multipliers, recorder, discoveries, guide });
+  await startMultiplierAlerts(platform, { multipliers });
+  uploadQueue.startProcessing();
+
+  return {
+    ...platform,
+    places,
+    profile,
+    album,
+    multipliers,
+    recorder,
+    discoveries,
+    photos,
+    history,
+    vouchers,
+    guide,
   };
-
-  [account.settings, account.queryCache, account.uploadQueue] = await Promise.all([
-    createSettingsStore(account),
-    createQueryCache(account),
-    createUploadQueue(account),
-  ]);
-  account.profile = account.queryCache.createDocumentSource(`profiles/${uid}`);
-  account.addCleanup(account.profile.startSync());
-  account.addCleanup(
-    account.places.startSync(account.queryCache.createDocumentSource('directory/cities')),
-  );
-
-  // Each service may depend on those created before it.
-  account.album = createAlbum(account);
-  account.multipliers = await createMultiplierService(account);
-  account.recorder = await createRecorder(account);
-  account.discoveries = await createDiscoveryService(account);
-  account.photos = await createPhotoService(account);
-  account.history = await createHistoryService(account);
-  account.vouchers = await createVoucherService(account);
-  account.guide = await createGuide(account);
-  await startMultiplierAlerts(account);
-  account.uploadQueue.startProcessing();
-  return account;
 }

@@ -1,9 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
-import { packEntry, readAlbum } from '../../functions/game/album.js';
+import { readAlbum } from '../../functions/game/album.js';
 import { idsOf } from '../../functions/game/reach.js';
-import { isPendingUpload } from '../platform/uploadQueue.js';
 
 /** Returns the entry of `place` or of a place merged into it, or undefined if it is undiscovered. */
 export const findAlbumEntry = (entries, place) =>
@@ -12,21 +11,21 @@ export const findAlbumEntry = (entries, place) =>
     .find(Boolean);
 
 /**
- * `entries` maps each discovered place id to its album entry. Entries still in the upload queue have
+ * `entries` maps each discovered place id to its album entry. Entries that await the server have
  * `isPending`. `isLoaded` is false until the server's pages have been received once.
  */
-export function createAlbum({ queryCache, getProfilePath, uploadQueue, addCleanup }) {
-  const pageSource = queryCache.createQuerySource(getProfilePath('album'));
+export function createAlbum({ addCleanup }, { albumPages, pendingDiscoveries }) {
+  const pageSource = albumPages.source;
   const store = createStore(() => ({ entries: {}, isLoaded: false }));
   let confirmedEntries = {};
-  let queuedEntries = [];
+  let pendingEntries = [];
 
   function publishEntries() {
-    const pendingEntries = Object.fromEntries(
-      queuedEntries.map((entry) => [entry.placeId, { ...entry, photoId: null, isPending: true }]),
+    const pendingEntriesById = Object.fromEntries(
+      pendingEntries.map((entry) => [entry.placeId, { ...entry, photoId: null, isPending: true }]),
     );
     store.setState({
-      entries: { ...pendingEntries, ...confirmedEntries },
+      entries: { ...pendingEntriesById, ...confirmedEntries },
       isLoaded: Boolean(pageSource.getData()),
     });
   }
@@ -36,32 +35,19 @@ export function createAlbum({ queryCache, getProfilePath, uploadQueue, addCleanu
     publishEntries();
   }
 
-  function applyQueue({ items }) {
-    const entries = items
-      .filter((item) => item.kind === 'discovery' && isPendingUpload(item))
-      .map((item) => item.payload.entry);
-    if (shallow(entries, queuedEntries)) return;
-    queuedEntries = entries;
+  function applyPendingDiscoveries({ records }) {
+    const entries = records.filter(({ status }) => status === 'pending').map(({ entry }) => entry);
+    if (shallow(entries, pendingEntries)) return;
+    pendingEntries = entries;
     publishEntries();
-  }
-
-  /** Adds discoveries from a callable's response, which can arrive before the listener's snapshot. */
-  function addConfirmedDiscoveries(discoveries) {
-    const newDiscoveries = discoveries.filter(({ placeId }) => !confirmedEntries[placeId]);
-    if (newDiscoveries.length === 0) return;
-    const entries = Object.fromEntries(
-      newDiscoveries.map((discovery) => [discovery.placeId, packEntry(discovery)]),
-    );
-    pageSource.setData([...(pageSource.getData() ?? []), { entries }]);
   }
 
   const isDiscovered = (place) => Boolean(findAlbumEntry(store.getState().entries, place));
 
   applyPages(pageSource.getData());
-  applyQueue(uploadQueue.store.getState());
+  applyPendingDiscoveries(pendingDiscoveries.store.getState());
   addCleanup(pageSource.subscribe(applyPages));
-  addCleanup(uploadQueue.store.subscribe(applyQueue));
-  addCleanup(pageSource.startSync());
+  addCleanup(pendingDiscoveries.store.subscribe(applyPendingDiscoveries));
 
-  return { store, pageSource, isDiscovered, addConfirmedDiscoveries };
+  return { store, pageSource, isDiscovered, setPhotoId: albumPages.setPhotoId };
 }

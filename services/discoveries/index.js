@@ -1,37 +1,34 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
 import { discoveryPoints } from '../../functions/game/points.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
-import { createPersistedStore } from '../platform/persistedStore.js';
 import { createStoryLoader } from './stories.js';
-import { registerDiscoveryUploads } from './uploads.js';
 
 // Prevents a place that the server refused from being revealed again on every fix.
 const REDISCOVERY_COOLDOWN_MS = 5 * MINUTE_MS;
 
 const RECHECKED_FIX_COUNT = 120;
 
-const INITIAL_STATE = { activityId: null, activityEntries: [], unseenEntries: [] };
-
-const upsertEntry = (entries, entry) => [
-  ...entries.filter(({ placeId }) => placeId !== entry.placeId),
-  entry,
-];
-
 /**
- * Detects arrivals at places without a network. `activityEntries` are the album entries created
- * during `activityId`. `unseenEntries` are those whose reveal has not been displayed yet.
+ * Detects arrivals at places without a network. `store.unseenEntries` lists the album entries whose
+ * reveal has not been displayed yet.
  */
-export async function createDiscoveryService(account) {
-  const { drivers, recorder, places, album, uploadQueue, multipliers, settings } = account;
-  const store = await createPersistedStore(account, 'reveals', INITIAL_STATE);
-  const loadStory = createStoryLoader(account);
+export function createDiscoveryService(
+  platform,
+  { places, album, pendingDiscoveries, multipliers, recorder },
+) {
+  const { drivers, settings, addCleanup } = platform;
+  const store = createStore(() => ({ unseenEntries: [] }));
+  const loadStory = createStoryLoader(platform, { places });
   const discoveryEvents = createEventEmitter();
   let recentFixes = [];
 
-  function getActivityEntries(activityId) {
-    const state = store.getState();
-    return state.activityId === activityId ? state.activityEntries : [];
+  function publishUnseenEntries({ records }) {
+    const unseenEntries = records.filter(({ isSeen }) => !isSeen).map(({ entry }) => entry);
+    if (!shallow(unseenEntries, store.getState().unseenEntries)) store.setState({ unseenEntries });
   }
 
   async function announceDiscovery(entry) {
@@ -54,27 +51,17 @@ export async function createDiscoveryService(account) {
     const entry = { placeId, name, category, lat, lon, discoveredAt: fix.t, points };
     const track = encodeTrack(recorder.getFixesAround(fix.t));
 
-    const savePromise = uploadQueue.addItem({
-      id: drivers.ids.createUuid(),
-      kind: 'discovery',
-      title: name,
-      payload: { activityId, placeId, mode, track, entry },
-    });
-    store.setState({
-      activityId,
-      activityEntries: upsertEntry(getActivityEntries(activityId), entry),
-      unseenEntries: upsertEntry(store.getState().unseenEntries, entry),
-    });
+    const savePromise = pendingDiscoveries.addDiscovery({ activityId, mode, track, entry });
     // Awaited, because the OS may suspend the app as soon as the location task resolves.
     await Promise.all([savePromise, announceDiscovery(entry).catch(console.warn)]);
   }
 
   function findReachedPlaces(fix) {
-    const entries = getActivityEntries(recorder.store.getState().id);
+    const records = pendingDiscoveries.listRecords(recorder.store.getState().id);
     const isInCooldown = (place) =>
-      entries.some(
-        ({ placeId, discoveredAt }) =>
-          placeId === place.id && fix.t - discoveredAt < REDISCOVERY_COOLDOWN_MS,
+      records.some(
+        ({ entry }) =>
+          entry.placeId === place.id && fix.t - entry.discoveredAt < REDISCOVERY_COOLDOWN_MS,
       );
     return places.store
       .getState()
@@ -99,30 +86,26 @@ export async function createDiscoveryService(account) {
     detectArrivals(recentFixes.filter(({ t }) => t > startedAt)).catch(console.warn);
   }
 
-  /** Returns the entries of the latest activity that are still in the album. */
+  /** Returns the album entries discovered on an activity that is being recorded or is queued. */
   function listForActivity(activityId) {
     const { entries } = album.store.getState();
-    return getActivityEntries(activityId)
-      .map(({ placeId }) => entries[placeId])
+    return pendingDiscoveries
+      .listRecords(activityId)
+      .filter(({ status }) => status !== 'refused')
+      .map(({ entry }) => entries[entry.placeId])
       .filter(Boolean);
   }
 
-  function markRevealsSeen(placeIds) {
-    const unseenEntries = store
-      .getState()
-      .unseenEntries.filter(({ placeId }) => !placeIds.includes(placeId));
-    store.setState({ unseenEntries });
-  }
-
-  registerDiscoveryUploads(account);
-  account.addCleanup(recorder.onFixesJudged(handleJudgedFixes));
-  account.addCleanup(places.store.subscribe(recheckRecentFixes));
+  publishUnseenEntries(pendingDiscoveries.store.getState());
+  addCleanup(pendingDiscoveries.store.subscribe(publishUnseenEntries));
+  addCleanup(recorder.onFixesJudged(handleJudgedFixes));
+  addCleanup(places.store.subscribe(recheckRecentFixes));
 
   return {
     store,
     loadStory,
     listForActivity,
-    markRevealsSeen,
+    markRevealsSeen: pendingDiscoveries.markRevealsSeen,
     onDiscovery: discoveryEvents.subscribe,
   };
 }

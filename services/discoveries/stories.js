@@ -9,7 +9,7 @@ async function fetchStoryFromServer(database, placeId) {
 }
 
 /** Each discovered story gets its own file, because a retired place stays in the album. */
-export function createStoryLoader({ drivers, places, files, uiEvents, connectivity }) {
+export function createStoryLoader({ drivers, files, uiEvents, connectivity }, { places }) {
   /** With `isCacheOnly`, makes no request and resolves to null when the story is not cached. */
   return async function loadStory({ placeId, lat, lon }, { isCacheOnly = false } = {}) {
     const place = { id: placeId, lat, lon };

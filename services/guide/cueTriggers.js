@@ -1,5 +1,5 @@
 import { UNIT_SYSTEMS } from '../../i18n/units.js';
-import { getProvisionalPoints } from '../discoveries/provisionalPoints.js';
+import { getProvisionalPoints } from '../scoring/provisionalScore.js';
 import {
   formatDirectionCue,
   formatDistanceCue,
@@ -23,8 +23,10 @@ function isReminderDue(lastDistanceM, distanceM, mode) {
  * Tracks the cues of one activity. Each `take…` function returns a cue that is due and marks it as
  * given, or returns null.
  */
-export function createCueTriggers(account, guide) {
-  const { drivers, recorder, multipliers, settings } = account;
+export function createCueTriggers(
+  { drivers, settings },
+  { multipliers, recorder, discoveries, guide },
+) {
   const getUnits = () => UNIT_SYSTEMS[settings.getState().units];
   const getOuting = () => guide.itinerary.store.getState().outing;
 
@@ -74,7 +76,9 @@ export function createCueTriggers(account, guide) {
     if (unitCount === previousUnitCount) return null;
 
     const distanceM = unitCount * units.metresPerUnit;
-    return { text: formatDistanceCue(distanceM, getProvisionalPoints(account), units) };
+    return {
+      text: formatDistanceCue(distanceM, getProvisionalPoints({ recorder, discoveries }), units),
+    };
   }
 
   function takeMultiplierCue(fix) {

@@ -9,10 +9,12 @@ function listArrivalCues({ name }, story) {
 }
 
 /** Plays cues in response to fixes and events. It uses no timer: timers stop in the background. */
-export function startCues(account, guide) {
-  const { drivers, recorder, discoveries, settings, addCleanup } = account;
-  const player = createCuePlayer(account);
-  let triggers = createCueTriggers(account, guide);
+export function startCues(platform, { multipliers, recorder, discoveries, guide }) {
+  const { drivers, settings, addCleanup } = platform;
+  const player = createCuePlayer(platform);
+  const createTriggers = () =>
+    createCueTriggers(platform, { multipliers, recorder, discoveries, guide });
+  let triggers = createTriggers();
 
   async function handleJudgedFixes(fixes) {
     const { id: activityId, warning } = recorder.store.getState();
@@ -58,7 +60,7 @@ export function startCues(account, guide) {
 
   function handleRecorderChange({ id }, previousState) {
     if (id === previousState.id) return;
-    if (id) triggers = createCueTriggers(account, guide);
+    if (id) triggers = createTriggers();
     else if (settings.getState().voice) cancelCues();
   }
 

@@ -1,6 +1,5 @@
 import { createStore } from 'zustand/vanilla';
 
-import { startCues } from './cues.js';
 import { createItinerary } from './itinerary.js';
 import { NO_TARGETS, selectTargets } from './targets.js';
 
@@ -9,9 +8,9 @@ import { NO_TARGETS, selectTargets } from './targets.js';
  * `{ place, distanceM, bearingDeg }`. On the way back to an outing's start, `target` is null and
  * `returnLeg` is `{ distanceM, bearingDeg }`.
  */
-export async function createGuide(account) {
-  const { recorder, locationTracker, places, album, addCleanup } = account;
-  const itinerary = await createItinerary(account);
+export async function createGuide(platform, { places, album, recorder }) {
+  const { locationTracker, addCleanup } = platform;
+  const itinerary = await createItinerary(platform, { album, recorder });
   const store = createStore(() => NO_TARGETS);
 
   function computeTargets() {
@@ -37,7 +36,5 @@ export async function createGuide(account) {
   );
   updateTargets();
 
-  const guide = { store, itinerary };
-  startCues(account, guide);
-  return guide;
+  return { store, itinerary };
 }

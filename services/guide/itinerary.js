@@ -7,9 +7,9 @@ import { applyArrivals, createOuting, removeStop } from './outing.js';
 const EMPTY_ITINERARY = { activityId: null, chosenPlace: null, skippedIds: [], outing: null };
 
 /** Persists the user's choices for the current activity, and clears them when it ends. */
-export async function createItinerary(account) {
-  const { recorder, locationTracker, album, addCleanup } = account;
-  const store = await createPersistedStore(account, 'itinerary', EMPTY_ITINERARY);
+export async function createItinerary(platform, { album, recorder }) {
+  const { locationTracker, addCleanup } = platform;
+  const store = await createPersistedStore(platform, 'itinerary', EMPTY_ITINERARY);
   const commandEvents = createEventEmitter();
 
   const getTravelState = () => ({

@@ -1,13 +1,12 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { decodeTrack } from '../../functions/game/trackCodec.js';
-import { MEMORY_ONLY } from '../platform/queryCache.js';
+import { getPagesQueryKey } from '../platform/queryCache.js';
 import { createRouteLineCache } from './routeLines.js';
 
 const HISTORY_PAGE_SIZE = 20;
 const SYNCED_MONTH_COUNT = 2;
 const PAGE_QUERY = { orderBy: ['startedAt', 'desc'], limit: HISTORY_PAGE_SIZE };
-const OLDER_PAGES_KEY = [MEMORY_ONLY, 'older-activities'];
 
 /** The `startAfter` value of the page that follows `page`, or null if `page` is the last one. */
 export const getNextCursor = (page) =>
@@ -16,7 +15,7 @@ export const getNextCursor = (page) =>
 /** `profile.activeDays` has a key for each month document, so other months need no read. */
 export const listRecordedMonths = (profile) => Object.keys(profile?.activeDays ?? {}).sort();
 
-function syncLatestMonths({ profile, queryCache, getProfilePath, addCleanup }) {
+function syncLatestMonths({ queryCache, getProfilePath, addCleanup }, { profile }) {
   let syncedMonths = [];
   let stopFunctions = [];
   const stopSync = () => stopFunctions.forEach((stop) => stop());
@@ -37,16 +36,16 @@ function syncLatestMonths({ profile, queryCache, getProfilePath, addCleanup }) {
 }
 
 /** Keeps the latest months and the first page of activities in the offline cache. */
-export function createHistoryService(account) {
-  const { drivers, queryCache, getProfilePath, callFunction, addCleanup } = account;
+export function createHistoryService(platform, { profile }) {
+  const { drivers, queryCache, getProfilePath, callFunction, addCleanup } = platform;
   const activitiesPath = getProfilePath('activities');
   const firstPageSource = queryCache.createQuerySource(activitiesPath, PAGE_QUERY);
-  const routeLineCache = createRouteLineCache(account);
+  const routeLineCache = createRouteLineCache(platform, { profile });
   const createActivitySource = (id) => queryCache.createDocumentSource(`${activitiesPath}/${id}`);
 
-  /** Copies a listed activity to its own cache entry, so that its summary opens offline. */
+  /** Copies an activity to its own cache entry, so that its summary opens offline. */
   function cacheActivity(activity) {
-    createActivitySource(activity.id).setData(activity);
+    createActivitySource(activity.id).patchDocument(activity);
   }
 
   /** Covers a deletion that was made on another device, or whose response was lost. */
@@ -56,20 +55,9 @@ export function createHistoryService(account) {
     }
   }
 
-  function replaceCachedActivity(activity) {
-    const replaceInPage = (page) => page.map((item) => (item.id === activity.id ? activity : item));
-    cacheActivity(activity);
-    if (firstPageSource.getData())
-      firstPageSource.setData(replaceInPage(firstPageSource.getData()));
-    queryCache.queryClient.setQueriesData(
-      { queryKey: OLDER_PAGES_KEY },
-      (data) => data && { ...data, pages: data.pages.map(replaceInPage) },
-    );
-  }
-
   addCleanup(firstPageSource.subscribe(evictDeletedTracks));
   addCleanup(firstPageSource.startSync());
-  syncLatestMonths(account);
+  syncLatestMonths(platform, { profile });
 
   return {
     firstPageSource,
@@ -78,7 +66,7 @@ export function createHistoryService(account) {
 
     /** Options of the infinite query for the activities that started before `cursor`. */
     getOlderPagesQuery: (cursor) => ({
-      queryKey: [...OLDER_PAGES_KEY, cursor],
+      queryKey: [...getPagesQueryKey(activitiesPath), cursor],
       queryFn: ({ pageParam }) =>
         drivers.database.listDocuments(activitiesPath, { ...PAGE_QUERY, startAfter: pageParam }),
       initialPageParam: cursor,
@@ -96,7 +84,7 @@ export function createHistoryService(account) {
     /** Deletes an activity's positions on the server and in every copy on the device. */
     async deleteTrack(activityId) {
       const requestId = drivers.ids.createUuid();
-      replaceCachedActivity(await callFunction('deleteTrack', { requestId, activityId }));
+      cacheActivity(await callFunction('deleteTrack', { requestId, activityId }));
       await routeLineCache.removeActivity(activityId);
     },
   };

@@ -27,9 +27,9 @@ const mergeLines = (linesByActivityId, activities) => ({
 const decodeIndex = (index) => Object.values(index.linesByActivityId).flat().map(decodeLine);
 
 /** Keeps the counted stretches of all activities in one file, which is updated incrementally. */
-export function createRouteLineCache(account) {
-  const { drivers, files, profile, getProfilePath, uiEvents, addCleanup } = account;
-  const { queryClient } = account.queryCache;
+export function createRouteLineCache(platform, { profile }) {
+  const { drivers, files, getProfilePath, uiEvents, addCleanup } = platform;
+  const { queryClient } = platform.queryCache;
   const runExclusive = pLimit(1);
 
   const getServerRevision = () => profile.getData()?.trackRevision ?? 0;

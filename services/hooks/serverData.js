@@ -84,7 +84,7 @@ export function useProfileFieldMutation(fieldName) {
     scope: { id: fieldName },
     mutationFn: (value) =>
       drivers.database.updateDocument(`profiles/${uid}`, { [fieldName]: value }),
-    onSuccess: (_, value) => profile.setData({ ...profile.getData(), [fieldName]: value }),
+    onSuccess: (_, value) => profile.patchDocument({ [fieldName]: value }),
   });
 }
 

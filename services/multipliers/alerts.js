@@ -22,11 +22,11 @@ const buildNotification = ({ id, factor, endsAt }) => ({
  * Delivers exactly one notification per window. It is scheduled in advance for a closed or offline
  * app, and shown on the server's announcement if the scheduled one has not fired yet.
  */
-export async function startMultiplierAlerts(account) {
-  const { drivers, multipliers, settings, notificationPermission, addCleanup } = account;
+export async function startMultiplierAlerts(platform, { multipliers }) {
+  const { drivers, settings, notificationPermission, addCleanup } = platform;
   const { notifications, clock } = drivers;
   // `handledWindows` lists the windows, of any city, whose notification was scheduled or shown.
-  const alertStore = await createPersistedStore(account, 'multiplier-alerts', {
+  const alertStore = await createPersistedStore(platform, 'multiplier-alerts', {
     handledWindows: [],
   });
   const runExclusive = pLimit(1);

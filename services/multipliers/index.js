@@ -5,9 +5,9 @@ import { DAY_MS } from '../../functions/game/rules.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 /** Syncs the multiplier `windows` of the city that contains the last known position. */
-export async function createMultiplierService(account) {
-  const { drivers, queryCache, places, locationTracker, addCleanup } = account;
-  const lastCityStore = await createPersistedStore(account, 'last-city', { cityId: null });
+export async function createMultiplierService(platform, { places }) {
+  const { drivers, queryCache, locationTracker, addCleanup } = platform;
+  const lastCityStore = await createPersistedStore(platform, 'last-city', { cityId: null });
   const store = createStore(() => ({ cityId: null, windows: [] }));
   let stopWindowSync = null;
 

@@ -9,8 +9,8 @@ export const resolvePhotoId = (entry, change) =>
  * `{ placeId, requestId, photoId, changedAt, isSent }`. A null `photoId` is a deletion. A sent change
  * is kept, so that its photo is uploaded again if the discovery is taken back and then repeated.
  */
-export async function createChangeStore(account) {
-  const store = await createPersistedStore(account, 'photo-changes', { changes: {} });
+export async function createChangeStore(platform) {
+  const store = await createPersistedStore(platform, 'photo-changes', { changes: {} });
   const getChanges = () => store.getState().changes;
 
   return {

@@ -9,12 +9,12 @@ import { createRecentPhotos } from './recentPhotos.js';
 import { registerPhotoUploads } from './uploads.js';
 
 /** Adds, replaces, deletes and loads photos. Every change applies at once and uploads later. */
-export async function createPhotoService(account) {
-  const { drivers, album, uiEvents, getProfilePath } = account;
-  const changeStore = await createChangeStore(account);
-  const recentPhotos = await createRecentPhotos(account);
-  const photoFiles = createPhotoFiles(account.files);
-  const syncQueue = registerPhotoUploads(account, changeStore, photoFiles);
+export async function createPhotoService(platform, { album }) {
+  const { drivers, uiEvents, getProfilePath } = platform;
+  const changeStore = await createChangeStore(platform);
+  const recentPhotos = await createRecentPhotos(platform);
+  const photoFiles = createPhotoFiles(platform.files);
+  const syncQueue = registerPhotoUploads(platform, { album, changeStore, photoFiles });
   // Prevents a cleanup from deleting files whose change is not yet recorded.
   const runExclusive = pLimit(1);
 
@@ -97,8 +97,8 @@ export async function createPhotoService(account) {
   removeChangesSupersededRemotely();
   await syncQueue().catch(console.warn);
   runExclusive(deleteUnusedFiles);
-  account.addCleanup(album.store.subscribe(() => syncQueue().catch(console.warn)));
-  const { addPhoto } = await createPhotoPicker(account, (placeId, jpegs) =>
+  platform.addCleanup(album.store.subscribe(() => syncQueue().catch(console.warn)));
+  const { addPhoto } = await createPhotoPicker(platform, (placeId, jpegs) =>
     runExclusive(savePhoto, placeId, jpegs),
   );
 

@@ -6,10 +6,10 @@ import { encodePhoto } from './encodePhoto.js';
 export const describePhotoError = (error) => sentenceFor(error.reason ?? 'photo-change-failed');
 
 /** Runs the system picker and passes each result to `savePhoto(placeId, jpegs)`. */
-export async function createPhotoPicker(account, savePhoto) {
-  const { camera, images, appState } = account.drivers;
+export async function createPhotoPicker(platform, savePhoto) {
+  const { camera, images, appState } = platform.drivers;
   // Persisted, because Android can destroy the app while the camera is in the foreground.
-  const store = await createPersistedStore(account, 'photo-picker', { placeId: null });
+  const store = await createPersistedStore(platform, 'photo-picker', { placeId: null });
 
   async function saveImage(placeId, uri) {
     await savePhoto(placeId, await encodePhoto(images, uri));
@@ -34,11 +34,11 @@ export async function createPhotoPicker(account, savePhoto) {
       store.setState({ placeId: null });
       await saveImage(placeId, uri);
     } catch (error) {
-      account.uiEvents.showToast(describePhotoError(error), 'caution');
+      platform.uiEvents.showToast(describePhotoError(error), 'caution');
     }
   }
 
   recoverInterruptedPick();
-  account.addCleanup(appState.onActiveChange(recoverInterruptedPick));
+  platform.addCleanup(appState.onActiveChange(recoverInterruptedPick));
   return { addPhoto };
 }

@@ -4,8 +4,8 @@ import { createPersistedStore } from '../platform/persistedStore.js';
 export const MAX_CACHED_FULL_COUNT = 40;
 
 /** The ids of the most recently added or viewed photos, whose full-size files stay on the device. */
-export async function createRecentPhotos(account) {
-  const store = await createPersistedStore(account, 'recent-photos', { photoIds: [] });
+export async function createRecentPhotos(platform) {
+  const store = await createPersistedStore(platform, 'recent-photos', { photoIds: [] });
   const listIds = () => store.getState().photoIds;
 
   function markUsed(photoId) {

@@ -2,8 +2,8 @@ import { Refusal } from '../../functions/game/refusals/index.js';
 import { isPendingUpload } from '../platform/uploadQueue.js';
 
 /** Registers the 'photo' queue handler. Returns `syncQueue`, to be called after each change. */
-export function registerPhotoUploads(account, changeStore, photoFiles) {
-  const { drivers, album, uploadQueue, uiEvents, callFunction } = account;
+export function registerPhotoUploads(platform, { album, changeStore, photoFiles }) {
+  const { drivers, uploadQueue, uiEvents, callFunction } = platform;
 
   const findEntry = (placeId) => album.store.getState().entries[placeId];
   const isLatestChange = ({ placeId, requestId }) =>
@@ -17,17 +17,10 @@ export function registerPhotoUploads(account, changeStore, photoFiles) {
     return callFunction('savePhoto', { requestId, placeId, changedAt, photoId, full, thumbnail });
   }
 
-  // The callable's response can arrive before the album listener's snapshot.
-  function setAlbumPhotoId(placeId, photoId) {
-    const updatePage = (page) =>
-      page.entries?.[placeId] ? { ...page, photos: { ...page.photos, [placeId]: photoId } } : page;
-    album.pageSource.setData(album.pageSource.getData().map(updatePage));
-  }
-
   async function sendItem({ title, payload: change }) {
     try {
       const { photoId } = await sendChange(change);
-      setAlbumPhotoId(change.placeId, photoId);
+      album.setPhotoId(change.placeId, photoId);
       if (isLatestChange(change)) changeStore.setChange({ ...change, isSent: true });
     } catch (error) {
       if (error.passing === false && isLatestChange(change)) {

@@ -14,6 +14,9 @@ const RESUBSCRIBE_DELAY_MS = 15_000;
 /** A query whose key starts with this value is not persisted. Use it for data with its own file. */
 export const MEMORY_ONLY = 'memory-only';
 
+/** The key prefix of an infinite query on the collection `path`, whose pages receive patches. */
+export const getPagesQueryKey = (path) => [MEMORY_ONLY, 'pages', path];
+
 export const createQueryClient = () =>
   new QueryClient({
     defaultOptions: {
@@ -64,10 +67,6 @@ async function persistToFile(queryClient, { files, uiEvents, addCleanup }) {
 function createSource(queryClient, clock, queryKey, subscribeToServer) {
   const getData = () => queryClient.getQueryData(queryKey);
 
-  function setData(data) {
-    queryClient.setQueryData(queryKey, data);
-  }
-
   /** Keeps the entry in sync with the server. Returns a function that stops the sync. */
   function startSync(onError) {
     let stopSync;
@@ -78,7 +77,7 @@ function createSource(queryClient, clock, queryKey, subscribeToServer) {
         stopSync = clock.setTimer(RESUBSCRIBE_DELAY_MS, attachListener);
     }
     function attachListener() {
-      stopSync = subscribeToServer(setData, handleError);
+      stopSync = subscribeToServer((data) => queryClient.setQueryData(queryKey, data), handleError);
     }
     attachListener();
     return () => stopSync();
@@ -94,32 +93,74 @@ function createSource(queryClient, clock, queryKey, subscribeToServer) {
     });
   }
 
-  return { getData, setData, startSync, subscribe };
+  return { getData, startSync, subscribe };
 }
 
-/** The offline copy of server data. Firestore's own cache is memory-only on React Native. */
-export async function createQueryCache(account) {
-  const { database, clock } = account.drivers;
+const hasDocument = (documents, id) => documents.some((document) => document.id === id);
+
+const patchList = (documents, id, fields) =>
+  documents.map((document) => (document.id === id ? { ...document, ...fields } : document));
+
+/** Merges `fields` into each cached copy of the document `path`. An undefined update is skipped. */
+function patchCachedCopies(queryClient, path, fields) {
+  const [, collectionPath, id] = path.match(/^(.+)\/([^/]+)$/);
+
+  queryClient.setQueryData(['document', path], (document) =>
+    document ? { ...document, ...fields } : undefined,
+  );
+  queryClient.setQueriesData({ queryKey: ['query', collectionPath] }, (documents = []) =>
+    hasDocument(documents, id) ? patchList(documents, id, fields) : undefined,
+  );
+  queryClient.setQueriesData(
+    { queryKey: getPagesQueryKey(collectionPath) },
+    (data) => data && { ...data, pages: data.pages.map((page) => patchList(page, id, fields)) },
+  );
+}
+
+/**
+ * The offline copy of server data. Firestore's own cache is memory-only on React Native.
+ *
+ * A write's response can arrive before the listener's snapshot. `source.patchDocument(fields)` is
+ * the only way to apply it: it merges top-level `fields` into the source's document, adding it if
+ * it is missing, and into the other cached copies. On a query source, `fields.id` selects it.
+ */
+export async function createQueryCache({ drivers, files, connectivity, uiEvents, addCleanup }) {
+  const { database, clock } = drivers;
   const queryClient = createQueryClient();
-  await persistToFile(queryClient, account);
+  await persistToFile(queryClient, { files, uiEvents, addCleanup });
 
   const failedQueries = { type: 'active', predicate: ({ state }) => state.status === 'error' };
-  account.addCleanup(
-    account.connectivity.onRetryTrigger(() => queryClient.refetchQueries(failedQueries)),
-  );
+  addCleanup(connectivity.onRetryTrigger(() => queryClient.refetchQueries(failedQueries)));
 
-  return {
-    queryClient,
-
-    createDocumentSource: (path) =>
-      createSource(queryClient, clock, ['document', path], (onData, onError) =>
+  function createDocumentSource(path) {
+    const queryKey = ['document', path];
+    return {
+      ...createSource(queryClient, clock, queryKey, (onData, onError) =>
         database.subscribeToDocument(path, onData, onError),
       ),
+      patchDocument(fields) {
+        queryClient.setQueryData(queryKey, (document) => document ?? fields);
+        patchCachedCopies(queryClient, path, fields);
+      },
+    };
+  }
 
-    /** Pass a stable `queryKey` when `query` differs between launches. */
-    createQuerySource: (path, query = {}, queryKey = ['query', path, query]) =>
-      createSource(queryClient, clock, queryKey, (onData, onError) =>
+  /** Pass a stable `queryKey` when `query` differs between launches. */
+  function createQuerySource(path, query = {}, queryKey = ['query', path, query]) {
+    return {
+      ...createSource(queryClient, clock, queryKey, (onData, onError) =>
         database.subscribeToQuery(path, query, onData, onError),
       ),
-  };
+      patchDocument(fields) {
+        queryClient.setQueryData(queryKey, (documents = []) =>
+          hasDocument(documents, fields.id)
+            ? patchList(documents, fields.id, fields)
+            : [...documents, fields],
+        );
+        patchCachedCopies(queryClient, `${path}/${fields.id}`, fields);
+      },
+    };
+  }
+
+  return { queryClient, createDocumentSource, createQuerySource };
 }

@@ -12,5 +12,5 @@ const DEFAULT_SETTINGS = {
 };
 
 /** Per-account settings on this device. `dailyGoalKm` and `shareLevel` are profile fields. */
-export const createSettingsStore = (account) =>
-  createPersistedStore(account, 'settings', DEFAULT_SETTINGS);
+export const createSettingsStore = ({ storage, uiEvents }) =>
+  createPersistedStore({ storage, uiEvents }, 'settings', DEFAULT_SETTINGS);

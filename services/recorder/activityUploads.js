@@ -1,5 +1,4 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
-import { MAX_DISCOVERIES } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
 import { modeLabels } from '../../i18n/labels.js';
 
@@ -19,9 +18,9 @@ export async function enqueueRecoveredActivities(uploadQueue, trackStore, activi
   }
 }
 
-/** `onScored` receives the server's activity and the queue items of the discoveries made on it. */
-export function registerActivityUploads(account, trackStore, onScored) {
-  const { uploadQueue, queryCache, callFunction, getProfilePath, uiEvents } = account;
+/** `onScored` receives the server's activity. */
+export function registerActivityUploads(platform, { trackStore, pendingDiscoveries, onScored }) {
+  const { uploadQueue, queryCache, callFunction, getProfilePath, uiEvents } = platform;
   // Offline retries would otherwise decode and encode the whole track on every attempt.
   const encodedTracks = new Map();
 
@@ -38,9 +37,6 @@ export function registerActivityUploads(account, trackStore, onScored) {
   async function sendItem({ id, payload }) {
     // Saves chunks that a full disk left in memory, in case this attempt fails.
     await trackStore.flushWrites().catch(uiEvents.reportStorageFull);
-    const discoveryItems = uploadQueue.store
-      .getState()
-      .items.filter((item) => item.kind === 'discovery' && item.payload.activityId === id);
 
     const activity = await callFunction('submitActivity', {
       requestId: id,
@@ -49,10 +45,11 @@ export function registerActivityUploads(account, trackStore, onScored) {
       timeZone: payload.timeZone,
       goalKm: payload.goalKm,
       track: await getEncodedTrack(id),
-      revealed: discoveryItems.slice(0, MAX_DISCOVERIES).map((item) => item.payload.placeId),
+      revealed: pendingDiscoveries.listRevealedIds(id),
     });
-    queryCache.createDocumentSource(getProfilePath(`activities/${id}`)).setData(activity);
-    await onScored(activity, discoveryItems);
+    queryCache.createDocumentSource(getProfilePath(`activities/${id}`)).patchDocument(activity);
+    await pendingDiscoveries.settleActivity(activity);
+    await onScored(activity);
 
     if (activity.state === 'rejected' && activity.points === 0) {
       // The server has the track. The queue item remains only to display the reason.

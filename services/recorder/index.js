@@ -17,14 +17,14 @@ import { ensureTracking, startStorageAlerts, startWatchdog } from './watchdog.js
 const AUTO_FINISH_MS = MAX_ACTIVITY_MS - MINUTE_MS;
 
 /** Records activities outside React. Commands and fix batches run one at a time. */
-export async function createRecorder(account) {
-  const { drivers, storage, locationTracker, profile, uploadQueue, uiEvents } = account;
+export async function createRecorder(platform, { profile, multipliers, pendingDiscoveries }) {
+  const { drivers, storage, locationTracker, uploadQueue, uiEvents } = platform;
   const { clock, ids } = drivers;
   const judgedEvents = createEventEmitter();
   const finishedEvents = createEventEmitter();
   const scoredEvents = createEventEmitter();
   const trackStore = createTrackStore(storage);
-  const recording = createRecording(account, trackStore);
+  const recording = createRecording(platform, { multipliers, trackStore });
   const { getState } = recording.store;
   const runExclusive = pLimit(1);
 
@@ -60,7 +60,7 @@ export async function createRecorder(account) {
   async function resumeActivity() {
     if (getState().status === 'recording' && !getState().isInterrupted) return;
     await recording.updateIntervals({ type: 'resumed', at: clock.getTimeMs() });
-    await ensureTracking(account, recording);
+    await ensureTracking(platform, recording);
   }
 
   /** `mode` overrides the mode that the activity was started with. */
@@ -117,16 +117,20 @@ export async function createRecorder(account) {
 
   async function checkRecording() {
     if (hasReachedLimit()) await finishActivity();
-    else if (!getState().isInterrupted) await ensureTracking(account, recording);
+    else if (!getState().isInterrupted) await ensureTracking(platform, recording);
   }
 
-  registerActivityUploads(account, trackStore, scoredEvents.emit);
+  registerActivityUploads(platform, {
+    trackStore,
+    pendingDiscoveries,
+    onScored: scoredEvents.emit,
+  });
   const { finishedActivities, interruptedRecording } = await trackStore.recoverActivities();
   await enqueueRecoveredActivities(uploadQueue, trackStore, finishedActivities);
   if (interruptedRecording) recording.loadRecording(interruptedRecording);
   else locationTracker.stopTracking().catch(console.warn);
-  startWatchdog(account, recording.store, wrapCommand(checkRecording));
-  startStorageAlerts(account, recording.store);
+  startWatchdog(platform, recording.store, wrapCommand(checkRecording));
+  startStorageAlerts(platform, recording.store);
 
   return {
     store: recording.store,

@@ -2,7 +2,6 @@ import { distanceM } from '../../functions/game/geo.js';
 import { createLiveJudge } from '../../functions/game/movement.js';
 import { isTrusted, TOP_KMH } from '../../functions/game/movement/limits.js';
 import { withoutStrays } from '../../functions/game/movement/strays.js';
-import { distancePoints } from '../../functions/game/points.js';
 
 const MIN_VERTEX_SPACING_M = 6;
 // The route is split into polylines so that a new fix redraws only the last one.
@@ -11,7 +10,7 @@ const MAX_POLYLINE_VERTICES = 150;
 const CONTEXT_FIX_COUNT = 600;
 const EMPTY_TOTALS = { validM: 0, totalM: 0, multiplierBonusM: 0 };
 
-export const EMPTY_METRICS = { validM: 0, totalM: 0, distancePoints: 0, warning: null, route: [] };
+export const EMPTY_METRICS = { ...EMPTY_TOTALS, warning: null, route: [] };
 
 function appendToRoute(route, fix) {
   const polyline = route.at(-1) ?? [];
@@ -50,11 +49,7 @@ export function createMetricsCalculator(
     }
     // Distance that is reclassified as vehicle travel also loses its multiplier bonus.
     multiplierBonusM = Math.min(multiplierBonusM, validM);
-    const points = distancePoints(mode, validM + Math.round(multiplierBonusM));
-    return {
-      judgedFixes,
-      totals: { validM, totalM, multiplierBonusM },
-      metrics: { validM, totalM, distancePoints: points, warning, route },
-    };
+    const totals = { validM, totalM, multiplierBonusM };
+    return { judgedFixes, totals, metrics: { ...totals, warning, route } };
   };
 }

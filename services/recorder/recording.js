@@ -10,7 +10,7 @@ const LOOKAHEAD_MS = 30_000;
 const CHECKPOINT_INTERVAL_MS = 5 * MINUTE_MS;
 
 /** The in-memory state of the current recording, kept in sync with `trackStore`. */
-export function createRecording({ drivers, multipliers }, trackStore) {
+export function createRecording({ drivers }, { multipliers, trackStore }) {
   const store = createStore(() => IDLE_STATE);
   const dispatch = (event) => store.setState((state) => reduceRecorderState(state, event), true);
   let calculateMetrics;

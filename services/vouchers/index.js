@@ -32,11 +32,7 @@ export function createVoucherService({ uid, drivers, queryCache, addCleanup }) {
     latestSource,
 
     /** Stores a voucher from redeemOffer, in case the connection drops before a listener has it. */
-    addVoucher(voucher) {
-      const vouchers = unusedSource.getData() ?? [];
-      if (!vouchers.some(({ id }) => id === voucher.id))
-        unusedSource.setData([...vouchers, voucher]);
-    },
+    addVoucher: unusedSource.patchDocument,
 
     fetchPageBefore: (issuedAt) =>
       drivers.database.listDocuments('vouchers', { ...pageQuery, startAfter: issuedAt }),

@@ -2,9 +2,9 @@ import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
 import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
-import { getProvisionalPoints } from '../../services/discoveries/provisionalPoints.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
+import { getProvisionalPoints } from '../../services/scoring/provisionalScore.js';
 import { PROTOCOL_VERSION } from './protocol.js';
 
 const getWarningTexts = () => ({

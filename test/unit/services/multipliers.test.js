@@ -3,12 +3,9 @@ import { test } from 'node:test';
 
 import { boundsOf, moveBy } from '../../../functions/game/geo.js';
 import { HOUR_MS, MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
+import { getProvisionalPoints } from '../../../services/scoring/provisionalScore.js';
 import { CITY_CENTER, createWalk, publishTestCity } from '../../support/device.js';
-import {
-  getRecorderState,
-  launchDeviceInCity,
-  startRecording,
-} from '../../support/device/scenarios.js';
+import { launchDeviceInCity, startRecording } from '../../support/device/scenarios.js';
 
 const WINDOW_ID = 'window-1';
 
@@ -143,5 +140,5 @@ test('a cached window multiplies provisional points after an offline launch', as
 
   await startRecording(device, createWalk(device, 1020));
 
-  assert.equal(getRecorderState(device).distancePoints, 20);
+  assert.equal(getProvisionalPoints(device.account), 20);
 });

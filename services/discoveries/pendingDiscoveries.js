@@ -1,0 +1,107 @@
+import { MAX_DISCOVERIES } from '../../functions/game/rules.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
+
+/**
+ * Owns each discovery from the arrival until its activity is scored and its reveal is seen. A record
+ * is `{ activityId, entry, status, isSeen }`, where `entry` is the album entry and `status` is
+ * 'pending', 'confirmed' or 'refused'. The upload queue holds only the confirmDiscovery request.
+ */
+export async function createPendingDiscoveries(platform, { albumPages }) {
+  const { drivers, uploadQueue, uiEvents, callFunction } = platform;
+  const store = await createPersistedStore(platform, 'pending-discoveries', { records: [] });
+
+  const getRecords = () => store.getState().records;
+  const listRecords = (activityId) =>
+    getRecords().filter((record) => record.activityId === activityId);
+  const listUnconfirmedEntries = (activityId) =>
+    listRecords(activityId)
+      .filter(({ status }) => status !== 'confirmed')
+      .map(({ entry }) => entry);
+  const listQueueItems = (activityId) =>
+    uploadQueue.store
+      .getState()
+      .items.filter(
+        ({ kind, payload }) => kind === 'discovery' && payload.activityId === activityId,
+      );
+
+  function updateRecords(predicate, fields) {
+    if (!getRecords().some(predicate)) return;
+    const updateRecord = (record) => (predicate(record) ? { ...record, ...fields } : record);
+    store.setState({ records: getRecords().map(updateRecord) });
+  }
+
+  function setStatus(activityId, placeIds, status) {
+    updateRecords(
+      (record) => record.activityId === activityId && placeIds.includes(record.entry.placeId),
+      { status },
+    );
+  }
+
+  function markRevealsSeen(placeIds) {
+    updateRecords(({ entry, isSeen }) => !isSeen && placeIds.includes(entry.placeId), {
+      isSeen: true,
+    });
+  }
+
+  const isRecordInUse = ({ activityId, isSeen }) =>
+    !isSeen || Boolean(uploadQueue.findItem(activityId)) || listQueueItems(activityId).length > 0;
+
+  /** Resolves when the request is persisted. Drops earlier activities' records that are not in use. */
+  function addDiscovery({ activityId, mode, track, entry }) {
+    const { placeId, name } = entry;
+    // A place that is reached again after a refusal has one reveal.
+    markRevealsSeen([placeId]);
+    const retainedRecords = getRecords().filter((record) =>
+      record.activityId === activityId ? record.entry.placeId !== placeId : isRecordInUse(record),
+    );
+    store.setState({
+      records: [...retainedRecords, { activityId, entry, status: 'pending', isSeen: false }],
+    });
+    return uploadQueue.addItem({
+      id: drivers.ids.createUuid(),
+      kind: 'discovery',
+      title: name,
+      payload: { activityId, placeId, mode, track },
+    });
+  }
+
+  async function sendItem({ id, title, payload: { activityId, placeId, mode, track } }) {
+    try {
+      const input = { requestId: id, activityId, placeId, mode, track };
+      albumPages.addEntry(await callFunction('confirmDiscovery', input));
+      setStatus(activityId, [placeId], 'confirmed');
+    } catch (error) {
+      if (error.passing === false) {
+        setStatus(activityId, [placeId], 'refused');
+        uiEvents.showToast(`${title} wasn’t confirmed. ${error.message}`, 'caution');
+      }
+      throw error;
+    }
+  }
+
+  const listUnconfirmedIds = (activityId) =>
+    listUnconfirmedEntries(activityId).map(({ placeId }) => placeId);
+
+  /** Applies the submitActivity response, which is final for every discovery of that activity. */
+  async function settleActivity({ id: activityId, lines }) {
+    const creditedIds = lines.map(({ placeId }) => placeId);
+    for (const entry of listUnconfirmedEntries(activityId)) {
+      if (creditedIds.includes(entry.placeId)) albumPages.addEntry(entry);
+    }
+    setStatus(activityId, creditedIds, 'confirmed');
+    setStatus(activityId, listUnconfirmedIds(activityId), 'refused');
+    for (const { id } of listQueueItems(activityId)) await uploadQueue.removeItem(id);
+  }
+
+  uploadQueue.registerHandler('discovery', { sendItem });
+
+  return {
+    store,
+    listRecords,
+    addDiscovery,
+    markRevealsSeen,
+    /** The `revealed` input of submitActivity. */
+    listRevealedIds: (activityId) => listUnconfirmedIds(activityId).slice(0, MAX_DISCOVERIES),
+    settleActivity,
+  };
+}

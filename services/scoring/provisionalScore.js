@@ -1,0 +1,50 @@
+import { partsOf, priceDistance } from '../../functions/game/distanceScore.js';
+import { judgeTrack } from '../../functions/game/movement.js';
+import { buildPointLines } from '../../functions/game/pointLines.js';
+import { drawnStretches } from '../../functions/game/stretches.js';
+import { formatIsoDate } from '../../i18n/format.js';
+
+/** Prices distance `parts` and the activity's discoveries with the server's rules. */
+function computeScore(discoveries, { id, mode, parts }) {
+  const distance = priceDistance(mode, parts, () => 0);
+  const lines = buildPointLines(distance, discoveries.listForActivity(id), []);
+  return { lines, points: lines.reduce((sum, line) => sum + line.points, 0) };
+}
+
+/** The points of the activity that is being recorded, or 0 when there is none. */
+export function getProvisionalPoints({ recorder, discoveries }) {
+  const { status, id, mode, validM, multiplierBonusM } = recorder.store.getState();
+  if (status === 'idle') return 0;
+  // The recorder keeps one bonus total for all factors, which equals that distance at factor 2.
+  const bonusM = Math.round(multiplierBonusM);
+  const parts = [
+    { factor: 2, metres: bonusM },
+    { factor: 1, metres: validM - bonusM },
+  ];
+  return computeScore(discoveries, { id, mode, parts }).points;
+}
+
+/** Scores a queued activity on the device, in the shape of the server's activity document. */
+export async function buildProvisionalActivity(
+  { recorder, multipliers, discoveries },
+  { id, payload },
+) {
+  const { mode, startedAt } = payload;
+  const judgedTrack = judgeTrack(await recorder.readTrack(id), mode);
+  const parts = partsOf(judgedTrack.fixes, formatIsoDate, multipliers.getFactor);
+  const endedAt = judgedTrack.fixes.at(-1)?.t ?? startedAt;
+
+  return {
+    id,
+    mode,
+    state: 'uploading',
+    startedAt,
+    durationMs: payload.durationMs ?? endedAt - startedAt,
+    distanceKm: judgedTrack.totalM / 1000,
+    validKm: judgedTrack.validM / 1000,
+    ...computeScore(discoveries, { id, mode, parts }),
+    stretches: drawnStretches(judgedTrack),
+    takenBack: [],
+    newBadges: [],
+  };
+}
