@@ -1,4 +1,4 @@
-import { packNames, readNames } from './placeNames.js';
+import { pickNames } from './placeNames.js';
 
 // The album's index is spread over a fixed number of pages, so that opening it costs the same few
 // reads however much has been discovered. A page is { entries: { placeId: JSON }, photos }.
@@ -8,11 +8,20 @@ const PAGES = 8;
 export const albumPageOf = (placeId) => String(parseInt(placeId[0], 16) % PAGES);
 
 export const packEntry = ({ name, names, category, lat, lon, discoveredAt, points }) =>
-  JSON.stringify([packNames({ name, names }), category, lat, lon, discoveredAt, points]);
+  JSON.stringify([name, category, lat, lon, discoveredAt, points, ...(names ? [names] : [])]);
 
 function readEntry(placeId, text, photoId = null) {
-  const [name, category, lat, lon, discoveredAt, points] = JSON.parse(text);
-  return { placeId, ...readNames(name), category, lat, lon, discoveredAt, points, photoId };
+  const [name, category, lat, lon, discoveredAt, points, names] = JSON.parse(text);
+  return {
+    placeId,
+    ...pickNames({ name, names }),
+    category,
+    lat,
+    lon,
+    discoveredAt,
+    points,
+    photoId,
+  };
 }
 
 /** Every discovery by its place's id. */

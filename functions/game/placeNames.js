@@ -4,9 +4,3 @@
  * `{ viewpointAt }` or `{ viewpointNear }`, with the name of the landmark.
  */
 export const pickNames = ({ name, names }) => (names ? { name, names } : { name });
-
-/** Packs both fields into one element of a tile row or an album entry. */
-export const packNames = ({ name, names }) => (names ? [name, names] : name);
-
-export const readNames = (packed) =>
-  Array.isArray(packed) ? { name: packed[0], names: packed[1] } : { name: packed };

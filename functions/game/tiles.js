@@ -1,5 +1,4 @@
 import { decodeLine } from './lines.js';
-import { packNames, readNames } from './placeNames.js';
 import { CATEGORIES } from './rules.js';
 
 // A tile is one JSON text that holds many places, so that an area costs a few reads.
@@ -12,19 +11,33 @@ export const markerRow = (place) => [
   CATEGORIES.indexOf(place.category),
   place.lat,
   place.lon,
-  packNames(place),
+  place.name,
   place.history ? 1 : 0,
-  ...(place.outline.length || place.formerIds.length ? [place.outline, place.formerIds] : []),
+  ...(place.outline.length || place.formerIds.length || place.names
+    ? [place.outline, place.formerIds]
+    : []),
+  ...(place.names ? [place.names] : []),
 ];
 
 const NONE = [];
 
-const readMarker = ([id, category, lat, lon, name, hasStory, outline, formerIds = NONE]) => ({
+const readMarker = ([
+  id,
+  category,
+  lat,
+  lon,
+  name,
+  hasStory,
+  outline,
+  formerIds = NONE,
+  names,
+]) => ({
   id,
   category: CATEGORIES[category],
   lat,
   lon,
-  ...readNames(name),
+  name,
+  ...(names && { names }),
   hasStory: Boolean(hasStory),
   outline: outline?.map(decodeLine) ?? NONE,
   formerIds,
