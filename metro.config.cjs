@@ -11,7 +11,7 @@ config.transformer.getTransformOptions = async () => ({
 // functions/game must resolve its libraries to the app's copies, or each would be bundled twice.
 config.resolver.blockList = [
   config.resolver.blockList,
-  /[\\/]functions[\\/]node_modules[\\/]/,
+  /(?<!firebase)[\\/]functions[\\/]node_modules[\\/]/,
 ].flat();
 
 module.exports = config;

@@ -72,6 +72,8 @@ function listViolations({ codeBytes, assetBytes, sourceMap: { sources } }) {
   // If Expo changed its path format, TOOLING_PATH_PATTERN would silently match nothing.
   if (!sources.includes('/drivers/location.js'))
     violations.push('the source map does not list /drivers/location.js');
+  if (sources.some((source) => source.startsWith('/functions/node_modules/')))
+    violations.push('the bundle contains a library from functions/node_modules');
   if (hasHermesCompiler && codeBytes > MAX_BYTECODE_BYTES)
     violations.push(`the bytecode exceeds ${formatMegabytes(MAX_BYTECODE_BYTES)}`);
   if (assetBytes > MAX_ASSET_BYTES)
