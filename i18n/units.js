@@ -24,7 +24,7 @@ export const formatBearing = (bearingDeg) =>
     { point: getCompassPoint(bearingDeg) },
   );
 
-function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
+function createUnitSystem({ longUnit, shortUnit, areaUnit, speedSymbol }) {
   const convertDistance = (metres) => metres / longUnit.metres;
 
   /** Rounds to the precision that is useful when walking: `{ value, unit }`. */
@@ -49,6 +49,18 @@ function createUnitSystem({ longUnit, shortUnit, speedSymbol }) {
     convertDistance,
     formatDistance,
     formatDistanceAway: (metres) => t('{distance} away', { distance: formatDistance(metres) }),
+
+    /** '14 m'. */
+    formatHeight: (metres) =>
+      `${formatNumber(metres / shortUnit.metres, { maximumFractionDigits: metres < 3 ? 1 : 0 })} ${shortUnit.symbol}`,
+
+    /** '4,500 m²', '1.2 hectares'. */
+    formatArea(squareMetres) {
+      const convertArea = (unitM2) => Number((squareMetres / unitM2).toPrecision(2));
+      return squareMetres < areaUnit.squareMetres
+        ? `${formatNumber(convertArea(shortUnit.metres ** 2))} ${shortUnit.symbol}²`
+        : areaUnit.formatValue(convertArea(areaUnit.squareMetres));
+    },
 
     /** '250 metres', '1.2 kilometres'. */
     formatSpokenDistance(metres) {
@@ -94,6 +106,10 @@ export const UNIT_SYSTEMS = {
       symbol: 'm',
       formatSpoken: (value) => t('{value, plural, one {# metre} other {# metres}}', { value }),
     },
+    areaUnit: {
+      squareMetres: 10_000,
+      formatValue: (value) => t('{value, plural, one {# hectare} other {# hectares}}', { value }),
+    },
     speedSymbol: 'km/h',
   }),
   mi: createUnitSystem({
@@ -106,6 +122,10 @@ export const UNIT_SYSTEMS = {
       metres: METRES_PER_FOOT,
       symbol: 'ft',
       formatSpoken: (value) => t('{value, plural, one {# foot} other {# feet}}', { value }),
+    },
+    areaUnit: {
+      squareMetres: 43_560 * METRES_PER_FOOT ** 2,
+      formatValue: (value) => t('{value, plural, one {# acre} other {# acres}}', { value }),
     },
     speedSymbol: 'mph',
   }),

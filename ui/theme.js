@@ -34,6 +34,82 @@ export const mapColors = {
   water: '#12283F',
 };
 
+/** A stamp is printed on `stampPaper` with one of `stampInks`. */
+export const stampPaper = { sheet: '#F6EFDF', text: '#23201B', muted: '#655D4F' };
+
+export const stampInks = {
+  carmine: {
+    ground: '#B8323F',
+    block: '#99222F',
+    line: '#F0A79F',
+    green: '#7E1C28',
+    water: '#27405F',
+  },
+  plum: {
+    ground: '#71429B',
+    block: '#5B3182',
+    line: '#CDAEE6',
+    green: '#48246B',
+    water: '#232F66',
+  },
+  cobalt: {
+    ground: '#2563A8',
+    block: '#1A4E8A',
+    line: '#A5CBEE',
+    green: '#1D6A70',
+    water: '#11294D',
+  },
+  forest: {
+    ground: '#2F7A4A',
+    block: '#23623A',
+    line: '#AFD9A4',
+    green: '#194C2C',
+    water: '#173F58',
+  },
+  teal: {
+    ground: '#16808A',
+    block: '#0F6770',
+    line: '#A3DED6',
+    green: '#0D5548',
+    water: '#0E3550',
+  },
+  rose: {
+    ground: '#C2477F',
+    block: '#A43368',
+    line: '#F6B9D0',
+    green: '#852553',
+    water: '#363470',
+  },
+  rust: {
+    ground: '#CC5F2B',
+    block: '#AE491C',
+    line: '#F8C69B',
+    green: '#7C4A1C',
+    water: '#1F4B5E',
+  },
+  ochre: {
+    ground: '#B98A1F',
+    block: '#9C7014',
+    line: '#F4DFA0',
+    green: '#6E6C1E',
+    water: '#245263',
+  },
+  indigo: {
+    ground: '#424A9E',
+    block: '#323882',
+    line: '#B7BDF0',
+    green: '#2A5468',
+    water: '#181C4A',
+  },
+  slate: {
+    ground: '#565C69',
+    block: '#474C58',
+    line: '#B4B9C4',
+    green: '#3B4648',
+    water: '#29303D',
+  },
+};
+
 /** Fixed by Google's branding guidelines for its sign-in button. */
 export const googleLogoColors = {
   red: '#EA4335',

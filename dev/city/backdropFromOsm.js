@@ -2,7 +2,7 @@ import { boundsOf, toPair } from '../../functions/game/geo.js';
 import { readOsm } from '../../operator/city/osm/read.js';
 import { fits } from '../../operator/city/places/categories.js';
 import { encloses } from '../../operator/city/places/geometry.js';
-import { seaFromCoast } from './seaFromCoast.js';
+import { seaFromCoast } from '../../operator/city/stamps/seaFromCoast.js';
 
 const KINDS = [
   [undefined, { tunnel: /^(yes|culvert)$/ }],

@@ -8,17 +8,20 @@ import { museums } from './places/museums.js';
 import { palaces } from './places/palaces.js';
 import { parks } from './places/parks.js';
 import { viewpoints } from './places/viewpoints.js';
+import { getThemeFields } from './themes.js';
 
 const RIDING_ROOM_M = 2500;
 
-const places = Object.entries({
-  castle: castles,
-  palace: palaces,
-  museum: museums,
-  park: parks,
-  viewpoint: viewpoints,
-  hidden: [...churches, ...fountains, ...landmarks],
-}).flatMap(([category, list]) =>
+const places = [
+  { category: 'castle', family: 'castle', list: castles },
+  { category: 'palace', family: 'palace', list: palaces },
+  { category: 'museum', family: 'museum', list: museums },
+  { category: 'park', family: 'park', list: parks },
+  { category: 'viewpoint', list: viewpoints },
+  { category: 'hidden', family: 'church', list: churches },
+  { category: 'hidden', family: 'fountain', list: fountains },
+  { category: 'hidden', list: landmarks },
+].flatMap(({ category, family, list }) =>
   list.map((place) => ({
     category,
     language: 'en',
@@ -26,6 +29,7 @@ const places = Object.entries({
     outline: [],
     ...place,
     ...getGermanFields(place),
+    ...getThemeFields(place, family),
   })),
 );
 

@@ -2,6 +2,7 @@ import { publishCity } from '../../functions/cities/publish.js';
 import { backdrop } from '../munich/backdrop.js';
 import { munich } from '../munich/index.js';
 import { home, routes } from '../munich/routes.js';
+import { drawDemoStamp } from '../munich/stamps.js';
 
 /** Publishes `city`, and returns the dev page's world: `{ city, home, routes, backdrop }`. */
 export async function seedWorld({ db, now }, { city, ...simulation }) {
@@ -9,4 +10,7 @@ export async function seedWorld({ db, now }, { city, ...simulation }) {
   return { city: { id: cityId, name: city.name, timeZone: city.timeZone }, ...simulation };
 }
 
-export const seedMunich = (backend) => seedWorld(backend, { city: munich, home, routes, backdrop });
+export function seedMunich(backend) {
+  const places = munich.places.map((place) => ({ ...place, stamp: drawDemoStamp(place) }));
+  return seedWorld(backend, { city: { ...munich, places }, home, routes, backdrop });
+}

@@ -39,6 +39,12 @@ const contentOf = (place) => ({
   licence: place.licence ?? '',
   language: place.language ?? '',
   ...(place.translations && { translations: place.translations }),
+  composedFacts: place.composedFacts ?? [],
+  visit: place.visit ?? {},
+  stamp: place.stamp ?? '',
+  isQuiet: place.isQuiet ?? false,
+  themes: place.themes ?? [],
+  district: place.district ?? '',
 });
 
 /**

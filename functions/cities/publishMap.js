@@ -22,7 +22,7 @@ export async function publishMap(db, { id, name, timeZone, bounds }, stored) {
     ref.collection('tiles').listDocuments(),
   ]);
 
-  const packed = packTiles(places);
+  const packed = packTiles(places, id);
   await writeAll(
     db,
     packed

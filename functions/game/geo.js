@@ -54,3 +54,20 @@ export const holds = ({ south, west, north, east }, { lat, lon }) =>
 
 export const overlaps = (a, b) =>
   a.south <= b.north && a.north >= b.south && a.west <= b.east && a.east >= b.west;
+
+export function measureSidesM({ south, west, north, east }) {
+  const corner = { lat: south, lon: west };
+  return {
+    widthM: distanceM(corner, { lat: south, lon: east }),
+    heightM: distanceM(corner, { lat: north, lon: west }),
+  };
+}
+
+/** Splits `items` into two halves, across the longer side of the bounds of their positions. */
+export function splitAcrossLongerSide(items, getPosition) {
+  const { widthM, heightM } = measureSidesM(boundsOf(items.map(getPosition)));
+  const axis = widthM > heightM ? 'lon' : 'lat';
+  const sortedItems = [...items].sort((a, b) => getPosition(a)[axis] - getPosition(b)[axis]);
+  const middleIndex = Math.floor(sortedItems.length / 2);
+  return [sortedItems.slice(0, middleIndex), sortedItems.slice(middleIndex)];
+}

@@ -6,13 +6,20 @@ import { CATEGORIES } from './rules.js';
 /** A stored place as the map and the discovery rule use it. */
 export const markerOf = (place) => readMarker(markerRow(place));
 
+const FLAGS = { hasStory: 1, hasFacts: 2, isQuiet: 4 };
+
+const packFlags = ({ history, facts = [], composedFacts = [], isQuiet }) =>
+  (history ? FLAGS.hasStory : 0) |
+  (facts.length + composedFacts.length > 0 ? FLAGS.hasFacts : 0) |
+  (isQuiet ? FLAGS.isQuiet : 0);
+
 export const markerRow = (place) => [
   place.id,
   CATEGORIES.indexOf(place.category),
   place.lat,
   place.lon,
   place.name,
-  place.history ? 1 : 0,
+  packFlags(place),
   ...(place.outline.length || place.formerIds.length || place.names
     ? [place.outline, place.formerIds]
     : []),
@@ -21,49 +28,34 @@ export const markerRow = (place) => [
 
 const NONE = [];
 
-const readMarker = ([
-  id,
-  category,
-  lat,
-  lon,
-  name,
-  hasStory,
-  outline,
-  formerIds = NONE,
-  names,
-]) => ({
+const readMarker = ([id, category, lat, lon, name, flags, outline, formerIds = NONE, names]) => ({
   id,
   category: CATEGORIES[category],
   lat,
   lon,
   name,
   ...(names && { names }),
-  hasStory: Boolean(hasStory),
+  hasStory: Boolean(flags & FLAGS.hasStory),
+  hasFacts: Boolean(flags & FLAGS.hasFacts),
+  isQuiet: Boolean(flags & FLAGS.isQuiet),
   outline: outline?.map(decodeLine) ?? NONE,
   formerIds,
 });
 
 export const readMarkerTile = (text) => JSON.parse(text).map(readMarker);
 
-export const storyOf = ({
-  osmRef,
-  history,
-  facts,
-  source,
-  sourceUrl,
-  licence,
-  language,
-  translations,
-}) => ({
-  osmRef,
-  history,
-  facts,
-  source,
-  sourceUrl,
-  licence,
-  language,
-  ...(translations && { translations }),
-});
+const STORY_FIELDS = [
+  ...['osmRef', 'history', 'facts', 'source', 'sourceUrl', 'licence', 'language', 'translations'],
+  ...['composedFacts', 'visit', 'stamp', 'isQuiet'],
+];
+
+export const storyOf = (place) =>
+  Object.fromEntries(
+    STORY_FIELDS.filter((field) => place[field] !== undefined).map((field) => [
+      field,
+      place[field],
+    ]),
+  );
 
 export const storyRow = (place) => [place.id, storyOf(place)];
 

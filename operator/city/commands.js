@@ -1,6 +1,7 @@
 import { basename, join } from 'node:path';
 import { printJson } from '../printJson.js';
 import { parseCityOptions } from './cityOptions.js';
+import { formatPlacesForJson } from './importJson.js';
 import { placesFromFile } from './placesFromFile.js';
 import { importSummary, worksheetSummary } from './summary.js';
 import { writeWorksheets } from './worksheets.js';
@@ -42,7 +43,7 @@ export function addCityCommands(program, { openDatabase, now }) {
 
       const { places, skipped, published, warnings } = result;
       for (const warning of warnings) console.error(`Warning: ${warning}`);
-      if (json) printJson({ places, skipped, published });
+      if (json) printJson({ places: formatPlacesForJson(places), skipped, published });
       else console.log(importSummary(city.name, result));
 
       if (dryRun && json && !out) return;

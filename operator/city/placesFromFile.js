@@ -1,10 +1,14 @@
 import { placeIdOf } from '../../functions/cities/placeId.js';
 import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
+import { describePlaces } from './facts/describePlaces.js';
+import { indexLandscape, withLandscape } from './landscape.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
 import { pickForPlaces, selectPlaces } from './places/select.js';
 import { buildNames, detectLocalLanguage } from './places/translatedNames.js';
+import { drawStamp } from './stamps/drawStamp.js';
+import { createLayerFinder } from './stamps/osmLayers.js';
 import { composeStory, preferredWikis } from './stories/compose.js';
 import { downloadAddresses } from './stories/downloads.js';
 import { editKey } from './stories/editRecord.js';
@@ -38,7 +42,7 @@ function unusedRowWarnings(rows, places, skipped) {
  */
 export async function placesFromFile(file, { stories = [], recall, onProgress } = {}) {
   const given = await readStoryFiles(stories);
-  const osm = await readOsm(file, pickForPlaces, onProgress);
+  const osm = await readOsm(file, withLandscape(pickForPlaces), onProgress);
   const library = await openLibrary(given, recall);
 
   const refs = osm.features.filter(({ picked }) => picked.tags).map(({ osmRef }) => osmRef);
@@ -52,6 +56,9 @@ export async function placesFromFile(file, { stories = [], recall, onProgress } 
   const told = await library.consult((get) =>
     chosen.map((one) => composeStory(one, get, languages)),
   );
+  const landscape = indexLandscape(osm);
+  const descriptions = describePlaces(chosen, told, landscape);
+  const findLayers = createLayerFinder(osm, landscape);
   const places = chosen.map(({ osmRef, mergedRefs, name, category, marker, outline }, at) => ({
     id: placeIdOf(osmRef),
     osmRef,
@@ -61,6 +68,8 @@ export async function placesFromFile(file, { stories = [], recall, onProgress } 
     category,
     ...marker,
     ...told[at].story,
+    ...descriptions[at],
+    stamp: drawStamp(chosen[at], findLayers),
     outline,
   }));
 

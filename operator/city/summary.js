@@ -1,3 +1,4 @@
+import { buildCollections } from '../../functions/game/collections.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 
 const EXAMPLES = 3;
@@ -16,10 +17,22 @@ function reasonRows(skipped) {
   });
 }
 
+/** Counts the places that have a `history`, `factsOnly` and `nothing`. */
+export function countByContent(places) {
+  const counts = { history: 0, factsOnly: 0, nothing: 0 };
+  for (const { history, facts, composedFacts } of places) {
+    if (history) counts.history += 1;
+    else if (facts.length + composedFacts.length > 0) counts.factsOnly += 1;
+    else counts.nothing += 1;
+  }
+  return counts;
+}
+
 /** The report that ends an import. */
 export function importSummary(name, { places, skipped, published }) {
   const count = (test) => places.filter(test).length;
-  const told = count(({ history }) => history);
+  const { history, factsOnly, nothing } = countByContent(places);
+  const formatShare = (part) => `${part} (${Math.round((100 * part) / (places.length || 1))}%)`;
   return [
     `Places in ${name}: ${places.length}`,
     ...CATEGORIES.map((one) =>
@@ -28,8 +41,11 @@ export function importSummary(name, { places, skipped, published }) {
         one,
       ),
     ),
-    `With a story: ${told} (${Math.round((100 * told) / (places.length || 1))}%)`,
-    `With facts only: ${count(({ history, facts }) => !history && facts.length > 0)}`,
+    `With a story: ${formatShare(history)}`,
+    `With facts only: ${formatShare(factsOnly)}`,
+    `With nothing: ${formatShare(nothing)}`,
+    `With a quiet reveal: ${count(({ isQuiet }) => isQuiet)}`,
+    `Collections: ${buildCollections(places).length}`,
     `Left out: ${skipped.length} (--json lists them all)`,
     ...reasonRows(skipped),
     published

@@ -14,6 +14,10 @@ export function planeAround(origin) {
   };
 }
 
+/** The area of a closed ring of `{ x, y }` points. Its sign gives the winding direction. */
+export const getSignedArea = (ring) =>
+  ring.slice(1).reduce((sum, b, index) => sum + ring[index].x * b.y - b.x * ring[index].y, 0) / 2;
+
 export const encloses = ({ parts, isArea }, position) =>
   isArea && distanceToPlace({ ...parts[0][0], outline: parts }, position) === 0;
 
@@ -59,7 +63,8 @@ export const widen = (bounds, metres) => boundsOf(cornersOf(bounds), metres);
 export function indexByBounds(items, boundsOfItem) {
   if (items.length === 0) return () => [];
   const index = new Flatbush(items.length);
-  for (const { west, south, east, north } of items.map(boundsOfItem)) {
+  for (const item of items) {
+    const { west, south, east, north } = boundsOfItem(item);
     index.add(west, south, east, north);
   }
   index.finish();

@@ -1,7 +1,7 @@
 import polylabel from 'polylabel';
 import simplify from 'simplify-js';
 import { boundsOf, centreOf, distanceM } from '../../../functions/game/geo.js';
-import { encloses, planeAround } from './geometry.js';
+import { encloses, getSignedArea, planeAround } from './geometry.js';
 
 const MOST_POINTS = 60;
 // Up to this far from its marker, the discovery radius covers a place and the pavement around it.
@@ -9,8 +9,7 @@ const SMALL_PLACE_M = 25;
 
 const rounded = ({ lat, lon }) => ({ lat: Number(lat.toFixed(6)), lon: Number(lon.toFixed(6)) });
 
-const areaOf = (ring) =>
-  Math.abs(ring.slice(1).reduce((sum, b, at) => sum + ring[at].x * b.y - b.x * ring[at].y, 0)) / 2;
+const areaOf = (ring) => Math.abs(getSignedArea(ring));
 
 /** The point deepest inside. A centroid can fall in a courtyard, or beside a crescent. */
 function deepestPoint(rings) {

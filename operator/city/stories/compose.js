@@ -1,7 +1,8 @@
 import { LANGUAGES } from '../../../i18n/languages.js';
+import { parseDateFact } from '../facts/dates.js';
+import { createNamesFact } from '../facts/tagFacts.js';
 import { listStoriesInTags } from './descriptions.js';
 import { ANY_LANGUAGE, getEditedField, listEditedTexts } from './editRecord.js';
-import { detailsInTags, factsFrom } from './facts.js';
 import { isArticleAbout, isItemAbout } from './subject.js';
 import { itemInTags, itemKey } from './wikidata.js';
 import { ANY_WIKI, articleKey, articlesInTags, articleUrl } from './wikipedia.js';
@@ -58,13 +59,13 @@ const storyInArticle = ({ link, article }) => ({
   language: article.language || link.wiki,
 });
 
-function detailsInItem({ date, isProtected, links }, get) {
-  const labels = (ids) => ids.map((id) => get(itemKey(id))?.label).filter(Boolean);
-  return {
-    date: date ? [date] : [],
-    heritage: isProtected ? ['a heritage site'] : [],
-    ...Object.fromEntries(Object.entries(links).map(([detail, ids]) => [detail, labels(ids)])),
-  };
+function listItemFacts({ date, isProtected, links }, get) {
+  const listLabels = (ids) => ids.map((id) => get(itemKey(id))?.label).filter(Boolean);
+  return [
+    parseDateFact(date),
+    isProtected && { type: 'heritage' },
+    ...Object.entries(links).map(([type, ids]) => createNamesFact(type, listLabels(ids))),
+  ].filter(Boolean);
 }
 
 /** What Wikipedia and Wikidata say of the place itself, and what is still `wanted` from them. */
@@ -91,7 +92,7 @@ function lookUp(place, get, wikis) {
   const ids = [id, ...Object.values(trusted?.links ?? {}).flat()].filter(Boolean);
   return {
     stories: selectUseful(chosen).map(storyInArticle),
-    details: trusted ? detailsInItem(trusted, get) : {},
+    itemFacts: trusted ? listItemFacts(trusted, get) : [],
     wanted: {
       articles: isOffTopic ? [] : missing.map(({ link }) => link),
       items: ids.filter((one) => !get(itemKey(one))),
@@ -126,8 +127,9 @@ function buildTranslations(stories, editedTexts, defaultFacts) {
 }
 
 /**
- * A place's `story` (history, facts, credit and `translations`), and the articles and items `wanted`
- * to better it. In each language, the operator's text wins over Wikipedia's, and Wikipedia's over
+ * A place's `story` (history, facts, credit and `translations`), the `itemFacts` from Wikidata,
+ * and the articles and items `wanted` to better it.
+ * In each language, the operator's text wins over Wikipedia's, and Wikipedia's over
  * the map's description.
  */
 export function composeStory(place, get, { wikis, localLanguage }) {
@@ -141,7 +143,6 @@ export function composeStory(place, get, { wikis, localLanguage }) {
   const translations = buildTranslations(otherStories, editedTexts, editedFacts);
   // Without a history, the operator's credit applies to the facts.
   const { name, facts, language, ...editedCredit } = editedTexts[0] ?? {};
-  const mapped = Object.entries(detailsInTags(place.tags)).filter(([, words]) => words.length > 0);
   const isEdited = ({ wiki }) =>
     editedTexts.some(
       (text) => text.history && ([wiki, ANY_LANGUAGE].includes(text.language) || !LANGUAGES[wiki]),
@@ -149,9 +150,10 @@ export function composeStory(place, get, { wikis, localLanguage }) {
   return {
     story: {
       ...(story ?? { ...NO_STORY, ...editedCredit }),
-      facts: editedFacts ?? factsFrom({ ...found.details, ...Object.fromEntries(mapped) }),
+      facts: editedFacts ?? [],
       ...(translations.length > 0 && { translations }),
     },
+    itemFacts: found.itemFacts,
     wanted: { ...found.wanted, articles: found.wanted.articles.filter((link) => !isEdited(link)) },
   };
 }

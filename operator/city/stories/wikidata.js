@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { oneLine } from '../../textFile.js';
 import { checkReply } from '../savedReply.js';
-import { centuryText } from './facts.js';
 
 const INSTANCE_OF = 'P31';
 const COORDINATES = 'P625';
@@ -37,12 +36,15 @@ const entitiesSchema = table(
   }),
 );
 
+/** Returns the date in the notation of OpenStreetMap's `start_date`. */
 function inceptionText({ time, precision }) {
   const [, sign, digits] = /^([+-])(\d+)-/.exec(time) ?? [];
   if (!digits || precision < PRECISION.century) return '';
   const [year, era] = [Number(digits), sign === '-' ? ' BC' : ''];
-  if (precision === PRECISION.century) return centuryText(Math.ceil(year / 100)) + era;
-  return precision === PRECISION.decade ? `the ${year - (year % 10)}s${era}` : `${year}${era}`;
+  if (precision === PRECISION.century) return `C${Math.ceil(year / 100)}${era}`;
+  return precision === PRECISION.decade
+    ? `${digits.slice(-4, -1)}0s${era}`
+    : `${String(year).padStart(4, '0')}${era}`;
 }
 
 function itemOf(id, { labels, claims, sitelinks }) {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { dateText } from '../../../operator/city/stories/facts.js';
+import { listFacts } from '../../../i18n/facts/index.js';
+import { parseDateFact } from '../../../operator/city/facts/dates.js';
 import { imported, museum, saved, statue, wikidataReply, wikipediaReply } from './town.js';
 
 const MILL = { title: 'Old Mill', extract: 'The Old Mill is a museum.' };
@@ -56,7 +57,10 @@ test('a date in free text gives its first year, or nothing', () => {
     '-0500': '500 BC',
     'long ago': '',
   };
-  assert.deepEqual(Object.keys(dates).map(dateText), Object.values(dates));
+  for (const [text, expected] of Object.entries(dates)) {
+    const [fact] = listFacts({ composedFacts: [parseDateFact(text)].filter(Boolean) });
+    assert.equal(fact?.text ?? '', expected && `Dates from ${expected}.`);
+  }
 });
 
 test("an article's opening wins over the description, with its link, licence and language", async () => {

@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { dataBlock, headerBlock } from '../../../bench/import/writePbf.js';
 import { moveBy } from '../../../functions/game/geo.js';
+import { formatPlacesForJson } from '../../../operator/city/importJson.js';
 import { placesFromFile } from '../../../operator/city/placesFromFile.js';
 
 const root = mkdtempSync(join(tmpdir(), 'cobblehop-import-'));
@@ -73,7 +74,11 @@ export async function imported(elements, ...stories) {
     one.osmRef,
     one.category ?? one.reason,
   ]);
-  return { ...result, place: result.places[0], outcomes: Object.fromEntries(outcomes) };
+  return {
+    ...result,
+    place: formatPlacesForJson(result.places)[0],
+    outcomes: Object.fromEntries(outcomes),
+  };
 }
 
 export function wikipediaReply(pages, more) {

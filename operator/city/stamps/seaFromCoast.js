@@ -1,5 +1,5 @@
-import { distanceM, holds } from '../../functions/game/geo.js';
-import { isLoop, isSameSpot } from '../../operator/city/osm/shape.js';
+import { distanceM, holds } from '../../../functions/game/geo.js';
+import { isLoop, isSameSpot } from '../osm/shape.js';
 
 const STUB_M = 150;
 

@@ -1,0 +1,131 @@
+// Each function takes the city's `profiles` (see describePlaces.js) and returns `[profile, fact]` pairs.
+
+import { boundsOf, distanceM } from '../../../functions/game/geo.js';
+import { groupBy } from '../../../functions/game/groupBy.js';
+import { refsOf } from '../osm/reference.js';
+import { fitsAny } from '../places/categories.js';
+import { indexByBounds } from '../places/geometry.js';
+import { nameKey } from '../places/names.js';
+import { getYearRange } from './dates.js';
+import { findFact, listCreators } from './factLookup.js';
+
+const MIN_COMPARED_COUNT = 3;
+const MAX_RANK = 5;
+// Rarity means nothing in a small extract.
+const MIN_CITY_SIZE_FOR_RARITY = 30;
+const MAX_RARE_COUNT = 3;
+// Mappers leave these kinds untagged so often that a low count says nothing about the city.
+const UNDERCOUNTED_FAMILIES = [
+  'statue',
+  'bust',
+  'sculpture',
+  'installation',
+  'streetArt',
+  'plaque',
+  'memorial',
+  'museum',
+  'square',
+  'bridge',
+  'theatre',
+  'tower',
+];
+const MUSEUM_CLUSTER_RADIUS_M = 300;
+const MIN_MUSEUM_NEIGHBOUR_COUNT = 2;
+
+/** `getRange` returns the interval that holds a profile's value, where lower ranks first. */
+const RANKINGS = [
+  {
+    type: 'oldest',
+    families: ['fountain', 'church', 'statue', 'sculpture', 'memorial', 'bridge'],
+    getRange: ({ facts }) => findFact(facts, 'date') && getYearRange(findFact(facts, 'date')),
+  },
+  {
+    type: 'largest',
+    families: ['park', 'square', 'church'],
+    getRange: ({ place, family, areaM2 }) =>
+      areaM2 > 0 && (family !== 'church' || place.tags.building) && [-areaM2, -areaM2],
+  },
+];
+
+function listRanks(profiles, { type, getRange }, family) {
+  const entries = profiles
+    .filter((profile) => profile.family === family)
+    .map((profile) => ({ profile, range: getRange(profile) }))
+    .filter(({ range }) => range)
+    .sort((a, b) => a.range[1] - b.range[1]);
+  const count = entries.length;
+  const rankCount = Math.min(MAX_RANK, Math.floor(count / MIN_COMPARED_COUNT));
+
+  return entries.slice(0, rankCount).flatMap(({ profile, range: [low, high] }, index) => {
+    const overlapCount = entries.filter(({ range }) => range[0] <= high && range[1] >= low).length;
+    return overlapCount === 1 ? [[profile, { type, family, rank: index + 1, count }]] : [];
+  });
+}
+
+function listCreatorCounts(profiles, role) {
+  const works = profiles.flatMap((profile) =>
+    listCreators(profile.facts, role).map((name, index) => ({ profile, name, index })),
+  );
+  return [...groupBy(works, ({ name }) => nameKey(name)).values()]
+    .filter((group) => group.length > 1)
+    .flatMap((group) =>
+      group
+        .filter(({ index }) => index === 0)
+        .map(({ profile, name }) => [profile, { type: 'works', name, count: group.length }]),
+    );
+}
+
+function listRareKinds(profiles) {
+  if (profiles.length < MIN_CITY_SIZE_FOR_RARITY) return [];
+  const candidates = profiles.filter(
+    ({ kind, family }) => kind && !UNDERCOUNTED_FAMILIES.includes(family),
+  );
+  return [...groupBy(candidates, ({ kind }) => kind).values()]
+    .filter((group) => group.length <= MAX_RARE_COUNT)
+    .flatMap((group) => {
+      // Counted by tags, because a place with a more specific kind is also of this one.
+      const count = profiles.filter(({ place }) => fitsAny(place.tags, group[0].matchers)).length;
+      if (count > MAX_RARE_COUNT) return [];
+      return group.map((profile) => [profile, { type: 'kind', kind: profile.kind, count }]);
+    });
+}
+
+function listSharedBuildings(profiles) {
+  const occupants = profiles.flatMap((profile) =>
+    [...new Set([...refsOf(profile.place), ...profile.place.around.buildings])].map((ref) => ({
+      profile,
+      ref,
+    })),
+  );
+  return [...groupBy(occupants, ({ ref }) => ref).values()]
+    .filter((group) => group.length > 1)
+    .flatMap((group) =>
+      group.map(({ profile }) => [profile, { type: 'sharedBuilding', count: group.length - 1 }]),
+    );
+}
+
+function listMuseumClusters(profiles) {
+  const museums = profiles.filter(({ place }) => place.category === 'museum');
+  const findMuseums = indexByBounds(museums, ({ place }) => boundsOf([place.marker]));
+  const metres = MUSEUM_CLUSTER_RADIUS_M;
+  return museums.flatMap((profile) => {
+    const { marker } = profile.place;
+    const count = findMuseums(boundsOf([marker], metres)).filter(
+      (other) => other !== profile && distanceM(marker, other.place.marker) <= metres,
+    ).length;
+    return count >= MIN_MUSEUM_NEIGHBOUR_COUNT
+      ? [[profile, { type: 'museumCluster', count, metres }]]
+      : [];
+  });
+}
+
+export const listComparisons = (profiles) => [
+  ...RANKINGS.flatMap((ranking) =>
+    ranking.families.flatMap((family) => listRanks(profiles, ranking, family)),
+  ),
+  ...listCreatorCounts(profiles, 'architect'),
+  ...listCreatorCounts(profiles, 'artist'),
+  ...listRareKinds(profiles),
+  ...listSharedBuildings(profiles),
+  ...listMuseumClusters(profiles),
+];

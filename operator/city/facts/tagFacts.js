@@ -1,0 +1,131 @@
+import { oneLine } from '../../textFile.js';
+import { isMonument } from '../places/categories.js';
+import { nameKey } from '../places/names.js';
+import { shortened } from '../stories/text.js';
+import { parseDateFact } from './dates.js';
+
+const METRES_PER_FOOT = 0.3048;
+const MAX_INSCRIPTION_LENGTH = 400;
+const MAX_OTHER_NAMES = 2;
+const MIN_NOTABLE_STOREYS = 7;
+const DATE_KEYS = [
+  'start_date',
+  'year_of_construction',
+  'construction_date',
+  'building:year',
+  'date_start',
+];
+const COMPASS_POINTS = 'N NNE NE ENE E ESE SE SSE S SSW SW WSW W WNW NW NNW'.split(' ');
+const CONFLICTS = { WW1: 'ww1', WW2: 'ww2', 'WW1;WW2': 'both' };
+
+const getText = (tags, ...keys) => {
+  const text = oneLine(keys.map((key) => tags[key]).find(Boolean) ?? '');
+  return /^(yes|no|unknown|unbekannt|inconnu|\?+|(https?:|www\.)\S*)$/i.test(text) ? '' : text;
+};
+
+const listValues = (tags, ...keys) =>
+  getText(tags, ...keys)
+    .replaceAll('_', ' ')
+    .split(/ ?; ?/)
+    .filter(Boolean);
+
+/** Returns the values of `key`, or else the title in its `key:wikipedia` link. */
+function listLinkedNames(tags, key) {
+  const names = listValues(tags, key);
+  if (names.length > 0) return names;
+  return listValues(tags, `${key}:wikipedia`).map((link) =>
+    link.replace(/^[a-z-]+:| ?[(#].*/g, ''),
+  );
+}
+
+function parseMetres(text = '') {
+  const [, number, unit] = /^(\d+(?:[.,]\d{1,2})?) ?(m|ft|')?$/.exec(text) ?? [];
+  const value = Number(number?.replace(',', '.'));
+  return unit && unit !== 'm' ? Math.round(value * METRES_PER_FOOT * 10) / 10 : value;
+}
+
+function parseAngleDeg(text) {
+  if (COMPASS_POINTS.includes(text)) return COMPASS_POINTS.indexOf(text) * 22.5;
+  return /^\d{1,3}(\.\d+)?$/.test(text) ? Number(text) : NaN;
+}
+
+/** `direction` is one angle or a clockwise range, in degrees or compass points. */
+function parseViewFact(direction = '') {
+  const [fromDeg, toDeg = fromDeg] = direction.toUpperCase().split('-').map(parseAngleDeg);
+  if (Number.isNaN(fromDeg + toDeg)) return undefined;
+  if (toDeg - fromDeg >= 359) return { type: 'panorama' };
+  const widthDeg = (toDeg - fromDeg + 360) % 360;
+  return { type: 'view', bearingDeg: Math.round(fromDeg + widthDeg / 2) % 360 };
+}
+
+export const createNamesFact = (type, names) => names.length > 0 && { type, names };
+
+function listNameFacts({ tags, name, category }) {
+  const differsFromName = (other) =>
+    !nameKey(name).includes(nameKey(other)) && !nameKey(other).includes(nameKey(name));
+  // An alternative name is often just another spelling, which starts the same.
+  const startsDifferently = (other) => nameKey(other).slice(0, 5) !== nameKey(name).slice(0, 5);
+  const listOtherNames = (key) =>
+    listValues(tags, key)
+      .filter(differsFromName)
+      .filter(startsDifferently)
+      .slice(0, MAX_OTHER_NAMES);
+  const subjects = listLinkedNames(tags, 'subject').filter((subject) => !/^\p{Ll}/u.test(subject));
+  return [
+    isMonument(tags) && createNamesFact(tags.historic ? 'commemorates' : 'depicts', subjects),
+    createNamesFact('namedAfter', listLinkedNames(tags, 'name:etymology')),
+    createNamesFact(
+      'oldName',
+      listValues(tags, 'old_name').filter((oldName) => oldName !== name),
+    ),
+    createNamesFact('localName', listOtherNames('loc_name')),
+    createNamesFact('otherName', listOtherNames('alt_name')),
+    category === 'museum' &&
+      createNamesFact('operator', listValues(tags, 'operator').filter(differsFromName)),
+  ];
+}
+
+function listMeasurementFacts({ tags, category }) {
+  const heightM = parseMetres(tags.height);
+  const elevationM = parseMetres(tags.ele);
+  const storeyCount = Number(tags['building:levels']);
+  const hasAudience = /worship|theatre|concert_hall/.test(tags.amenity);
+  return [
+    // On a park or a fenced area, `height` is that of the fence.
+    heightM > 0 && category !== 'park' && !tags.barrier && { type: 'height', metres: heightM },
+    category === 'viewpoint' && elevationM > 0 && { type: 'elevation', metres: elevationM },
+    Number.isInteger(storeyCount) &&
+      storeyCount >= MIN_NOTABLE_STOREYS &&
+      !tags['building:part'] && { type: 'storeys', count: storeyCount },
+    hasAudience &&
+      /^[1-9]\d+$/.test(tags.capacity) && { type: 'capacity', count: Number(tags.capacity) },
+  ];
+}
+
+/** Returns the facts that the OpenStreetMap `tags` of `place` state. */
+export function listTagFacts(place) {
+  const { tags, category } = place;
+  const inscription = getText(tags, 'inscription:en', 'inscription');
+  const conflict = CONFLICTS[tags['memorial:conflict']];
+  return [
+    parseDateFact(getText(tags, ...DATE_KEYS, ...(isMonument(tags) ? ['year'] : []))),
+    createNamesFact('architect', listValues(tags, 'architect')),
+    createNamesFact('artist', listValues(tags, 'artist_name', 'artist', 'sculptor')),
+    createNamesFact(
+      'style',
+      listValues(tags, 'building:architecture', 'architecture', 'garden:style'),
+    ),
+    createNamesFact('material', listValues(tags, 'material')),
+    createNamesFact('facade', listValues(tags, 'building:material')),
+    tags.heritage &&
+      tags.heritage !== 'no' && { type: tags.heritage === '1' ? 'worldHeritage' : 'heritage' },
+    inscription && { type: 'inscription', text: shortened(inscription, MAX_INSCRIPTION_LENGTH) },
+    conflict && { type: 'conflict', conflict },
+    category === 'viewpoint' && parseViewFact(tags.direction),
+    tags.amenity === 'fountain' && tags.drinking_water === 'yes' && { type: 'drinkingWater' },
+    tags.place === 'square' &&
+      /^(sett|(unhewn_)?cobblestone)$/.test(tags.surface) && { type: 'cobbled' },
+    ...listNameFacts(place),
+    ...listMeasurementFacts(place),
+  ].filter(Boolean);
+}
