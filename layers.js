@@ -7,7 +7,7 @@ export const APP_LAYERS = [
   ['account', 'activity', 'album', 'friends', 'map', 'progress', 'rewards', 'watch'],
   ['ui'],
   ['services/index.js', 'services/hooks'],
-  ['services/account'],
+  ['services/account', 'services/migrations'],
   ['services/guide', 'services/photos', 'services/vouchers'],
   ['services/history', 'services/scoring'],
   ['services/discoveries'],
@@ -15,6 +15,7 @@ export const APP_LAYERS = [
   ['services/multipliers'],
   ['services/places'],
   ['services/platform'],
+  ['services/diagnostics', 'services/records'],
 ];
 
 /** Pure modules for the app, its drivers and the operator. They may import only functions/game. */
@@ -30,6 +31,6 @@ export const SERVER_LAYERS = [
   ['functions/discoveries'],
   ['functions/cities', 'functions/profiles', 'functions/tracks'],
   ['functions/multipliers'],
-  ['functions/platform'],
+  ['functions/platform', 'functions/records'],
   ['functions/game'],
 ];

@@ -11,6 +11,9 @@ const SENTENCES = {
   'too-many-requests': () =>
     t('That was a lot of tries in a short time. Wait a little, then try again.'),
   busy: () => t('Cobblehop is busy. Try again in a moment.'),
+  maintenance: () => t('Cobblehop is being updated. Try again in a few minutes.'),
+  'app-outdated': () => t('This version of Cobblehop is too old. Update the app to carry on.'),
+  'server-error': () => t('Something went wrong on our side. Try again later.'),
   unreachable: () => t('Cobblehop can’t be reached. Check your connection and try again.'),
 
   'wrong-credentials': () => t('That e-mail address and password don’t match.'),

@@ -4,6 +4,7 @@ import { Command } from 'commander';
 
 import { addCityCommands } from './city/commands.js';
 import { InputError } from './InputError.js';
+import { addMigrateCommand } from './migrations/command.js';
 import { addRewardCommands } from './rewards/commands.js';
 
 const PROJECT_ID_VARIABLE = 'EXPO_PUBLIC_FIREBASE_PROJECT_ID';
@@ -30,6 +31,7 @@ const program = new Command('npm run operator --')
 const dependencies = { openDatabase, now: Date.now };
 addCityCommands(program, dependencies);
 addRewardCommands(program, dependencies);
+addMigrateCommand(program, dependencies);
 
 try {
   await program.parseAsync();

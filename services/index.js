@@ -1,4 +1,7 @@
 import { createSession } from './account/session.js';
+import { logErrorAs } from './diagnostics/log.js';
+import { MIGRATIONS } from './migrations/index.js';
+import { runMigrations } from './migrations/runner.js';
 import { createPlaceService } from './places/index.js';
 import { createConnectivity } from './platform/connectivity.js';
 import { createLocationTracker } from './platform/locationTracker.js';
@@ -6,6 +9,7 @@ import { createNotificationPermission } from './platform/notificationPermission.
 import { createUiEvents } from './platform/uiEvents.js';
 
 async function loadServices(baseServices) {
+  await runMigrations(baseServices.drivers, MIGRATIONS).catch(logErrorAs('migration-failed'));
   const [places, notificationPermission] = await Promise.all([
     createPlaceService(baseServices),
     createNotificationPermission(baseServices.drivers),

@@ -4,6 +4,7 @@ import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
 import { drawnStretches, mainFault } from '../game/stretches.js';
 import { encodeTrack } from '../game/trackCodec.js';
+import { DATA_FORMAT } from '../platform/dataFormat.js';
 import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
@@ -49,7 +50,7 @@ export const submitActivity = {
       const scored = figures.validKm > 0;
 
       const activity = {
-        format: 1,
+        format: DATA_FORMAT,
         id,
         profileId: uid,
         mode,

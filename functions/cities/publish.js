@@ -21,7 +21,8 @@ async function placesOf(db, cityId) {
   return docs.map((doc) => doc.data());
 }
 
-async function republish(db, cityIds) {
+/** Rebuilds the tiles of each city from its stored places. */
+export async function republish(db, cityIds) {
   for (const id of cityIds) {
     const city = (await cityRef(db, id).get()).data();
     // An import that was interrupted leaves places whose city doesn't exist yet.

@@ -1,9 +1,3 @@
-// A friendship document holds all state between two users:
-//   state          'pending', 'accepted', or 'declined' when it is closed for any reason
-//   fromId, toId   the sender and the recipient of the latest request
-//   blockerIds     the members who have blocked the other
-//   cooldownEnds   for each declined sender's id, the time from which they may send again
-
 export const createClosedFriendship = (id, fromId, toId, now) => ({
   id,
   fromId,

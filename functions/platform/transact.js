@@ -4,6 +4,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { Refusal } from '../game/refusals/index.js';
 import { DAY_MS } from '../game/rules.js';
+import { DATA_FORMAT } from './dataFormat.js';
 import { ownedRef, profileRef, readAll } from './paths.js';
 import { countCall } from './rateLimit.js';
 
@@ -67,6 +68,8 @@ export async function transact(call, { limit, remember = true, reading = [] }, w
     const refs = [profileRef(db, uid), counterRef, ...reading, ...receiptRefs];
     const [storedProfile, counter, ...docs] = await readAll(transaction, refs);
     if (!storedProfile) throw new Refusal('no-profile');
+    // Nothing may write to an account between a deployment and that account's migration.
+    if (storedProfile.format < DATA_FORMAT) throw new Refusal('maintenance');
     const [receipt] = docs.splice(reading.length);
     if (receipt) return JSON.parse(receipt.outcome);
 

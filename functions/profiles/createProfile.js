@@ -3,6 +3,7 @@ import { FRIEND_CODE_LENGTH } from '../game/codes.js';
 import { newProfile } from '../game/inputs/profile.js';
 import { Refusal } from '../game/refusals/index.js';
 import { GOAL_KM } from '../game/rules.js';
+import { DATA_FORMAT } from '../platform/dataFormat.js';
 import { deletionRef, friendCodeRef, profileRef, readAll } from '../platform/paths.js';
 import { randomCode } from '../platform/randomCode.js';
 
@@ -24,7 +25,7 @@ export const createProfile = {
       if (existing) return existing;
 
       const profile = {
-        format: 1,
+        format: DATA_FORMAT,
         id: uid,
         authSubject: uid,
         displayName: input.displayName,

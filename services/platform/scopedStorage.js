@@ -1,3 +1,5 @@
+import { createRecordReader } from './storedRecords.js';
+
 /** Prefix of every storage key and file path. A format change needs a new value and a migration. */
 export const STORAGE_FORMAT_VERSION = 'v1';
 
@@ -8,6 +10,9 @@ export const STORAGE_FORMAT_VERSION = 'v1';
 export function createScopedStorage({ storage, files }, prefix) {
   const keyPrefix = `${prefix}/`;
   const addPrefix = (key) => keyPrefix + key;
+  const recordPrefix = keyPrefix.slice(STORAGE_FORMAT_VERSION.length + 1);
+  const getItem = (key) => storage.getItem(addPrefix(key));
+  const readText = (path) => files.readText(addPrefix(path));
   let isWritable = true;
 
   async function listKeys(subPrefix) {
@@ -30,13 +35,15 @@ export function createScopedStorage({ storage, files }, prefix) {
   return {
     storage: {
       listKeys,
-      getItem: (key) => storage.getItem(addPrefix(key)),
+      getItem,
+      ...createRecordReader(recordPrefix, getItem),
       getItems: (keys) => storage.getItems(keys.map(addPrefix)),
       setItem: guardWrite((key, value) => storage.setItem(addPrefix(key), value)),
       removeItems: guardWrite(removeItems),
     },
     files: {
-      readText: (path) => files.readText(addPrefix(path)),
+      readText,
+      ...createRecordReader(recordPrefix, readText),
       listDirectory: (path) => files.listDirectory(addPrefix(path)),
       writeText: guardWrite((path, text) => files.writeText(addPrefix(path), text)),
       deletePath: guardWrite((path) => files.deletePath(addPrefix(path))),
@@ -50,6 +57,9 @@ export function createScopedStorage({ storage, files }, prefix) {
     },
   };
 }
+
+export const createDeviceStorage = (drivers) =>
+  createScopedStorage(drivers, STORAGE_FORMAT_VERSION);
 
 export const createAccountStorage = (drivers, uid) =>
   createScopedStorage(drivers, `${STORAGE_FORMAT_VERSION}/accounts/${uid}`);

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { callerFor } from '../../dev/seed/inProcess.js';
 import { moveBy } from '../../functions/game/geo.js';
+import { listDescendantRefs } from './databaseDump.js';
 import { blockUser, createFriendship, declineRequest, sendRequest } from './friends.js';
 import { createSavePhotoInput } from './photos.js';
 import { createPartner, openTill, redeemOffer } from './rewards.js';
@@ -70,14 +71,6 @@ export async function createPopulatedAccount(server) {
   await addVouchers(server, city, user);
   await addEveryRelationType(server, user);
   return { user, place, track };
-}
-
-/** Lists every document below `parent`, also those whose own parent document does not exist. */
-async function listDescendantRefs(parent) {
-  const collections = await parent.listCollections();
-  const childRefs = (await Promise.all(collections.map((child) => child.listDocuments()))).flat();
-  const descendantRefs = await Promise.all(childRefs.map(listDescendantRefs));
-  return [...childRefs, ...descendantRefs.flat()];
 }
 
 /** Scans the whole database, and returns each path whose text or data contains a search string. */

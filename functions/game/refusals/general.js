@@ -13,6 +13,9 @@ export const general = {
     text: 'That was a lot of tries in a short time. Wait a little, then try again.',
   },
   busy: { code: 'aborted', passing: true, text: 'Cobblehop is busy. Try again in a moment.' },
+  maintenance: { code: 'unavailable', passing: true },
+  'app-outdated': { code: 'failed-precondition', passing: true },
+  'server-error': { code: 'internal', passing: true },
   unreachable: {
     code: 'unavailable',
     passing: true,

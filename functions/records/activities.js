@@ -1,0 +1,82 @@
+import { z } from 'zod';
+
+import { category, placeName, position, timeMs } from '../game/records.js';
+import { MODES } from '../game/rules.js';
+import { localDate, purgeAt } from './fields.js';
+
+const createLineSchema = (kind, shape) =>
+  z.object({ kind: z.literal(kind), points: z.int(), ...shape });
+
+const pointLine = z.discriminatedUnion('kind', [
+  createLineSchema('distance', { metres: z.int() }),
+  createLineSchema('multiplier', { metres: z.int(), factor: z.number() }),
+  createLineSchema('discovery', {
+    placeId: z.string(),
+    ...placeName.shape,
+    category,
+    // Removed with the track.
+    ...position.partial().shape,
+    factor: z.number(),
+  }),
+  createLineSchema('goal', { date: localDate }),
+]);
+
+const stretch = z.object({
+  verdict: z.string(),
+  startT: timeMs,
+  endT: timeMs,
+  metres: z.number(),
+  // An encoded polyline. Empty after the track is deleted.
+  line: z.string(),
+});
+
+const activity = z.object({
+  format: z.int(),
+  id: z.string(),
+  profileId: z.string(),
+  mode: z.enum(MODES),
+  state: z.enum(['scored', 'rejected']),
+  // The refusal reason of a rejected activity.
+  reason: z.string().nullable(),
+  startedAt: timeMs,
+  endedAt: timeMs,
+  // Without pauses.
+  durationMs: z.number(),
+  timeZone: z.string(),
+  goalKm: z.number(),
+  distanceKm: z.number(),
+  validKm: z.number(),
+  // Valid distance in time that another activity already covers, and over the daily cap.
+  overlapM: z.int(),
+  cappedM: z.int(),
+  points: z.int(),
+  multiplierApplied: z.number(),
+  lines: z.array(pointLine),
+  // Discoveries that the phone claimed and the track does not support.
+  takenBack: z.array(z.object({ placeId: z.string(), ...placeName.shape, reason: z.string() })),
+  newLevel: z.int().nullable(),
+  newBadges: z.array(z.string()),
+  stretches: z.array(stretch),
+  hasTrack: z.boolean(),
+  trackRevision: z.int(),
+});
+
+const dayTotals = z.object({
+  walkM: z.int(),
+  bikeM: z.int(),
+  points: z.int(),
+  discoveries: z.int(),
+  goalMet: z.boolean(),
+});
+
+export const activityRecords = {
+  'profiles/*/activities/*': activity,
+  // `track` is encoded by game/trackCodec.js. The id is the chunk's index.
+  'profiles/*/activities/*/trackPoints/*': z.object({ track: z.base64() }),
+  'profiles/*/months/*': z.object({ days: z.record(localDate, dayTotals) }),
+  // The id is the number of the UTC day.
+  'profiles/*/coverage/*': z.object({
+    spans: z.array(z.object({ from: timeMs, to: timeMs })),
+    purgeAt,
+  }),
+};

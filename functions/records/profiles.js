@@ -1,0 +1,64 @@
+import { z } from 'zod';
+
+import { timeMs } from '../game/records.js';
+import { callCounter, localDate, purgeAt } from './fields.js';
+
+const profile = z.object({
+  format: z.int(),
+  id: z.string(),
+  authSubject: z.string(),
+  displayName: z.string(),
+  friendCode: z.string(),
+  shareLevel: z.enum(['level', 'badges', 'full']),
+  dailyGoalKm: z.number(),
+  totalPoints: z.int(),
+  spendablePoints: z.int(),
+  // Confirmed discoveries whose activity is not scored yet. Their points are not spendable.
+  held: z.array(z.object({ placeId: z.string(), activityId: z.string(), points: z.int() })),
+  level: z.int(),
+  // The length of the streak that ended on `lastActiveDate`.
+  streakDays: z.int(),
+  lastActiveDate: localDate.nullable(),
+  // By 'YYYY-MM', a bit for each day.
+  activeDays: z.record(z.string(), z.int()),
+  // By the week's Monday.
+  weekPoints: z.record(localDate, z.int()),
+  stats: z.record(z.string(), z.number()),
+  // By badge id, when it was earned.
+  badges: z.record(z.string(), timeMs),
+  timeZone: z.string(),
+  createdAt: timeMs,
+  trackRevision: z.int().optional(),
+});
+
+const ledgerEntry = z.object({
+  kind: z.enum(['distance', 'goal', 'discovery', 'discovery-settled', 'taken-back', 'redemption']),
+  // The changes to `totalPoints` and `spendablePoints`.
+  total: z.int(),
+  spendable: z.int(),
+  at: timeMs,
+  activityId: z.string().optional(),
+  placeId: z.string().optional(),
+  date: localDate.optional(),
+  voucherId: z.string().optional(),
+});
+
+const redemptionCounter = z.object({ count: z.int(), date: localDate.optional() });
+
+export const profileRecords = {
+  'profiles/*': profile,
+  'profiles/*/ledger/*': ledgerEntry,
+  'profiles/*/earnedBadges/*': z.object({
+    profileId: z.string(),
+    badgeId: z.string(),
+    earnedAt: timeMs,
+  }),
+  'profiles/*/limits/*': z.union([callCounter, redemptionCounter]),
+  // `outcome` is the JSON of `{ answer }` or `{ refusal: { reason, details } }`.
+  'profiles/*/receipts/*': z.object({ outcome: z.string(), purgeAt }),
+  'deletions/*': z.object({
+    requestedAt: timeMs,
+    completedAt: timeMs.nullable(),
+    isAppleTokenRevoked: z.boolean(),
+  }),
+};

@@ -1,0 +1,36 @@
+import { z } from 'zod';
+
+import { timeMs } from '../../functions/game/records.js';
+
+const settings = z.object({
+  units: z.enum(['km', 'mi']),
+  arrivalAlerts: z.boolean(),
+  multiplierAlerts: z.boolean(),
+  voice: z.boolean(),
+  showAllRoutes: z.boolean(),
+  hasSeenBackgroundPrompt: z.boolean(),
+  hasSeenAlertsPrompt: z.boolean(),
+  isExactAlarmPromptDue: z.boolean(),
+});
+
+/** TanStack Query's persisted client. A query's data is a Firestore document or a list of them. */
+const queryCache = z.looseObject({
+  timestamp: timeMs,
+  clientState: z.looseObject({ queries: z.array(z.looseObject({ queryHash: z.string() })) }),
+});
+
+export const accountRecords = {
+  migrations: z.object({ completedIds: z.array(z.string()) }),
+  'last-uid': z.string().regex(/^[\w-]+$/),
+  'pending-deletion': z.union([
+    z.object({
+      uid: z.string(),
+      input: z.object({ requestId: z.string(), appleAuthorizationCode: z.string().optional() }),
+      hasAppleProvider: z.boolean(),
+    }),
+    z.object({ uid: z.string(), isDeletedRemotely: z.literal(true) }),
+  ]),
+  // Partial, because a setting that is not stored has its default.
+  'accounts/*/settings': settings.partial(),
+  'accounts/*/query-cache.json': queryCache,
+};

@@ -1,0 +1,41 @@
+import { z } from 'zod';
+
+import { timeMs } from '../../functions/game/records.js';
+import { MODES } from '../../functions/game/rules.js';
+
+export const activityMetadata = z.object({
+  id: z.string(),
+  mode: z.enum(MODES),
+  startedAt: timeMs,
+  timeZone: z.string(),
+  goalKm: z.number(),
+  // Absent until the activity is finished.
+  durationMs: z.number().optional(),
+});
+
+/** An unpaused period. The last one has no `to` while recording. */
+const interval = z.object({ from: timeMs, to: timeMs.optional() });
+
+const currentRecording = z.object({
+  id: z.string(),
+  intervals: z.array(interval).min(1),
+  // The provisional totals up to `lastFixAt`, so that a relaunch judges only the later fixes.
+  checkpoint: z
+    .object({
+      lastFixAt: timeMs,
+      totals: z.object({ validM: z.number(), totalM: z.number(), multiplierBonusM: z.number() }),
+    })
+    .optional(),
+});
+
+export const recorderRecords = {
+  'accounts/*/recording': currentRecording,
+  'accounts/*/activities/*': activityMetadata,
+  // `tracks/<activity id>/<chunk index>`, encoded by functions/game/trackCodec.js.
+  'accounts/*/tracks/*/*': z.string(),
+  // Encoded polylines, complete up to the profile's `trackRevision` of `revision`.
+  'accounts/*/route-lines.json': z.object({
+    revision: z.int(),
+    linesByActivityId: z.record(z.string(), z.array(z.string())),
+  }),
+};

@@ -1,0 +1,33 @@
+import { z } from 'zod';
+
+import { timeMs } from '../../functions/game/records.js';
+import { MODES } from '../../functions/game/rules.js';
+import { photoChange } from './photos.js';
+import { activityMetadata } from './recorder.js';
+
+const arrival = z.object({
+  activityId: z.string(),
+  placeId: z.string(),
+  mode: z.enum(MODES),
+  // The encoded fixes around the arrival.
+  track: z.string(),
+});
+
+const createItemSchema = (kind, payload) =>
+  z.object({
+    // Also the `requestId` of the call.
+    id: z.string(),
+    kind: z.literal(kind),
+    title: z.string(),
+    payload,
+    createdAt: timeMs,
+    refusalReason: z.string().optional(),
+  });
+
+export const uploadRecords = {
+  'accounts/*/uploads/*': z.discriminatedUnion('kind', [
+    createItemSchema('activity', activityMetadata.omit({ id: true })),
+    createItemSchema('discovery', arrival),
+    createItemSchema('photo', photoChange),
+  ]),
+};

@@ -1,0 +1,155 @@
+import assert from 'node:assert/strict';
+import { before, describe, test } from 'node:test';
+
+import { placeIdOf } from '../../functions/cities/placeId.js';
+import { migrateDatabase } from '../../operator/migrations/runner.js';
+import { dumpDatabase, listDatabaseViolations } from '../support/databaseDump.js';
+import { finishRecording, getQueueItems } from '../support/device/scenarios.js';
+import { createFormat1Device, FORMAT_1 } from '../support/format1.js';
+import { openFormat1Server, openMigratedServer } from '../support/format1Server.js';
+import { listPhoneViolations } from '../support/recordSchemas.js';
+import { callSignedOut, openTill } from '../support/rewards.js';
+import { assertLedgerBalances } from '../support/server.js';
+
+const { activityIds, documents, phone, pins, uid, voucherCodes } = FORMAT_1;
+const PROFILE_PATH = `profiles/${uid}`;
+
+describe('the format 1 database after migrating', () => {
+  let server, migrated;
+
+  /** Asserts that the documents whose path matches `pattern` still have the same `fields`. */
+  function assertFieldsKept(pattern, fields) {
+    const paths = Object.keys(documents).filter((path) => pattern.test(path));
+    assert.ok(paths.length > 0);
+    for (const path of paths) {
+      for (const field of fields)
+        assert.deepEqual(migrated[path]?.[field], documents[path][field], `${path}: ${field}`);
+    }
+  }
+
+  before(async () => {
+    server = await openMigratedServer();
+    migrated = await dumpDatabase(server.db);
+  });
+
+  test('every document fits its schema', async () => {
+    assert.deepEqual(await listDatabaseViolations(server.db), []);
+  });
+
+  test('a second run changes nothing', async () => {
+    const { writeCount, migratedCount } = await migrateDatabase(server.db, { now: server.time });
+    assert.deepEqual([writeCount, migratedCount], [0, 0]);
+    assert.deepEqual(await dumpDatabase(server.db), migrated);
+  });
+
+  test('profiles keep their points, streak and settings', async () => {
+    assertFieldsKept(/^profiles\/\w+$/, [
+      'displayName',
+      'friendCode',
+      'shareLevel',
+      'dailyGoalKm',
+      'totalPoints',
+      'spendablePoints',
+      'level',
+      'streakDays',
+      'activeDays',
+    ]);
+    await assertLedgerBalances(server.explorer);
+  });
+
+  const KEPT_FIELDS = {
+    activities: ['mode', 'state', 'startedAt', 'validKm', 'points', 'hasTrack'],
+    trackPoints: ['track'],
+    discoveries: ['name', 'category', 'discoveredAt', 'points', 'photoUrl'],
+    photos: ['photoId', 'chunks'],
+    earnedBadges: ['earnedAt'],
+    relations: ['byProfileId'],
+    vouchers: ['code', 'profileId', 'title', 'terms', 'state', 'expiresAt'],
+    offers: ['title', 'cost', 'stock', 'active'],
+    places: ['name', 'category', 'history', 'licence', 'retiredAt', 'mergedInto'],
+    placeEdits: ['key'],
+  };
+  for (const [collection, fields] of Object.entries(KEPT_FIELDS)) {
+    test(`${collection} keep their content`, () => {
+      assertFieldsKept(new RegExp(`(^|/)${collection}/[^/]+$`), fields);
+    });
+  }
+
+  test('the export has every activity, discovery, photo and voucher', async () => {
+    const { call } = server.explorer;
+    const countRecords = async (section) =>
+      (await call('exportAccountPage', { section })).records.length;
+    const { summary } = await call('exportAccountSummary', {});
+    const counts = await Promise.all(['activities', 'discoveries', 'photos'].map(countRecords));
+    assert.deepEqual([...counts, summary.vouchers.length], [5, 8, 2, 3]);
+  });
+
+  test('a shift that was open still checks vouchers', async () => {
+    const input = { shiftToken: phone.storage['v1/partner-shift'].token, code: voucherCodes.used };
+    assert.equal((await callSignedOut(server, 'checkVoucher', input)).verdict, 'used');
+  });
+
+  test('a shop confirms an unused voucher with the PIN that it had', async () => {
+    const till = await openTill(server, pins['Example Café'], voucherCodes.unused);
+    assert.equal((await till.confirmVoucher(voucherCodes.unused)).verdict, 'confirmed');
+  });
+});
+
+test('a dry run on the format 1 database counts its accounts and changes nothing', async () => {
+  const { db, time } = await openFormat1Server();
+  const dump = await dumpDatabase(db);
+  const { migratedCount, failures } = await migrateDatabase(db, { now: time, isDryRun: true });
+  assert.deepEqual([migratedCount, failures], [7, []]);
+  assert.deepEqual(await dumpDatabase(db), dump);
+});
+
+test('an unmigrated account gets a retryable refusal, and its phone keeps the uploads', async () => {
+  const device = createFormat1Device({ emulator: await openFormat1Server(), isOnline: true });
+  await device.launchApp();
+  const item = getQueueItems(device).find(({ id }) => id === activityIds.waitingWalk);
+  assert.deepEqual([item.lastFailureReason, item.refusalReason], ['maintenance', undefined]);
+});
+
+describe('the format 1 phone with the migrated database', () => {
+  let server, device;
+  const readDocument = async (path) => (await server.db.doc(path).get()).data();
+
+  before(async () => {
+    server = await openMigratedServer();
+    device = createFormat1Device({ emulator: server, isOnline: true });
+    await device.launchApp();
+    await finishRecording(device);
+  });
+
+  for (const name of ['waitingWalk', 'recording']) {
+    test(`${name} is scored with its discovery`, async () => {
+      const { state, lines } = await readDocument(
+        `${PROFILE_PATH}/activities/${activityIds[name]}`,
+      );
+      assert.equal(state, 'scored');
+      assert.equal(lines.filter(({ kind }) => kind === 'discovery').length, 1);
+    });
+  }
+
+  test('the unsent photos and the unsent deletion arrive', async () => {
+    const refs = await server.explorer.ref.collection('photos').listDocuments();
+    const expectedIds = ['node/1', 'node/4', 'node/5'].map(placeIdOf);
+    assert.deepEqual(refs.map(({ id }) => id).sort(), expectedIds.sort());
+  });
+
+  test('only the refused uploads remain in the queue', () => {
+    const ids = getQueueItems(device).map(({ id }) => id);
+    assert.deepEqual(ids, [activityIds.rejectedDrive, activityIds.refusedWalk]);
+  });
+
+  test('everything that the phone and the server then hold fits its schema', async () => {
+    assert.deepEqual(listPhoneViolations(device), []);
+    assert.deepEqual(await listDatabaseViolations(server.db), []);
+  });
+
+  test('the walk of the signed-out account uploads when it signs in', async () => {
+    await device.signIn('friend');
+    const path = `profiles/friend/activities/${activityIds.friendWaitingWalk}`;
+    assert.equal((await readDocument(path)).state, 'scored');
+  });
+});
