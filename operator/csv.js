@@ -18,15 +18,15 @@ const bare = (heading) => heading.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
 // An apostrophe in front is how a spreadsheet, and csvText, keep text from running as a formula.
 const textOf = (cell) => cell.trim().replace(/^'(?=[=+\-@])/, '');
 
-/** Of the rows near the top that hold the required columns, the one that names the most columns. */
-function findHeader(text, columnOf, required) {
+/** Of the rows near the top that pass `isHeader`, the one with the most known headings. */
+function findHeader(text, isKnown, isHeader) {
   const rows = DELIMITERS.flatMap((delimiter) =>
     parse(text, { ...AS_SAVED, delimiter, to: HEADER_WITHIN_ROWS, skip_records_with_error: true })
-      .map((headings, index) => ({ delimiter, index, headings, columns: headings.map(columnOf) }))
-      .filter(({ columns }) => required.every((column) => columns.includes(column))),
+      .map((headings, index) => ({ delimiter, index, headings }))
+      .filter(({ headings }) => isHeader(headings)),
   );
-  const known = ({ columns }) => columns.filter(Boolean).length;
-  return rows.sort((a, b) => known(b) - known(a))[0];
+  const known = ({ headings }) => headings.filter(isKnown).length;
+  return rows.sort((a, b) => known(b) - known(a) || a.index - b.index)[0];
 }
 
 function recordsOf(path, text, delimiter) {
@@ -38,12 +38,15 @@ function recordsOf(path, text, delimiter) {
   }
 }
 
-function valuesOf(cells, { headings, columns, delimiter }, schema, where) {
+export function checkCellCount(cells, { headings, delimiter }, where) {
   if (cells.findLastIndex(Boolean) > headings.findLastIndex(textOf)) {
     throw new InputError(
       `${where} has more cells than the header. Put quotes around text that holds ${JSON.stringify(delimiter)}.`,
     );
   }
+}
+
+function valuesOf(cells, columns, schema, where) {
   const filled = Object.fromEntries(
     columns.map((column, index) => [column, cells[index]]).filter((pair) => pair.every(Boolean)),
   );
@@ -59,39 +62,51 @@ function valuesOf(cells, { headings, columns, delimiter }, schema, where) {
 }
 
 /**
- * Reads a table as spreadsheets save it. `schema` is a zod object with one key a column, which is
- * given trimmed text, or undefined for an empty cell. `aliases` maps other headings to columns.
- * Returns `{ rows: [{ row, values }], rowErrors: [{ row, message }], unknownColumns }`, with rows
- * numbered as a spreadsheet does. `rows` holds only the valid rows.
+ * Returns `{ header, records: [{ row, cells }] }`, or undefined when no row near the top passes
+ * `isHeader(headings)`. Of several, the header has the most headings that pass `isKnown(heading)`.
  */
-export async function validateCsv(path, schema, aliases = {}) {
+export async function readCsvCells(path, isKnown, isHeader) {
   const text = await readText(path, LIMIT_MB);
   if (text.includes('\0')) {
     throw new InputError(`${path} is not a CSV file. In the spreadsheet, save it as CSV.`);
   }
-
-  const names = Object.keys(schema.shape);
-  const spellings = [...names.map((name) => [name, name]), ...Object.entries(aliases)];
-  const byHeading = new Map(spellings.map(([heading, name]) => [bare(heading), name]));
-  const columnOf = (heading) => byHeading.get(bare(heading));
-  const required = names.filter((name) => !schema.shape[name].safeParse(undefined).success);
-
-  const header = findHeader(text, columnOf, required);
-  if (!header) throw new InputError(`${path} needs a header row with: ${required.join(', ')}.`);
-  const twice = header.columns.find((column, at) => column && header.columns.indexOf(column) < at);
-  if (twice) throw new InputError(`${path}, row ${header.index + 1}: two columns are ${twice}.`);
+  const header = findHeader(text, isKnown, isHeader);
+  if (!header) return undefined;
 
   const repeatsHeader = (cells) => header.headings.every((name, at) => textOf(name) === cells[at]);
   const records = recordsOf(path, text, header.delimiter)
     .map((record, index) => ({ row: index + 1, cells: record.map(textOf) }))
     .slice(header.index + 1)
     .filter(({ cells }) => cells.some(Boolean) && !repeatsHeader(cells));
+  return { header, records };
+}
+
+/**
+ * Reads a table as spreadsheets save it. `schema` is a zod object with one key a column, which is
+ * given trimmed text, or undefined for an empty cell. `aliases` maps other headings to columns.
+ * Returns `{ rows: [{ row, values }], rowErrors: [{ row, message }], unknownColumns }`, with rows
+ * numbered as a spreadsheet does. `rows` holds only the valid rows.
+ */
+export async function validateCsv(path, schema, aliases = {}) {
+  const names = Object.keys(schema.shape);
+  const spellings = [...names.map((name) => [name, name]), ...Object.entries(aliases)];
+  const byHeading = new Map(spellings.map(([heading, name]) => [bare(heading), name]));
+  const columnOf = (heading) => byHeading.get(bare(heading));
+  const required = names.filter((name) => !schema.shape[name].safeParse(undefined).success);
+
+  const isHeader = (headings) => required.every((name) => headings.map(columnOf).includes(name));
+  const { header, records } = (await readCsvCells(path, columnOf, isHeader)) ?? {};
+  if (!header) throw new InputError(`${path} needs a header row with: ${required.join(', ')}.`);
+  const columns = header.headings.map(columnOf);
+  const twice = columns.find((column, at) => column && columns.indexOf(column) < at);
+  if (twice) throw new InputError(`${path}, row ${header.index + 1}: two columns are ${twice}.`);
 
   const rows = [];
   const rowErrors = [];
   for (const { row, cells } of records) {
     try {
-      rows.push({ row, values: valuesOf(cells, header, schema, `${path}, row ${row}`) });
+      checkCellCount(cells, header, `${path}, row ${row}`);
+      rows.push({ row, values: valuesOf(cells, columns, schema, `${path}, row ${row}`) });
     } catch (error) {
       if (!(error instanceof InputError)) throw error;
       rowErrors.push({ row, message: error.message });

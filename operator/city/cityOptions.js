@@ -14,3 +14,18 @@ export function parseCityOptions(options) {
   if (error) throw new InputError(`--time-zone ${options.timeZone}: ${error.issues[0].message}`);
   return { name, timeZone };
 }
+
+/** Collects the --table options. Returns undefined without --table. */
+export function parseTableOptions(options) {
+  const details = {
+    source: options.tableSource,
+    licence: options.tableLicence,
+    language: options.tableLanguage,
+    columns: options.tableColumns,
+    matches: options.tableMatches,
+  };
+  if (options.table) return { files: options.table, ...details };
+  const unusedOption = Object.keys(details).find((key) => details[key] !== undefined);
+  if (unusedOption) throw new InputError(`--table-${unusedOption} needs --table.`);
+  return undefined;
+}

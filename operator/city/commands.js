@@ -1,6 +1,6 @@
 import { basename, join } from 'node:path';
 import { printJson } from '../printJson.js';
-import { parseCityOptions } from './cityOptions.js';
+import { parseCityOptions, parseTableOptions } from './cityOptions.js';
 import { formatPlacesForJson } from './importJson.js';
 import { placesFromFile } from './placesFromFile.js';
 import { importSummary, worksheetSummary } from './summary.js';
@@ -16,6 +16,13 @@ function progressPrinter(file) {
   };
 }
 
+const formatTableReport = (report, sheetPath) =>
+  [
+    `Table rows inside the extract: ${report.insideCount} of ${report.rowCount}`,
+    `Places matched: ${report.matchedCount}. New places: ${report.addedCount}`,
+    `Doubtful matches to settle: ${report.doubtfulCount}${sheetPath ? `, listed in ${sheetPath}` : ''}`,
+  ].join('\n');
+
 /** The server's modules are loaded only with the database, so that a dry run needs neither. */
 export function addCityCommands(program, { openDatabase, now }) {
   async function publish(request) {
@@ -30,13 +37,23 @@ export function addCityCommands(program, { openDatabase, now }) {
     .requiredOption('--name <name>', "the city's name; the same name updates the same city")
     .requiredOption('--time-zone <zone>', 'its IANA time zone, such as Europe/Oslo')
     .option('--stories <path...>', 'your CSV, Wikipedia and Wikidata replies, or folders of them')
+    .option('--table <file...>', 'lists with a name, a position and a text: CSV, JSON or GeoJSON')
+    .option('--table-source <text>', 'the credit that is shown with their texts')
+    .option('--table-licence <text>', 'their licence, such as "CC BY 4.0"')
+    .option('--table-language <code>', 'their language, such as de')
+    .option('--table-columns <field=heading...>', 'unusual headings, such as text=Notes')
+    .option('--table-matches <file...>', 'sheets of doubtful matches with your decisions')
     .option('--out <folder>', 'where the story table and addresses go (default: imports/<file>)')
     .option('--retire-missing', "go on even if the file lacks many of the city's places")
     .option('--dry-run', 'show the result without a database')
     .option('--json', 'print { places, skipped } instead of the report')
     .action(async (file, { stories, out, retireMissing, dryRun, json, ...options }) => {
       const city = parseCityOptions(options);
-      const reading = { stories, onProgress: progressPrinter(file) };
+      const reading = {
+        stories,
+        tables: parseTableOptions(options),
+        onProgress: progressPrinter(file),
+      };
       const result = dryRun
         ? await placesFromFile(file, reading)
         : await publish({ file, ...city, ...reading, retireMissing });
@@ -49,7 +66,9 @@ export function addCityCommands(program, { openDatabase, now }) {
       if (dryRun && json && !out) return;
       const folder = out ?? join('imports', basename(file).split('.')[0]);
       const say = json ? console.error : console.log;
-      say(worksheetSummary(await writeWorksheets(folder, result), result));
+      const paths = await writeWorksheets(folder, result);
+      if (result.tableReport) say(formatTableReport(result.tableReport, paths.sheet));
+      say(worksheetSummary(paths, result));
     });
 
   program

@@ -28,11 +28,11 @@ async function refuseGreatLoss(db, { file, name }, places) {
  */
 export async function importCity(
   db,
-  { file, name, timeZone, stories, retireMissing, onProgress },
+  { file, name, timeZone, stories, tables, retireMissing, onProgress },
   now,
 ) {
   const recall = (keys) => recallRecords(db, keys);
-  const found = await placesFromFile(file, { stories, recall, onProgress });
+  const found = await placesFromFile(file, { stories, tables, recall, onProgress });
   const { bounds, places, records } = found;
   if (places.length === 0) {
     throw new InputError(`${file} holds no places, so nothing was changed. --dry-run shows why.`);

@@ -5,7 +5,7 @@ import { describePlaces } from './facts/describePlaces.js';
 import { indexLandscape, withLandscape } from './landscape.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
-import { pickForPlaces, selectPlaces } from './places/select.js';
+import { pickForPlaces, listCandidates, selectPlaces } from './places/select.js';
 import { buildNames, detectLocalLanguage } from './places/translatedNames.js';
 import { drawStamp } from './stamps/drawStamp.js';
 import { createLayerFinder } from './stamps/osmLayers.js';
@@ -14,6 +14,8 @@ import { downloadAddresses } from './stories/downloads.js';
 import { editKey } from './stories/editRecord.js';
 import { readStoryFiles } from './stories/files.js';
 import { openLibrary } from './stories/library.js';
+import { countTablePlaces } from './tables/entries.js';
+import { prepareTables } from './tables/index.js';
 
 // The city reaches this far past its outermost places, so that the walk to them is in it too.
 const CITY_MARGIN_M = 1000;
@@ -40,16 +42,22 @@ function unusedRowWarnings(rows, places, skipped) {
  * with no database. Also gives the `downloads` that would add stories, `warnings`, and the
  * `records` read from the story files, which a later run's `recall(keys)` may hand back.
  */
-export async function placesFromFile(file, { stories = [], recall, onProgress } = {}) {
+export async function placesFromFile(file, { stories = [], tables, recall, onProgress } = {}) {
   const given = await readStoryFiles(stories);
+  const applyTables = await prepareTables(tables);
   const osm = await readOsm(file, withLandscape(pickForPlaces), onProgress);
   const library = await openLibrary(given, recall);
 
-  const refs = osm.features.filter(({ picked }) => picked.tags).map(({ osmRef }) => osmRef);
+  const listed = await applyTables(listCandidates(osm), osm.declaredBounds, library);
+  const refs = listed.candidates.map(({ osmRef }) => osmRef);
   const edits = await library.consult(
     (get) => new Map(refs.map((ref) => [ref, get(editKey(ref))])),
   );
-  const { chosen, skipped } = selectPlaces(osm, (osmRef) => edits.get(osmRef) ?? {});
+  const { chosen, skipped } = selectPlaces(
+    listed.candidates,
+    osm,
+    (osmRef) => edits.get(osmRef) ?? {},
+  );
 
   const localLanguage = detectLocalLanguage(chosen);
   const languages = { wikis: preferredWikis(chosen), localLanguage };
@@ -78,7 +86,12 @@ export async function placesFromFile(file, { stories = [], recall, onProgress } 
     places: places.sort(listOrder),
     skipped: skipped.sort((a, b) => compare(a.reason, b.reason) || compare(a.osmRef, b.osmRef)),
     downloads: downloadAddresses(told.map(({ wanted }) => wanted)),
-    warnings: [...given.warnings, ...unusedRowWarnings(given.rows, places, skipped)],
+    warnings: [
+      ...given.warnings,
+      ...listed.warnings,
+      ...unusedRowWarnings(given.rows, places, skipped),
+    ],
+    tableReport: listed.report && { ...listed.report, ...countTablePlaces(chosen) },
     records: library.fresh,
   };
 }

@@ -2,9 +2,22 @@ import { decodeHTML } from 'entities';
 import { InputError } from '../InputError.js';
 import { oneLine } from '../textFile.js';
 
+const HIDDEN_ELEMENT = /<!--[^]*?(-->|$)|<(script|style)\b[^]*?(<\/\2>|$)/gi;
+const FOOTNOTE_MARK = /<sup\b[^<>]*>(<[^<>]*>){0,3}\[[^\]]{1,200}\]/gi;
+const LINE_BREAK = /<\/?(p|div|li|tr|dt|dd|h\d|title|br|blockquote)\b[^<>]*>/gi;
+const CELL_END = /<\/t[dh]>/gi;
+const TAG = /<[/!?]?[a-z][^<>]*>/gi;
+
 /** The words of an HTML fragment, with one paragraph a line. */
 export const htmlToText = (html) =>
-  decodeHTML(html.replace(/<\/(p|li|h\d|title)>|<br\b[^<>]*>/gi, '\n').replace(/<[^<>]*>/g, ''));
+  decodeHTML(
+    html
+      .replace(HIDDEN_ELEMENT, '')
+      .replace(FOOTNOTE_MARK, '')
+      .replace(LINE_BREAK, '\n')
+      .replace(CELL_END, ' ')
+      .replace(TAG, ''),
+  );
 
 function refuseMarkup(path, text) {
   if (/<osm[\s>]/.test(text)) {

@@ -5,16 +5,16 @@ import { InputError } from '../InputError.js';
 import { editsTemplate } from './stories/edits.js';
 
 /** A table that is already there may hold the operator's work, so a different one gets a new name. */
-async function writeTable(folder, text) {
+async function writeTable(folder, prefix, text) {
   for (let number = 1; ; number++) {
-    const path = join(folder, `stories-${number}.csv`);
+    const path = join(folder, `${prefix}-${number}.csv`);
     if (!existsSync(path)) await writeFile(path, text, { flag: 'wx' });
     if (Buffer.from(text).equals(await readFile(path))) return path;
   }
 }
 
-/** Writes the table of places that lack a story, and the addresses to download. Gives their paths. */
-export async function writeWorksheets(folder, { places, downloads }) {
+/** Writes the places that lack a story, the doubtful matches and the addresses. Gives their paths. */
+export async function writeWorksheets(folder, { places, downloads, tableReport }) {
   const untold = places.filter(({ history }) => !history);
   const addresses = join(folder, 'addresses.txt');
   try {
@@ -22,7 +22,8 @@ export async function writeWorksheets(folder, { places, downloads }) {
     await writeFile(addresses, downloads.map((address) => `${address}\n`).join(''));
     return {
       addresses,
-      table: untold.length > 0 ? await writeTable(folder, editsTemplate(untold)) : null,
+      sheet: tableReport?.sheet && (await writeTable(folder, 'matches', tableReport.sheet)),
+      table: untold.length > 0 ? await writeTable(folder, 'stories', editsTemplate(untold)) : null,
     };
   } catch ({ code }) {
     throw new InputError(

@@ -7,7 +7,7 @@ import { cornersOf, encloses, indexByBounds, nearestEdge, widen } from './geomet
 import { isMilitary, isOpen, isPrivate } from './surroundings.js';
 
 const REGION_ACROSS_M = 12_000;
-const PAST_THE_EDGE_M = 300;
+export const PAST_THE_EDGE_M = 300;
 const STRAY_BEYOND_M = 50_000;
 const ISLET_M = 150;
 

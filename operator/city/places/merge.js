@@ -4,9 +4,13 @@ import { isMonument } from './categories.js';
 import { encloses, indexByBounds, widen } from './geometry.js';
 import { bestKnownName, nameKey } from './names.js';
 
-const SAME_PLACE_WITHIN_M = 150;
+export const SAME_PLACE_WITHIN_M = 150;
 
-function isSamePlace(a, b) {
+const isDistinctFrom = ({ tableEntries }, { osmRef }) =>
+  tableEntries?.some(({ place }) => place?.distinctRefs?.includes(osmRef));
+
+export function isSamePlace(a, b) {
+  if (isDistinctFrom(a, b) || isDistinctFrom(b, a)) return false;
   const isSameName = Boolean(a.name) && nameKey(a.name) === nameKey(b.name);
   if (a.tags.wikidata && b.tags.wikidata) {
     // Two different works often carry the item of their artist.
@@ -25,9 +29,11 @@ function joined(group) {
   const [first, ...rest] = group;
   const extent = ({ shape, bounds }) =>
     shape.isArea ? (bounds.north - bounds.south) * (bounds.east - bounds.west) : 0;
-  const widest = group.reduce((a, b) => (extent(b) > extent(a) ? b : a));
+  // A table row adds its text to a mapped place, and changes nothing else.
+  const mappedGroup = group.filter(({ isFromTable }) => isFromTable === first.isFromTable);
+  const widest = mappedGroup.reduce((a, b) => (extent(b) > extent(a) ? b : a));
   const edit = mergeEdits(group.map(({ edit }) => edit));
-  const mappedName = bestKnownName(group);
+  const mappedName = bestKnownName(mappedGroup);
   return {
     ...widest,
     osmRef: first.osmRef,
@@ -36,15 +42,20 @@ function joined(group) {
     mappedName,
     category:
       edit.category ??
-      CATEGORIES.find((category) => group.some((one) => one.category === category)),
+      CATEGORIES.find((category) => mappedGroup.some((one) => one.category === category)),
     worth: first.worth,
     tags: Object.assign({}, ...group.map(({ tags }) => tags).reverse()),
     edit,
+    isFromTable: first.isFromTable,
+    tableEntries: group.flatMap(({ tableEntries }) => tableEntries ?? []),
   };
 }
 
 export const byWorth = (a, b) =>
-  b.worth - a.worth || a.osmRef.length - b.osmRef.length || (a.osmRef < b.osmRef ? -1 : 1);
+  Boolean(a.isFromTable) - Boolean(b.isFromTable) ||
+  b.worth - a.worth ||
+  a.osmRef.length - b.osmRef.length ||
+  (a.osmRef < b.osmRef ? -1 : 1);
 
 /** Joins the objects that map one place, and applies the operator's name and category to it. */
 export function mergeDuplicates(candidates) {

@@ -1,5 +1,6 @@
 import { boundsOf } from '../../../functions/game/geo.js';
 import { getEditedField } from '../stories/editRecord.js';
+import { addEntryData } from '../tables/entries.js';
 import { classify, isKnown } from './categories.js';
 import { reasonInTags, strayReason, surroundingsReason } from './exclusions.js';
 import { mergeDuplicates } from './merge.js';
@@ -25,24 +26,36 @@ const worthOf = (tags, row, shape) =>
   (tags.description || tags.inscription ? 0.5 : 0) +
   (shape.isArea ? 0.75 : 0);
 
-function candidateOf({ osmRef, picked: { tags, row } }, shape, edit) {
-  return {
-    osmRef,
-    tags,
-    edit,
-    name: nameIn(tags) || (getEditedField(edit, 'name') ?? ''),
-    category: row?.category ?? edit.category,
-    worth: worthOf(tags, row, shape),
-    shape,
-    bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
-  };
-}
+/** Returns the objects that may be places in a file that was read with `pickForPlaces`. */
+export const listCandidates = (osm) =>
+  osm.features
+    .filter(({ picked }) => picked.tags)
+    .map((feature) => {
+      const { tags, row } = feature.picked;
+      const shape = osm.shapeOf(feature);
+      return {
+        osmRef: feature.osmRef,
+        tags,
+        name: nameIn(tags),
+        category: row?.category,
+        worth: worthOf(tags, row, shape),
+        shape,
+        bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
+      };
+    });
+
+const addEdit = (candidate, edit) => ({
+  ...candidate,
+  edit,
+  name: candidate.name || (getEditedField(edit, 'name') ?? ''),
+  category: candidate.category ?? edit.category,
+});
 
 /**
- * Chooses the places of a file that was read with `pickForPlaces`. `editOf(osmRef)` gives the
- * operator's corrections. Gives the `chosen`, with their tags, and the `skipped`, with reasons.
+ * Chooses the places among `unedited` candidates. `editOf(osmRef)` gives the operator's
+ * corrections. Gives the `chosen`, with their tags, and the `skipped`, with reasons.
  */
-export function selectPlaces(osm, editOf) {
+export function selectPlaces(unedited, osm, editOf) {
   const skipped = [];
   const skip = ({ osmRef, name }, reason, more) => skipped.push({ osmRef, name, reason, ...more });
   const sift = (candidates, reasonOf) =>
@@ -52,9 +65,7 @@ export function selectPlaces(osm, editOf) {
       return !reason;
     });
 
-  const candidates = osm.features
-    .filter(({ picked }) => picked.tags)
-    .map((feature) => candidateOf(feature, osm.shapeOf(feature), editOf(feature.osmRef)));
+  const candidates = unedited.map((candidate) => addEdit(candidate, editOf(candidate.osmRef)));
   const sights = sift(candidates, (one) =>
     one.category ? reasonInTags(one) : 'not a place: an ordinary building',
   ).map((sight) => ({ ...sight, ...markerAndOutline(sight.shape) }));
@@ -71,5 +82,6 @@ export function selectPlaces(osm, editOf) {
   for (const [place, { osmRef }] of thinned) {
     skip(place, 'too close to another place', { inFavourOf: osmRef });
   }
-  return { chosen: withViewpointNames(reachable.filter((one) => !thinned.has(one))), skipped };
+  const chosen = reachable.filter((one) => !thinned.has(one)).map(addEntryData);
+  return { chosen: withViewpointNames(chosen), skipped };
 }

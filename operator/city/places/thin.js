@@ -10,8 +10,8 @@ const LANDMARKS = [
   { 'building:part': /./, amenity: 'place_of_worship' },
 ];
 
-const isMinor = ({ category, name }) =>
-  category === 'hidden' || (category === 'viewpoint' && !name);
+const isMinor = ({ category, name, isFromTable }) =>
+  isFromTable || category === 'hidden' || (category === 'viewpoint' && !name);
 
 const isLandmark = ({ tags }) =>
   isKnown(tags) &&
@@ -20,7 +20,7 @@ const isLandmark = ({ tags }) =>
 // A town hall or a city gate does not give way to the small museum inside it.
 const givesWay = (place, other) =>
   distanceM(place.marker, other.marker) <= DISCOVERY_RADIUS_M &&
-  (isMinor(other) || !isLandmark(place));
+  (isMinor(other) || place.isFromTable || !isLandmark(place));
 
 const isEdited = ({ edit }) => Object.keys(edit).length > 0;
 

@@ -128,9 +128,8 @@ function buildTranslations(stories, editedTexts, defaultFacts) {
 
 /**
  * A place's `story` (history, facts, credit and `translations`), the `itemFacts` from Wikidata,
- * and the articles and items `wanted` to better it.
- * In each language, the operator's text wins over Wikipedia's, and Wikipedia's over
- * the map's description.
+ * and the articles and items `wanted` to better it. In each language, the history is the first of:
+ * the operator's, Wikipedia's, a table's, the map's description.
  */
 export function composeStory(place, get, { wikis, localLanguage }) {
   const found = lookUp(place, get, wikis);
@@ -138,6 +137,7 @@ export function composeStory(place, get, { wikis, localLanguage }) {
   const editedFacts = getEditedField(place.edit, 'facts');
   const [story, ...otherStories] = selectStories(editedTexts, [
     ...found.stories,
+    ...sortEnglishFirst(place.tableStories ?? []),
     ...sortEnglishFirst(listStoriesInTags(place, localLanguage)),
   ]);
   const translations = buildTranslations(otherStories, editedTexts, editedFacts);

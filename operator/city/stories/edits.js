@@ -3,7 +3,7 @@ import { CATEGORIES } from '../../../functions/game/rules.js';
 import { csvText, readCsv } from '../../csv.js';
 import { InputError } from '../../InputError.js';
 import { oneLine } from '../../textFile.js';
-import { osmUrl, parseOsmRef } from '../osm/reference.js';
+import { getMapUrl, parsePlaceRef } from '../osm/reference.js';
 import { nameKey } from '../places/names.js';
 import { TEXT_FIELDS } from './editRecord.js';
 import { paragraphs } from './text.js';
@@ -11,13 +11,16 @@ import { paragraphs } from './text.js';
 /** In a cell, takes back what an earlier file said. An empty cell changes nothing. */
 const FORGET = '-';
 
+export const MAX_NAME_LENGTH = 120;
+export const MAX_HISTORY_LENGTH = 4000;
+
 const atMost = (length) => z.string().max(length, `is longer than ${length} characters`);
 const line = (length) => z.string().transform(oneLine).pipe(atMost(length));
 const cell = (schema) =>
   z.preprocess((text) => (text === FORGET ? null : text), schema.nullish()).optional();
 
 /** Parses a language tag into its primary subtag, which is what the phone selects texts by. */
-export const languageSchema = z
+const languageSchema = z
   .string()
   .trim()
   .toLowerCase()
@@ -28,16 +31,16 @@ export const rowSchema = z.object({
   osmRef: z
     .string()
     .transform(oneLine)
-    .transform(parseOsmRef)
+    .transform(parsePlaceRef)
     .pipe(z.string('write it like way/123')),
-  name: cell(line(120)),
+  name: cell(line(MAX_NAME_LENGTH)),
   category: cell(
     z
       .string()
       .toLowerCase()
       .pipe(z.enum(CATEGORIES, `use one of ${CATEGORIES.join(', ')}`)),
   ),
-  history: cell(z.string().transform(paragraphs).pipe(atMost(4000))),
+  history: cell(z.string().transform(paragraphs).pipe(atMost(MAX_HISTORY_LENGTH))),
   facts: cell(
     z
       .string()
@@ -100,11 +103,11 @@ export function editsTemplate(places) {
   const [key, ...toFillIn] = Object.keys(rowSchema.shape);
   return csvText(
     [key, ...FOR_READING, ...toFillIn],
-    places.map(({ osmRef, name, category }) => ({
+    places.map(({ osmRef, name, category, lat, lon }) => ({
       osmRef,
       currentName: name,
       currentCategory: category,
-      map: osmUrl(osmRef),
+      map: getMapUrl({ osmRef, lat, lon }),
     })),
   );
 }

@@ -9,7 +9,8 @@ import { articlesInReply } from './wikipedia.js';
 
 const LIMIT_MB = 100;
 // Downloaders name a reply after its address, and spreadsheets leave lock files beside a table.
-const STORY_FILE = /^(?![.~]).*\.(json|csv|tsv)$|^api\.php/i;
+// The import writes its sheets of doubtful matches to the same folder.
+const STORY_FILE = /^(?![.~]|matches-\d+\.csv$).*\.(json|csv|tsv)$|^api\.php/i;
 
 async function filesAt(path) {
   if (!(await statInput(path)).isDirectory()) return [path];

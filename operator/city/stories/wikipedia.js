@@ -26,7 +26,7 @@ export function articlesInTags(tags) {
     .sort()
     .map((key) => {
       const [, wiki, path] = ADDRESS.exec(tags[key]) ?? [];
-      if (wiki) return { wiki, title: unescape(path) };
+      if (wiki) return { wiki, title: unescape(path).replaceAll('_', ' ') };
       const [, language, title] =
         TAGGED.exec([...key.split(':').slice(1), tags[key]].join(':')) ?? [];
       return { wiki: language?.toLowerCase(), title };

@@ -1,0 +1,97 @@
+import { nameKey } from '../places/names.js';
+import { MAX_NAME_LENGTH } from '../stories/edits.js';
+import { extractProse, shortened } from '../stories/text.js';
+import { getFamily, KINDS } from './kinds.js';
+import { compareNames, NAME_SIMILARITY, parseName, removeRemarks } from './parseName.js';
+import { parseCell } from './parseRow.js';
+
+/** A name or link that occurs this often in a table describes a class of objects, not one. */
+const MIN_GENERIC_COUNT = 4;
+/** A table with this many ordinary rows is a complete register, not a selection of sights. */
+const MIN_REGISTER_ROWS = 10;
+const MIN_TEXT_LENGTH = { sight: 80, registeredBuilding: 250 };
+const ADDRESS = /^(nos?\.? )?\d{1,4}[a-z]?\b[ ,/–-]|\p{L}[.,]? \d{1,3} ?[a-z]?([/–-]\d+[a-z]?)*$/iu;
+
+function countValues(values) {
+  const counts = new Map();
+  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  return counts;
+}
+
+/**
+ * Returns the rules that decide which of the `rows` of `table` deserve a place. They use the
+ * table's own statistics, so they also work in a language that the vocabulary lacks.
+ */
+export function createNotabilityRules(table, rows) {
+  const nameCounts = countValues(
+    table.records.map(({ fields }) => nameKey(parseCell(fields.name))),
+  );
+  const linkCounts = countValues(table.records.map(({ fields }) => fields.link));
+
+  function isProperName(name, row) {
+    const { kind, terms } = parseName(removeRemarks(name));
+    if (getFamily(row.kind) === 'monument')
+      return Boolean(name) && (terms.length > 0 || kind !== row.kind);
+    return terms.length > 0 && kind !== 'dwelling' && !ADDRESS.test(removeRemarks(name));
+  }
+
+  const hasProperName = (row) =>
+    isProperName(row.name, row) && nameCounts.get(nameKey(row.name)) < MIN_GENERIC_COUNT;
+
+  /** A monument's link often leads to its artist or its subject instead. */
+  function hasOwnArticle({ article, url, name, kind }) {
+    if (!article || (url && linkCounts.get(url) >= MIN_GENERIC_COUNT)) return false;
+    const title = parseName(removeRemarks(article.title));
+    if (getFamily(kind) !== 'monument') {
+      const isSameFamily = title.kind && (!kind || getFamily(title.kind) === getFamily(kind));
+      return Boolean(
+        isSameFamily ||
+        compareNames(title, parseName(name)) ||
+        ADDRESS.test(removeRemarks(article.title)),
+      );
+    }
+    return (
+      getFamily(title.kind) === 'monument' ||
+      compareNames(title, parseName(name)) === NAME_SIMILARITY.equal
+    );
+  }
+
+  const ordinaryLengths = rows
+    .filter((row) => !hasProperName(row))
+    .map(({ text }) => text.length)
+    .sort((a, b) => a - b);
+  const medianOrdinaryLength = ordinaryLengths[ordinaryLengths.length >> 1];
+  const isRegister = ordinaryLengths.length >= MIN_REGISTER_ROWS;
+
+  function getMinTextLength({ kind }) {
+    if (KINDS[kind]?.tags) return MIN_TEXT_LENGTH.sight;
+    if (isRegister) return Math.max(MIN_TEXT_LENGTH.registeredBuilding, 2 * medianOrdinaryLength);
+    return kind ? MIN_TEXT_LENGTH.registeredBuilding : MIN_TEXT_LENGTH.sight;
+  }
+
+  const hasSubstantialText = (row) =>
+    row.hasHistory && extractProse(row.text).length >= getMinTextLength(row);
+
+  function findPlaceName(row) {
+    if (row.category && row.text) return row.name;
+    if (!hasOwnArticle(row)) {
+      // In a register, one word such as "Warenhaus" is the use of a building, not its name.
+      const isUse = isRegister && row.kind === 'building' && parseName(row.name).wordCount === 1;
+      return hasProperName(row) && !isUse && hasSubstantialText(row) ? removeRemarks(row.name) : '';
+    }
+    const title = removeRemarks(row.article.title);
+    const isDescriptive =
+      removeRemarks(row.name) !== row.name || parseName(row.name).wordCount === 1;
+    if (isProperName(title, row) && (isDescriptive || !hasProperName(row))) return title;
+    return hasProperName(row) ? removeRemarks(row.name) : '';
+  }
+
+  /** Returns the `{ name, category, tags }` of the place that `row` deserves, or undefined. */
+  function describePlace(row) {
+    const name = shortened(findPlaceName(row), MAX_NAME_LENGTH);
+    const { category = 'hidden', tags } = KINDS[row.kind] ?? {};
+    return name ? { name, category: row.category ?? category, tags: { ...tags, name } } : undefined;
+  }
+
+  return { hasOwnArticle, describePlace };
+}

@@ -1,0 +1,107 @@
+import { distanceM } from '../../../functions/game/geo.js';
+import { isTableRef } from '../osm/reference.js';
+import { SAME_PLACE_WITHIN_M } from '../places/merge.js';
+import { nameKey } from '../places/names.js';
+import { createTableCandidate } from './entries.js';
+import { createMatcher } from './matching.js';
+import { hashValues } from './parseRow.js';
+
+const OPERATOR_SCORE = 100;
+
+const isPlace = ({ category, name }) => Boolean(category && name);
+const findCertain = (matches) => matches.find(({ doubt }) => !doubt);
+
+/** Returns a function that finds the `table/` reference that a row had in an earlier import. */
+function createFormerRefFinder(storedEntries) {
+  const entries = storedEntries
+    .map((entry) => ({ ...entry, ref: entry.formerRef ?? entry.ref }))
+    .filter(({ ref, place }) => isTableRef(ref) && place);
+  const listMatches = createMatcher(entries.map(createTableCandidate));
+  const getContentKey = ({ lat, lon }, text) => [lat, lon, text].join();
+  // A renamed row is recognized by its unchanged position and text.
+  const refsByContent = new Map(
+    entries.map(({ position, story, ref }) => [getContentKey(position, story?.history), ref]),
+  );
+  return (row) =>
+    findCertain(listMatches({ ...row, name: row.place?.name ?? row.name }))?.candidate.osmRef ??
+    refsByContent.get(getContentKey(row.position, row.text));
+}
+
+/** Returns a function that derives a reference which survives edits of a row's text and position. */
+function createRefGenerator() {
+  const positionsByRef = new Map();
+  return function generateRef({ id, place, position }) {
+    const ref = `table/${hashValues(nameKey(place.name), position.lat.toFixed(1), position.lon.toFixed(1))}`;
+    if (!positionsByRef.has(ref)) positionsByRef.set(ref, position);
+    const isNamesake = distanceM(positionsByRef.get(ref), position) > SAME_PLACE_WITHIN_M;
+    return isNamesake ? `table/${hashValues(id)}` : ref;
+  };
+}
+
+function createEntry({ table, position, text, hasHistory, url, tags, place }, fields) {
+  return {
+    tableId: table.id,
+    position,
+    tags,
+    ...(hasHistory && { story: { history: text, sourceUrl: url, ...table.credit } }),
+    ...(place && { place }),
+    ...fields,
+  };
+}
+
+/**
+ * Decides for each row whether it describes one of `candidates`, a new place or neither.
+ * `decisionsByRow` maps a row's id to `{ [osmRef]: 'yes' | 'no' }`.
+ * Returns `{ entries, doubtfulMatches }`.
+ */
+export function resolveRows(rows, { candidates, storedEntries, decisionsByRow }) {
+  const candidatesByRef = new Map(candidates.map((candidate) => [candidate.osmRef, candidate]));
+  const listMatches = createMatcher(candidates.filter(({ bounds }) => bounds));
+  const findFormerRef = createFormerRefFinder(storedEntries);
+  const generateRef = createRefGenerator();
+
+  function listAllowedMatches(row) {
+    const decisions = decisionsByRow.get(row.id) ?? {};
+    const acceptedRef =
+      Object.keys(decisions).find((ref) => decisions[ref] === 'yes') ?? row.osmRef;
+    const candidate = candidatesByRef.get(acceptedRef);
+    if (candidate) return [{ candidate, score: OPERATOR_SCORE }];
+    return listMatches(row).map((match) =>
+      decisions[match.candidate.osmRef] === 'no' ? { ...match, doubt: 'rejected' } : match,
+    );
+  }
+
+  const matchesByRow = new Map(rows.map((row) => [row, listAllowedMatches(row)]));
+  const candidatesWithStory = new Set(
+    rows
+      .filter((row) => row.hasHistory)
+      .map((row) => findCertain(matchesByRow.get(row))?.candidate),
+  );
+  const isOpen = ({ candidate, doubt }) =>
+    doubt !== 'rejected' && isPlace(candidate) && !candidatesWithStory.has(candidate);
+
+  const entries = [];
+  const doubtfulMatches = [];
+  for (const [row, matches] of matchesByRow) {
+    const match = findCertain(matches);
+    const formerRef = (match || row.place) && findFormerRef(row);
+    if (match) {
+      const { candidate, score } = match;
+      entries.push(
+        createEntry(row, { ref: candidate.osmRef, score, ...(formerRef && { formerRef }) }),
+      );
+      continue;
+    }
+    const openMatches = row.hasHistory || row.place ? matches.filter(isOpen) : [];
+    doubtfulMatches.push(...openMatches.map((openMatch) => ({ ...openMatch, row })));
+    // A doubtful row could duplicate a place, so it waits for the operator unless it is published.
+    if (row.place && (openMatches.length === 0 || formerRef)) {
+      const place = {
+        ...row.place,
+        distinctRefs: matches.map(({ candidate }) => candidate.osmRef),
+      };
+      entries.push(createEntry(row, { ref: formerRef ?? generateRef(row), score: 0, place }));
+    }
+  }
+  return { entries, doubtfulMatches };
+}
