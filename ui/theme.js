@@ -1,5 +1,3 @@
-import { t } from '../i18n/index.js';
-
 export const colors = {
   screen: '#101014',
   bar: '#0D0F14',
@@ -140,10 +138,10 @@ export const radius = { control: 10, card: 16, chip: 20, round: 999 };
 export const TOUCH = 44;
 
 export const fonts = {
-  regular: t('Inter_400Regular'),
-  medium: t('Inter_600SemiBold'),
-  bold: t('Inter_700Bold'),
-  heavy: t('Inter_800ExtraBold'),
+  regular: 'Inter_400Regular',
+  medium: 'Inter_600SemiBold',
+  bold: 'Inter_700Bold',
+  heavy: 'Inter_800ExtraBold',
 };
 
 const tabular = { fontVariant: ['tabular-nums'] };

@@ -1,7 +1,6 @@
 import Supercluster from 'supercluster';
 
 import { boundsOf, fromPair, toPair } from '../../functions/game/geo.js';
-import { t } from '../../i18n/index.js';
 
 // Leaves room under the 150-marker budget for the position, target and outing stop markers.
 export const MAX_PLACE_MARKERS = 125;
@@ -21,9 +20,9 @@ function toMarkerItem({ properties, geometry }) {
 
 export function createClusterIndex(places) {
   const features = places.map((place) => ({
-    type: t('Feature'),
+    type: 'Feature',
     properties: { place },
-    geometry: { type: t('Point'), coordinates: toPair(place) },
+    geometry: { type: 'Point', coordinates: toPair(place) },
   }));
   const index = new Supercluster({
     radius: CLUSTER_RADIUS_PX,
