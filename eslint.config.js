@@ -2,6 +2,7 @@ import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 
+import { i18nPlugin } from './dev/i18n/eslintPlugin.js';
 import { APP_LAYERS, LIBRARY_LAYERS, SERVER_LAYERS } from './layers.js';
 
 const app = APP_LAYERS.flat();
@@ -126,6 +127,11 @@ export default defineConfig([
       'no-restricted-properties': ['error', ...missingInHermes],
       'no-restricted-syntax': ['error', developmentBranch, iteratorHelper],
     },
+  },
+  {
+    files: createGlobs([...app, 'drivers', 'i18n']),
+    plugins: { i18n: i18nPlugin },
+    rules: { 'i18n/no-bare-text': 'error', 'i18n/static-messages': 'error' },
   },
   { files: createGlobs([...tooling, 'operator']), rules: { 'no-console': 'off' } },
   { files: createGlobs(['test']), rules: { 'max-lines-per-function': 'off' } },

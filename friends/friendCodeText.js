@@ -11,6 +11,7 @@ const LABELLED_CODE_PATTERN = /friend code:\s*(\w{4}\s?\w{4})\b/i;
 const SPACED_CODE_PATTERN = /:\s*([A-Z\d]{4}\s[A-Z\d]{4})\b/;
 
 /** Plain text, so that the phone's own camera app shows something readable. */
+// eslint-disable-next-line i18n/no-bare-text -- A data format that every version of the app scans.
 export const formatQrText = (friendCode) => `Cobblehop friend code: ${spacedCode(friendCode)}`;
 
 export const formatInvitation = (friendCode) =>

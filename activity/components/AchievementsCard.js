@@ -29,7 +29,9 @@ export function AchievementsCard({ activity }) {
           icon="track-changes"
           iconColor={colors.goText}
           title={t('Daily goal met')}
-          subtitle={`${units.formatDistance(activity.goalKm * 1000)} in a day`}
+          subtitle={t('{distance} in a day', {
+            distance: units.formatDistance(activity.goalKm * 1000),
+          })}
         />
       )}
       {badges.map((badge) => (

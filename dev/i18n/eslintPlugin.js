@@ -1,12 +1,14 @@
 // Two words, or one capitalized word. Identifiers, paths and codes match neither.
-const SENTENCE_PATTERN = /\p{L}[,.:]? \p{Ll}{2}|^\p{Lu}\p{Ll}+([ .…!?:]|$)/u;
+const SENTENCE_PATTERN = /[\p{L}_][,.:]? \p{Ll}{2}|^\p{Lu}\p{Ll}+([ .…!?:]|$)/u;
 const WORD_PATTERN = /\p{L}{2}/u;
-const UNTRANSLATED_WORDS = /\b(Cobblehop|kB|MB)\b/g;
+// The product's name, byte units and hex colours.
+const UNTRANSLATED_WORDS = /\b(Cobblehop|kB|MB)\b|^#[\dA-F]+$/g;
 
 const TEXT_NAME_PATTERN =
-  /^(text|title|subtitle|label|hint|body|detail|placeholder|instruction|aria-label)$|(Text|Title|Label|Hint)$/;
+  /^(text|title|subtitle|label|hint|body|detail|placeholder|instruction|aria-label|accessibilityHint)$|(Text|Title|Label)$/;
 // These hold route names, GeoJSON types and codes, which may be capitalized words.
-const CODE_NAME_PATTERN = /^(name|screen|type)$|(Route|RouteName|Screen)$|_(ROUTES?|SCREENS?)$/;
+const CODE_NAME_PATTERN =
+  /^(name|screen|type|context)$|(Route|RouteName|Screen)$|_(ROUTES?|SCREENS?)$/;
 const CODE_CALLEE_PATTERN = /^console\.|navigat|Actions\.|Route$/;
 
 const isTranslation = (node) => node.type === 'CallExpression' && node.callee.name === 't';
@@ -63,13 +65,7 @@ const noBareText = {
       JSXText: (node) => checkText(node, node.value),
       'Literal[value=type(string)]': (node) => checkText(node, node.value),
       TemplateLiteral: (node) =>
-        checkText(
-          node,
-          node.quasis
-            .map(({ value }) => value.raw)
-            .join('X')
-            .replace(/X+/g, 'X'),
-        ),
+        checkText(node, node.quasis.map(({ value }) => value.raw).join('_')),
     };
   },
 };
