@@ -12,6 +12,7 @@ import { readFirebaseSettings } from './drivers/firebase/settings.js';
 import { haptics } from './drivers/haptics.js';
 import { ids } from './drivers/ids.js';
 import { images } from './drivers/images.js';
+import { locale } from './drivers/locale.js';
 import { location } from './drivers/location.js';
 import { map } from './drivers/map/index.js';
 import { network } from './drivers/network.js';
@@ -35,6 +36,7 @@ const drivers = {
   haptics,
   ids,
   images,
+  locale,
   location,
   map,
   network,

@@ -3,6 +3,7 @@ import * as Location from 'expo-location';
 import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
+import { t } from '../i18n/index.js';
 import { createEventEmitter } from '../services/platform/eventEmitter.js';
 import { colors } from '../ui/theme.js';
 import { toPermissionStatus } from './permissionStatus.js';
@@ -20,19 +21,19 @@ const SAMPLING_OPTIONS = {
 // The dialog would reopen each time the watcher restarts, which is on each return to the app.
 const WATCHER_OPTIONS = { ...SAMPLING_OPTIONS, mayShowUserSettingsDialog: false };
 
-const TASK_OPTIONS = {
+const getTaskOptions = () => ({
   ...SAMPLING_OPTIONS,
   activityType: Location.ActivityType.Fitness,
   // The native default is true, and iOS does not resume paused updates in the background.
   pausesUpdatesAutomatically: false,
   showsBackgroundLocationIndicator: true,
   foregroundService: {
-    notificationTitle: 'Your walk or ride is under way',
-    notificationBody: 'Cobblehop uses your location until you finish.',
+    notificationTitle: t('Your walk or ride is under way'),
+    notificationBody: t('Cobblehop uses your location until you finish.'),
     notificationColor: colors.action,
     killServiceOnDestroy: false,
   },
-};
+});
 
 const PERMISSION_REQUESTS = {
   foreground: Location.requestForegroundPermissionsAsync,
@@ -101,7 +102,7 @@ export const location = {
   openServicesSettings,
   startBackgroundTask: ({ batchIntervalMs }) =>
     Location.startLocationUpdatesAsync(TASK_NAME, {
-      ...TASK_OPTIONS,
+      ...getTaskOptions(),
       deferredUpdatesInterval: batchIntervalMs,
     }),
   stopBackgroundTask: () => Location.stopLocationUpdatesAsync(TASK_NAME),

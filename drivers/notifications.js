@@ -3,18 +3,19 @@ import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { t } from '../i18n/index.js';
 import { toPermissionStatus } from './permissionStatus.js';
 import { systemModule } from './systemModule.js';
 
 const ANDROID_12_API_LEVEL = 31;
 
 // Android lists these names in its notification settings.
-const CHANNEL_NAMES = {
-  recording: 'Recording problems',
-  discoveries: 'Places you discover',
-  multipliers: 'Extra points',
-  guide: 'The way to your next place',
-};
+const getChannelNames = () => ({
+  recording: t('Recording problems'),
+  discoveries: t('Places you discover'),
+  multipliers: t('Extra points'),
+  guide: t('The way to your next place'),
+});
 
 // Without a handler, a notification is dropped while the app is on screen.
 Notifications.setNotificationHandler({
@@ -30,11 +31,13 @@ Notifications.setNotificationHandler({
 async function createChannel(channel) {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(channel, {
-    name: CHANNEL_NAMES[channel],
+    name: getChannelNames()[channel],
     importance: Notifications.AndroidImportance.HIGH,
     enableVibrate: true,
   });
 }
+
+const updateChannels = () => Promise.all(Object.keys(getChannelNames()).map(createChannel));
 
 /** A `trigger` without a `type` fires immediately. */
 async function submitNotification({ id, channel, title, body, route }, trigger) {
@@ -71,10 +74,11 @@ export const notifications = {
 
   async requestPermission() {
     // Android 13 shows no prompt until a channel exists.
-    await Promise.all(Object.keys(CHANNEL_NAMES).map(createChannel));
+    await updateChannels();
     return toPermissionStatus(await Notifications.requestPermissionsAsync());
   },
 
+  updateChannels,
   showNotification: (notification) => submitNotification(notification, {}),
   scheduleNotification: (notification, timeMs) =>
     submitNotification(notification, {

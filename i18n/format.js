@@ -86,7 +86,3 @@ export function formatError(error, fallbackText) {
   if (!error) return null;
   return error.reason || !fallbackText ? formatRefusal(error.reason) : fallbackText;
 }
-
-// Only services/ reads this. Do not use it in new code.
-export const formatCount = (count, noun) =>
-  `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;

@@ -6,16 +6,23 @@ import { createStore } from 'zustand/vanilla';
 
 import { LANGUAGES, SOURCE_LANGUAGE } from './languages.js';
 
-/** `language` is a key of LANGUAGES. `locale` is the BCP 47 tag for numbers, dates and speech. */
+const getDefaultLocale = (language) => LANGUAGES[language].voiceLocales[0];
+
+/** `language` is a key of LANGUAGES. `locale` is the BCP 47 tag for numbers and dates. */
 export const localeStore = createStore(() => ({
   language: SOURCE_LANGUAGE,
-  locale: LANGUAGES[SOURCE_LANGUAGE].defaultLocale,
+  locale: getDefaultLocale(SOURCE_LANGUAGE),
 }));
 
 export const getLanguage = () => localeStore.getState().language;
 export const getLocale = () => localeStore.getState().locale;
 
-export function setLanguage(language, locale = LANGUAGES[language].defaultLocale) {
+export const getVoiceLocale = () =>
+  LANGUAGES[getLanguage()].voiceLocales.includes(getLocale())
+    ? getLocale()
+    : getDefaultLocale(getLanguage());
+
+export function setLanguage(language, locale = getDefaultLocale(language)) {
   if (locale !== getLocale()) localeStore.setState({ language, locale });
 }
 

@@ -20,18 +20,3 @@ export const formatLanguageName = (code) =>
     '{code, select, AR {Arabic} CA {Catalan} CS {Czech} DA {Danish} DE {German} EL {Greek} EN {English} ES {Spanish} FI {Finnish} FR {French} IT {Italian} JA {Japanese} NB {Norwegian} NL {Dutch} NO {Norwegian} PL {Polish} PT {Portuguese} RU {Russian} SV {Swedish} TR {Turkish} UK {Ukrainian} ZH {Chinese} other {{code}}}',
     { code: code.toUpperCase() },
   );
-
-// Only services/ reads these. Do not use them in new code.
-export const categoryLabels = {
-  castle: { label: 'Castle', plural: 'Castles' },
-  palace: { label: 'Palace', plural: 'Palaces' },
-  museum: { label: 'Museum', plural: 'Museums' },
-  park: { label: 'Park', plural: 'Parks' },
-  viewpoint: { label: 'Viewpoint', plural: 'Viewpoints' },
-  hidden: { label: 'Hidden corner', plural: 'Hidden corners' },
-};
-
-export const modeLabels = {
-  walk: { label: 'Walk', noun: 'walk' },
-  bike: { label: 'Ride', noun: 'ride' },
-};

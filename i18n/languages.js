@@ -4,9 +4,12 @@ import es from './catalogs/es.json' with { type: 'json' };
 /** The language of the messages in the source, which needs no catalogue. */
 export const SOURCE_LANGUAGE = 'en';
 
-/** `name` is the endonym. `defaultLocale` applies when the device lists no locale of the language. */
+/**
+ * `name` is the endonym. `voiceLocales` are the locales that phones have a voice for. The first also
+ * formats numbers and dates when the device lists no locale of the language.
+ */
 export const LANGUAGES = {
-  en: { name: 'English', defaultLocale: 'en-GB', catalog: {} },
-  de: { name: 'Deutsch', defaultLocale: 'de-DE', catalog: de },
-  es: { name: 'Español', defaultLocale: 'es-ES', catalog: es },
+  en: { name: 'English', voiceLocales: ['en-GB', 'en-US', 'en-AU', 'en-IN'], catalog: {} },
+  de: { name: 'Deutsch', voiceLocales: ['de-DE'], catalog: de },
+  es: { name: 'Español', voiceLocales: ['es-ES', 'es-MX'], catalog: es },
 };

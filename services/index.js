@@ -4,17 +4,19 @@ import { MIGRATIONS } from './migrations/index.js';
 import { runMigrations } from './migrations/runner.js';
 import { createPlaceService } from './places/index.js';
 import { createConnectivity } from './platform/connectivity.js';
+import { createLanguageSetting } from './platform/language.js';
 import { createLocationTracker } from './platform/locationTracker.js';
 import { createNotificationPermission } from './platform/notificationPermission.js';
 import { createUiEvents } from './platform/uiEvents.js';
 
 async function loadServices(baseServices) {
   await runMigrations(baseServices.drivers, MIGRATIONS).catch(logErrorAs('migration-failed'));
-  const [places, notificationPermission] = await Promise.all([
+  const [languageSetting, places, notificationPermission] = await Promise.all([
+    createLanguageSetting(baseServices),
     createPlaceService(baseServices),
     createNotificationPermission(baseServices.drivers),
   ]);
-  const appServices = { ...baseServices, places, notificationPermission };
+  const appServices = { ...baseServices, languageSetting, places, notificationPermission };
   return { ...appServices, session: await createSession(appServices) };
 }
 

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { t } from '../../i18n/index.js';
+import { getLanguage, t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
@@ -17,7 +17,7 @@ export function ResetPasswordScreen({ navigation, route }) {
   const [recipient, setRecipient] = useState(null);
 
   async function sendResetLink({ email }) {
-    await auth.sendPasswordReset(email);
+    await auth.sendPasswordReset(email, getLanguage());
     setRecipient(email);
   }
   const form = useSchemaForm({

@@ -12,6 +12,7 @@ import { colors } from '../../ui/theme.js';
 import { AlertsCard } from '../components/AlertsCard.js';
 import { DailyGoalStepper } from '../components/DailyGoalStepper.js';
 import { DisplayNameDialog } from '../components/DisplayNameDialog.js';
+import { LanguageRow } from '../components/LanguagePicker.js';
 import { SignOutDialog } from '../components/SignOutDialog.js';
 import { useAuthUser } from '../hooks/useAuthUser.js';
 import { usePendingUploadCount } from '../hooks/usePendingUploadCount.js';
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }) {
           hasChevron={false}
           onPress={() => setOpenDialog('display-name')}
         />
+        <LanguageRow />
       </Card>
       <Card title={t('Daily goal')}>
         <DailyGoalStepper />

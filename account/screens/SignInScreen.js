@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text.js';
 import { space, TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
+import { LanguageButton } from '../components/LanguagePicker.js';
 import { ProviderButtons } from '../components/ProviderButtons.js';
 import { signInForm, signUpForm } from '../signInForms.js';
 
@@ -41,6 +42,7 @@ export function SignInScreen({ navigation }) {
 
   return (
     <Screen contentStyle={styles.content}>
+      <LanguageButton />
       <View style={styles.brand}>
         <Logo size={72} />
         <Text role="heading" variant="display">

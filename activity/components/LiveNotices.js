@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { t } from '../../i18n/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
-import { OUTING_COMPLETE_TEXT } from '../../services/guide/cueTexts.js';
+import { getOutingCompleteText } from '../../services/guide/cueTexts.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
 import { useRecorder, useServices } from '../../services/hooks/context.js';
 import { useOuting } from '../../services/hooks/guide.js';
@@ -52,7 +52,7 @@ export function LiveNotices() {
         />
       )}
       <Notice tone="caution" text={getWarningTexts()[warning]} />
-      {isOutingComplete(outing) && <Notice tone="success" text={OUTING_COMPLETE_TEXT} />}
+      {isOutingComplete(outing) && <Notice tone="success" text={getOutingCompleteText()} />}
       {wasJustRestarted && (
         <Notice
           tone="caution"

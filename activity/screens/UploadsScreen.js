@@ -1,6 +1,7 @@
 import { formatDateTime } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
+import { formatUploadTitle } from '../../i18n/uploads.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { Button } from '../../ui/Button.js';
@@ -65,7 +66,7 @@ export function UploadsScreen({ navigation }) {
             <ListRow
               key={item.id}
               icon={getItemIcon(item)}
-              title={item.title}
+              title={formatUploadTitle(item)}
               subtitle={describePendingItem(item)}
               trailing={item.id === sendingId && <Spinner label={t('Uploading')} />}
               onPress={
@@ -84,12 +85,12 @@ export function UploadsScreen({ navigation }) {
               key={item.id}
               icon={getItemIcon(item)}
               iconColor={colors.caution}
-              title={item.title}
+              title={formatUploadTitle(item)}
               subtitle={formatRefusal(item.refusalReason)}
               trailing={
                 <IconButton
                   icon="close"
-                  label={t('Dismiss {title}', { title: item.title })}
+                  label={t('Dismiss {title}', { title: formatUploadTitle(item) })}
                   color={colors.muted}
                   onPress={() => uploadQueue.removeItem(item.id)}
                 />

@@ -5,6 +5,17 @@ const PERMISSION_OPTIONS = { Allowed: 'granted', 'Not asked yet': 'denied', Refu
 const DEVICE_FIELDS = [
   { field: 'isOnline', label: 'Network', options: { Online: true, 'Airplane mode': false } },
   { field: 'isAppActive', label: 'App', options: { 'On screen': true, 'In a pocket': false } },
+  {
+    field: 'locale',
+    label: 'Language and region',
+    options: {
+      'English (metric)': 'en-GB',
+      'English (US)': 'en-US',
+      German: 'de-DE',
+      Spanish: 'es-ES',
+      French: 'fr-FR',
+    },
+  },
   { field: 'accuracyM', label: 'GPS signal', options: { Good: 5, Weak: 60 } },
   { field: 'hasGpsFixes', label: 'GPS fixes', options: { Arriving: true, Silent: false } },
   {

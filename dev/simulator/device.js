@@ -9,6 +9,7 @@ export const createDeviceStore = () =>
   createLocalStore('device', {
     isOnline: true,
     isAppActive: true,
+    locale: 'en-GB',
     locationPermission: 'granted',
     backgroundPermission: 'granted',
     notificationPermission: 'granted',

@@ -13,6 +13,7 @@ import { createSocialAuthStandIn } from './socialAuth.js';
 import {
   createAppStateStandIn,
   createBackgroundSyncStandIn,
+  createLocaleStandIn,
   createNetworkStandIn,
 } from './system.js';
 import { createWatchStandIn } from './watch.js';
@@ -31,6 +32,7 @@ export const createStandInDrivers = (simulator) => ({
   compass: createCompassStandIn(simulator),
   haptics: createHapticsStandIn(simulator),
   images: createImagesStandIn(simulator),
+  locale: createLocaleStandIn(simulator),
   location: createLocationStandIn(simulator),
   map: createMapStandIn(simulator),
   network: createNetworkStandIn(simulator),

@@ -7,6 +7,7 @@ const APP_STATE_KEYS = [
   'backgroundPermission',
   'notificationPermission',
   'isPrecise',
+  'locale',
 ];
 
 export const createAppStateStandIn = ({ device, outputLog }) => ({
@@ -24,6 +25,13 @@ export const createAppStateStandIn = ({ device, outputLog }) => ({
       kind: 'system',
       text: `Automatic screen lock ${isEnabled ? 'disabled' : 'enabled'}`,
     }),
+});
+
+export const createLocaleStandIn = ({ device }) => ({
+  listLocales() {
+    const { language, region } = new Intl.Locale(device.getState().locale);
+    return [{ language, region, usesMiles: region === 'US' }];
+  },
 });
 
 export const createNetworkStandIn = ({ device }) => ({

@@ -67,7 +67,9 @@ export function createAuthDriver(auth) {
       reauthenticateUser(toFirebaseCredential(credential)),
     signOut: () => signOut(auth),
 
-    async sendPasswordReset(email) {
+    async sendPasswordReset(email, language) {
+      // Selects the language of the mail and of the page that it links to.
+      auth.languageCode = language;
       try {
         await sendPasswordResetEmail(auth, email);
       } catch (error) {

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
+import { formatError } from '../../i18n/format.js';
 import { createAccountStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
 import { parseStoredJson } from '../platform/storedJson.js';
 
@@ -65,7 +66,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       if (!(error instanceof Refusal) || error.passing) throw error;
       await clearRequest(null);
       await session.syncAccountServices();
-      uiEvents.showToast(error.message, 'danger');
+      uiEvents.showToast(formatError(error), 'danger');
       return;
     }
     await deleteDeviceData(drivers, request.uid);

@@ -4,6 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { discoveryPoints } from '../../functions/game/points.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
+import { t } from '../../i18n/index.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { createStoryLoader } from './stories.js';
 
@@ -39,8 +40,8 @@ export function createDiscoveryService(
     await drivers.notifications.showNotification({
       id: entry.placeId,
       channel: 'discoveries',
-      title: `You found ${entry.name}`,
-      body: story?.history || 'Open Cobblehop to see what you found.',
+      title: t('You found {name}', { name: entry.name }),
+      body: story?.history || t('Open Cobblehop to see what you found.'),
       route: { screen: 'Reveal', params: { placeId: entry.placeId } },
     });
   }
@@ -83,7 +84,7 @@ export function createDiscoveryService(
   function recheckRecentFixes({ spatialIndex }, previousState) {
     const { status, startedAt } = recorder.store.getState();
     if (status === 'idle' || spatialIndex === previousState.spatialIndex) return;
-    detectArrivals(recentFixes.filter(({ t }) => t > startedAt)).catch(console.warn);
+    detectArrivals(recentFixes.filter((fix) => fix.t > startedAt)).catch(console.warn);
   }
 
   /** Returns the album entries discovered on an activity that is being recorded or is queued. */

@@ -1,4 +1,8 @@
+import { pickNames } from '../../functions/game/placeNames.js';
 import { MAX_DISCOVERIES } from '../../functions/game/rules.js';
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 /**
@@ -48,7 +52,7 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
 
   /** Resolves when the request is persisted. Drops earlier activities' records that are not in use. */
   function addDiscovery({ activityId, mode, track, entry }) {
-    const { placeId, name } = entry;
+    const { placeId } = entry;
     // A place that is reached again after a refusal has one reveal.
     markRevealsSeen([placeId]);
     const retainedRecords = getRecords().filter((record) =>
@@ -60,12 +64,12 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
     return uploadQueue.addItem({
       id: drivers.ids.createUuid(),
       kind: 'discovery',
-      title: name,
+      place: pickNames(entry),
       payload: { activityId, placeId, mode, track },
     });
   }
 
-  async function sendItem({ id, title, payload: { activityId, placeId, mode, track } }) {
+  async function sendItem({ id, place, payload: { activityId, placeId, mode, track } }) {
     try {
       const input = { requestId: id, activityId, placeId, mode, track };
       albumPages.addEntry(await callFunction('confirmDiscovery', input));
@@ -73,7 +77,13 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
     } catch (error) {
       if (error.passing === false) {
         setStatus(activityId, [placeId], 'refused');
-        uiEvents.showToast(`${title} wasn’t confirmed. ${error.message}`, 'caution');
+        uiEvents.showToast(
+          t('{name} wasn’t confirmed. {explanation}', {
+            name: getPlaceName(place),
+            explanation: formatError(error),
+          }),
+          'caution',
+        );
       }
       throw error;
     }

@@ -1,4 +1,5 @@
-const INTERFACE_LANGUAGE = 'en-GB';
+import { getVoiceLocale, t } from '../../i18n/index.js';
+
 // Every cue uses the same id, so each notification replaces the previous one.
 const NOTIFICATION_ID = 'guide';
 
@@ -12,7 +13,7 @@ export function createCuePlayer({ drivers, settings }) {
   async function speakCues(cues) {
     // Queued synchronously, so that a later cue cannot separate a name from its story.
     const outputs = cues.map(({ text, language }) =>
-      speech.speakText(text, { language: language || INTERFACE_LANGUAGE }),
+      speech.speakText(text, { language: language || getVoiceLocale() }),
     );
     if (cues.some(({ hasHaptic }) => hasHaptic)) outputs.push(haptics.playFeedback('warning'));
     await Promise.all(outputs);
@@ -24,7 +25,7 @@ export function createCuePlayer({ drivers, settings }) {
     await notifications.showNotification({
       id: NOTIFICATION_ID,
       channel: 'guide',
-      title: 'Your guide',
+      title: t('Your guide'),
       body: texts.join(' '),
       route: { screen: 'Live' },
     });

@@ -1,30 +1,46 @@
 import { MINUTE_MS } from '../../functions/game/rules.js';
-import { formatCount, formatPoints } from '../../i18n/format.js';
-import { categoryLabels } from '../../i18n/labels.js';
-import { formatCompassPoint } from '../../i18n/units.js';
+import { t } from '../../i18n/index.js';
+import { formatBearing } from '../../i18n/units.js';
 import { countStops } from './outing.js';
 
 const formatLeg = ({ distanceM, bearingDeg }, units) =>
-  `${units.formatSpokenDistance(distanceM)} to the ${formatCompassPoint(bearingDeg)}`;
+  t('{distance} {direction}', {
+    distance: units.formatSpokenDistance(distanceM),
+    direction: formatBearing(bearingDeg),
+  });
 
 /** `leg` is the guide's `target` or `returnLeg`. The text never contains the place's name. */
 export function formatDirectionCue(leg, outing, units) {
-  if (!leg.place) return `Back to your start, ${formatLeg(leg, units)}.`;
+  if (!leg.place) return t('Back to your start, {leg}.', { leg: formatLeg(leg, units) });
 
-  const direction = `A ${categoryLabels[leg.place.category].label.toLowerCase()}, ${formatLeg(leg, units)}.`;
+  const direction = t(
+    '{category, select, castle {A castle} palace {A palace} museum {A museum} park {A park} viewpoint {A viewpoint} hidden {A hidden corner} other {A place}}, {leg}.',
+    { category: leg.place.category, leg: formatLeg(leg, units) },
+  );
   if (outing?.remainingStops[0]?.id !== leg.place.id) return direction;
-  return `Stop ${outing.reachedStops.length + 1} of ${countStops(outing)}. ${direction}`;
+  const progress = t('Stop {number} of {total}', {
+    number: outing.reachedStops.length + 1,
+    total: countStops(outing),
+  });
+  return `${progress}. ${direction}`;
 }
 
-export const formatProximityCue = (leg, units) => `Almost there: ${formatLeg(leg, units)}.`;
+export const formatProximityCue = (leg, units) =>
+  t('Almost there: {leg}.', { leg: formatLeg(leg, units) });
 
 export const formatDistanceCue = (distanceM, points, units) =>
-  `${units.formatSpokenDistance(distanceM)} done, and ${formatPoints(points)} so far.`;
+  t('{distance} done, and {points, plural, one {# point} other {# points}} so far.', {
+    distance: units.formatSpokenDistance(distanceM),
+    points,
+  });
 
 export function formatMultiplierCue({ factor, endsAt }, timeMs) {
-  const factorText = factor === 2 ? 'Double' : `${factor} times`;
   const remainingMinutes = Math.ceil((endsAt - timeMs) / MINUTE_MS);
-  return `${factorText} points are on for ${formatCount(remainingMinutes, 'minute')}.`;
+  return t(
+    '{factor, select, 2 {Double points} other {{factor, number} times points}} are on for {minutes, plural, one {# minute} other {# minutes}}.',
+    { factor, minutes: remainingMinutes },
+  );
 }
 
-export const OUTING_COMPLETE_TEXT = 'Your outing is complete. Finish here, or keep exploring.';
+export const getOutingCompleteText = () =>
+  t('Your outing is complete. Finish here, or keep exploring.');

@@ -5,7 +5,7 @@ import {
   formatDistanceCue,
   formatMultiplierCue,
   formatProximityCue,
-  OUTING_COMPLETE_TEXT,
+  getOutingCompleteText,
 } from './cueTexts.js';
 import { isOutingComplete } from './outing.js';
 
@@ -91,7 +91,7 @@ export function createCueTriggers(
   function takeOutingCompleteCue() {
     if (wasOutingComplete || !isOutingComplete(getOuting())) return null;
     wasOutingComplete = true;
-    return { text: OUTING_COMPLETE_TEXT };
+    return { text: getOutingCompleteText() };
   }
 
   return {

@@ -1,8 +1,9 @@
+import { t } from '../../i18n/index.js';
 import { createCuePlayer } from './cuePlayer.js';
 import { createCueTriggers } from './cueTriggers.js';
 
 function listArrivalCues({ name }, story) {
-  const cues = [{ text: `You found ${name}.`, hasOwnNotification: true }];
+  const cues = [{ text: t('You found {name}.', { name }), hasOwnNotification: true }];
   if (story?.history)
     cues.push({ text: story.history, language: story.language, hasOwnNotification: true });
   return cues;

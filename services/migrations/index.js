@@ -1,8 +1,9 @@
 import { pendingDiscoveries } from './pendingDiscoveries.js';
+import { uploadTitles } from './uploadTitles.js';
 
 /**
  * The phone's migrations, in order. Each is `{ id, migrateDevice?(scope), migrateAccount?(scope) }`,
  * with the `scope` of scope.js. `migrateAccount` runs for every account on the phone. A migration
  * runs again after a kill, so it must leave a value that is already migrated as it is.
  */
-export const MIGRATIONS = [pendingDiscoveries];
+export const MIGRATIONS = [pendingDiscoveries, uploadTitles];

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { formatTimeOfDay } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 // iOS keeps at most 64 pending notifications per app.
@@ -12,9 +13,11 @@ const listIds = (windows) => windows.map(({ id }) => id);
 const buildNotification = ({ id, factor, endsAt }) => ({
   id,
   channel: 'multipliers',
-  title: `×${factor} points are on`,
+  title: t('×{factor, number} points are on', { factor }),
   // The body includes the end time because Android can deliver an inexact alarm late.
-  body: `Everything you walk, ride or discover until ${formatTimeOfDay(endsAt)} earns more.`,
+  body: t('Everything you walk, ride or discover until {time} earns more.', {
+    time: formatTimeOfDay(endsAt),
+  }),
   route: { screen: 'Tabs', params: { screen: 'MapTab' } },
 });
 

@@ -1,9 +1,10 @@
-import { Refusal, sentenceFor } from '../../functions/game/refusals/index.js';
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 import { encodePhoto } from './encodePhoto.js';
 
 /** The sentence for a failed photo change, including a native error that has no `reason`. */
-export const describePhotoError = (error) => sentenceFor(error.reason ?? 'photo-change-failed');
+export const describePhotoError = (error) => formatRefusal(error.reason ?? 'photo-change-failed');
 
 /** Runs the system picker and passes each result to `savePhoto(placeId, jpegs)`. */
 export async function createPhotoPicker(platform, savePhoto) {

@@ -1,4 +1,8 @@
+import { pickNames } from '../../functions/game/placeNames.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { isPendingUpload } from '../platform/uploadQueue.js';
 
 /** Registers the 'photo' queue handler. Returns `syncQueue`, to be called after each change. */
@@ -17,7 +21,7 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
     return callFunction('savePhoto', { requestId, placeId, changedAt, photoId, full, thumbnail });
   }
 
-  async function sendItem({ title, payload: change }) {
+  async function sendItem({ place, payload: change }) {
     try {
       const { photoId } = await sendChange(change);
       album.setPhotoId(change.placeId, photoId);
@@ -25,7 +29,13 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
     } catch (error) {
       if (error.passing === false && isLatestChange(change)) {
         changeStore.removeChange(change.placeId);
-        uiEvents.showToast(`${title} wasn’t saved. ${error.message}`, 'caution');
+        uiEvents.showToast(
+          t('Photo of {name} wasn’t saved. {explanation}', {
+            name: getPlaceName(place),
+            explanation: formatError(error),
+          }),
+          'caution',
+        );
       }
       throw error;
     }
@@ -42,9 +52,8 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
   }
 
   function enqueueChange(change) {
-    const { name } = findEntry(change.placeId);
-    const title = change.photoId ? `Photo of ${name}` : `Deleting the photo of ${name}`;
-    return uploadQueue.addItem({ id: change.requestId, kind: 'photo', title, payload: change });
+    const place = pickNames(findEntry(change.placeId));
+    return uploadQueue.addItem({ id: change.requestId, kind: 'photo', place, payload: change });
   }
 
   /** Leaves exactly one pending queue item for each unsent change whose place is in the album. */

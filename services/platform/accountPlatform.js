@@ -22,7 +22,7 @@ export async function createAccountPlatform(appPlatform, uid) {
   }
 
   const [settings, queryCache, uploadQueue] = await Promise.all([
-    createSettingsStore({ storage, uiEvents }),
+    createSettingsStore({ drivers, storage, uiEvents }),
     createQueryCache({ drivers, files, connectivity, uiEvents, addCleanup }),
     createUploadQueue({ drivers, storage, connectivity, uiEvents, addCleanup }),
   ]);

@@ -1,7 +1,6 @@
 import { createPersistedStore } from './persistedStore.js';
 
 const DEFAULT_SETTINGS = {
-  units: 'km',
   arrivalAlerts: true,
   multiplierAlerts: true,
   voice: false,
@@ -12,5 +11,8 @@ const DEFAULT_SETTINGS = {
 };
 
 /** Per-account settings on this device. `dailyGoalKm` and `shareLevel` are profile fields. */
-export const createSettingsStore = ({ storage, uiEvents }) =>
-  createPersistedStore({ storage, uiEvents }, 'settings', DEFAULT_SETTINGS);
+export const createSettingsStore = ({ drivers, storage, uiEvents }) =>
+  createPersistedStore({ storage, uiEvents }, 'settings', {
+    units: drivers.locale.listLocales()[0].usesMiles ? 'mi' : 'km',
+    ...DEFAULT_SETTINGS,
+  });

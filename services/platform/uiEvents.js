@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 
 /** Lets services without a screen request a toast or a navigation. The shell consumes both. */
 export function createUiEvents() {
@@ -10,7 +10,7 @@ export function createUiEvents() {
   return {
     store,
     showToast,
-    reportStorageFull: () => showToast(sentenceFor('storage-full'), 'danger'),
+    reportStorageFull: () => showToast(formatRefusal('storage-full'), 'danger'),
     /** `route` is `{ screen, params }`. It stays pending until the navigator is mounted. */
     requestNavigation: (route) => store.setState({ pendingRoute: route }),
   };

@@ -38,7 +38,7 @@ function createItemStorage({ storage, uiEvents }) {
 }
 
 /**
- * The durable upload queue. An item is `{ id, kind, title, payload }` and is removed only after a
+ * The durable upload queue. An item is `{ id, kind, place?, payload }` and is removed only after a
  * server response. A permanently refused item keeps its `refusalReason` until the user dismisses it.
  * Backoff is per item, so a failing item does not block later ones.
  */

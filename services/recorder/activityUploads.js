@@ -1,9 +1,8 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
-import { modeLabels } from '../../i18n/labels.js';
 
 export const enqueueActivity = (uploadQueue, { id, ...payload }) =>
-  uploadQueue.addItem({ id, kind: 'activity', title: modeLabels[payload.mode].label, payload });
+  uploadQueue.addItem({ id, kind: 'activity', payload });
 
 /** Enqueues finished activities whose queue item was not saved before the process was killed. */
 export async function enqueueRecoveredActivities(uploadQueue, trackStore, activities) {

@@ -1,4 +1,5 @@
-import { sentenceFor } from '../../functions/game/refusals/index.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 
 const CHECK_INTERVAL_MS = 5000;
 
@@ -15,8 +16,8 @@ export async function ensureTracking({ drivers, locationTracker }, recording) {
     await drivers.notifications.showNotification({
       id: 'recording',
       channel: 'recording',
-      title: 'Your phone stopped the recording',
-      body: 'What you recorded is safe. Open Cobblehop to carry on.',
+      title: t('Your phone stopped the recording'),
+      body: t('What you recorded is safe. Open Cobblehop to carry on.'),
       route: { screen: 'Live' },
     });
   }
@@ -32,8 +33,8 @@ export function startStorageAlerts({ drivers, addCleanup }, recorderStore) {
     const notification = {
       id: 'storage-full',
       channel: 'recording',
-      title: 'Your route isn’t being saved',
-      body: sentenceFor('storage-full'),
+      title: t('Your route isn’t being saved'),
+      body: formatRefusal('storage-full'),
       route: { screen: 'Live' },
     };
     drivers.notifications.showNotification(notification).catch(console.warn);

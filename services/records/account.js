@@ -21,6 +21,7 @@ const queryCache = z.looseObject({
 
 export const accountRecords = {
   migrations: z.object({ completedIds: z.array(z.string()) }),
+  language: z.object({ override: z.string().nullable() }),
   'last-uid': z.string().regex(/^[\w-]+$/),
   'pending-deletion': z.union([
     z.object({

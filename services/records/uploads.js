@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timeMs } from '../../functions/game/records.js';
+import { placeName, timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 import { photoChange } from './photos.js';
 import { activityMetadata } from './recorder.js';
@@ -13,12 +13,13 @@ const arrival = z.object({
   track: z.string(),
 });
 
+const place = z.object(placeName);
+
 const createItemSchema = (kind, payload) =>
   z.object({
     // Also the `requestId` of the call.
     id: z.string(),
     kind: z.literal(kind),
-    title: z.string(),
     payload,
     createdAt: timeMs,
     refusalReason: z.string().optional(),
@@ -27,7 +28,7 @@ const createItemSchema = (kind, payload) =>
 export const uploadRecords = {
   'accounts/*/uploads/*': z.discriminatedUnion('kind', [
     createItemSchema('activity', activityMetadata.omit({ id: true })),
-    createItemSchema('discovery', arrival),
-    createItemSchema('photo', photoChange),
+    createItemSchema('discovery', arrival).extend({ place }),
+    createItemSchema('photo', photoChange).extend({ place }),
   ]),
 };

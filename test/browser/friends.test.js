@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { formatQrText } from '../../friends/friendCodeText.js';
-import { sentenceFor } from '../../functions/game/refusals/index.js';
 import { getLeaderboardMondays } from '../../functions/game/sharedProfile.js';
 import { localDate } from '../../functions/profiles/localDate.js';
+import { formatRefusal } from '../../i18n/refusals.js';
 import { backend, createUser, openApp } from '../support/browser.js';
 import { createFriendship, getFriendCode, getRelation, removeFriend } from '../support/friends.js';
 
@@ -119,7 +119,7 @@ test('refusing the camera hides scanning, and a typed code is still submitted', 
 
   await app.fillField('Friend’s code', (await getFriendCode(user)).toLowerCase());
   await app.pressButton('Send request');
-  await app.waitForText(sentenceFor('friend-is-self'));
+  await app.waitForText(formatRefusal('friend-is-self'));
   await app.checkScreen('add friend refused');
 });
 

@@ -19,6 +19,7 @@ import {
   createFakeAppState,
   createFakeAuth,
   createFakeBackgroundSync,
+  createFakeLocale,
   createFakeNetwork,
 } from './device/system.js';
 
@@ -45,6 +46,7 @@ function createFakes(options, { clock, appState, backend }) {
     server: createFakeServer(backend, { network, auth, database }),
     storage: createFakeStorage(options),
     files: createFakeFiles(),
+    locale: createFakeLocale(options),
     location: createFakeLocation(options, appState),
     notifications: createFakeNotifications(options, clock),
     sharing: createFakeSharing(),
@@ -58,7 +60,7 @@ function createFakes(options, { clock, appState, backend }) {
  * the property of the same name (`device.storage`, `device.server`, ...); see the files in device/.
  *
  * Options:
- * - `uid` (null for signed out), `timeMs`, `timeZone`, `isOnline`
+ * - `uid` (null for signed out), `timeMs`, `timeZone`, `locales`, `isOnline`
  * - `locationPermissions`, `notificationPermission`: granted by default
  * - `os`: 'android' or 'ios' adds that system's background behaviour; see clock.js and sensors.js
  * - `maxValueBytes`, `maxTotalBytes`: storage caps

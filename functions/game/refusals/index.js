@@ -7,7 +7,7 @@ import { history } from './history.js';
 import { photos } from './photos.js';
 import { rewards } from './rewards.js';
 
-const REASONS = {
+export const REASONS = {
   ...general,
   ...device,
   ...account,
@@ -18,16 +18,13 @@ const REASONS = {
   ...rewards,
 };
 
-/** A newer server may give a reason that this version of the app has no sentence for. */
-export const sentenceFor = (reason) => REASONS[reason]?.text ?? 'Cobblehop couldn’t do that.';
-
 /**
  * A coded "no", on the server and on the phone. A passing one may succeed later, so it is neither
- * remembered by the server nor dropped from the phone's queue.
+ * remembered by the server nor dropped from the phone's queue. Its sentence is in i18n/refusals.js.
  */
 export class Refusal extends Error {
   constructor(reason, details = {}) {
-    super(sentenceFor(reason));
+    super(reason);
     this.name = 'Refusal';
     this.reason = reason;
     this.code = REASONS[reason]?.code;

@@ -52,6 +52,7 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
     hasExactAlarms: true,
     /** A fixed lateness, as when the system is busy. */
     alarmDelayMs: 0,
+    channelUpdateCount: 0,
     scheduled,
     shown,
     visibleIds,
@@ -60,6 +61,7 @@ export function createFakeNotifications({ notificationPermission = 'granted' }, 
 
     createDriver: (appProcess) => ({
       hasExactAlarmSetting: false,
+      updateChannels: async () => void (notifications.channelUpdateCount += 1),
       canScheduleExactly: () => notifications.hasExactAlarms,
       onNotificationOpen: (listener) => appProcess.addListener(openListeners, listener),
       ...appProcess.wrapMethods({

@@ -28,6 +28,13 @@ export function createFakeAppState() {
   return appState;
 }
 
+export function createFakeLocale({
+  locales = [{ language: 'en', region: 'GB', usesMiles: false }],
+}) {
+  const locale = { locales, createDriver: () => ({ listLocales: () => locale.locales }) };
+  return locale;
+}
+
 export function createFakeNetwork({ isOnline = true }) {
   const listeners = new Set();
   const network = {

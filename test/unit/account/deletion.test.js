@@ -2,8 +2,9 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { moveBy } from '../../../functions/game/geo.js';
-import { Refusal, sentenceFor } from '../../../functions/game/refusals/index.js';
+import { Refusal } from '../../../functions/game/refusals/index.js';
 import { DAY_MS, HOUR_MS, WINDOW_MS } from '../../../functions/game/rules.js';
+import { formatRefusal } from '../../../i18n/refusals.js';
 import { CITY_CENTER, createPlace, createWalk } from '../../support/device.js';
 import {
   getRecorderState,
@@ -156,7 +157,7 @@ test('a refused deletion shows its reason', async () => {
   await requestDeletion(device);
 
   const { toast } = device.services.uiEvents.store.getState();
-  assert.equal(toast.text, sentenceFor('recent-sign-in-required'));
+  assert.equal(toast.text, formatRefusal('recent-sign-in-required'));
 });
 
 test('a deletion that cannot be persisted is not sent', async () => {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { sentenceFor } from '../../../functions/game/refusals/index.js';
+import { formatRefusal } from '../../../i18n/refusals.js';
 import { STORAGE_FORMAT_VERSION } from '../../../services/platform/scopedStorage.js';
 import { CITY_CENTER, createPlace, createWalk } from '../../support/device.js';
 import {
@@ -110,7 +110,7 @@ test('finishing on a full disk shows the storage warning', async () => {
 
   await finishRecording(device);
 
-  assert.equal(device.services.uiEvents.store.getState().toast.text, sentenceFor('storage-full'));
+  assert.equal(device.services.uiEvents.store.getState().toast.text, formatRefusal('storage-full'));
 });
 
 test('an activity finished offline on a full disk is saved once space is freed', async () => {

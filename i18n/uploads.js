@@ -1,0 +1,13 @@
+import { t } from './index.js';
+import { formatMode } from './labels.js';
+import { getPlaceName } from './places.js';
+
+/** Words an item of the upload queue. */
+export function formatUploadTitle({ kind, place, payload }) {
+  if (kind === 'activity') return formatMode(payload.mode);
+  const name = getPlaceName(place);
+  if (kind === 'discovery') return name;
+  return payload.photoId
+    ? t('Photo of {name}', { name })
+    : t('Deleting the photo of {name}', { name });
+}
