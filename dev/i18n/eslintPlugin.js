@@ -8,7 +8,7 @@ const TEXT_NAME_PATTERN =
   /^(text|title|subtitle|label|hint|body|detail|placeholder|instruction|aria-label|accessibilityHint)$|(Text|Title|Label)$/;
 // These hold route names, GeoJSON types and codes, which may be capitalized words.
 const CODE_NAME_PATTERN =
-  /^(name|screen|type|context)$|(Route|RouteName|Screen)$|_(ROUTES?|SCREENS?)$/;
+  /^(name|screen|type|context)$|(Route|RouteName|Screen)$|_(ROUTE|SCREEN|CODE)S?$/;
 const CODE_CALLEE_PATTERN = /^console\.|navigat|Actions\.|Route$/;
 
 const isTranslation = (node) => node.type === 'CallExpression' && node.callee.name === 't';

@@ -48,6 +48,7 @@ export function createNotificationsStandIn({ device, clock, outputLog }) {
       getScheduled()
         .filter((notification) => notification.channel === channel)
         .map(({ id }) => id),
+    updateChannels: async () => {},
     onNotificationOpen: openEvents.subscribe,
     hasExactAlarmSetting: true,
     canScheduleExactly: () => device.getState().hasExactAlarms,

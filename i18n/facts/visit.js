@@ -1,8 +1,21 @@
 import { formatLocalDate } from '../format.js';
 import { t } from '../index.js';
 
-const WEEKDAYS = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
-const MONTHS = ['Jan', 'Feb', 'Mar', 'Apr', 'May', 'Jun', 'Jul', 'Aug', 'Sep', 'Oct', 'Nov', 'Dec'];
+const WEEKDAY_CODES = ['Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
+const MONTH_CODES = [
+  'Jan',
+  'Feb',
+  'Mar',
+  'Apr',
+  'May',
+  'Jun',
+  'Jul',
+  'Aug',
+  'Sep',
+  'Oct',
+  'Nov',
+  'Dec',
+];
 
 const KEYWORDS = {
   off: () => t('closed'),
@@ -15,11 +28,11 @@ const KEYWORDS = {
 
 function translateToken(token) {
   // 1 January 2024 was a Monday.
-  if (WEEKDAYS.includes(token)) {
-    return formatLocalDate(`2024-01-0${WEEKDAYS.indexOf(token) + 1}`, { weekday: 'short' });
+  if (WEEKDAY_CODES.includes(token)) {
+    return formatLocalDate(`2024-01-0${WEEKDAY_CODES.indexOf(token) + 1}`, { weekday: 'short' });
   }
-  if (MONTHS.includes(token)) {
-    const month = String(MONTHS.indexOf(token) + 1).padStart(2, '0');
+  if (MONTH_CODES.includes(token)) {
+    const month = String(MONTH_CODES.indexOf(token) + 1).padStart(2, '0');
     return formatLocalDate(`2024-${month}-15`, { month: 'short' });
   }
   return Object.hasOwn(KEYWORDS, token) ? KEYWORDS[token]() : token;

@@ -13,8 +13,6 @@ const arrival = z.object({
   track: z.string(),
 });
 
-const place = z.object(placeName);
-
 const createItemSchema = (kind, payload) =>
   z.object({
     // Also the `requestId` of the call.
@@ -28,7 +26,7 @@ const createItemSchema = (kind, payload) =>
 export const uploadRecords = {
   'accounts/*/uploads/*': z.discriminatedUnion('kind', [
     createItemSchema('activity', activityMetadata.omit({ id: true })),
-    createItemSchema('discovery', arrival).extend({ place }),
-    createItemSchema('photo', photoChange).extend({ place }),
+    createItemSchema('discovery', arrival).extend({ place: placeName }),
+    createItemSchema('photo', photoChange).extend({ place: placeName }),
   ]),
 };
