@@ -30,7 +30,8 @@ const listSelectCases = (placeholders) =>
 function checkPluralForms({ value, options, pluralType }, language) {
   const rules = new Intl.PluralRules(language, { type: pluralType });
   const { pluralCategories } = rules.resolvedOptions();
-  const requiredForms = [...new Set(SAMPLE_COUNTS.map((count) => rules.select(count)))];
+  const openCounts = SAMPLE_COUNTS.filter((count) => !options[`=${count}`]);
+  const requiredForms = [...new Set(openCounts.map((count) => rules.select(count)))];
   return [
     ...requiredForms
       .filter((form) => !options[form])
