@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { normalizeDigits } from '../../functions/game/text.js';
 import { oneLine } from '../textFile.js';
 
 // Matches 1200, and 1,200, 1.200, 1'200 or 1 200, each optionally followed by .00 or ,00.
@@ -7,7 +8,7 @@ const INTEGER_PATTERN = /^(?<digits>\d+|[1-9]\d{0,2}([,.'’\s]\d{3})+)([.,]00?)
 
 /** Returns NaN for any other form, including 1.23E+04, in which a spreadsheet has dropped digits. */
 function parseInteger(text) {
-  const match = INTEGER_PATTERN.exec(text.normalize('NFKC'));
+  const match = INTEGER_PATTERN.exec(normalizeDigits(text.normalize('NFKC')));
   return match ? Number(match.groups.digits.replace(/\D/g, '')) : NaN;
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { cityAt } from '../../functions/game/points.js';
+import { findByName } from '../../functions/game/text.js';
 import { listCities } from '../../functions/platform/listCities.js';
 import { getPartnerId, getPartnerRef } from '../../functions/rewards/paths.js';
 import { createCredentials, generatePin } from '../../functions/rewards/pins.js';
@@ -49,20 +50,35 @@ export async function addPartner(db, { name, city, lat, lon, address = '', pin =
   const id = getPartnerId(name);
   const credentials = await createCredentials(pin);
   await db.runTransaction(async (transaction) => {
-    const { exists, ref } = await transaction.get(getPartnerRef(db, id));
-    if (exists) {
+    const { docs } = await transaction.get(db.collection('partners').select('name'));
+    const namesake = findByName(
+      docs.map((document) => document.data()),
+      name,
+    );
+    if (namesake) {
       throw new InputError(
-        `A partner named "${name}" already exists. Give each branch its own name, or use change-pin.`,
+        `A partner named "${namesake.name}" already exists. Give each branch its own name, or use change-pin.`,
       );
     }
-    transaction.create(ref, { id, name, cityId: city.id, lat, lon, address, ...credentials });
+    transaction.create(getPartnerRef(db, id), {
+      id,
+      name,
+      cityId: city.id,
+      lat,
+      lon,
+      address,
+      ...credentials,
+    });
   });
   return pin;
 }
 
+export const listPartners = async (db) =>
+  (await db.collection('partners').orderBy('name').get()).docs.map((document) => document.data());
+
 export async function getPartner(db, typedName) {
   const name = oneLine(typedName);
-  const partner = (await getPartnerRef(db, getPartnerId(name)).get()).data();
+  const partner = findByName(await listPartners(db), name);
   if (!partner) throw new InputError(`partner: ${describeUnknownPartner(name)}`);
   return partner;
 }

@@ -1,4 +1,5 @@
 import { boundsOf } from '../../../functions/game/geo.js';
+import { getNameKey as nameKey } from '../../../functions/game/text.js';
 import { DISCOVERY_RADIUS_M } from '../../../functions/game/rules.js';
 import { oneLine } from '../../textFile.js';
 import { gapM, indexByBounds } from './geometry.js';
@@ -15,13 +16,7 @@ export function nameIn(tags) {
   return NO_NAME.test(name) ? '' : name;
 }
 
-/** A name without what differs between its spellings: case, accents, spaces and punctuation. */
-export const nameKey = (name) =>
-  name
-    .toLowerCase()
-    .replaceAll('ß', 'ss')
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s\p{P}]/gu, '');
+export { nameKey };
 
 /** Of the names that a place's objects have, the one its article goes by, or else the first. */
 export function bestKnownName(group) {
