@@ -39,7 +39,14 @@ export async function checkPrerequisites() {
 }
 
 export function findChromium() {
-  const names = [process.env.CHROMIUM_PATH, 'chromium', 'chromium-browser', 'google-chrome'];
+  // The headless shell comes first, because it needs much less CPU time than the full browser.
+  const names = [
+    process.env.CHROMIUM_PATH,
+    'chromium-headless-shell',
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+  ];
   const path = names.map((name) => name && which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) throw new SetupError('Chromium is missing. Put it on the PATH or set CHROMIUM_PATH.');
   return path;

@@ -224,6 +224,8 @@ export async function openAppPage(
   const viewport = hasPanel ? { width: 1280, height: 900 } : DEFAULT_VIEWPORT;
   const context = await browser.newContext({
     viewport,
+    // Layout is the same at any scale, and the software renderer's cost is per pixel.
+    deviceScaleFactor: process.env.SCREENSHOTS ? 1 : 0.5,
     timezoneId: 'Europe/Berlin',
     ...contextOptions,
   });
