@@ -3,10 +3,9 @@ import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { formatError } from '../../i18n/format.js';
-import { createAccountStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
-import { parseStoredJson } from '../platform/storedJson.js';
+import { createAccountStorage, createDeviceStorage } from '../platform/scopedStorage.js';
 
-const PENDING_REQUEST_KEY = `${STORAGE_FORMAT_VERSION}/pending-deletion`;
+const PENDING_REQUEST_KEY = 'pending-deletion';
 
 export async function deleteDeviceData(drivers, uid) {
   const { notifications, sharing } = drivers;
@@ -33,8 +32,9 @@ async function isProfileDeleted(callFunction) {
  * `outcome` is then 'deleted', 'deleted-without-apple-revocation' or 'unconfirmed'.
  */
 export async function createAccountDeletion({ drivers, connectivity, uiEvents }, session) {
-  const { storage, server, ids } = drivers;
-  const savedRequest = parseStoredJson(await storage.getItem(PENDING_REQUEST_KEY));
+  const { server, ids } = drivers;
+  const { storage } = createDeviceStorage(drivers);
+  const savedRequest = await storage.readRecord(PENDING_REQUEST_KEY);
   const store = createStore(() => ({
     pendingRequest: savedRequest,
     hasFailed: false,

@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
+import { createDeviceStorage } from '../platform/scopedStorage.js';
 import { isPendingUpload } from '../platform/uploadQueue.js';
 import { createAccountDeletion, deleteDeviceData } from './deletion.js';
 import { createAccountServices } from './index.js';
 
-const LAST_UID_KEY = `${STORAGE_FORMAT_VERSION}/last-uid`;
+const LAST_UID_KEY = 'last-uid';
 
 const hasUnsentData = ({ recorder, uploadQueue, photos }) =>
   recorder.store.getState().status !== 'idle' ||
@@ -19,7 +19,8 @@ const hasUnsentData = ({ recorder, uploadQueue, photos }) =>
  */
 export async function createSession(appServices) {
   const { drivers, locationTracker, uiEvents } = appServices;
-  const { auth, storage } = drivers;
+  const { auth } = drivers;
+  const { storage } = createDeviceStorage(drivers);
   const store = createStore(() => ({ isAuthResolved: false, user: null, account: null }));
   const runExclusive = pLimit(1);
   let isSignOutRequested = false;
@@ -78,7 +79,7 @@ export async function createSession(appServices) {
     }
   }
 
-  const lastUid = await storage.getItem(LAST_UID_KEY);
+  const lastUid = await storage.readRecord(LAST_UID_KEY);
   if (deletion.isDeleting(lastUid))
     await storage.removeItems([LAST_UID_KEY]).catch(uiEvents.reportStorageFull);
   await switchAccount(lastUid);

@@ -1,6 +1,5 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { storyOf } from '../../functions/game/tiles.js';
-import { parseStoredJson } from '../platform/storedJson.js';
 
 async function fetchStoryFromServer(database, placeId) {
   const place = await database.getDocument(`places/${placeId}`);
@@ -14,8 +13,8 @@ export function createStoryLoader({ drivers, files, uiEvents, connectivity }, { 
   return async function loadStory({ placeId, lat, lon }, { isCacheOnly = false } = {}) {
     const place = { id: placeId, lat, lon };
     const path = `stories/${placeId}`;
-    const savedText = await files.readText(path);
-    const savedStory = parseStoredJson(savedText);
+    const savedStory = await files.readRecord(path);
+    const savedText = JSON.stringify(savedStory);
 
     function saveStory(story) {
       const text = JSON.stringify(story);

@@ -3,9 +3,7 @@ import pLimit from 'p-limit';
 import { decodeLine, encodeLine } from '../../functions/game/lines.js';
 import { simplifyLine } from '../../functions/game/simplifyLine.js';
 import { MEMORY_ONLY } from '../platform/queryCache.js';
-import { parseStoredJson } from '../platform/storedJson.js';
 
-// The file holds { revision, linesByActivityId }. See functions/tracks/trackRevision.js.
 const FILE_PATH = 'route-lines.json';
 const QUERY_KEY = [MEMORY_ONLY, 'route-lines'];
 const EMPTY_INDEX = { revision: 0, linesByActivityId: {} };
@@ -33,7 +31,7 @@ export function createRouteLineCache(platform, { profile }) {
   const runExclusive = pLimit(1);
 
   const getServerRevision = () => profile.getData()?.trackRevision ?? 0;
-  const readIndex = async () => parseStoredJson(await files.readText(FILE_PATH));
+  const readIndex = () => files.readRecord(FILE_PATH);
   const writeIndex = (index) =>
     files.writeText(FILE_PATH, JSON.stringify(index)).catch(uiEvents.reportStorageFull);
   const publishIndex = (index) => queryClient.setQueryData(QUERY_KEY, decodeIndex(index));

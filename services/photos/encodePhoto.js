@@ -25,6 +25,8 @@ async function encodeVariant(image, { maxEdgePx, maxBytes }) {
   throw new Refusal('photo-too-large');
 }
 
+export const createJpegUri = (base64) => `data:image/jpeg;base64,${base64}`;
+
 /** Converts the picked file at `uri` to the base64 JPEGs `{ full, thumbnail }`. */
 export async function encodePhoto(images, uri) {
   const image = await images.decodeImage(uri).catch((cause) => {

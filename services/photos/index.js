@@ -2,7 +2,9 @@ import pLimit from 'p-limit';
 
 import { PHOTO_VARIANTS, readPhotoBase64 } from '../../functions/game/photo.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
+import { logErrorAs } from '../diagnostics/log.js';
 import { createChangeStore, resolvePhotoId } from './changeStore.js';
+import { createJpegUri } from './encodePhoto.js';
 import { createPhotoFiles } from './photoFiles.js';
 import { createPhotoPicker } from './picker.js';
 import { createRecentPhotos } from './recentPhotos.js';
@@ -36,7 +38,8 @@ export async function createPhotoService(platform, { album }) {
     return { thumbnail: usedIds, full: new Set([...unsentIds, ...recentIds]) };
   }
 
-  const deleteUnusedFiles = () => photoFiles.deleteUnusedJpegs(getRetainedIds).catch(console.warn);
+  const deleteUnusedFiles = () =>
+    photoFiles.deleteUnusedJpegs(getRetainedIds).catch(logErrorAs('photo-cleanup-failed'));
 
   async function recordChange(placeId, photoId) {
     const requestId = drivers.ids.createUuid();
@@ -82,7 +85,7 @@ export async function createPhotoService(platform, { album }) {
   async function loadPhotoUri({ placeId, photoId }, variant) {
     if (variant === 'full') recentPhotos.markUsed(photoId);
     const cachedBase64 = await photoFiles.readJpeg(photoId, variant);
-    return `data:image/jpeg;base64,${cachedBase64 ?? (await downloadJpeg(placeId, variant))}`;
+    return createJpegUri(cachedBase64 ?? (await downloadJpeg(placeId, variant)));
   }
 
   // Runs only at launch, because a snapshot that predates an upload also looks like a newer change.
@@ -95,9 +98,11 @@ export async function createPhotoService(platform, { album }) {
   }
 
   removeChangesSupersededRemotely();
-  await syncQueue().catch(console.warn);
+  await syncQueue().catch(logErrorAs('photo-enqueue-failed'));
   runExclusive(deleteUnusedFiles);
-  platform.addCleanup(album.store.subscribe(() => syncQueue().catch(console.warn)));
+  platform.addCleanup(
+    album.store.subscribe(() => syncQueue().catch(logErrorAs('photo-enqueue-failed'))),
+  );
   const { addPhoto } = await createPhotoPicker(platform, (placeId, jpegs) =>
     runExclusive(savePhoto, placeId, jpegs),
   );

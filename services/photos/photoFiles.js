@@ -4,7 +4,7 @@ const getPath = (photoId, variant) => `${PHOTO_DIRECTORY}/${photoId}.${variant}`
 
 /** Stores base64 JPEGs by relative path, because iOS moves the documents directory on an update. */
 export const createPhotoFiles = (files) => ({
-  readJpeg: (photoId, variant) => files.readText(getPath(photoId, variant)),
+  readJpeg: (photoId, variant) => files.readRecord(getPath(photoId, variant)),
   writeJpeg: (photoId, variant, base64) => files.writeText(getPath(photoId, variant), base64),
 
   /** `getRetainedIds` returns a Set per variant. It is called after the listing, so that it is current. */

@@ -4,6 +4,7 @@ import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { isPendingUpload } from '../platform/uploadQueue.js';
+import { createJpegUri, encodePhoto } from './encodePhoto.js';
 
 /** Registers the 'photo' queue handler. Returns `syncQueue`, to be called after each change. */
 export function registerPhotoUploads(platform, { album, changeStore, photoFiles }) {
@@ -13,11 +14,18 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
   const isLatestChange = ({ placeId, requestId }) =>
     changeStore.findChange(placeId)?.requestId === requestId;
 
-  async function sendChange({ requestId, placeId, photoId, changedAt }) {
-    if (!photoId) return callFunction('deletePhoto', { requestId, placeId, changedAt });
+  /** If one of the two files is damaged, both are encoded again from the other. */
+  async function readJpegs(photoId) {
     const full = await photoFiles.readJpeg(photoId, 'full');
     const thumbnail = await photoFiles.readJpeg(photoId, 'thumbnail');
-    if (!full || !thumbnail) throw new Refusal('photo-not-found');
+    if (full && thumbnail) return { full, thumbnail };
+    if (!full && !thumbnail) throw new Refusal('photo-not-found');
+    return encodePhoto(drivers.images, createJpegUri(full ?? thumbnail));
+  }
+
+  async function sendChange({ requestId, placeId, photoId, changedAt }) {
+    if (!photoId) return callFunction('deletePhoto', { requestId, placeId, changedAt });
+    const { full, thumbnail } = await readJpegs(photoId);
     return callFunction('savePhoto', { requestId, placeId, changedAt, photoId, full, thumbnail });
   }
 

@@ -3,10 +3,12 @@ import pLimit from 'p-limit';
 import { overlaps } from '../../functions/game/geo.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { readTileList } from '../../functions/game/tiles.js';
-import { parseStoredJson } from '../platform/storedJson.js';
+import { logError, logErrorAs } from '../diagnostics/log.js';
 
 const INDEX_PATH = 'index.json';
 const TILE_DIRECTORY = 'tiles';
+// In UTF-8. A file that is too short for its tile's `bytes` is damaged, even if it parses.
+const MAX_BYTES_PER_CHARACTER = 3;
 
 const getTilePath = (tileId) => `${TILE_DIRECTORY}/${tileId}`;
 const sumBytes = (tiles) => tiles.reduce((sum, { bytes }) => sum + bytes, 0);
@@ -26,9 +28,11 @@ function createDeduplicator() {
 
 /** File cache of city manifests and tiles. Map data is public, so all accounts share it. */
 export async function createTileCache({ database, files, uiEvents }) {
-  const savedIndex = parseStoredJson(await files.readText(INDEX_PATH));
+  const savedIndex = await files.readValidFields(INDEX_PATH);
   const index = { cities: null, manifests: {}, ...savedIndex };
-  const cachedTileIds = new Set(await files.listDirectory(TILE_DIRECTORY));
+  const cachedTileIds = new Set(
+    await files.listDirectory(TILE_DIRECTORY).catch(logErrorAs('tile-listing-failed')),
+  );
   const deduplicate = createDeduplicator();
   const runIndexWrite = pLimit(1);
   const runRefresh = pLimit(1);
@@ -69,13 +73,13 @@ export async function createTileCache({ database, files, uiEvents }) {
 
   /** Returns the tile's text parsed by `parseTile`. A corrupt file is downloaded again. */
   async function readTile(cityId, tile, parseTile) {
-    const cachedText = await files.readText(getTilePath(tile.id));
+    const cachedText = await files.readRecord(getTilePath(tile.id));
     try {
-      if (cachedText !== null) return parseTile(cachedText);
+      if (cachedText?.length * MAX_BYTES_PER_CHARACTER >= tile.bytes) return parseTile(cachedText);
     } catch (error) {
-      console.warn(`Cached tile "${tile.id}" is corrupt.`, error);
-      cachedTileIds.delete(tile.id);
+      logError('tile-damaged', error, { kind: tile.kind });
     }
+    cachedTileIds.delete(tile.id);
     return parseTile(await downloadTile(cityId, tile));
   }
 

@@ -7,6 +7,7 @@ import { QueryClient } from '@tanstack/react-query';
 import pLimit from 'p-limit';
 
 import { DAY_MS } from '../../functions/game/rules.js';
+import { logErrorAs } from '../diagnostics/log.js';
 
 const RETENTION_MS = 90 * DAY_MS;
 const RESUBSCRIBE_DELAY_MS = 15_000;
@@ -33,13 +34,14 @@ async function persistToFile(queryClient, { files, uiEvents, addCleanup }) {
     key: 'query-cache.json',
     // A throttled write would wait for a timer, and Android suspends timers in the background.
     throttleTime: 0,
-    storage: { getItem: files.readText, setItem: files.writeText, removeItem: files.deletePath },
+    storage: { getItem: files.readRecord, setItem: files.writeText, removeItem: files.deletePath },
+    deserialize: (record) => record,
     retry: uiEvents.reportStorageFull,
   });
   const options = { queryClient, persister, maxAge: Infinity };
 
-  // An unreadable cache file is deleted by the persister and refilled from the server.
-  await persistQueryClientRestore(options).catch(console.warn);
+  // A damaged cache file is refilled from the server.
+  await persistQueryClientRestore(options).catch(logErrorAs('query-cache-damaged'));
 
   const runExclusive = pLimit(1);
   const lastDataByQuery = new WeakMap();

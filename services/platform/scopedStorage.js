@@ -1,6 +1,6 @@
 import { createRecordReader } from './storedRecords.js';
 
-/** Prefix of every storage key and file path. A format change needs a new value and a migration. */
+/** Prefix of every storage key and file path. Migrations convert the values under it in place. */
 export const STORAGE_FORMAT_VERSION = 'v1';
 
 /**

@@ -1,20 +1,26 @@
-import { logError } from '../diagnostics/log.js';
+import { z } from 'zod';
+
+import { logError, logEvent } from '../diagnostics/log.js';
 import { findRecordPattern, PHONE_RECORDS } from '../records/index.js';
 
-function decodeText(schema, text) {
-  return schema.type === 'string' ? text : JSON.parse(text);
-}
+const anyObject = z.looseObject({});
 
-function parseRecord(schema, text) {
-  const record = decodeText(schema, text);
+function parseRecord(text, pattern) {
+  const schema = PHONE_RECORDS[pattern];
+  const record = schema.type === 'string' ? text : JSON.parse(text);
   schema.parse(record);
-  // Not the parsed copy, which lacks the fields that only a newer server or app declares.
+  // Not the parsed copy, which lacks the fields that only a newer server declares.
   return record;
 }
 
-function parseValidFields(schema, text) {
-  const isValid = ([name, value]) => schema.shape[name]?.safeParse(value).success;
-  return Object.fromEntries(Object.entries(JSON.parse(text)).filter(isValid));
+function parseValidFields(text, pattern) {
+  const fields = anyObject.parse(JSON.parse(text));
+  for (const [field, schema] of Object.entries(PHONE_RECORDS[pattern].shape)) {
+    if (!(field in fields) || schema.safeParse(fields[field]).success) continue;
+    logEvent('record-field-invalid', { record: pattern, field });
+    delete fields[field];
+  }
+  return fields;
 }
 
 /**
@@ -22,11 +28,12 @@ function parseValidFields(schema, text) {
  * Damage and read errors are logged and never thrown, so that no stored value can prevent a launch.
  */
 export function createRecordReader(prefix, readText) {
-  async function readWith(parse, path, getText = () => readText(path)) {
+  async function readParsed(path, parseText) {
     const pattern = findRecordPattern(prefix + path);
     try {
-      const text = await getText();
-      return text === null ? null : parse(PHONE_RECORDS[pattern], text);
+      // Read twice on an error, so that a transient one does not count as damage.
+      const text = await readText(path).catch(() => readText(path));
+      return text === null ? null : parseText(text, pattern);
     } catch (error) {
       logError('record-unreadable', error, { record: pattern });
       return null;
@@ -35,9 +42,9 @@ export function createRecordReader(prefix, readText) {
 
   return {
     /** Resolves to null when the record is missing or damaged. */
-    readRecord: (path) => readWith(parseRecord, path),
+    readRecord: (path) => readParsed(path, parseRecord),
 
-    /** Resolves to those fields of an object record that are valid, which may be none. */
-    readValidFields: async (path) => (await readWith(parseValidFields, path)) ?? {},
+    /** Resolves to an object record without its invalid fields, or to `{}`. */
+    readValidFields: async (path) => (await readParsed(path, parseValidFields)) ?? {},
   };
 }

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
-import { readJsonItems } from './storedJson.js';
+import { logError } from '../diagnostics/log.js';
 
 const KEY_PREFIX = 'uploads/';
 const MAX_BACKOFF_MS = 5 * MINUTE_MS;
@@ -27,8 +27,8 @@ function createItemStorage({ storage, uiEvents }) {
     saveItem,
     saveUnsavedItems: () => Promise.all([...unsavedItems.values()].map(saveItem)),
     async loadItems() {
-      const items = await readJsonItems(storage, KEY_PREFIX);
-      return items.sort((a, b) => a.createdAt - b.createdAt);
+      const items = await Promise.all((await storage.listKeys(KEY_PREFIX)).map(storage.readRecord));
+      return items.filter(Boolean).sort((a, b) => a.createdAt - b.createdAt);
     },
     deleteItem(id) {
       unsavedItems.delete(id);
@@ -38,8 +38,8 @@ function createItemStorage({ storage, uiEvents }) {
 }
 
 /**
- * The durable upload queue. An item is `{ id, kind, place?, payload }` and is removed only after a
- * server response. A permanently refused item keeps its `refusalReason` until the user dismisses it.
+ * The durable upload queue. An item (see services/records/uploads.js) is removed only after a server
+ * response. A permanently refused item keeps its `refusalReason` until it is retried or removed.
  * Backoff is per item, so a failing item does not block later ones.
  */
 export async function createUploadQueue({ drivers, storage, connectivity, uiEvents, addCleanup }) {
@@ -75,7 +75,7 @@ export async function createUploadQueue({ drivers, storage, connectivity, uiEven
       await itemStorage.saveItem(findItem(id));
       return;
     }
-    if (!(error instanceof Refusal)) console.warn(`Upload "${id}" failed on the device.`, error);
+    if (!(error instanceof Refusal)) logError('upload-failed', error, { kind: findItem(id).kind });
     const failureCount = (findItem(id).failureCount ?? 0) + 1;
     const retryAt = clock.getTimeMs() + getBackoffMs(failureCount);
     // While offline, one failure postpones every pending item.
@@ -121,6 +121,14 @@ export async function createUploadQueue({ drivers, storage, connectivity, uiEven
     return processQueue();
   }
 
+  /** Makes a refused item pending again. */
+  async function retryItem(id) {
+    if (!findItem(id)) return;
+    updateItems((item) => item.id === id, { refusalReason: undefined, retryAt: 0 });
+    await itemStorage.saveItem(findItem(id));
+    await processQueue();
+  }
+
   /** Resolves when the item is persisted. An `id` that is already queued is ignored. */
   async function addItem(fields) {
     if (findItem(fields.id)) return;
@@ -143,6 +151,7 @@ export async function createUploadQueue({ drivers, storage, connectivity, uiEven
     findItem,
     removeItem,
     retryAll,
+    retryItem,
 
     /** `handler` is `{ sendItem(item), isItemReady?(item), cleanUpItem?(item) }`. */
     registerHandler(kind, handler) {

@@ -9,6 +9,7 @@ import {
   enqueueRecoveredActivities,
   registerActivityUploads,
 } from './activityUploads.js';
+import { createMetadataRebuilder } from './metadataRecovery.js';
 import { createRecording } from './recording.js';
 import { getElapsedMs, hasRelaunchGap } from './reducer.js';
 import { createTrackStore } from './trackStore.js';
@@ -125,7 +126,9 @@ export async function createRecorder(platform, { profile, multipliers, pendingDi
     pendingDiscoveries,
     onScored: scoredEvents.emit,
   });
-  const { finishedActivities, interruptedRecording } = await trackStore.recoverActivities();
+  const { finishedActivities, interruptedRecording } = await trackStore.recoverActivities(
+    createMetadataRebuilder(platform, profile),
+  );
   await enqueueRecoveredActivities(uploadQueue, trackStore, finishedActivities);
   if (interruptedRecording) recording.loadRecording(interruptedRecording);
   else locationTracker.stopTracking().catch(console.warn);

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 import { decodeTrack, encodeTrack } from '../../functions/game/trackCodec.js';
-import { parseStoredJson, readJsonItems } from '../platform/storedJson.js';
+import { logError, logErrorAs } from '../diagnostics/log.js';
 
 // A batch rewrites only the last chunk, so the write cost per fix is constant.
 const FIXES_PER_CHUNK = 60;
@@ -15,9 +15,16 @@ function decodeChunk(encodedChunk) {
   try {
     return decodeTrack(encodedChunk);
   } catch (error) {
-    console.warn('Skipped a track chunk that failed to decode.', error);
+    logError('track-chunk-damaged', error);
     return [];
   }
+}
+
+async function removeOrphanedChunks(storage) {
+  const metadataKeys = await storage.listKeys(METADATA_PREFIX);
+  const prefixes = metadataKeys.map((key) => getChunkPrefix(key.slice(METADATA_PREFIX.length)));
+  const isOrphaned = (key) => !prefixes.some((prefix) => key.startsWith(prefix));
+  await storage.removeItems((await storage.listKeys(TRACK_PREFIX)).filter(isOrphaned));
 }
 
 /**
@@ -54,7 +61,10 @@ export function createTrackStore(storage) {
   async function readTrack(activityId) {
     const keys = await listChunkKeys(activityId);
     const bufferedChunks = keys.map((key) => writeBuffer.get(key));
-    const storedChunks = await storage.getItems(keys);
+    // One unreadable value fails the whole batch read.
+    const storedChunks = await storage
+      .getItems(keys)
+      .catch(() => Promise.all(keys.map(storage.readRecord)));
     const fixes = storedChunks.flatMap((chunk, index) =>
       decodeChunk(bufferedChunks[index] ?? chunk),
     );
@@ -71,18 +81,19 @@ export function createTrackStore(storage) {
     openChunk = { activityId: metadata.id, index: 0, fixes: [] };
   }
 
-  async function removeOrphanedChunks() {
-    const metadataKeys = await storage.listKeys(METADATA_PREFIX);
-    const prefixes = metadataKeys.map((key) => getChunkPrefix(key.slice(METADATA_PREFIX.length)));
-    const isOrphaned = (key) => !prefixes.some((prefix) => key.startsWith(prefix));
-    await storage.removeItems((await storage.listKeys(TRACK_PREFIX)).filter(isOrphaned));
+  async function readMetadata(key, rebuildMetadata) {
+    const metadata = await storage.readRecord(key);
+    if (metadata) return metadata;
+    const id = key.slice(METADATA_PREFIX.length);
+    return { ...rebuildMetadata(id, await readTrack(id)), ...(await storage.readValidFields(key)) };
   }
 
   /** Returns the metadata of `finishedActivities` and the `interruptedRecording`, if any. */
-  async function recoverActivities() {
-    currentRecording = parseStoredJson(await storage.getItem(CURRENT_RECORDING_KEY));
-    const activities = await readJsonItems(storage, METADATA_PREFIX);
-    await removeOrphanedChunks().catch(console.warn);
+  async function recoverActivities(rebuildMetadata) {
+    currentRecording = await storage.readRecord(CURRENT_RECORDING_KEY);
+    const keys = await storage.listKeys(METADATA_PREFIX);
+    const activities = await Promise.all(keys.map((key) => readMetadata(key, rebuildMetadata)));
+    await removeOrphanedChunks(storage).catch(logErrorAs('track-cleanup-failed'));
 
     const metadata = activities.find(
       ({ id, durationMs }) => id === currentRecording?.id && durationMs === undefined,
@@ -142,7 +153,7 @@ export function createTrackStore(storage) {
       await endRecording();
       return;
     }
-    await endRecording().catch(console.warn);
+    await endRecording().catch(logErrorAs('track-cleanup-failed'));
   }
 
   return {

@@ -16,7 +16,16 @@ const settings = z.object({
 /** TanStack Query's persisted client. A query's data is a Firestore document or a list of them. */
 const queryCache = z.looseObject({
   timestamp: timeMs,
-  clientState: z.looseObject({ queries: z.array(z.looseObject({ queryHash: z.string() })) }),
+  clientState: z.object({
+    mutations: z.tuple([]),
+    queries: z.array(
+      z.looseObject({
+        queryKey: z.array(z.unknown()),
+        queryHash: z.string(),
+        state: z.looseObject({}),
+      }),
+    ),
+  }),
 });
 
 export const accountRecords = {

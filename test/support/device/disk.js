@@ -1,6 +1,6 @@
 const getItemBytes = (key, value) => (value === undefined ? 0 : Buffer.byteLength(key + value));
 
-/** AsyncStorage with optional caps. Assign `shouldFailWrite(key)` or `shouldFailRemove(keys)`. */
+/** AsyncStorage with optional caps. Assign a `shouldFail…` predicate to inject errors. */
 export function createFakeStorage({ maxValueBytes = Infinity, maxTotalBytes = Infinity }) {
   const items = new Map();
 
@@ -22,7 +22,10 @@ export function createFakeStorage({ maxValueBytes = Infinity, maxTotalBytes = In
     }
   }
 
-  const getItem = (key) => items.get(key) ?? null;
+  function getItem(key) {
+    if (storage.shouldFailRead(key)) throw new Error(`Failed to read key "${key}".`);
+    return items.get(key) ?? null;
+  }
 
   const storage = {
     items,
@@ -31,6 +34,7 @@ export function createFakeStorage({ maxValueBytes = Infinity, maxTotalBytes = In
     maxTotalBytes,
     totalBytes: 0,
     writtenBytes: 0,
+    shouldFailRead: () => false,
     shouldFailWrite: () => false,
     shouldFailRemove: () => false,
     createDriver: (appProcess) =>
@@ -45,7 +49,7 @@ export function createFakeStorage({ maxValueBytes = Infinity, maxTotalBytes = In
   return storage;
 }
 
-/** The documents directory. `contents` maps paths to text. Assign `shouldFailWrite(path)`. */
+/** The documents directory. `contents` maps paths to text. Errors are injected as above. */
 export function createFakeFiles() {
   const contents = new Map();
   const listDescendants = (directory) =>
@@ -53,10 +57,14 @@ export function createFakeFiles() {
 
   const files = {
     contents,
+    shouldFailRead: () => false,
     shouldFailWrite: () => false,
     createDriver: (appProcess) =>
       appProcess.wrapMethods({
-        readText: (path) => contents.get(path) ?? null,
+        readText(path) {
+          if (files.shouldFailRead(path)) throw new Error(`Failed to read file "${path}".`);
+          return contents.get(path) ?? null;
+        },
         writeText(path, text) {
           if (files.shouldFailWrite(path)) throw new Error(`Failed to write file "${path}".`);
           contents.set(path, text);

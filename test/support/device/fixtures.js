@@ -23,6 +23,9 @@ export function createPlace({ lat, lon }, overrides) {
     formerIds: [],
     history: `History ${placeCount}.`,
     facts: [],
+    source: '',
+    sourceUrl: '',
+    licence: '',
     language: 'en',
     ...overrides,
   };
@@ -42,6 +45,7 @@ export async function publishTestCity(device, places, overrides) {
     centre: centreOf(bounds),
     version: digest(tiles.map((tile) => tile.id).join()),
     bytes: tiles.reduce((sum, tile) => sum + tile.bytes, 0),
+    counts: {},
     ...overrides,
   };
 

@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { packEntry } from '../../../functions/game/album.js';
 import { MAX_CACHED_FULL_COUNT } from '../../../services/photos/recentPhotos.js';
 import { launchDevice } from '../../support/device/scenarios.js';
+import { createJpeg } from '../../support/photos.js';
 
 const PHOTOS = Array.from({ length: MAX_CACHED_FULL_COUNT + 1 }, (_, index) => ({
   placeId: `place-${index}`,
@@ -15,7 +16,7 @@ const images = {
   decodeImage: async () => ({
     width: 4,
     height: 3,
-    encodeJpeg: async () => 'AAAA',
+    encodeJpeg: async () => createJpeg().toString('base64'),
     releaseBitmap() {},
   }),
 };
@@ -34,7 +35,7 @@ async function launchDeviceWithServerPhotos() {
     page.entries[placeId] = packEntry({ name: placeId });
     page.photos[placeId] = photoId;
     for (const collection of ['photos', 'thumbnails'])
-      await setDocument(`${collection}/${placeId}`, { photoId, chunks: [Buffer.from('jpeg')] });
+      await setDocument(`${collection}/${placeId}`, { photoId, chunks: [createJpeg()] });
   }
   await setDocument('album/0', page);
   await device.waitUntilIdle();
