@@ -1,4 +1,4 @@
-import { HALT_MINUTES, MAX_STOPS, METRES_PER_MINUTE } from './estimate.js';
+import { MAX_STOPS, METRES_PER_MINUTE } from './estimate.js';
 
 // A budget states a time or a distance in street metres, so one search serves both:
 //   limitM    what the legs and halts together never exceed
@@ -11,14 +11,14 @@ const ENOUGH_OF_THE_TIME = 0.95;
 const OVERSHOOT = { share: 0.1, leastM: 300 };
 const GOAL_MINUTES_PER_STOP = 4;
 
-export function timeBudget(mode, minutes) {
+export function timeBudget(mode, minutes, { haltMinutes, maxStops }) {
   const limitM = Math.floor(minutes) * METRES_PER_MINUTE[mode];
   return {
     limitM,
-    haltM: HALT_MINUTES * METRES_PER_MINUTE[mode],
+    haltM: haltMinutes * METRES_PER_MINUTE[mode],
     enoughM: limitM * ENOUGH_OF_THE_TIME,
     firmness: 0.5,
-    maxStops: MAX_STOPS,
+    maxStops,
   };
 }
 

@@ -1,82 +1,99 @@
-import { LEAST_STREET_M_PER_DEGREE, streetM } from './estimate.js';
+import { distanceM } from '../functions/game/geo.js';
 import { pickOne, seededRandom } from './random.js';
 
-const NEAREST = { places: 25, stories: 65, ofEachCategory: 5 };
+const NEAREST = { places: 25, prized: 65, ofEachCategory: 5 };
 const RINGS = 30;
+// Bounds the work beside a river with a crowded far bank.
+const MAX_REJECTION_COUNT = 150;
+const MIN_METRES_PER_DEGREE = 110_000;
 
-/** The wanted places that fit the budget as a lone stop, each once, as `{ place, awayM }`. */
-export function placesInReach({ start, places, isWanted, loop, budget }) {
-  const reachM = (budget.limitM - budget.haltM) / (loop ? 2 : 1);
-  const reachDegrees = (reachM + 1) / LEAST_STREET_M_PER_DEGREE;
+/**
+ * The wanted places that may fit the budget as a lone stop, each once, as `{ place, awayM }`.
+ * `awayM` is a lower bound from the straight line, which is much cheaper than measuring.
+ */
+export function listPlacesInRange({ router, start, end, places, isWanted, budget }) {
+  const { minDetourFactor } = router;
+  const rangeM = (budget.limitM - budget.haltM) / (end === start ? 2 : 1);
+  const rangeDegrees = (rangeM + 1) / (MIN_METRES_PER_DEGREE * minDetourFactor);
+  const getMinLegM = (from, to) => Math.round(distanceM(from, to) * minDetourFactor);
   const byId = new Map();
   for (const place of places) {
-    if (Math.abs(place.lat - start.lat) > reachDegrees) continue;
-    const awayM = streetM(start, place);
-    if (awayM <= reachM && isWanted(place)) byId.set(place.id, { place, awayM });
+    if (Math.abs(place.lat - start.lat) > rangeDegrees) continue;
+    const awayM = getMinLegM(start, place);
+    const onwardM = end && end !== start ? getMinLegM(place, end) : 0;
+    if (awayM + onwardM <= rangeM && isWanted(place)) byId.set(place.id, { place, awayM });
   }
   return [...byId.values()];
 }
 
-function nearestThatFits(here, open, leftM, loop) {
+function findNearestFitting({ router, end }, here, openPlaces, leftM) {
+  const metresPerDegree = MIN_METRES_PER_DEGREE * router.minDetourFactor;
   let nearest = null;
-  let withinDegrees = (leftM + 1) / LEAST_STREET_M_PER_DEGREE;
+  let withinDegrees = (leftM + 1) / metresPerDegree;
   let [south, north] = [here.lat - withinDegrees, here.lat + withinDegrees];
-  for (let index = 0; index < open.length; index++) {
-    const { lat } = open[index].place;
+  for (let index = 0; index < openPlaces.length; index++) {
+    const place = openPlaces[index];
     // Latitude alone rules out most places, at a fraction of the cost of measuring.
-    if (lat <= south || lat >= north) continue;
-    const { place, awayM } = open[index];
-    const legM = streetM(here, place);
-    if (legM + (loop ? awayM : 0) > leftM || (nearest && legM >= nearest.legM)) continue;
+    if (place.lat <= south || place.lat >= north) continue;
+    const legM = router.measureLeg(here, place);
+    if (nearest && legM >= nearest.legM) continue;
+    if (legM + (end ? router.measureLeg(place, end) : 0) > leftM) continue;
     nearest = { index, legM };
-    withinDegrees = legM / LEAST_STREET_M_PER_DEGREE;
+    withinDegrees = legM / metresPerDegree;
     [south, north] = [here.lat - withinDegrees, here.lat + withinDegrees];
   }
   return nearest;
 }
 
 /** The stops of someone who always goes to the nearest place that fits: the outing to beat. */
-export function nearestFirst({ start, inReach, loop, budget }) {
+export function listNearestFirst({ router, start, end, places, budget }) {
   const stops = [];
-  const open = [...inReach];
+  const openPlaces = [...places];
   let leftM = budget.limitM;
   while (stops.length < budget.maxStops) {
     leftM -= budget.haltM;
-    const next = nearestThatFits(stops.at(-1) ?? start, open, leftM, loop);
+    const next = findNearestFitting({ router, end }, stops.at(-1) ?? start, openPlaces, leftM);
     if (!next) break;
-    stops.push(open.splice(next.index, 1)[0].place);
+    stops.push(...openPlaces.splice(next.index, 1));
     leftM -= next.legM;
   }
   return stops;
 }
 
 /**
- * The few places worth searching among, however large the city: the nearest, the nearest with a
- * story, the nearest of each category, and some at every distance to draw a long outing out.
+ * The few places worth searching among, however large the city: the nearest, the nearest that
+ * `isPrized`, the nearest of each category, and some at every distance to draw a long outing out.
+ * Only they are tested with `fitsBudget`, which is costly.
  */
-export function shortlist(inReach) {
-  const farthestM = inReach.reduce((most, { awayM }) => Math.max(most, awayM), 1);
+export function shortlistPlaces(entries, { isPrized, fitsBudget }) {
+  const farthestM = entries.reduce((most, { awayM }) => Math.max(most, awayM), 1);
   const rings = Array.from({ length: RINGS + 1 }, () => []);
-  for (const entry of inReach) rings[Math.floor((entry.awayM / farthestM) * RINGS)].push(entry);
+  for (const entry of entries) rings[Math.floor((entry.awayM / farthestM) * RINGS)].push(entry);
 
   const random = seededRandom(0);
   const chosen = new Set();
-  const taken = { places: 0, stories: 0 };
+  const taken = { places: 0, prized: 0 };
+  let rejectionCount = 0;
   const isNeeded = ({ place }) =>
     taken.places < NEAREST.places ||
-    (place.hasStory && taken.stories < NEAREST.stories) ||
+    (taken.prized < NEAREST.prized && isPrized(place)) ||
     (taken[place.category] ?? 0) < NEAREST.ofEachCategory;
   for (const ring of rings) {
     for (const entry of ring.filter(isNeeded).sort((a, b) => a.awayM - b.awayM)) {
-      if (!isNeeded(entry)) continue;
-      const { category, hasStory } = entry.place;
-      chosen.add(entry.place);
+      if (!isNeeded(entry) || (rejectionCount >= MAX_REJECTION_COUNT && chosen.size > 0)) continue;
+      const { place } = entry;
+      if (!fitsBudget(place)) {
+        rejectionCount += 1;
+        continue;
+      }
+      chosen.add(place);
       taken.places += 1;
-      taken.stories += hasStory ? 1 : 0;
-      taken[category] = (taken[category] ?? 0) + 1;
+      taken.prized += isPrized(place) ? 1 : 0;
+      taken[place.category] = (taken[place.category] ?? 0) + 1;
     }
-    for (const entries of [ring, ring.filter(({ place }) => place.hasStory)]) {
-      if (entries.length > 0) chosen.add(pickOne(entries, random).place);
+    for (const pool of [ring, ring.filter(({ place }) => isPrized(place))]) {
+      const entry = pool.length > 0 && pickOne(pool, random);
+      if (entry && fitsBudget(entry.place)) chosen.add(entry.place);
     }
   }
   return [...chosen];

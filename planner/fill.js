@@ -3,17 +3,17 @@ import { routeM } from './route.js';
 /** How much a detour shorter than its share of the budget counts against a place. */
 const HUDDLE_COST = 0.3;
 
-export const spentM = ({ network, budget }, route) =>
-  routeM(network, route) + (route.length - 2) * budget.haltM;
+export const spentM = ({ table, budget }, route) =>
+  routeM(table, route) + (route.length - 2) * budget.haltM;
 
 /** Lets each offer take the leg from `a` to `b` if that is its cheapest way into the route. */
-function offerLeg({ legsFrom }, offers, a, b) {
-  const fromA = legsFrom(a);
-  const fromB = legsFrom(b);
+function offerLeg({ getLegsFrom, getLegsTo }, offers, a, b) {
+  const fromA = getLegsFrom(a);
+  const toB = getLegsTo(b);
   const legM = fromA[b];
   for (let i = 0, count = offers.length; i < count; i++) {
     const offer = offers[i];
-    const detourM = fromA[offer.node] + fromB[offer.node] - legM;
+    const detourM = fromA[offer.node] + toB[offer.node] - legM;
     // An offer that followed `a` before was priced on a leg that has just been split.
     if (detourM < offer.detourM || offer.after === a) {
       offer.detourM = detourM;
@@ -28,13 +28,13 @@ function offerLeg({ legsFrom }, offers, a, b) {
  * its number of stops still grows long. Returns the number of detours it priced.
  */
 export function fillRoute(task, route, nodes, spread) {
-  const { network, budget, taste } = task;
+  const { table, budget, taste } = task;
   const { haltM, maxStops } = budget;
   let leftM = budget.limitM - spentM(task, route);
   if (leftM < haltM || route.length - 2 >= maxStops) return 0;
 
   let offers = nodes.map((node) => ({ node, detourM: 0, after: route[0] }));
-  for (let i = 1; i < route.length; i++) offerLeg(network, offers, route[i - 1], route[i]);
+  for (let i = 1; i < route.length; i++) offerLeg(table, offers, route[i - 1], route[i]);
   let work = offers.length * route.length;
   const tally = taste.tally(route);
 
@@ -48,7 +48,7 @@ export function fillRoute(task, route, nodes, spread) {
       if (costM > leftM) continue;
       const chargeM = costM < shareM ? shareM + (shareM - costM) * HUDDLE_COST : costM;
       const gain = tally.gain(offers[i].node);
-      const rate = (gain * gain) / (chargeM + 1);
+      const rate = (gain * gain) / (chargeM > 0 ? chargeM + 1 : 1);
       if (rate > bestRate) {
         bestRate = rate;
         best = affordable.length;
@@ -64,8 +64,8 @@ export function fillRoute(task, route, nodes, spread) {
     route.splice(position, 0, node);
     tally.add(node);
     leftM -= detourM + haltM;
-    offerLeg(network, offers, after, node);
-    offerLeg(network, offers, node, route[position + 1]);
+    offerLeg(table, offers, after, node);
+    offerLeg(table, offers, node, route[position + 1]);
   }
   return work;
 }

@@ -24,18 +24,21 @@ const beats = (a, b) => a.merit > b.merit || (a.merit === b.merit && a.metres < 
 
 /** Puts `node` in, and drops the stops that give least for their cost until the route fits. */
 function forceIn(task, route, node) {
-  const { network, budget, taste } = task;
-  insertCheapest(network, route, [node]);
-  while (route.length - 2 > budget.maxStops || spentM(task, route) > budget.limitM) {
+  const { table, budget, taste } = task;
+  insertCheapest(table, route, [node]);
+  const isOverBudget = () =>
+    route.length - 2 > budget.maxStops || spentM(task, route) > budget.limitM;
+  while (route.length > 2 && isOverBudget()) {
     const lossOf = taste.losses(route);
     let worst = { rate: -Infinity, position: 1 };
     for (let position = 1; position < route.length - 1; position++) {
       const before = route[position - 1];
       const next = route[position + 1];
-      const legs = network.legsFrom(route[position]);
-      const savedM = legs[before] + legs[next] - network.legsFrom(before)[next] + budget.haltM;
-      const rate = savedM / lossOf(route[position]) ** 2;
-      if (route[position] !== node && rate > worst.rate) worst = { rate, position };
+      const stop = route[position];
+      const fromBefore = table.getLegsFrom(before);
+      const detourM = fromBefore[stop] + table.getLegsFrom(stop)[next] - fromBefore[next];
+      const rate = (detourM + budget.haltM) / lossOf(stop) ** 2;
+      if (stop !== node && rate > worst.rate) worst = { rate, position };
     }
     route.splice(worst.position, 1);
   }
@@ -52,35 +55,35 @@ function temptation({ taste }, route, nodes, random) {
 
 /**
  * Improves on `first` by ruin and repair: each round takes stops out, may force a new one in, and
- * fills the route again. `task` is `{ network, budget, taste }`. The result fits the budget and is
- * worth `leastWorth` or more, provided that `first` does and is.
+ * fills the route again. `task` is `{ table, budget, taste, getWorth }`. The result fits the budget
+ * and is worth `leastWorth` or more, provided that `first` does and is.
  */
 export function searchRoute(task, { first, leastWorth, random }) {
-  const { network, budget } = task;
-  const nodes = network.places.map((_, node) => node);
+  const { table, budget } = task;
+  const nodes = table.places.map((_, node) => node);
   const outside = (route) => nodes.filter((node) => !route.includes(node));
   let best = judge(task, first);
   let current = best;
 
   for (let work = 0; work < WORK.inAll; work += WORK.eachRound) {
     const afresh = work < WORK.onFreshStarts;
-    const route = afresh ? network.routeThrough([]) : [...current.route];
+    const route = afresh ? table.createRoute([]) : [...current.route];
     removeRun(route, LONGEST_RUN, random);
     if (afresh ? work > 0 : random() < CHANCE.ofForcing) {
       forceIn(task, route, temptation(task, route, outside(route), random));
     }
     const spread = current.metres < budget.enoughM || random() < CHANCE.ofSpreading;
     work += fillRoute(task, route, outside(route), spread);
-    untangle(network, route);
+    untangle(table, route);
 
     let tried = judge(task, route);
     if (beats(tried, best)) {
       // Otherwise a clumsy order could pass for an outing of the right length.
-      work += tighten(network, route);
+      work += tighten(table, route);
       tried = judge(task, route);
     }
     if (tried.metres > budget.limitM || tried.merit < best.merit * TOLERANCE) continue;
-    if (outingWorth(network.stopsOf(route)) < leastWorth) continue;
+    if (outingWorth(table.listStops(route), task.getWorth) < leastWorth) continue;
     current = tried;
     if (beats(tried, best)) best = tried;
   }

@@ -1,14 +1,14 @@
-import { CATEGORY_WORTH, stopWorth } from './worth.js';
+import { CATEGORY_WORTH } from './worth.js';
 
 /**
  * An outing's worth as the search sees it, counted stop by stop. `likingOf(node)`, above 0 and up
  * to 1, scales all that a place brings; where it is 1 throughout, `appeal` is the outing's worth.
  */
-export function createTaste(places, likingOf) {
+export function createTaste(places, getWorth, likingOf) {
   const categories = [...new Set(places.map((place) => place.category))];
   const kinds = places.map((place) => categories.indexOf(place.category));
   const likings = places.map((_, node) => likingOf(node));
-  const own = places.map((place, node) => stopWorth(place) * likings[node]);
+  const own = places.map((place, node) => getWorth(place) * likings[node]);
   const bonus = likings.map((liking) => CATEGORY_WORTH * liking);
 
   function tally(route) {

@@ -56,8 +56,8 @@ function selectHome(nodes, centre, placeIndex) {
 }
 
 /** Returns a node of the street graph, or of a grid if the streets offer no valid home. */
-function findHome(backdrop, centre, placeIndex) {
-  const streetNodes = buildStreetGraph(backdrop, centre);
+function findHome(network, centre, placeIndex) {
+  const streetNodes = buildStreetGraph(network, centre);
   if (streetNodes.length >= MIN_STREET_NODE_COUNT) {
     const home = selectHome(streetNodes, centre, placeIndex);
     if (home) return home;
@@ -107,9 +107,9 @@ function planRoundTrip(home, placeIndex, legOptions) {
 }
 
 /** Returns the simulated walker's `home`, in the densest part of `places`, and its `routes`. */
-export function planSampleRoutes(places, backdrop) {
+export function planSampleRoutes(places, network) {
   const placeIndex = indexPlaces(places);
-  const home = findHome(backdrop, findDensestPlace(places, placeIndex), placeIndex);
+  const home = findHome(network, findDensestPlace(places, placeIndex), placeIndex);
   const planLegs = (...legOptions) => planRoundTrip(home, placeIndex, legOptions);
   return {
     home: toPosition(home),

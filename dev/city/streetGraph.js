@@ -1,16 +1,16 @@
-import TinyQueue from 'tinyqueue';
+import FlatQueue from 'flatqueue';
 
-import { distanceM, fromPair, moveBy } from '../../functions/game/geo.js';
+import { distanceM, moveBy } from '../../functions/game/geo.js';
+import { ACCESS } from '../../planner/network/access.js';
+import { buildNetworkFromLines } from './networkFromLines.js';
 
+// The app knows only distances, but the simulated walker needs routes, which this module traces.
 // A graph is an array of nodes: { lat, lon, isOnStreet, neighbours }.
 
 const GRAPH_RADIUS_M = 2500;
 const MAX_EDGE_LENGTH_M = 20;
 const GRID_SPACING_M = 40;
 const GRID_LINE_COUNT = 51;
-
-const STREET_KINDS = ['street', 'main-street'];
-const ROUTABLE_KINDS = [...STREET_KINDS, 'path', 'square'];
 
 /** Interpolates positions along a line, so that a place beside a long edge has a node near it. */
 function subdivideLine(positions) {
@@ -25,52 +25,28 @@ function subdivideLine(positions) {
   return [...interpolated, positions.at(-1)];
 }
 
-function findLargestComponent(nodes) {
-  const unvisited = new Set(nodes);
-  let largest = [];
-  for (const root of unvisited) {
-    unvisited.delete(root);
-    const component = [root];
-    for (const node of component) {
-      for (const neighbour of node.neighbours) {
-        if (unvisited.delete(neighbour)) component.push(neighbour);
-      }
-    }
-    if (component.length > largest.length) largest = component;
-  }
-  return largest;
-}
+/** Returns nodes every few metres along the paths of the importer's `network` around `centre`. */
+export function buildStreetGraph(network, centre) {
+  const nodes = [];
+  const junctions = new Map();
+  const createNode = ({ lat, lon }) => nodes[nodes.push({ lat, lon, neighbours: [] }) - 1];
+  const getJunction = (id, position) =>
+    junctions.get(id) ?? junctions.set(id, createNode(position)).get(id);
 
-/** Joins lines at their shared positions, and returns the largest connected component. */
-function buildGraph(lines) {
-  const nodesByPosition = new Map();
-  for (const { positions, isStreet } of lines) {
-    let previous = null;
-    for (const { lat, lon } of subdivideLine(positions)) {
-      const key = `${lat},${lon}`;
-      const node = nodesByPosition.get(key) ?? { lat, lon, isOnStreet: false, neighbours: [] };
-      nodesByPosition.set(key, node);
-      node.isOnStreet ||= isStreet;
-      if (previous) {
-        previous.neighbours.push(node);
-        node.neighbours.push(previous);
-      }
-      previous = node;
-    }
-  }
-  return findLargestComponent(nodesByPosition.values());
-}
-
-/** Builds the graph of a backdrop's streets, paths and square edges around `centre`. */
-export function buildStreetGraph(backdrop, centre) {
-  const lines = backdrop.features
-    .filter(({ properties }) => ROUTABLE_KINDS.includes(properties.kind))
-    .map(({ properties, geometry: { type, coordinates } }) => ({
-      positions: (type === 'Polygon' ? coordinates[0] : coordinates).map(fromPair),
-      isStreet: STREET_KINDS.includes(properties.kind),
-    }));
-  const isInRange = (position) => distanceM(position, centre) <= GRAPH_RADIUS_M;
-  return buildGraph(lines.filter(({ positions }) => positions.some(isInRange)));
+  network.forEachPath(({ positions, access, fromNode, toNode }) => {
+    const isInRange = positions.some((position) => distanceM(position, centre) <= GRAPH_RADIUS_M);
+    if (!isInRange || !(access & ACCESS.push)) return;
+    const pathNodes = [
+      getJunction(fromNode, positions[0]),
+      ...subdivideLine(positions).slice(1, -1).map(createNode),
+      getJunction(toNode, positions.at(-1)),
+    ];
+    pathNodes.forEach((node, index) => {
+      node.isOnStreet ||= !(access & ACCESS.enclosed);
+      node.neighbours.push(...[pathNodes[index - 1], pathNodes[index + 1]].filter(Boolean));
+    });
+  });
+  return nodes;
 }
 
 /** Builds a square grid around `centre`: the fallback for an extract without streets. */
@@ -83,7 +59,7 @@ export function buildGridGraph(centre) {
   const lons = offsetsM.map((offsetM) => moveBy(centre, offsetM, 90).lon);
   const rows = lats.map((lat) => lons.map((lon) => ({ lat, lon })));
   const columns = lons.map((lon) => lats.map((lat) => ({ lat, lon })));
-  return buildGraph([...rows, ...columns].map((positions) => ({ positions, isStreet: true })));
+  return buildStreetGraph(buildNetworkFromLines([...rows, ...columns]), centre);
 }
 
 function tracePath(entry) {
@@ -95,14 +71,16 @@ function tracePath(entry) {
 /** Dijkstra's algorithm: the nodes from `start` to the nearest node that `isGoal`, or null. */
 export function findShortestPath(start, isGoal) {
   const visited = new Set();
-  const queue = new TinyQueue([{ node: start, lengthM: 0 }], (a, b) => a.lengthM - b.lengthM);
+  const queue = new FlatQueue();
+  queue.push({ node: start, lengthM: 0 }, 0);
   while (queue.length > 0) {
     const entry = queue.pop();
     if (visited.has(entry.node)) continue;
     if (isGoal(entry.node)) return tracePath(entry);
     visited.add(entry.node);
     for (const node of entry.node.neighbours) {
-      queue.push({ node, lengthM: entry.lengthM + distanceM(entry.node, node), previous: entry });
+      const lengthM = entry.lengthM + distanceM(entry.node, node);
+      queue.push({ node, lengthM, previous: entry }, lengthM);
     }
   }
   return null;

@@ -1,6 +1,7 @@
 import { publishCity } from '../../functions/cities/publish.js';
 import { backdrop } from '../munich/backdrop.js';
 import { munich } from '../munich/index.js';
+import { buildMunichNetwork } from '../munich/network.js';
 import { home, routes } from '../munich/routes.js';
 import { drawDemoStamp } from '../munich/stamps.js';
 
@@ -12,5 +13,6 @@ export async function seedWorld({ db, now }, { city, ...simulation }) {
 
 export function seedMunich(backend) {
   const places = munich.places.map((place) => ({ ...place, stamp: drawDemoStamp(place) }));
-  return seedWorld(backend, { city: { ...munich, places }, home, routes, backdrop });
+  const city = { ...munich, places, networkTiles: buildMunichNetwork().tiles };
+  return seedWorld(backend, { city, home, routes, backdrop });
 }

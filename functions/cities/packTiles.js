@@ -87,3 +87,11 @@ export function packTiles(places, cityId) {
     ),
   ];
 }
+
+export const packNetworkTile = ({ bounds, text }) => ({
+  id: digest(text),
+  kind: 'network',
+  bounds,
+  bytes: text.length,
+  text,
+});

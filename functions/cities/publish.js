@@ -34,7 +34,7 @@ export async function republish(db, cityIds) {
  * Makes `places` the whole of a city. Every step writes only what differs, so running it again
  * finishes an interrupted run. A place that has gone keeps its document, for the albums that hold it.
  */
-export async function publishCity(db, { name, timeZone, bounds, places }, now) {
+export async function publishCity(db, { name, timeZone, bounds, places, networkTiles }, now) {
   const city = { id: cityIdOf(name), name, timeZone, bounds };
   const [{ stored, wanted }, before] = await Promise.all([
     identify(db, city.id, places),
@@ -58,7 +58,7 @@ export async function publishCity(db, { name, timeZone, bounds, places }, now) {
     writes.map(([id, doc]) => [placeRef(db, id), doc]),
   );
 
-  const { version } = await publishMap(db, city, current);
+  const { version } = await publishMap(db, city, current, networkTiles);
   const neighbours = new Set(current.flatMap((place) => place.cityIds));
   neighbours.delete(city.id);
   await republish(db, neighbours);

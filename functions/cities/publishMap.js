@@ -3,7 +3,7 @@ import { CATEGORIES } from '../game/rules.js';
 import { createCityDocument, readTileList } from '../game/tiles.js';
 import { cityRef, directoryRef } from '../platform/paths.js';
 import { writeAll } from '../platform/writeAll.js';
-import { digest, packTiles } from './packTiles.js';
+import { digest, packNetworkTile, packTiles } from './packTiles.js';
 
 const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
 
@@ -13,8 +13,11 @@ const heartOf = (places) => ({
   lon: median(places.map(({ lon }) => lon)),
 });
 
-/** Packs a city's places and switches phones and the server to them in one write. */
-export async function publishMap(db, { id, name, timeZone, bounds }, stored) {
+/**
+ * Packs a city's places and switches phones and the server to them in one write. `networkTiles`,
+ * each `{ bounds, text }`, replace its path network. Without them, it keeps the one it has.
+ */
+export async function publishMap(db, { id, name, timeZone, bounds }, stored, networkTiles) {
   const places = stored.filter((place) => !place.retiredAt);
   const ref = cityRef(db, id);
   const [previous, present] = await Promise.all([
@@ -22,7 +25,7 @@ export async function publishMap(db, { id, name, timeZone, bounds }, stored) {
     ref.collection('tiles').listDocuments(),
   ]);
 
-  const packed = packTiles(places, id);
+  const packed = [...packTiles(places, id), ...(networkTiles ?? []).map(packNetworkTile)];
   await writeAll(
     db,
     packed
@@ -30,7 +33,11 @@ export async function publishMap(db, { id, name, timeZone, bounds }, stored) {
       .map((tile) => [ref.collection('tiles').doc(tile.id), { format: 1, text: tile.text }]),
   );
 
-  const tiles = packed.map(({ text, ...tile }) => tile);
+  const keptTiles = previous && !networkTiles ? readTileList(previous) : [];
+  const tiles = [
+    ...packed.map(({ text, ...tile }) => tile),
+    ...keptTiles.filter(({ kind }) => kind === 'network'),
+  ];
   const listing = {
     id,
     name,

@@ -1,5 +1,4 @@
 import { t } from '../../i18n/index.js';
-import { streetM } from '../../planner/estimate.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -7,9 +6,8 @@ import { ReturnRow, StopRow } from '../../ui/StopRow.js';
 import { colors } from '../../ui/theme.js';
 
 /** `plan` is from useOutingPlanner and has at least one stop. */
-export function StopList({ plan: { start, stops, end }, onRemoveStop }) {
+export function StopList({ plan: { stops, end, legsM }, onRemoveStop }) {
   const units = useUnits();
-  const formatLeg = (from, to) => units.formatDistance(streetM(from, to));
 
   return (
     <Card
@@ -19,7 +17,7 @@ export function StopList({ plan: { start, stops, end }, onRemoveStop }) {
       })}
     >
       {stops.map((place, index) => {
-        const legText = formatLeg(stops[index - 1] ?? start, place);
+        const legText = units.formatDistance(legsM[index]);
         return (
           <StopRow
             key={place.id}
@@ -41,7 +39,7 @@ export function StopList({ plan: { start, stops, end }, onRemoveStop }) {
           />
         );
       })}
-      {end && <ReturnRow subtitle={formatLeg(stops.at(-1), end)} />}
+      {end && <ReturnRow subtitle={units.formatDistance(legsM.at(-1))} />}
     </Card>
   );
 }

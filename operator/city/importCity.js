@@ -41,5 +41,12 @@ export async function importCity(
 
   // Stored first, so that the run that finishes an interrupted one needs no --stories.
   await storeRecords(db, records);
-  return { ...found, published: await publishCity(db, { name, timeZone, bounds, places }, now) };
+  return {
+    ...found,
+    published: await publishCity(
+      db,
+      { name, timeZone, bounds, places, networkTiles: found.network.tiles },
+      now,
+    ),
+  };
 }

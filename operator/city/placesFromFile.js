@@ -3,6 +3,7 @@ import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 import { describePlaces } from './facts/describePlaces.js';
 import { indexLandscape, withLandscape } from './landscape.js';
+import { buildNetwork } from './network/index.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
 import { pickForPlaces, listCandidates, selectPlaces } from './places/select.js';
@@ -26,6 +27,12 @@ const listOrder = (a, b) =>
   compare(a.name, b.name) ||
   compare(a.osmRef, b.osmRef);
 
+const NO_NETWORK = { tiles: [], forEachPath() {} };
+
+/** An Overpass reply of sights holds a few squares and bridges, which are not a city's streets. */
+const hasStreetCoverage = (chosen) =>
+  chosen.filter(({ around }) => around.isByPath).length >= chosen.length / 3;
+
 function unusedRowWarnings(rows, places, skipped) {
   const used = new Set(places.flatMap(refsOf));
   const reasons = new Map(skipped.map(({ osmRef, reason }) => [osmRef, `is left out (${reason})`]));
@@ -38,8 +45,8 @@ function unusedRowWarnings(rows, places, skipped) {
 }
 
 /**
- * Turns an extract, and the story files or folders in `stories`, into `{ bounds, places, skipped }`
- * with no database. Also gives the `downloads` that would add stories, `warnings`, and the
+ * Turns an extract, and the story files or folders in `stories`, into
+ * `{ bounds, places, network, skipped }` with no database. Also gives the `downloads` that would add stories, `warnings`, and the
  * `records` read from the story files, which a later run's `recall(keys)` may hand back.
  */
 export async function placesFromFile(file, { stories = [], tables, recall, onProgress } = {}) {
@@ -84,6 +91,7 @@ export async function placesFromFile(file, { stories = [], tables, recall, onPro
   return {
     bounds: places.length > 0 ? boundsOf(places, CITY_MARGIN_M) : null,
     places: places.sort(listOrder),
+    network: hasStreetCoverage(chosen) ? buildNetwork(osm.streets, places) : NO_NETWORK,
     skipped: skipped.sort((a, b) => compare(a.reason, b.reason) || compare(a.osmRef, b.osmRef)),
     downloads: downloadAddresses(told.map(({ wanted }) => wanted)),
     warnings: [

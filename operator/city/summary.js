@@ -28,8 +28,15 @@ export function countByContent(places) {
   return counts;
 }
 
+function formatNetworkLine(tiles) {
+  if (tiles.length === 0)
+    return 'Path network: none, as the file has too few streets. Plans are rough.';
+  const byteCount = tiles.reduce((sum, { text }) => sum + text.length, 0);
+  return `Path network: ${Math.ceil(byteCount / 1000)} kB`;
+}
+
 /** The report that ends an import. */
-export function importSummary(name, { places, skipped, published }) {
+export function importSummary(name, { places, network, skipped, published }) {
   const count = (test) => places.filter(test).length;
   const { history, factsOnly, nothing } = countByContent(places);
   const formatShare = (part) => `${part} (${Math.round((100 * part) / (places.length || 1))}%)`;
@@ -46,6 +53,7 @@ export function importSummary(name, { places, skipped, published }) {
     `With nothing: ${formatShare(nothing)}`,
     `With a quiet reveal: ${count(({ isQuiet }) => isQuiet)}`,
     `Collections: ${buildCollections(places).length}`,
+    formatNetworkLine(network.tiles),
     `Left out: ${skipped.length} (--json lists them all)`,
     ...reasonRows(skipped),
     published

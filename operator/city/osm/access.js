@@ -1,16 +1,4 @@
-// Interprets the tags of highways and barriers. The result is a set of bit flags.
-
-export const ACCESS = {
-  walk: 1,
-  rideForward: 2,
-  rideBackward: 4,
-  /** A bike can be pushed in both directions. */
-  push: 8,
-  /** A tunnel or a corridor, which cannot be entered from the ground above or beside it. */
-  enclosed: 16,
-};
-const RIDE = ACCESS.rideForward | ACCESS.rideBackward;
-export const FULL_ACCESS = ACCESS.walk | RIDE | ACCESS.push;
+import { ACCESS, MODE_ACCESS, RIDE_ACCESS } from '../../../planner/network/access.js';
 
 const ALLOWED_VALUES = new Set(['yes', 'designated', 'official', 'permissive', 'destination']);
 const DENIED_VALUES = new Set(['no', 'private', 'military', 'permit', 'use_sidepath']);
@@ -43,7 +31,7 @@ function getRideDirections(tags) {
   const oneway =
     tags['oneway:bicycle'] ?? (vehicleOneway && hasContraflowLane(tags) ? 'no' : vehicleOneway);
   if (oneway === '-1') return ACCESS.rideBackward;
-  return ['yes', 'true', '1'].includes(oneway) ? ACCESS.rideForward : RIDE;
+  return ['yes', 'true', '1'].includes(oneway) ? ACCESS.rideForward : RIDE_ACCESS;
 }
 
 /** Returns the ACCESS flags of an element with a `highway` tag, or 0 when it is closed. */
@@ -72,5 +60,5 @@ export function getBlockedAccess({ barrier, foot, bicycle, access, locked }) {
   const generalAccess = /^(bollard|block|lift_gate)$/.test(barrier) ? undefined : access;
   const canWalk = isPermitted(foot, generalAccess, isOpen);
   const canTakeBike = ALLOWED_VALUES.has(bicycle) || (canWalk && !FOOT_ONLY_BARRIERS.test(barrier));
-  return (canWalk ? 0 : ACCESS.walk) | (canTakeBike ? 0 : RIDE | ACCESS.push);
+  return (canWalk ? 0 : ACCESS.walk) | (canTakeBike ? 0 : MODE_ACCESS.bike);
 }

@@ -44,7 +44,7 @@ export class StreetStore {
   /** Adds an open area, such as a square, whose outer and inner rings consist of `wayIds`. */
   addArea(wayIds, tags) {
     const access = getHighwayAccess(tags);
-    if (access) this.#areas.push({ wayIds, access });
+    if (access) this.#areas.push({ wayIds, access, isRelation: tags.type === 'multipolygon' });
   }
 
   /** Calls `visit(nodeRows, access)` for each way that is open on foot or by bike. */
@@ -53,15 +53,19 @@ export class StreetStore {
       const access = this.#accessFlags.get(index);
       if (access) visit(this.geometry.listNodeRows(this.#wayRows.get(index)), access);
     }
+    // The rings of a multipolygon have no tags of their own.
+    for (const { lines, access, isRelation } of this.listOpenAreas()) {
+      if (isRelation) lines.forEach((nodeRows) => visit(nodeRows, access));
+    }
   }
 
   /** Returns `{ lines, access, isComplete }` for each open area. A line is a list of node rows. */
   listOpenAreas() {
-    return this.#areas.map(({ wayIds, access }) => {
+    return this.#areas.map(({ wayIds, ...area }) => {
       const lines = wayIds
         .map((id) => this.geometry.findWayRow(id))
         .map((row) => (row === MISSING_ROW ? [MISSING_ROW] : this.geometry.listNodeRows(row)));
-      return { lines, access, isComplete: !lines.some((line) => line.includes(MISSING_ROW)) };
+      return { ...area, lines, isComplete: !lines.some((line) => line.includes(MISSING_ROW)) };
     });
   }
 

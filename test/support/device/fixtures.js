@@ -1,4 +1,4 @@
-import { digest, packTiles } from '../../../functions/cities/packTiles.js';
+import { digest, packNetworkTile, packTiles } from '../../../functions/cities/packTiles.js';
 import { placeIdOf } from '../../../functions/cities/placeId.js';
 import { boundsOf, centreOf } from '../../../functions/game/geo.js';
 import { createCityDocument } from '../../../functions/game/tiles.js';
@@ -32,10 +32,10 @@ export function createPlace({ lat, lon }, overrides) {
 }
 
 /** Publishes or republishes a city in the in-memory database, and returns its directory listing. */
-export async function publishTestCity(device, places, overrides) {
-  const { id = 'testwick', bounds = boundsOf([CITY_CENTER], 10_000) } = overrides ?? {};
+export async function publishTestCity(device, places, { networkTiles = [], ...overrides } = {}) {
+  const { id = 'testwick', bounds = boundsOf([CITY_CENTER], 10_000) } = overrides;
   const { documents } = device.backend;
-  const packedTiles = packTiles(places);
+  const packedTiles = [...packTiles(places), ...networkTiles.map(packNetworkTile)];
   const tiles = packedTiles.map(({ text, ...tile }) => tile);
   const listing = {
     id,

@@ -10,13 +10,13 @@ import { judgeTrack } from '../../../functions/game/movement.js';
 import { reaches } from '../../../functions/game/reach.js';
 import { nearestEdge } from '../../../operator/city/places/geometry.js';
 import { trackOf } from '../../support/tracks.js';
-import { at, extract, museum, newFolder, pbfBytes, saved, square, way } from './town.js';
+import { at, createStreet, extract, museum, newFolder, pbfBytes, saved, square } from './town.js';
 
 const OFFSETS_M = Array.from({ length: 11 }, (_, index) => index * 200);
 const STREETS = OFFSETS_M.flatMap((fixedM) => [
   OFFSETS_M.map((offsetM) => [fixedM, offsetM]),
   OFFSETS_M.map((offsetM) => [offsetM, fixedM]),
-]).map((positions, index) => way(index + 1, positions, { highway: 'residential' }));
+]).map((positions, index) => createStreet(index + 1, positions));
 
 const CLUSTER_CENTRE = [1400, 1400];
 const MUSEUMS = [

@@ -33,6 +33,20 @@ export function way(id, spots, tags) {
   return [...corners.values(), { type: 'way', id, refs, tags }];
 }
 
+const streetNodeIds = new Map();
+
+/** A node of a street. Streets that pass through the same spot share it. */
+export function createStreetNode(spot, tags) {
+  const key = String(spot);
+  if (!streetNodeIds.has(key)) streetNodeIds.set(key, (lastCorner += 1));
+  return node(streetNodeIds.get(key), spot, tags);
+}
+
+export function createStreet(id, spots, tags = { highway: 'residential' }) {
+  const nodes = spots.map((spot) => createStreetNode(spot));
+  return [...nodes, { type: 'way', id, refs: nodes.map((one) => one.id), tags }];
+}
+
 export const area = (id, spots, tags) => way(id, [...spots, spots[0]], tags);
 
 export function square(id, [x, y], side, tags) {

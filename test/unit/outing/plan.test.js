@@ -5,7 +5,11 @@ import { planOuting } from '../../../planner/plan.js';
 import { HOME, idsOf, placeAt } from './scenes.js';
 
 const stroll = { start: HOME, isDiscovered: () => false, mode: 'walk', minutes: 20 };
-const plan = (places, more) => planOuting({ ...stroll, places, ...more });
+
+function plan(places, more) {
+  const { stops, metres, minutes, points } = planOuting({ ...stroll, places, ...more });
+  return { stops, metres, minutes, points };
+}
 
 test('the estimate allows for streets and halts, and counts points by the rules', () => {
   const stops = [placeAt('a', 1000, 0)];

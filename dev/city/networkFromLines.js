@@ -1,0 +1,23 @@
+import { buildNetwork } from '../../operator/city/network/index.js';
+import { GeometryStore } from '../../operator/city/osm/store.js';
+import { StreetStore } from '../../operator/city/osm/streets.js';
+
+const STREET_TAGS = { highway: 'residential' };
+
+/** The importer's network of two-way streets along `lines`, which join at shared positions. */
+export function buildNetworkFromLines(lines, markers = []) {
+  const geometry = new GeometryStore();
+  const streets = new StreetStore(geometry);
+  const nodeIds = new Map();
+
+  function getNodeId({ lat, lon }) {
+    const key = `${lat.toFixed(6)},${lon.toFixed(6)}`;
+    if (!nodeIds.has(key)) nodeIds.set(key, geometry.addNode(nodeIds.size, lat, lon));
+    return nodeIds.get(key);
+  }
+
+  lines.forEach((line, id) =>
+    streets.addWay(geometry.addWay(id, line.map(getNodeId)), STREET_TAGS),
+  );
+  return buildNetwork(streets, markers);
+}

@@ -1,0 +1,125 @@
+import { distanceM } from '../../../functions/game/geo.js';
+import { ACCESS, MODE_ACCESS, RIDE_ACCESS } from '../../../planner/network/access.js';
+import { Column } from '../osm/columns.js';
+import { MISSING_ROW } from '../osm/store.js';
+import { listSquareCrossings } from './squares.js';
+
+const ANY_MODE_ACCESS = MODE_ACCESS.walk | MODE_ACCESS.bike;
+const JUNCTION_DEGREE = 3;
+
+function reverseAccess(access) {
+  const rideAccess = access & RIDE_ACCESS;
+  const isOneWay = rideAccess === ACCESS.rideForward || rideAccess === ACCESS.rideBackward;
+  return isOneWay ? access ^ RIDE_ACCESS : access;
+}
+
+/**
+ * Cuts the open ways of a StreetStore into segments between consecutive nodes. Segment `s` has the
+ * ends `2s` and `2s + 1`, and `endRows` holds the node row of each end.
+ */
+function collectSegments(streets) {
+  const { geometry, barriers } = streets;
+  const endRows = new Column(Int32Array);
+  const accessFlags = new Column(Int32Array);
+  const degrees = new Uint8ClampedArray(geometry.nodeCount);
+
+  function addWay(nodeRows, wayAccess) {
+    for (let index = 1; index < nodeRows.length; index++) {
+      const from = nodeRows[index - 1];
+      const to = nodeRows[index];
+      const access = wayAccess & ~(barriers.get(from) ?? 0) & ~(barriers.get(to) ?? 0);
+      if (from === MISSING_ROW || to === MISSING_ROW || from === to) continue;
+      if (!(access & ANY_MODE_ACCESS)) continue;
+      endRows.push(from);
+      endRows.push(to);
+      accessFlags.push(access);
+      degrees[from] += 1;
+      degrees[to] += 1;
+    }
+  }
+
+  streets.forEachOpenWay(addWay);
+  const crossings = listSquareCrossings(streets, (row) => degrees[row] >= JUNCTION_DEGREE);
+  for (const { nodeRows, access } of crossings) addWay(nodeRows, access);
+  const getAccessFrom = (end) =>
+    end % 2 === 0 ? accessFlags.get(end >> 1) : reverseAccess(accessFlags.get(end >> 1));
+  return { endRows, degrees, getAccessFrom };
+}
+
+/** For each segment end, the other end at its node if a path just continues there, or else -1. */
+function pairSegmentEnds({ endRows, degrees, getAccessFrom }) {
+  const pairedEnds = new Int32Array(endRows.length).fill(-1);
+  const unpairedEndByRow = new Map();
+  const pairEnds = (a, b) => {
+    if (getAccessFrom(a) !== reverseAccess(getAccessFrom(b))) return;
+    pairedEnds[a] = b;
+    pairedEnds[b] = a;
+  };
+  for (let end = 0; end < endRows.length; end++) {
+    const row = endRows.get(end);
+    if (degrees[row] !== 2) continue;
+    if (end + 1 < endRows.length && endRows.get(end + 1) === row) pairEnds(end, ++end);
+    else if (unpairedEndByRow.has(row)) pairEnds(unpairedEndByRow.get(row), end);
+    else unpairedEndByRow.set(row, end);
+  }
+  return pairedEnds;
+}
+
+/**
+ * Builds the graph of a StreetStore's open ways. A node is a junction, a dead end or a change of
+ * access. `edges` has a Column each for `fromNodes`, `toNodes`, `accessFlags` and `lengthsM`.
+ */
+export function buildPathGraph(streets) {
+  const { geometry } = streets;
+  const segments = collectSegments(streets);
+  const { endRows } = segments;
+  const pairedEnds = pairSegmentEnds(segments);
+
+  const nodeByRow = new Map();
+  const getNode = (row) => nodeByRow.get(row) ?? nodeByRow.set(row, nodeByRow.size).size - 1;
+  const [fromNodes, toNodes, accessFlags, lengthsM, firstEnds] = Array.from(
+    { length: 5 },
+    () => new Column(Int32Array),
+  );
+
+  function traceLine(firstEnd) {
+    const line = [geometry.getPosition(endRows.get(firstEnd))];
+    for (let end = firstEnd; end >= 0; end = pairedEnds[end ^ 1])
+      line.push(geometry.getPosition(endRows.get(end ^ 1)));
+    return line;
+  }
+
+  for (let firstEnd = 0; firstEnd < endRows.length; firstEnd++) {
+    if (pairedEnds[firstEnd] >= 0) continue;
+    let lastEnd = firstEnd ^ 1;
+    while (pairedEnds[lastEnd] >= 0) lastEnd = pairedEnds[lastEnd] ^ 1;
+    // Each chain of segments is found from both of its ends.
+    if (lastEnd < firstEnd) continue;
+
+    const line = traceLine(firstEnd);
+    let lengthM = 0;
+    for (let index = 1; index < line.length; index++)
+      lengthM += distanceM(line[index - 1], line[index]);
+    fromNodes.push(getNode(endRows.get(firstEnd)));
+    toNodes.push(getNode(endRows.get(lastEnd)));
+    accessFlags.push(segments.getAccessFrom(firstEnd));
+    lengthsM.push(Math.max(1, Math.round(lengthM)));
+    firstEnds.push(firstEnd);
+  }
+
+  const nodeRows = Int32Array.from(nodeByRow.keys());
+  nodeByRow.clear();
+  return {
+    nodeCount: nodeRows.length,
+    edgeCount: firstEnds.length,
+    edges: { fromNodes, toNodes, accessFlags, lengthsM },
+    getNodePosition: (node) => geometry.getPosition(nodeRows[node]),
+    getEdgeLine: (edge) => traceLine(firstEnds.get(edge)),
+  };
+}
+
+/** The edges that are open on foot or by bike. */
+export const listOpenEdges = ({ edgeCount, edges }) =>
+  new Int32Array(edgeCount)
+    .map((_, edge) => edge)
+    .filter((edge) => edges.accessFlags.get(edge) & ANY_MODE_ACCESS);

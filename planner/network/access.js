@@ -1,0 +1,27 @@
+/** Bit flags for who may use an edge. Forward is the direction of the edge's points. */
+export const ACCESS = {
+  walk: 1,
+  rideForward: 2,
+  rideBackward: 4,
+  /** A bike can be pushed in both directions. */
+  push: 8,
+  /** A tunnel or a corridor, which cannot be entered from the ground above or beside it. */
+  enclosed: 16,
+};
+export const RIDE_ACCESS = ACCESS.rideForward | ACCESS.rideBackward;
+export const MODE_ACCESS = { walk: ACCESS.walk, bike: RIDE_ACCESS | ACCESS.push };
+
+// Pushing a bike takes about three times as long as riding it.
+const PUSH_COST_FACTOR = 3;
+
+/** The routing cost of one metre of an edge, or Infinity when it is closed in that direction. */
+export function getCostFactor(access, mode, isForward) {
+  if (mode === 'walk') return access & ACCESS.walk ? 1 : Infinity;
+  if (access & (isForward ? ACCESS.rideForward : ACCESS.rideBackward)) return 1;
+  return access & ACCESS.push ? PUSH_COST_FACTOR : Infinity;
+}
+
+/** A leg starts or ends only on an edge in the open air that can be left in both directions. */
+export const canSnapTo = (access, mode) =>
+  !(access & ACCESS.enclosed) &&
+  getCostFactor(access, mode, true) + getCostFactor(access, mode, false) < Infinity;

@@ -1,0 +1,182 @@
+import FlatQueue from 'flatqueue';
+
+import { getCostFactor } from './access.js';
+import { MAX_TILE_NODE_COUNT, NODE_INDEX_BITS } from './tileCodec.js';
+
+// A label is the result of searching the contraction hierarchy upward from some snaps:
+// `{ snaps, hubs, costs, lengthsM }`. The cheapest path between two positions passes through a hub
+// that the origin's outward label and the destination's inward label share. The loops are plain
+// because the phone's engine has no JIT.
+
+/** Stands for an unreachable pair in a matrix. It exceeds every budget, and sums of it stay exact. */
+export const UNREACHABLE_M = 10_000_000;
+
+/** Returns `computeLabel(snaps, mode, isOutward)` for decoded `tiles` of one network. */
+export function createLabelSearch(tiles) {
+  const tilesByIndex = new Array(tiles[0].tileCount).fill(null);
+  for (const tile of tiles) tilesByIndex[tile.tileIndex] = tile;
+  const indexBits = NODE_INDEX_BITS;
+  const indexMask = MAX_TILE_NODE_COUNT - 1;
+  // Costs are stored plus 1, so that 0 marks a node that the search has not reached.
+  const costBuffer = new Int32Array(tilesByIndex.length << indexBits);
+  const lengthBuffer = new Int32Array(costBuffer.length);
+
+  return function computeLabel(snaps, mode, isOutward) {
+    const nodeCosts = costBuffer;
+    const nodeLengthsM = lengthBuffer;
+    const queue = new FlatQueue();
+    const label = { snaps, hubs: [], costs: [], lengthsM: [] };
+    const settledNodes = [];
+
+    for (const { node, cost, lengthM } of snaps.flatMap((snap) =>
+      listSeeds(snap, mode, isOutward),
+    )) {
+      if (nodeCosts[node] !== 0 && nodeCosts[node] <= cost + 1) continue;
+      nodeCosts[node] = cost + 1;
+      nodeLengthsM[node] = lengthM;
+      queue.push(node, cost + 1);
+    }
+
+    while (queue.length > 0) {
+      const cost = queue.peekValue();
+      const node = queue.pop();
+      if (cost > nodeCosts[node]) continue;
+      settledNodes.push(node);
+      const arcs = tilesByIndex[node >> indexBits]?.arcs[mode];
+      if (!arcs) continue;
+
+      const { starts, targets } = arcs;
+      const start = starts[node & indexMask];
+      const end = starts[(node & indexMask) + 1];
+      const reverseCosts = (isOutward ? arcs.inward : arcs.outward).costs;
+      if (isStalled(cost, nodeCosts, targets, reverseCosts, start, end)) continue;
+
+      const lengthM = nodeLengthsM[node];
+      label.hubs.push(node);
+      label.costs.push(cost - 1);
+      label.lengthsM.push(lengthM);
+      const { costs, lengthsM } = isOutward ? arcs.outward : arcs.inward;
+      for (let arc = start; arc < end; arc++) {
+        const target = targets[arc];
+        const targetCost = cost + costs[arc];
+        const knownCost = nodeCosts[target];
+        if (targetCost === cost || (knownCost !== 0 && knownCost <= targetCost)) continue;
+        nodeCosts[target] = targetCost;
+        nodeLengthsM[target] = lengthM + lengthsM[arc];
+        queue.push(target, targetCost);
+      }
+    }
+    for (let index = 0; index < settledNodes.length; index++) nodeCosts[settledNodes[index]] = 0;
+    return label;
+  };
+}
+
+/** The two ends of a snap's edge, with the cost and length between each and the snapped position. */
+function listSeeds({ edges, edge, fraction, offsetM }, mode, isOutward) {
+  const createSeed = (node, share, isForward) => {
+    const alongM = edges.lengthsM[edge] * share;
+    const costFactor = getCostFactor(edges.accessFlags[edge], mode, isForward);
+    return {
+      node,
+      cost: Math.round(offsetM + alongM * costFactor),
+      lengthM: Math.round(offsetM + alongM),
+    };
+  };
+  return [
+    createSeed(edges.fromNodes[edge], fraction, !isOutward),
+    createSeed(edges.toNodes[edge], 1 - fraction, isOutward),
+  ];
+}
+
+/** Stall-on-demand: a node that is cheaper to reach through a higher one is on no cheapest path. */
+function isStalled(cost, nodeCosts, targets, reverseCosts, start, end) {
+  for (let arc = start; arc < end; arc++) {
+    const higherCost = nodeCosts[targets[arc]];
+    if (higherCost !== 0 && higherCost + reverseCosts[arc] < cost && reverseCosts[arc] !== 0)
+      return true;
+  }
+  return false;
+}
+
+/** The length between two labels along an edge that both are snapped to, or Infinity. */
+function measureSharedEdge(origin, destination) {
+  let minLengthM = Infinity;
+  for (const a of origin.snaps) {
+    for (const b of destination.snaps) {
+      if (a.edge !== b.edge || a.edges !== b.edges) continue;
+      const alongM = Math.abs(a.fraction - b.fraction) * a.edges.lengthsM[a.edge];
+      minLengthM = Math.min(minLengthM, Math.round(a.offsetM + b.offsetM + alongM));
+    }
+  }
+  return minLengthM;
+}
+
+/** The whole metres of the cheapest path from an outward to an inward label, or Infinity. */
+export function measureBetweenLabels(origin, destination) {
+  origin.indexByHub ??= new Map(origin.hubs.map((hub, index) => [hub, index]));
+  const { hubs, costs, lengthsM } = destination;
+  let minCost = Infinity;
+  let lengthM = Infinity;
+  for (let index = 0; index < hubs.length; index++) {
+    const originIndex = origin.indexByHub.get(hubs[index]);
+    if (originIndex === undefined || origin.costs[originIndex] + costs[index] >= minCost) continue;
+    minCost = origin.costs[originIndex] + costs[index];
+    lengthM = origin.lengthsM[originIndex] + lengthsM[index];
+  }
+  return Math.min(lengthM, measureSharedEdge(origin, destination));
+}
+
+/** Appends `column, cost, lengthM` to the bucket of each hub of an inward label. */
+function addToBuckets(buckets, { hubs, costs, lengthsM }, column) {
+  for (let index = 0; index < hubs.length; index++) {
+    const bucket = buckets.get(hubs[index]);
+    if (bucket) bucket.push(column, costs[index], lengthsM[index]);
+    else buckets.set(hubs[index], [column, costs[index], lengthsM[index]]);
+  }
+}
+
+function computeRow(buckets, { hubs, costs, lengthsM }, columnCount) {
+  const rowCosts = new Array(columnCount).fill(UNREACHABLE_M);
+  const row = new Array(columnCount).fill(UNREACHABLE_M);
+  for (let index = 0; index < hubs.length; index++) {
+    const bucket = buckets.get(hubs[index]);
+    if (!bucket) continue;
+    const hubCost = costs[index];
+    for (let entry = 0, end = bucket.length; entry < end; entry += 3) {
+      const cost = hubCost + bucket[entry + 1];
+      const column = bucket[entry];
+      if (cost >= rowCosts[column]) continue;
+      rowCosts[column] = cost;
+      row[column] = lengthsM[index] + bucket[entry + 2];
+    }
+  }
+  return row;
+}
+
+/**
+ * Returns `matrix[a][b]`, the metres between positions whose labels have at most one snap each.
+ * Pass the same array twice for a symmetric mode, which halves the work.
+ */
+export function measureLabelMatrix(outwardLabels, inwardLabels) {
+  const isSymmetric = outwardLabels === inwardLabels;
+  const buckets = new Map();
+  if (!isSymmetric) inwardLabels.forEach((label, column) => addToBuckets(buckets, label, column));
+  const matrix = outwardLabels.map((label, index) => {
+    const row = computeRow(buckets, label, inwardLabels.length);
+    if (isSymmetric) addToBuckets(buckets, label, index);
+    return row;
+  });
+
+  const snappedEdges = outwardLabels.map(({ snaps }) => snaps[0]?.edge);
+  matrix.forEach((row, a) => {
+    row[a] = 0;
+    for (let b = 0; b < a; b++) {
+      if (isSymmetric) matrix[b][a] = row[b];
+      if (snappedEdges[a] !== snappedEdges[b]) continue;
+      const lengthM = measureSharedEdge(outwardLabels[a], inwardLabels[b]);
+      row[b] = Math.min(row[b], lengthM);
+      matrix[b][a] = Math.min(matrix[b][a], lengthM);
+    }
+  });
+  return matrix;
+}
