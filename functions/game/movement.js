@@ -1,4 +1,4 @@
 export { judgeTrack } from './movement/judge.js';
 export { createLiveJudge } from './movement/live.js';
-export { looksLikeRide } from './movement/ride.js';
+export { getRideOfferReason, looksLikeRide } from './movement/ride.js';
 export { VERDICTS } from './movement/verdicts.js';

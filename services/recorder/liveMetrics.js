@@ -1,7 +1,6 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { createLiveJudge } from '../../functions/game/movement.js';
-import { isTrusted, TOP_KMH } from '../../functions/game/movement/limits.js';
-import { withoutStrays } from '../../functions/game/movement/strays.js';
+import { selectReliablePoints } from '../../functions/game/movement/segment.js';
 
 const MIN_VERTEX_SPACING_M = 6;
 // The route is split into polylines so that a new fix redraws only the last one.
@@ -33,10 +32,7 @@ export function createMetricsCalculator(
 ) {
   const liveJudge = createLiveJudge(mode);
   const contextTotals = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
-  let route = withoutStrays(initialFixes.filter(isTrusted), TOP_KMH[mode]).reduce(
-    appendToRoute,
-    [],
-  );
+  let route = selectReliablePoints(initialFixes, mode).reduce(appendToRoute, []);
   let { multiplierBonusM } = initialTotals;
 
   return function calculateMetrics(fixes) {

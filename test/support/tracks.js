@@ -76,3 +76,10 @@ export function hopOf({ metres, kmh, waitS, kmhPerS = 4, bearing }) {
 /** The legs that `legsAt` gives for each of `count` turns, one after another. */
 export const repeated = (count, legsAt) =>
   Array.from({ length: count }, (_, i) => legsAt(i)).flat();
+
+/** Stores a motion reading on every tenth point. `getType(point)` gives its type, or null for none. */
+export const addMotionReadings = (points, getType) =>
+  points.map((point, index) => {
+    const type = index % 10 === 0 && getType(point);
+    return type ? { ...point, motion: [{ ageS: 0, type, confidence: 'high' }] } : point;
+  });

@@ -4,8 +4,7 @@ import { runsWhere, trimmed } from './speed.js';
 const HALT_KMH = 1;
 const EDGE_S = 6;
 
-const BEYOND_DRIFT_M = 70;
-const LAPS = { leastS: 180, kmh: 3 };
+const LAPS = { leastS: 180, kmh: 3, kmhPerJitterM: 0.5 };
 
 // A way on foot is typically this much longer than the beeline.
 const DETOUR = 1.3;
@@ -27,16 +26,19 @@ function movingSteps(path) {
 }
 
 function firstBeyondDrift(path, { from, to }) {
-  for (let i = from + 1; i <= to; i++) if (beelineM(path, from, i) >= BEYOND_DRIFT_M) return i;
+  for (let i = from + 1; i <= to; i++)
+    if (beelineM(path, from, i) >= path.driftRadiusM[i]) return i;
   return null;
 }
 
 /** Laps of a small square get nowhere, but keep up a pace that drift doesn't. */
 function keepsPace(path, move) {
-  const { s, beelineKmh } = path;
+  const { s, beelineKmh, jitterM } = path;
   const seconds = secondsOf(path, move);
   let sum = 0;
-  for (let i = move.from + 1; i <= move.to; i++) sum += beelineKmh[i] * (s[i] - s[i - 1]);
+  for (let i = move.from + 1; i <= move.to; i++) {
+    sum += (beelineKmh[i] - LAPS.kmhPerJitterM * jitterM[i]) * (s[i] - s[i - 1]);
+  }
   return seconds >= LAPS.leastS && sum / seconds >= LAPS.kmh;
 }
 

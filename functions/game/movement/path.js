@@ -13,6 +13,12 @@ export const metresOf = ({ along }, { from, to }) => along[to] - along[from];
 export const secondsOf = ({ s }, { from, to }) => s[to] - s[from];
 export const fillRun = (column, { from, to }, value) => column.fill(value, from + 1, to + 1);
 
+/** The gain in speed from step i - 1 to step i, in m/s². */
+export function getAccelerationMs2({ s, along }, i) {
+  const getSpeedMs = (step) => (along[step] - along[step - 1]) / (s[step] - s[step - 1]);
+  return (getSpeedMs(i) - getSpeedMs(i - 1)) / ((s[i] - s[i - 2]) / 2);
+}
+
 export function pathThrough(s, x, y) {
   const path = { s, x, y, along: new Float64Array(s.length) };
   for (let i = 1; i < s.length; i++) path.along[i] = path.along[i - 1] + beelineM(path, i - 1, i);

@@ -1,3 +1,4 @@
+import { POINTS_PER_KM } from '../rules.js';
 import { judgeTrack } from './judge.js';
 import { kmhOf } from './limits.js';
 
@@ -21,12 +22,17 @@ function briskMetres(fixes) {
   return briskM;
 }
 
-/** Whether a track recorded as a walk was plainly cycled. */
-export function looksLikeRide(points) {
-  const { validM, totalM, fixes } = judgeTrack(points, 'bike');
-  return (
-    validM >= Math.max(LEAST_M, LEAST_COUNTED * totalM) &&
-    briskMetres(fixes) >= LEAST_BRISK * totalM &&
-    judgeTrack(points, 'walk').validM <= MOST_WALKED * totalM
-  );
+/** Why a track recorded as a walk would earn more as a ride: 'cycled', 'ran' or null. */
+export function getRideOfferReason(points) {
+  const ride = judgeTrack(points, 'bike');
+  if (ride.validM < Math.max(LEAST_M, LEAST_COUNTED * ride.totalM)) return null;
+  const walk = judgeTrack(points, 'walk');
+  if (walk.validM * POINTS_PER_KM.walk >= ride.validM * POINTS_PER_KM.bike) return null;
+
+  const isBrisk = briskMetres(ride.fixes) >= LEAST_BRISK * ride.totalM;
+  if (isBrisk && walk.validM <= MOST_WALKED * ride.totalM) return 'cycled';
+  return walk.stretches.some(({ verdict }) => verdict === 'vehicle') ? null : 'ran';
 }
+
+/** Whether a track recorded as a walk was plainly cycled. */
+export const looksLikeRide = (points) => getRideOfferReason(points) === 'cycled';

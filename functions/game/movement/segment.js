@@ -1,6 +1,7 @@
 import { distanceM } from '../geo.js';
 import { MINUTE_MS } from '../rules.js';
 import { errorOf, isTrusted, TOP_KMH } from './limits.js';
+import { dropCachedStart, dropStaleRepeats } from './staleFixes.js';
 import { judgeSteps } from './steps.js';
 import { withoutStrays } from './strays.js';
 
@@ -63,10 +64,16 @@ function addSpan(fixes, span, verdict, metres) {
   }
 }
 
+/** The trusted points, without outliers and stale positions. */
+export function selectReliablePoints(points, mode) {
+  const inliers = withoutStrays(points.filter(isTrusted), TOP_KMH[mode]);
+  return dropStaleRepeats(dropCachedStart(inliers), TOP_KMH[mode]);
+}
+
 /** Judges the points, in time order, from one Start or Resume to the next Pause. */
-export function judgeSegment(points, mode) {
+export function judgeSegment(points, mode, getMotionTotals) {
   // Trusted points are checked among themselves, so that a doubtful one never casts one out.
-  const trusted = withoutStrays(points.filter(isTrusted), TOP_KMH[mode]);
+  const trusted = selectReliablePoints(points, mode);
   const doubtful = points.every(isTrusted)
     ? []
     : withoutStrays(points, TOP_KMH[mode]).filter((point) => !isTrusted(point));
@@ -74,7 +81,7 @@ export function judgeSegment(points, mode) {
   if (usable.length === 1) return [fixOf(usable[0], doubtOf(usable) ?? 'still', 0)];
 
   const nodes = thinned(trusted);
-  const { verdicts, metres } = judgeSteps(nodes, mode);
+  const { verdicts, metres } = judgeSteps(nodes, mode, getMotionTotals);
   const fixes = [];
   let from = 0;
   nodes.forEach((node, i) => {

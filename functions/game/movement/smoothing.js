@@ -1,6 +1,14 @@
+import { errorOf, kmhOf, TOP_KMH } from './limits.js';
 import { lengthOf, pathThrough } from './path.js';
 
 const JITTER_BLOCK = 30;
+const MULTIPATH = {
+  minErrorM: 12,
+  reachSPerErrorM: 8,
+  maxReachS: 45,
+  fullFastShare: 0.15,
+  averagingS: 60,
+};
 
 // Coordinates are stored to six decimals, which makes even a perfect line a fine zigzag.
 const ROUNDING = { metres: 0.1, reachS: 5 };
@@ -29,6 +37,36 @@ export function jitterOf({ x, y, along }) {
     jitterM.fill(block[block.length >> 1], nodes[from], nodes[to]);
   }
   return jitterM;
+}
+
+/** The mean of `values` within MULTIPATH.averagingS of each node. */
+function getMovingAverages(s, values) {
+  let [from, to, sum] = [0, 0, 0];
+  return values.map((_, i) => {
+    while (s[to] - s[i] <= MULTIPATH.averagingS) sum += values[to++];
+    while (s[i] - s[from] > MULTIPATH.averagingS) sum -= values[from++];
+    return sum / (to - from);
+  });
+}
+
+/**
+ * The smoothing that each node needs between tall buildings. Phones filter their fixes, so that
+ * error shows as poor accuracy with steps above walking speed, and not as jitter. Both are averaged,
+ * because an abrupt change of reach would itself add a zigzag.
+ */
+export function getMultipathReachS({ s, along }, points) {
+  const { minErrorM, reachSPerErrorM, maxReachS, fullFastShare } = MULTIPATH;
+  const isFastStep = (i) => kmhOf(along[i] - along[i - 1], s[i] - s[i - 1]) > TOP_KMH.walk;
+  const fastShares = getMovingAverages(
+    s,
+    s.map((_, i) => Number(isFastStep(i))),
+  );
+  return getMovingAverages(s, points.map(errorOf)).map((errorM, i) =>
+    Math.min(
+      maxReachS * Math.min(1, fastShares[i] / fullFastShare),
+      (errorM - minErrorM) * reachSPerErrorM,
+    ),
+  );
 }
 
 /** The way from node i to the steady motion that best fits the nodes within `reachS` of it. */

@@ -1,4 +1,4 @@
-import { exceeds, kmhOf } from './limits.js';
+import { exceeds, kmhOf, TOP_KMH } from './limits.js';
 import { beelineM } from './path.js';
 
 /** The node nearest to a time, looked for from a node close to it. */
@@ -60,6 +60,21 @@ export function runsOver(path, limitKmh) {
   return runsWhere(path, (i) => exceeds(Math.max(path.kmh[i], path.stepKmh[i]), limitKmh))
     .map((run) => trimmed(path, run, limitKmh))
     .filter((run) => exceeds(peakKmh(path, run), limitKmh));
+}
+
+/** The runs above walking speed, each from one stop to the next. */
+export const findHops = (path) => runsOver(path, TOP_KMH.walk);
+
+/** Those of the ordered `runs` that come within `marginS` of `run`, by binary search. */
+export function listNearbyRuns({ s }, runs, run, marginS) {
+  let [start, end] = [0, runs.length];
+  while (start < end) {
+    const middle = (start + end) >> 1;
+    if (s[run.from] - s[runs[middle].to] > marginS) start = middle + 1;
+    else end = middle;
+  }
+  while (end < runs.length && s[runs[end].from] - s[run.to] <= marginS) end++;
+  return runs.slice(start, end);
 }
 
 /** Joins runs, given in order, up to `gapS` apart. Each chain is a run that lists its `links`. */

@@ -1,7 +1,8 @@
+import { getDriftRadiiM } from './driftRadius.js';
 import { headwayOf } from './headway.js';
 import { errorOf, TOP_KMH } from './limits.js';
 import { beelineM, fillRun, layFlat, metresOf, withoutBreaks } from './path.js';
-import { jitterOf, smoothed } from './smoothing.js';
+import { getMultipathReachS, jitterOf, smoothed } from './smoothing.js';
 import { chained, runsOver, withSpeeds } from './speed.js';
 import { vehicleRuns } from './vehicles.js';
 
@@ -14,23 +15,33 @@ const GOOD_SIGNAL = { accuracyM: 10, jitterM: 2 };
 const MOST_WINDOWS = 3;
 const TWITCH_M = 30;
 
-function seenThrough({ windowS, reachSPerJitterM, mostReachS }, raw, points, jitterM) {
+function seenThrough(
+  { windowS, reachSPerJitterM, mostReachS },
+  raw,
+  points,
+  jitterM,
+  minReachS = [],
+) {
   const noiseAt = (i) =>
     Math.max(1, errorOf(points[i]) / GOOD_SIGNAL.accuracyM, jitterM[i] / GOOD_SIGNAL.jitterM);
-  const path = smoothed(raw, (i) => Math.min(mostReachS, jitterM[i] * reachSPerJitterM));
+  const path = smoothed(raw, (i) =>
+    Math.max(minReachS[i] ?? 0, Math.min(mostReachS, jitterM[i] * reachSPerJitterM)),
+  );
   return withSpeeds(path, (i) => windowS * Math.min(MOST_WINDOWS, noiseAt(i)));
 }
 
 /** The `verdicts` and `metres` of the steps that end at each of one segment's trusted points. */
-export function judgeSteps(points, mode) {
+export function judgeSteps(points, mode, getMotionTotals) {
   const { path: raw, jumps, corrections } = withoutBreaks(layFlat(points), TOP_KMH[mode]);
   const jitterM = jitterOf(raw);
   // Drift is slow in either mode, so it is always told apart through the walker's lens.
-  const slow = seenThrough(LENS.walk, raw, points, jitterM);
+  const slow = seenThrough(LENS.walk, raw, points, jitterM, getMultipathReachS(raw, points));
   const path = mode === 'walk' ? slow : seenThrough(LENS[mode], raw, points, jitterM);
 
-  const vehicles = vehicleRuns(path, jumps, mode);
-  const metres = headwayOf(slow, vehicles).map(
+  const motionTotals = points.map(({ t }) => getMotionTotals(t));
+  const vehicles = vehicleRuns({ ...path, motionTotals }, jumps, mode);
+  const driftRadiusM = getDriftRadiiM(slow, jitterM);
+  const metres = headwayOf({ ...slow, jitterM, driftRadiusM }, vehicles).map(
     (share, i) => share && share * beelineM(share === 1 ? path : slow, i - 1, i),
   );
   const verdicts = points.map((_, i) => (metres[i] > 0 ? 'counted' : 'still'));

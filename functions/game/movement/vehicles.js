@@ -1,6 +1,13 @@
 import { exceeds, kmhOf, TOP_KMH } from './limits.js';
-import { beelineM, fillRun, metresOf, secondsOf } from './path.js';
+import { findMotionVehicleRuns } from './motionVehicles.js';
+import { fillRun, getAccelerationMs2, metresOf, secondsOf } from './path.js';
 import { chained, peakKmh, runsOver, withSpeeds } from './speed.js';
+import {
+  extendOverQueues,
+  extendOverRamps,
+  extendOverReadings,
+  joinRuns,
+} from './vehicleExtent.js';
 
 const MOTOR_KMH = 40;
 const MOTOR_RUN_S = 60;
@@ -8,33 +15,57 @@ const MOTOR_RUN_S = 60;
 const CHAIN_GAP_S = 300;
 const FOOT_BURST = { kmh: 15, metres: 100 };
 const BIKE_BURST = { kmh: 30, metres: 50 };
+const ROAD_BURST = { kmh: 45, metres: 200 };
 const HIGHWAY_BURST = { kmh: 75, metres: 300 };
 
+const MULTIPATH = { maxM: 300, minAccelerationMs2: 8 };
 const RUNNER_KMH = { once: 25, twice: 18 };
 const HALT = { kmh: 10, withinS: 12, sparseS: 20 };
+const QUEUE = { rollingKmh: 18, stoppedKmh: 4, maxM: 200 };
 const HELD_WINDOWS = 1.75;
-const HOP = { mostS: 120, apartM: 100 };
 
 const burstsOf = (path, { kmh, metres }) =>
   runsOver(path, kmh).filter((run) => metresOf(path, run) >= metres);
 const chainsOf = (path, burst) => chained(path, burstsOf(path, burst), CHAIN_GAP_S);
 const peakingOver = (path, runs, kmh) => runs.filter((run) => exceeds(peakKmh(path, run), kmh));
 
+/** Between tall buildings a position moves in jerks that no vehicle could make. */
+function isMultipathBurst(path, burst) {
+  if (metresOf(path, burst) > MULTIPATH.maxM) return false;
+  for (let i = burst.from + 2; i <= burst.to; i++) {
+    if (getAccelerationMs2(path, i) > MULTIPATH.minAccelerationMs2) return true;
+  }
+  return false;
+}
+
 function trafficOnFoot(path) {
-  return chainsOf(path, FOOT_BURST).filter(
-    ({ links }) =>
-      peakingOver(path, links, RUNNER_KMH.once).length >= 1 ||
-      peakingOver(path, links, RUNNER_KMH.twice).length >= 2,
-  );
+  return chainsOf(path, FOOT_BURST).filter(({ links }) => {
+    const bursts = links.filter((burst) => !isMultipathBurst(path, burst));
+    return (
+      peakingOver(path, bursts, RUNNER_KMH.once).length >= 1 ||
+      peakingOver(path, bursts, RUNNER_KMH.twice).length >= 2
+    );
+  });
+}
+
+/** Whether the track rolls slowly from `step` to a full stop, as in a queue at a red light. */
+function rollsToStop({ along, beelineKmh }, step, direction) {
+  for (let i = step; i > 0 && beelineKmh[i] <= QUEUE.rollingKmh; i += direction) {
+    if (Math.abs(along[i] - along[step]) > QUEUE.maxM) return false;
+    if (beelineKmh[i] <= QUEUE.stoppedKmh) return true;
+  }
+  return false;
 }
 
 /** Whether the track all but stops just before (-1) or just after (1) a node. */
-function haltsNear({ s, beelineKmh }, node, direction) {
+function haltsNear(path, node, direction) {
+  const { s, beelineKmh } = path;
   // Sparse fixes need a step to slow down in before a step can show the halt.
   const withinS = (i) => (i === node + direction ? HALT.sparseS : HALT.withinS);
   for (let i = node; Math.abs(s[i] - s[node]) <= withinS(i); i += direction) {
     const step = direction > 0 ? i + 1 : i;
-    if (step > 0 && beelineKmh[step] <= HALT.kmh) return true;
+    if (step > 0 && (beelineKmh[step] <= HALT.kmh || rollsToStop(path, step, direction)))
+      return true;
   }
   return false;
 }
@@ -69,40 +100,30 @@ function trafficByBike(path) {
   });
 }
 
-/** How far stop-and-go carries on from a node in `hops[index]`, backwards (-1) or forwards (1). */
-function endOfStopAndGo(path, hops, index, node, direction) {
-  const { s } = path;
-  const [near, far] = direction > 0 ? ['from', 'to'] : ['to', 'from'];
-  let edge = node;
-  for (let i = index; hops[i]; i += direction) {
-    const start = i === index ? node : hops[i][near];
-    const end = hops[i][far];
-    if (beelineM(path, edge, start) > HOP.apartM) break;
-    if (Math.abs(s[end] - s[start]) > HOP.mostS || Math.abs(s[end] - s[node]) > CHAIN_GAP_S) break;
-    edge = end;
-  }
-  return edge;
-}
-
-/** Widens each chain over the queues around it: short hops with next to no walking between. */
-function withStopAndGo(path, chains) {
-  if (chains.length === 0) return [];
-  const hops = runsOver(path, TOP_KMH.walk);
-  let index = 0;
-  return chains.map((chain) => {
-    while (hops[index].to <= chain.from) index++;
-    const from = endOfStopAndGo(path, hops, index, chain.from, -1);
-    while (hops[index].to < chain.to) index++;
-    return { from, to: endOfStopAndGo(path, hops, index, chain.to, 1) };
+/** Road speed on both sides of a stop. A bicycle needs a longer distance to regain that speed. */
+function findRedLightRuns(path) {
+  const bursts = burstsOf(path, ROAD_BURST);
+  return bursts.slice(1).flatMap((burst, i) => {
+    const gap = { from: bursts[i].to, to: burst.from };
+    const isRedLight =
+      secondsOf(path, gap) <= CHAIN_GAP_S &&
+      metresOf(path, gap) <= 2 * QUEUE.maxM &&
+      path.beelineKmh.subarray(gap.from + 1, gap.to + 1).some((kmh) => kmh <= QUEUE.stoppedKmh);
+    return isRedLight ? [{ from: bursts[i].from, to: burst.to }] : [];
   });
 }
 
-/** The runs of a path that were travelled in a vehicle. They may overlap. */
+/** The runs of a path that were travelled in a vehicle. */
 export function vehicleRuns(path, jumps, mode) {
-  const traffic = mode === 'walk' ? trafficOnFoot(path) : trafficByBike(path);
-  return [
-    ...runsOver(path, MOTOR_KMH).filter((run) => secondsOf(path, run) > MOTOR_RUN_S),
-    ...jumps.filter((jump) => exceeds(kmhOf(jump.metres, secondsOf(path, jump)), TOP_KMH[mode])),
-    ...withStopAndGo(path, traffic),
+  const traffic = [
+    ...(mode === 'walk' ? trafficOnFoot(path) : trafficByBike(path)),
+    ...findRedLightRuns(path),
+    ...findMotionVehicleRuns(path),
   ];
+  const fastRuns = runsOver(path, MOTOR_KMH).filter((run) => secondsOf(path, run) > MOTOR_RUN_S);
+  return joinRuns(path, [
+    ...extendOverRamps(path, fastRuns),
+    ...jumps.filter((jump) => exceeds(kmhOf(jump.metres, secondsOf(path, jump)), TOP_KMH[mode])),
+    ...extendOverQueues(path, extendOverReadings(path, joinRuns(path, traffic))),
+  ]);
 }

@@ -3,7 +3,9 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
+import { MOTION_CONFIDENCES, MOTION_TYPES } from '../../../functions/game/movement/motion.js';
 import { decodeTrack, encodeTrack, isFix, storedFix } from '../../../functions/game/trackCodec.js';
+import { addMotionReadings, trackOf } from '../../support/tracks.js';
 
 const seeded = { seed: 11, numRuns: 300 };
 const between = (min, max) => fc.double({ min, max, noNaN: true });
@@ -27,6 +29,35 @@ test('any track reads back as it was stored, to a millionth of a degree', () => 
     }),
     seeded,
   );
+});
+
+test('motion readings read back on their fixes', () => {
+  const reading = fc.record(
+    {
+      ageS: fc.nat(3600),
+      type: fc.constantFrom(...MOTION_TYPES),
+      confidence: fc.constantFrom(...MOTION_CONFIDENCES),
+    },
+    { noNullPrototype: true },
+  );
+  const fixWithMotion = fc
+    .tuple(fix, fc.array(reading))
+    .map(([point, motion]) => ({ ...point, motion }));
+  const listMotion = (points) => points.map(({ motion }) => motion ?? []);
+  fc.assert(
+    fc.property(fc.array(fixWithMotion), (points) => {
+      assert.deepEqual(listMotion(decodeTrack(encodeTrack(points))), listMotion(points));
+    }),
+    seeded,
+  );
+});
+
+test('a motion reading adds about two bytes', () => {
+  const points = trackOf({ t: 1e12, lat: 48, lon: 11 }, [{ metres: 5000, kmh: 18 }]);
+  const getByteCount = (fixes) => Buffer.from(encodeTrack(fixes), 'base64').length;
+  const addedBytes =
+    getByteCount(addMotionReadings(points, () => 'cycling')) - getByteCount(points);
+  assert.equal(addedBytes, 1 + 101 * 2);
 });
 
 test('a track stored in format 1 still reads', () => {

@@ -14,6 +14,23 @@ export const createBusLegs = (stopCount) =>
     hopOf({ metres: 250, kmh: [48, 33, 42, 24][index % 4], waitS: 25 }),
   );
 
+/** Four runs at 50 km/h with red lights between them, and `queueS` at 12 km/h around each light. */
+export function createTownDriveLegs(queueS) {
+  const queueLegs = queueS > 0 ? [{ metres: (12 / 3.6) * queueS, kmh: 12 }] : [];
+  const runLegs = hopOf({ metres: 550, kmh: 50, waitS: 0 }).filter(
+    ({ kmh }) => kmh > (queueS && 12),
+  );
+  return repeated(4, () => [...queueLegs, ...runLegs, ...queueLegs, { standS: 40 }]);
+}
+
+/** Appends a segment that starts `metres` east of the end of `points`, `seconds` later. */
+export function appendSegment(points, { metres, seconds }, ...legs) {
+  const lastPoint = points.at(-1);
+  const start = { t: lastPoint.t + seconds * 1000, ...moveBy(lastPoint, metres, 90) };
+  const segment = (lastPoint.segment ?? 0) + 1;
+  return [...points, ...trackOf(start, legs.flat()).map((point) => ({ ...point, segment }))];
+}
+
 export const listVerdicts = ({ stretches }) => stretches.map(({ verdict }) => verdict);
 
 export const sumMetres = ({ stretches }, verdict) =>

@@ -1,21 +1,24 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { createLiveJudge, judgeTrack } from '../../../functions/game/movement.js';
-import { withDrift } from '../../support/tracks.js';
+import { addMotionReadings, withDrift } from '../../support/tracks.js';
 import {
+  appendSegment,
   canDiscoverPlace,
   createBusLegs,
+  createTownDriveLegs,
   createTrack,
   createWalkLeg,
   displacePoints,
 } from './fixtures.js';
 
-function addPointsIndividually(points) {
-  const judge = createLiveJudge('walk');
+function addPointsIndividually(points, mode = 'walk') {
+  const judge = createLiveJudge(mode);
   return points.map((point) => judge.add([point]));
 }
 
 const listReportedFixes = (updates) => updates.flatMap(({ latest }) => latest);
+const listArrivals = (updates) => updates.flatMap(({ arrivals }) => arrivals);
 const listTimestamps = (fixes) => fixes.map(({ t }) => t);
 const listWarningChanges = (updates) =>
   updates
@@ -54,7 +57,7 @@ test('a walk with a single outlier raises no warning', () => {
 test('consecutive outliers add no discovery or distance', () => {
   const points = displacePoints(createTrack(createWalkLeg(500)), 200, 4, 300);
   const updates = addPointsIndividually(points);
-  assert.ok(!canDiscoverPlace(listReportedFixes(updates), points[200]));
+  assert.ok(!canDiscoverPlace(listArrivals(updates), points[200]));
   assert.equal(updates.at(-1).validM, 500);
 });
 
@@ -94,16 +97,79 @@ test('a bus raises the vehicle warning', () => {
 });
 
 test('no place is discovered at an intermediate bus stop', () => {
-  const reportedFixes = listReportedFixes(addPointsIndividually(BUS_TRACK));
+  const reportedFixes = listArrivals(addPointsIndividually(BUS_TRACK));
   for (let stopCount = 1; stopCount < 7; stopCount++) {
     const stopPosition = createTrack(createWalkLeg(200), createBusLegs(stopCount)).at(-1);
     assert.ok(!canDiscoverPlace(reportedFixes, stopPosition));
   }
 });
 
-test('a place is discovered after leaving the bus', () => {
-  const reportedFixes = listReportedFixes(addPointsIndividually(BUS_TRACK));
-  assert.ok(canDiscoverPlace(reportedFixes, BUS_TRACK.at(-1)));
+test('a place at the last bus stop waits for 100 counted metres', () => {
+  const updates = addPointsIndividually(BUS_TRACK);
+  assert.ok(!canDiscoverPlace(listArrivals(updates), BUS_TRACK.at(-1)));
+  assert.equal(updates.at(-1).wait.isGated, true);
+});
+
+test('a place is discovered after leaving the bus and walking on', () => {
+  const points = createTrack(
+    createWalkLeg(200),
+    createBusLegs(7),
+    { standS: 40 },
+    createWalkLeg(115),
+  );
+  assert.ok(canDiscoverPlace(listArrivals(addPointsIndividually(points)), BUS_TRACK.at(-1)));
+});
+
+test('the wait for 100 m outlasts a rest of 40 minutes', () => {
+  const walk = createTrack(createWalkLeg(200));
+  const points = appendSegment(
+    walk,
+    { metres: 2000, seconds: 600 },
+    { standS: 2400, everyS: 15 },
+    createWalkLeg(130, { everyS: 5 }),
+  );
+  const updates = addPointsIndividually(points);
+  assert.ok(!canDiscoverPlace(listArrivals(updates.slice(0, -10)), points[walk.length]));
+  assert.ok(listTimestamps(listArrivals(updates)).includes(points[walk.length].t));
+});
+
+for (const [mode, queueS] of [
+  ['bike', 0],
+  ['bike', 12],
+  ['walk', 12],
+]) {
+  test(`a drive in ${mode} mode with ${queueS} s queues has no arrival, even at its first red light`, () => {
+    const points = createTrack({ standS: 10 }, createTownDriveLegs(queueS));
+    const roadSpeedT = points.find(({ speedMs }) => speedMs > 12).t;
+    const arrivals = listArrivals(addPointsIndividually(points, mode));
+    assert.deepEqual(
+      arrivals.filter(({ t }) => t >= roadSpeedT),
+      [],
+    );
+  });
+}
+
+test('a slow tram has no arrival once the readings say automotive', () => {
+  const points = addMotionReadings(createTrack({ metres: 1500, kmh: 22 }), () => 'automotive');
+  assert.deepEqual(listArrivals(addPointsIndividually(points, 'bike')), []);
+});
+
+test('a cyclist who stops after a fast descent gets the arrival after a delay', () => {
+  const points = createTrack({ metres: 300, kmh: 18 }, { metres: 400, kmh: 50 }, { standS: 180 });
+  assert.ok(canDiscoverPlace(listArrivals(addPointsIndividually(points, 'bike')), points.at(-1)));
+});
+
+test('two cached fixes at the start give no arrival', () => {
+  const points = displacePoints(createTrack(createWalkLeg(30)), 0, 2, 2000);
+  const arrivals = listArrivals(addPointsIndividually(points));
+  assert.deepEqual(listTimestamps(arrivals), listTimestamps(points.slice(2)));
+});
+
+test('a position repeated through a tunnel raises no warning after the first fix beyond it', () => {
+  const points = createTrack({ metres: 1500, kmh: 18 }).map((point, index, all) =>
+    index > 100 && index < 190 ? { ...all[100], t: point.t } : point,
+  );
+  assert.deepEqual(listWarningChanges(addPointsIndividually(points, 'bike').slice(191)), [null]);
 });
 
 test('an empty first batch returns zero totals', () => {

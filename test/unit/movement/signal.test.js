@@ -27,6 +27,42 @@ test('a stationary hour with 3 to 10 m of drift has no distance', () => {
   }
 });
 
+test('four stationary hours with 20 m of drift earn under 100 m', () => {
+  const points = createTrack({ standS: 4 * 3600, accuracyM: 20 });
+  for (const memoryS of [0, 10, 30, 120]) {
+    const { validM } = judgeTrack(withDrift(points, { sigmaM: 20, memoryS }), 'walk');
+    assert.ok(validM < 100, `validM is ${validM} with a memoryS of ${memoryS}`);
+  }
+});
+
+for (const [cachedCount, metres, everyS] of [
+  [2, 2000, 1],
+  [30, 2000, 1],
+  [2, 300, 1],
+  [2, 2000, 10],
+]) {
+  test(`${cachedCount} cached fixes ${metres} m off, ${everyS} s apart, are dropped from the start`, () => {
+    const walk = createTrack(createWalkLeg(1250, { everyS }));
+    const cachedPoints = Array.from({ length: cachedCount }, (_, index) => ({
+      ...walk[0],
+      ...moveBy(START, metres, 0),
+      t: START.t - (cachedCount - index) * everyS * 1000,
+    }));
+    assert.deepEqual(judgeTrack([...cachedPoints, ...walk], 'walk'), judgeTrack(walk, 'walk'));
+  });
+}
+
+for (const tunnelS of [10, 60, 200]) {
+  test(`a position repeated for ${tunnelS} s in a tunnel is judged as if no fix had come`, () => {
+    const ride = createTrack({ metres: 3000, kmh: 18 });
+    const repeats = ride.slice(201, 201 + tunnelS).map(({ t }) => ({ ...ride[200], t }));
+    assert.deepEqual(
+      judgeTrack(ride.toSpliced(201, tunnelS, ...repeats), 'bike'),
+      judgeTrack(ride.toSpliced(201, tunnelS), 'bike'),
+    );
+  });
+}
+
 test('a stationary device with drift discovers a place at its position', () => {
   const points = withDrift(createTrack({ standS: 3600 }), { sigmaM: 10 });
   for (const mode of MODES) assert.ok(canDiscoverPlace(judgeTrack(points, mode).fixes, START));

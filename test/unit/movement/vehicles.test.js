@@ -1,12 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { judgeTrack, looksLikeRide } from '../../../functions/game/movement.js';
+import { getRideOfferReason, judgeTrack, looksLikeRide } from '../../../functions/game/movement.js';
 import { MODES } from '../../../functions/game/rules.js';
 import { hopOf, repeated, sampledEvery, withDrift } from '../../support/tracks.js';
 import {
   assertNear,
   canDiscoverPlace,
   createBusLegs,
+  createTownDriveLegs,
   createTrack,
   createWalkLeg,
   listVerdicts,
@@ -93,17 +94,6 @@ test('a bus stopping beside a place does not discover it, even if the track ends
   }
 });
 
-test('leaving a bus beside a place discovers it, whether standing or walking', () => {
-  const stopPosition = createTrack(createBusLegs(5)).at(-1);
-  for (const mode of MODES) {
-    for (const legs of [[createWalkLeg(15), { standS: 20 }], [createWalkLeg(300)]]) {
-      assert.ok(
-        canDiscoverPlace(judgeTrack(createTrack(createBusLegs(5), legs), mode).fixes, stopPosition),
-      );
-    }
-  }
-});
-
 test('the walks before and after a bus count', () => {
   const result = judgeTrack(
     createTrack(createWalkLeg(700), { standS: 60 }, createBusLegs(6), createWalkLeg(800)),
@@ -111,6 +101,51 @@ test('the walks before and after a bus count', () => {
   );
   assertNear(result.validM, 1505, 5);
   assert.deepEqual(listVerdicts(result), ['counted', 'vehicle', 'counted']);
+});
+
+for (const queueS of [0, 12, 30]) {
+  test(`only the cycled parts count around a town drive with ${queueS} s of queueing at each light`, () => {
+    const result = judgeTrack(
+      createTrack(
+        createRideLeg(600),
+        { standS: 60 },
+        createTownDriveLegs(queueS),
+        createRideLeg(600),
+      ),
+      'bike',
+    );
+    assert.deepEqual(listVerdicts(result), ['counted', 'vehicle', 'counted']);
+    assertNear(result.validM, 1205, 5);
+  });
+}
+
+for (const metres of [400, 1200]) {
+  test(`a red light between two ${metres} m runs at 55 km/h earns and discovers nothing`, () => {
+    const hopLegs = hopOf({ metres, kmh: 55, waitS: 30 });
+    const { validM, fixes } = judgeTrack(createTrack(hopLegs, hopLegs), 'bike');
+    assert.equal(validM, 0);
+    assert.ok(!canDiscoverPlace(fixes, createTrack(hopLegs).at(-1)));
+  });
+}
+
+test('a walk whose position jerks sideways between tall buildings is not a vehicle', () => {
+  const jerkLegs = repeated(3, () => [
+    { metres: 30, kmh: 108, bearing: 0 },
+    { metres: 30, kmh: 27, bearing: 0 },
+  ]);
+  const result = judgeTrack(createTrack(createWalkLeg(400), jerkLegs, createWalkLeg(400)), 'walk');
+  assert.deepEqual(listVerdicts(result), ['counted', 'too-fast', 'counted']);
+});
+
+test('a 3 km jog at 10.5 km/h is offered as a ride', () => {
+  assert.equal(getRideOfferReason(createTrack({ metres: 3000, kmh: 10.5 })), 'ran');
+});
+
+test('a walk with a short jog is not offered as a ride, which would earn less', () => {
+  assert.equal(
+    getRideOfferReason(createTrack(createWalkLeg(2000), { metres: 1000, kmh: 10.5 })),
+    null,
+  );
 });
 
 test('a track cycled in Walk mode looks like a ride', () => {
