@@ -31,10 +31,3 @@ export function reorderStops(outing) {
 export function dropStop({ stops, ...outing }, id) {
   return reorderStops({ ...outing, stops: stops.filter((stop) => stop.id !== id) });
 }
-
-/** The plan with the stop at `fromIndex` moved to `toIndex`, however long that makes it. */
-export function moveStop(outing, fromIndex, toIndex) {
-  const stops = [...outing.stops];
-  stops.splice(toIndex, 0, ...stops.splice(fromIndex, 1));
-  return estimateOuting({ ...outing, stops });
-}

@@ -17,14 +17,16 @@ export function Chip({ title, icon, iconColor, isSelected, role = 'checkbox', on
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={18} color={isSelected ? colors.text : iconColor} />}
-        <Text variant="label">{title}</Text>
+        <Text variant="label" style={styles.title}>
+          {title}
+        </Text>
       </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  touchTarget: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  touchTarget: { minHeight: TOUCH, minWidth: TOUCH, maxWidth: '100%', justifyContent: 'center' },
   chip: {
     minHeight: 36,
     flexDirection: 'row',
@@ -37,5 +39,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  title: { flexShrink: 1 },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
 });

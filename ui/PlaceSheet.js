@@ -2,22 +2,24 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { distanceToPlace } from '../functions/game/reach.js';
 import { DISCOVERY_POINTS, DISCOVERY_RADIUS_M } from '../functions/game/rules.js';
 import { formatDate } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
+import { formatLegAway } from '../i18n/legs.js';
 import { findAlbumEntry } from '../services/discoveries/album.js';
 import {
   useAccount,
   useAlbumEntries,
-  usePosition,
+  usePlaces,
   useRecorder,
   useUnits,
 } from '../services/hooks/context.js';
+import { useLeg } from '../services/hooks/guide.js';
 import { Button } from './Button.js';
 import { CategoryIcon } from './IconTile.js';
 import { getUndiscoveredTitle } from './map/PlaceMarker.js';
 import { ModeControl } from './ModeControl.js';
+import { Notice } from './Notice.js';
 import { Sheet } from './Sheet.js';
 import { Text } from './Text.js';
 import { space, TOUCH } from './theme.js';
@@ -36,9 +38,11 @@ function DiscoveredContent({ entry, onOpenStory }) {
   );
 }
 
-function UndiscoveredContent({ isIdle, onGoThere }) {
+function UndiscoveredContent({ place, leg, isIdle, mode, onModeChange, onGoThere }) {
   const units = useUnits();
-  const [mode, setMode] = useState('walk');
+  const network = usePlaces((state) => state.network);
+  // A place beyond the loaded part of the network may well have a way to it.
+  const hasNoWay = leg?.isReachable === false && network[mode].coversPosition(place);
   return (
     <>
       <Text color="muted">
@@ -47,8 +51,17 @@ function UndiscoveredContent({ isIdle, onGoThere }) {
           { distance: units.formatDistance(DISCOVERY_RADIUS_M), points: DISCOVERY_POINTS },
         )}
       </Text>
-      {isIdle && <ModeControl value={mode} onChange={setMode} />}
-      <Button title={t('Go there')} icon="near-me" variant="go" onPress={() => onGoThere(mode)} />
+      {isIdle && <ModeControl value={mode} onChange={onModeChange} />}
+      {hasNoWay && (
+        <Notice
+          tone="caution"
+          text={t(
+            '{mode, select, bike {We know no way there by bike.} other {We know no way there on foot.}}',
+            { mode },
+          )}
+        />
+      )}
+      <Button title={t('Go there')} icon="near-me" variant="go" onPress={onGoThere} />
     </>
   );
 }
@@ -59,7 +72,10 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
   const { itinerary } = useAccount().guide;
   const isIdle = useRecorder((state) => state.status === 'idle');
   const units = useUnits();
-  const position = usePosition();
+  const activityMode = useRecorder((state) => state.mode);
+  const [selectedMode, setSelectedMode] = useState('walk');
+  const mode = isIdle ? selectedMode : activityMode;
+  const leg = useLeg(place, mode);
   const albumEntries = useAlbumEntries();
   const entry = findAlbumEntry(albumEntries, place);
 
@@ -68,7 +84,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
     navigation.navigate(routeName, { placeId: entry?.placeId ?? place.id });
   }
 
-  function goToPlace(mode) {
+  function goToPlace() {
     onDismiss();
     if (isIdle) {
       onStartActivity(mode, () => itinerary.choosePlace(place));
@@ -82,13 +98,20 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
     <Sheet
       leading={<CategoryIcon category={place.category} isDiscovered={Boolean(entry)} size={48} />}
       title={entry ? entry.name : getUndiscoveredTitle(place.category)}
-      subtitle={position && units.formatDistanceAway(distanceToPlace(place, position))}
+      subtitle={leg && formatLegAway(leg, units)}
       onDismiss={onDismiss}
     >
       {entry ? (
         <DiscoveredContent entry={entry} onOpenStory={() => openPlaceRoute('PlaceDetail')} />
       ) : (
-        <UndiscoveredContent isIdle={isIdle} onGoThere={goToPlace} />
+        <UndiscoveredContent
+          place={place}
+          leg={leg}
+          isIdle={isIdle}
+          mode={mode}
+          onModeChange={setSelectedMode}
+          onGoThere={goToPlace}
+        />
       )}
       <Touchable onPress={() => openPlaceRoute('ReportPlace')} style={styles.reportLink}>
         <Text variant="label" color="muted">

@@ -1,4 +1,5 @@
 import { t } from '../../i18n/index.js';
+import { isWaypoint } from '../../planner/estimate.js';
 import { countStops } from '../../services/guide/outing.js';
 import { useOuting } from '../../services/hooks/guide.js';
 import { MapPill } from '../../ui/map/MapPill.js';
@@ -9,7 +10,9 @@ function formatOutingProgress(outing) {
   const reachedCount = outing.reachedStops.length;
   return outing.remainingStops.length > 0
     ? t('Stop {number} of {total}', { number: reachedCount + 1, total: countStops(outing) })
-    : t('{count, plural, one {# found} other {# found}}', { count: reachedCount });
+    : t('{count, plural, one {# found} other {# found}}', {
+        count: outing.reachedStops.filter((stop) => !isWaypoint(stop)).length,
+      });
 }
 
 /** Shows the progress of the outing, if there is one, and opens the list of its stops. */

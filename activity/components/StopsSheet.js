@@ -1,33 +1,37 @@
 import { View } from 'react-native';
 
-import { distanceM } from '../../functions/game/geo.js';
-import { distanceToPlace } from '../../functions/game/reach.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { formatDuration } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { estimateOuting } from '../../planner/estimate.js';
+import { formatLegAway } from '../../i18n/legs.js';
+import { estimateOuting, isWaypoint } from '../../planner/estimate.js';
+import { measureLeg } from '../../services/guide/legs.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
-import { useAccount, usePosition, useUnits } from '../../services/hooks/context.js';
+import { useAccount, usePlaces, usePosition, useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { CategoryIcon } from '../../ui/IconTile.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Sheet } from '../../ui/Sheet.js';
-import { ReturnRow, STOP_ICON_SIZE, StopRow } from '../../ui/StopRow.js';
+import { EndRow, STOP_ICON_SIZE, StopRow } from '../../ui/StopRow.js';
 import { SkipButton } from './SkipButton.js';
 
 export function StopsSheet({ outing, mode, onDismiss }) {
   const { itinerary } = useAccount().guide;
   const units = useUnits();
   const position = usePosition();
-  const { reachedStops, remainingStops, end } = outing;
-  const { formatDistanceAway } = units;
+  const network = usePlaces((state) => state.network);
+  const { reachedStops, remainingStops, end, haltMinutes } = outing;
+  const formatAway = (destination) =>
+    position && formatLegAway(measureLeg({ network, mode, position }, destination), units);
 
   function formatRemainingEstimate() {
     const { metres, minutes } = estimateOuting({
+      network,
       start: position,
       stops: remainingStops,
       end,
       mode,
+      haltMinutes,
     });
     return t('About {distance} and {duration} to go', {
       distance: units.formatDistance(metres),
@@ -47,22 +51,24 @@ export function StopsSheet({ outing, mode, onDismiss }) {
       onDismiss={onDismiss}
     >
       <View>
-        {reachedStops.map((place) => (
-          <ListRow
-            key={place.id}
-            leading={<CategoryIcon category={place.category} size={STOP_ICON_SIZE} />}
-            title={place.name}
-            subtitle={t('Discovered')}
-          />
-        ))}
+        {reachedStops
+          .filter((stop) => !isWaypoint(stop))
+          .map((place) => (
+            <ListRow
+              key={place.id}
+              leading={<CategoryIcon category={place.category} size={STOP_ICON_SIZE} />}
+              title={place.name}
+              subtitle={t('Discovered')}
+            />
+          ))}
         {remainingStops.map((place, index) => {
           const stopNumber = reachedStops.length + index + 1;
           return (
             <StopRow
               key={place.id}
               stopNumber={stopNumber}
-              place={place}
-              subtitle={position && formatDistanceAway(distanceToPlace(place, position))}
+              stop={place}
+              subtitle={formatAway(place)}
               trailing={
                 <SkipButton
                   label={t('Skip stop {number}', { number: stopNumber })}
@@ -72,7 +78,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
             />
           );
         })}
-        {end && <ReturnRow subtitle={position && formatDistanceAway(distanceM(position, end))} />}
+        {end && <EndRow end={end} subtitle={formatAway(end)} />}
       </View>
       {remainingStops.length > 0 && (
         <Button

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
-import { formatBearing } from '../../i18n/units.js';
+import { formatDestination, formatLegDirection, formatLegDistance } from '../../i18n/legs.js';
+import { isWaypoint } from '../../planner/estimate.js';
 import { useAccount, useHasPosition, useSetting, useUnits } from '../../services/hooks/context.js';
 import { useGuide } from '../../services/hooks/guide.js';
 import { Card } from '../../ui/Card.js';
@@ -25,10 +26,10 @@ function Direction({ leg, title, color, skipLabel, onSkip }) {
           {title}
         </Text>
         <Text variant="figure" {...SINGLE_LINE_PROPS}>
-          {units.formatDistance(leg.distanceM)}
+          {formatLegDistance(leg, units.formatDistance)}
         </Text>
-        <Text variant="caption" color="muted" {...SINGLE_LINE_PROPS}>
-          {formatBearing(leg.bearingDeg)}
+        <Text variant="caption" color={leg.isDetour ? 'text' : 'muted'}>
+          {formatLegDirection(leg, units.formatDistance)}
         </Text>
       </View>
       <SkipButton label={skipLabel} onPress={onSkip} />
@@ -60,7 +61,7 @@ function NoDirection() {
 function CurrentDirection() {
   const { itinerary } = useAccount().guide;
   const target = useGuide((state) => state.target);
-  const returnLeg = useGuide((state) => state.returnLeg);
+  const destinationLeg = useGuide((state) => state.destinationLeg);
 
   if (target) {
     const { color } = categories[target.place.category];
@@ -74,14 +75,16 @@ function CurrentDirection() {
       />
     );
   }
-  if (returnLeg) {
+  if (destinationLeg) {
+    const { destination } = destinationLeg;
+    const isReturn = !destination.name && !isWaypoint(destination);
     return (
       <Direction
-        leg={returnLeg}
-        title={t('Your start')}
+        leg={destinationLeg}
+        title={formatDestination(destination)}
         color={colors.text}
-        skipLabel={t('Skip the way back')}
-        onSkip={itinerary.skipReturn}
+        skipLabel={isReturn ? t('Skip the way back') : t('Skip this place')}
+        onSkip={itinerary.skipDestination}
       />
     );
   }

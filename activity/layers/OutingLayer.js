@@ -1,7 +1,6 @@
-import { t } from '../../i18n/index.js';
+import { formatDestination } from '../../i18n/legs.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { useOuting } from '../../services/hooks/guide.js';
-import { DashedLine } from '../../ui/map/DashedLine.js';
 import { pins } from '../../ui/map/markerImages.js';
 import { StopsLayer } from '../../ui/map/StopsLayer.js';
 
@@ -13,13 +12,15 @@ export function OutingLayer({ onPlacePress }) {
   const { reachedStops, remainingStops, end } = outing;
   return (
     <>
-      <DashedLine positions={end ? [...remainingStops, end] : remainingStops} />
       <StopsLayer
         stops={remainingStops}
+        end={end}
         firstNumber={reachedStops.length + 1}
         onStopPress={onPlacePress}
       />
-      {end && <Marker position={end} image={pins.finish} label={t('Your start')} zIndex={4} />}
+      {end && (
+        <Marker position={end} image={pins.finish} label={formatDestination(end)} zIndex={4} />
+      )}
     </>
   );
 }

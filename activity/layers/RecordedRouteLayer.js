@@ -1,14 +1,25 @@
 import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
+import { useViewport } from '../../ui/map/BaseMap.js';
 import { pins } from '../../ui/map/markerImages.js';
+import { selectSpacedPlaces } from '../../ui/map/overlap.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
 
-/** A route from useDecodedRoute, coloured by verdict, with its discoveries. */
+// Leaves more of the route between two markers than a marker covers.
+const MARKER_GAP_PT = 80;
+
+/**
+ * A route from useDecodedRoute, coloured by verdict, with its discoveries.
+ * They are all dots without `onPlacePress`, and otherwise markers where there is room.
+ */
 export function RecordedRouteLayer({
   decodedRoute: { groups, positions, discoveries },
   onPlacePress,
 }) {
   const { Marker, Polylines } = useDrivers().map;
+  const viewport = useViewport();
+  const spacedPlaces =
+    viewport && onPlacePress ? selectSpacedPlaces(discoveries, viewport, MARKER_GAP_PT) : new Set();
   return (
     <>
       {groups.map(({ verdict, stretches, color, isDashed }) => (
@@ -25,6 +36,7 @@ export function RecordedRouteLayer({
           key={discovery.placeId}
           place={discovery}
           state="found"
+          isDot={!spacedPlaces.has(discovery)}
           onPress={onPlacePress}
         />
       ))}

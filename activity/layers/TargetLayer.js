@@ -1,17 +1,17 @@
 import { nearestSpot } from '../../functions/game/reach.js';
 import { useDrivers, usePosition } from '../../services/hooks/context.js';
-import { useGuide, useOuting } from '../../services/hooks/guide.js';
+import { useGuide } from '../../services/hooks/guide.js';
 import { DashedLine } from '../../ui/map/DashedLine.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
 import { colors, tint } from '../../ui/theme.js';
 
-/** Leads to `place`, or to the outing's end. It is separate so that a fix redraws only this line. */
+/** Leads to `place`, or to the guide's destination. It is separate so that a fix redraws only this line. */
 function BearingLine({ place }) {
   const position = usePosition();
-  const outingEnd = useOuting()?.end;
+  const otherDestination = useGuide((state) => state.destinationLeg?.destination);
   if (!position) return null;
 
-  const destination = place ? nearestSpot(place, position) : outingEnd;
+  const destination = place ? nearestSpot(place, position) : otherDestination;
   return destination ? (
     <DashedLine positions={[destination, position]} color={colors.text} />
   ) : null;

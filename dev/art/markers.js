@@ -48,6 +48,14 @@ const places = Object.entries(categories).flatMap(([key, category]) => [
   ),
 ]);
 
+// A dot's image is larger than the dot, so that it can be tapped.
+const dot = (name, color) => marker(`dot-${name}`, 24, disc(12, colors.ink), disc(9, color));
+
+const dots = [
+  dot('undiscovered', colors.muted),
+  ...Object.entries(categories).map(([key, { color }]) => dot(key, color)),
+];
+
 const cluster = (count, size) =>
   rimmed(
     `cluster-${count}`,
@@ -58,7 +66,7 @@ const cluster = (count, size) =>
   );
 
 const clusters = [
-  ...[2, 3, 4, 5, 6, 7, 8, 9].map((count) => cluster(count, 34)),
+  ...[5, 6, 7, 8, 9].map((count) => cluster(count, 34)),
   cluster(10, 38),
   cluster(25, 40),
   cluster(50, 42),
@@ -69,10 +77,10 @@ const clusters = [
 const stops = Array.from({ length: 20 }, (_, index) =>
   rimmed(
     `stop-${index + 1}`,
-    30,
-    disc(28, colors.text),
-    disc(25, colors.action),
-    label(index + 1, 13),
+    24,
+    disc(23, colors.text),
+    disc(20.5, colors.action),
+    label(index + 1, 12),
   ),
 );
 
@@ -87,4 +95,4 @@ const pins = [
   rimmed('finish', 20, disc(18, colors.text), icon('sports-score', 14, colors.ink)),
 ];
 
-export const markers = [...places, ...clusters, ...stops, ...pins];
+export const markers = [...places, ...dots, ...clusters, ...stops, ...pins];

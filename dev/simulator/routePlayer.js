@@ -53,8 +53,9 @@ export function createRoutePlayer({ gps, device, routes, session }) {
     function startAutoplay() {
       const mode = getActiveMode();
       if (!mode || !device.getState().isAutoplayEnabled) return;
-      const { chosenPlace, outing } = guide.itinerary.store.getState();
-      const destination = chosenPlace ?? outing?.remainingStops[0] ?? outing?.end;
+      const { chosenPlace, chosenDestination, outing } = guide.itinerary.store.getState();
+      const destination =
+        chosenPlace ?? chosenDestination ?? outing?.remainingStops[0] ?? outing?.end;
       if (destination) travelTo(destination);
       else if (!outing) joinSampleRoute(mode);
     }

@@ -7,10 +7,12 @@ import { ModeControl } from '../../ui/ModeControl.js';
 import { Row } from '../../ui/Row.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { categories, colors, space } from '../../ui/theme.js';
-import { GOAL_LENGTH } from '../hooks/useOutingPlanner.js';
+import { AFTERNOON_LENGTH, GOAL_LENGTH } from '../hooks/useOutingPlanner.js';
 
-const getTimeOptions = () =>
-  [20, 45, 90].map((minutes) => ({ value: minutes, title: t('{minutes} min', { minutes }) }));
+const getTimeOptions = () => [
+  ...[20, 45, 90].map((minutes) => ({ value: minutes, title: t('{minutes} min', { minutes }) })),
+  { value: AFTERNOON_LENGTH, title: t('An afternoon') },
+];
 const getGoalOption = () => ({ value: GOAL_LENGTH, title: t('Today’s goal') });
 
 /** An empty `value` selects all categories. */
@@ -52,18 +54,38 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
         <View style={styles.mode}>
           <ModeControl value={options.mode} onChange={(mode) => onChange({ mode })} />
         </View>
-        <Chip
-          title={t('End where I began')}
-          icon={options.loop ? 'check' : 'loop'}
-          iconColor={colors.muted}
-          isSelected={options.loop}
-          onPress={() => onChange({ loop: !options.loop })}
-        />
+        {options.end ? (
+          <Chip
+            title={t('End at {name}', { name: options.end.name })}
+            icon="close"
+            isSelected
+            onPress={() => onChange({ end: null })}
+          />
+        ) : (
+          <Chip
+            title={t('End where I began')}
+            icon={options.loop ? 'check' : 'loop'}
+            iconColor={colors.muted}
+            isSelected={options.loop}
+            onPress={() => onChange({ loop: !options.loop })}
+          />
+        )}
       </Row>
-      <CategoryChips
-        value={options.categories}
-        onChange={(selectedCategories) => onChange({ categories: selectedCategories })}
-      />
+      {options.aim ? (
+        <Row>
+          <Chip
+            title={options.aim.title}
+            icon="close"
+            isSelected
+            onPress={() => onChange({ aim: null })}
+          />
+        </Row>
+      ) : (
+        <CategoryChips
+          value={options.categories}
+          onChange={(selectedCategories) => onChange({ categories: selectedCategories })}
+        />
+      )}
     </View>
   );
 }

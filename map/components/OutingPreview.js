@@ -4,7 +4,6 @@ import { formatDecimal, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useDrivers, usePlaces, useUnits } from '../../services/hooks/context.js';
 import { ListRow } from '../../ui/ListRow.js';
-import { DashedLine } from '../../ui/map/DashedLine.js';
 import { pins } from '../../ui/map/markerImages.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { StopsLayer } from '../../ui/map/StopsLayer.js';
@@ -22,8 +21,8 @@ function PlanMap({ plan: { start, stops, end } }) {
         label={t('Map of {count, plural, one {# stop} other {# stops}}', { count: stops.length })}
         height="100%"
       >
-        <DashedLine positions={positions} />
-        <StopsLayer stops={stops} />
+        <StopsLayer start={start} stops={stops} end={end} />
+        {end?.name && <Marker position={end} image={pins.finish} label={end.name} zIndex={6} />}
         <Marker position={start} image={pins.start} label={t('Your start')} zIndex={6} />
       </MiniMap>
     </View>
@@ -35,7 +34,11 @@ function PlanEstimate({ plan }) {
   return (
     <>
       <Text variant="caption" color="muted">
-        {t('Dashes show the order, not a street route.')}
+        {plan.isRough
+          ? t(
+              'A rough estimate, as we don’t know the paths here. Dashes show the order, not a street route.',
+            )
+          : t('Dashes show the order, not a street route.')}
       </Text>
       <StatRow>
         <Stat
@@ -50,10 +53,19 @@ function PlanEstimate({ plan }) {
   );
 }
 
-function NoStopsMessage() {
+function NoStopsMessage({ isSaved }) {
   const arePlacesMissing = usePlaces(
     ({ cities, hasLoadError, markers }) => !cities || (hasLoadError && markers.length === 0),
   );
+  if (isSaved && !arePlacesMissing) {
+    return (
+      <ListRow
+        icon="bookmark"
+        title={t('No stops left')}
+        subtitle={t('You’ve found them all, or their map isn’t on your phone.')}
+      />
+    );
+  }
   return arePlacesMissing ? (
     <ListRow
       icon="cloud-off"
@@ -70,12 +82,16 @@ function NoStopsMessage() {
 }
 
 /** `plan` is from useOutingPlanner. */
-export function OutingPreview({ plan }) {
+export function OutingPreview({ plan, isSaved }) {
   return (
     <View style={styles.preview}>
       <PlanMap plan={plan} />
       <View aria-live="polite" style={styles.summary}>
-        {plan.stops.length > 0 ? <PlanEstimate plan={plan} /> : <NoStopsMessage />}
+        {plan.stops.length > 0 || plan.end?.name ? (
+          <PlanEstimate plan={plan} />
+        ) : (
+          <NoStopsMessage isSaved={isSaved} />
+        )}
       </View>
     </View>
   );

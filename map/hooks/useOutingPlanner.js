@@ -1,64 +1,133 @@
 import { useMemo, useState } from 'react';
 
+import { idsOf } from '../../functions/game/reach.js';
+import { estimateOuting } from '../../planner/estimate.js';
 import { planOuting } from '../../planner/plan.js';
 import { dropStop } from '../../planner/reorder.js';
 import { findAlbumEntry } from '../../services/discoveries/album.js';
 import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
 import { useRemainingGoalM } from './useRemainingGoalM.js';
 
-/** The value of the `length` option that plans by distance. Other values are minutes. */
+// The `length` option is a number of minutes or one of these.
 export const GOAL_LENGTH = 'goal';
+export const AFTERNOON_LENGTH = 'afternoon';
+export const SAVED_LENGTH = 'saved';
 
-const DEFAULT_OPTIONS = { mode: 'walk', length: 45, categories: [], loop: true };
-// `droppedIds` are removed from the current plan. `excludedIds` were dropped before a shuffle.
-const DEFAULT_EDITS = { seed: 0, droppedIds: [], excludedIds: [] };
+const AFTERNOON_MINUTES = 180;
+// `aim` is `{ title, placeIds }` and limits the stops. `end` is `{ lat, lon, name }` and overrides `loop`.
+const DEFAULT_OPTIONS = {
+  mode: 'walk',
+  length: 45,
+  categories: [],
+  loop: true,
+  aim: null,
+  end: null,
+};
+// `selection`, which is `{ stopIds, haltMinutes, hasFixedOrder }`, replaces the proposed stops.
+// `droppedIds` become `excludedIds` at the next shuffle.
+const DEFAULT_EDITS = { seed: 0, selection: null, droppedIds: [], excludedIds: [] };
+
+function getBudget(length, remainingGoalM) {
+  if (length === GOAL_LENGTH) return { metres: remainingGoalM };
+  if (length === AFTERNOON_LENGTH) return { minutes: AFTERNOON_MINUTES, isHighlights: true };
+  return { minutes: length };
+}
+
+function computePlan(context, options, { seed, selection, excludedIds }) {
+  const { start, places, isDiscovered, remainingGoalM } = context;
+  const { length, loop, end, aim } = options;
+  const request = { ...context, ...options, end: end ?? (loop ? start : null) };
+  if (!selection) {
+    const budget = getBudget(length, remainingGoalM);
+    return planOuting({
+      ...request,
+      ...budget,
+      seed,
+      onlyIds: aim?.placeIds,
+      without: excludedIds,
+    });
+  }
+
+  const { stopIds, haltMinutes, hasFixedOrder } = selection;
+  const selectedPlaces = places.filter(
+    (place) => idsOf(place).some((id) => stopIds.includes(id)) && !isDiscovered(place),
+  );
+  const stops = stopIds.flatMap((id) =>
+    selectedPlaces.filter((place) => idsOf(place).includes(id)),
+  );
+  return {
+    ...estimateOuting({ ...request, stops: [...new Set(stops)], haltMinutes }),
+    hasFixedOrder,
+  };
+}
 
 /**
- * Plans an outing from `start` among the places on the device. `plan` is
- * `{ start, end, mode, stops, metres, minutes, points }`.
+ * Plans an outing from `start` among the places on the device. `plan` is that of `estimateOuting`,
+ * with `hasFixedOrder` once the user has ordered it.
  */
-export function useOutingPlanner(start) {
+export function useOutingPlanner(start, initialOptions) {
   const places = usePlaces((state) => state.markers);
+  const network = usePlaces((state) => state.network);
   const albumEntries = useAlbumEntries();
   const remainingGoalM = useRemainingGoalM();
-  const [options, setOptions] = useState(DEFAULT_OPTIONS);
+  const [chosenOptions, setOptions] = useState({ ...DEFAULT_OPTIONS, ...initialOptions });
   const [edits, setEdits] = useState(DEFAULT_EDITS);
-  const { mode, categories, loop } = options;
-  const { seed, droppedIds, excludedIds } = edits;
   // An upload can meet the goal while it is selected.
-  const length =
-    options.length === GOAL_LENGTH && remainingGoalM === 0
-      ? DEFAULT_OPTIONS.length
-      : options.length;
-  const minutes = length === GOAL_LENGTH ? undefined : length;
-  const metres = length === GOAL_LENGTH ? remainingGoalM : undefined;
-
-  const proposedPlan = useMemo(() => {
-    const isDiscovered = (place) => Boolean(findAlbumEntry(albumEntries, place));
-    const request = { start, mode, minutes, metres, categories, loop, seed };
-    const estimate = planOuting({ ...request, places, isDiscovered, without: excludedIds });
-    return { ...estimate, start, end: loop ? start : null, mode };
-  }, [start, mode, minutes, metres, categories, loop, seed, excludedIds, places, albumEntries]);
-
-  const plan = useMemo(
-    () =>
-      droppedIds.reduce(
-        (current, placeId) => ({ ...current, ...dropStop(current, placeId) }),
-        proposedPlan,
-      ),
-    [proposedPlan, droppedIds],
+  const isGoalObsolete = chosenOptions.length === GOAL_LENGTH && remainingGoalM === 0;
+  const options = useMemo(
+    () => (isGoalObsolete ? { ...chosenOptions, length: DEFAULT_OPTIONS.length } : chosenOptions),
+    [chosenOptions, isGoalObsolete],
   );
+
+  const plan = useMemo(() => {
+    const isDiscovered = (place) => Boolean(findAlbumEntry(albumEntries, place));
+    return computePlan({ start, places, network, isDiscovered, remainingGoalM }, options, edits);
+  }, [start, places, network, albumEntries, remainingGoalM, options, edits]);
+
+  const createSelection = (stops, hasFixedOrder) => ({
+    stopIds: stops.map(({ id }) => id),
+    haltMinutes: plan.haltMinutes,
+    hasFixedOrder,
+  });
+
+  function replan(changes, nextEdits) {
+    const length = options.length === SAVED_LENGTH ? DEFAULT_OPTIONS.length : options.length;
+    setOptions({ ...options, length, ...changes });
+    setEdits({ ...DEFAULT_EDITS, ...nextEdits });
+  }
 
   return {
     plan,
-    options: { ...options, length },
+    options,
     remainingGoalM,
+    /** A saved outing keeps its stops when only its mode or its end changes. */
     changeOptions(changes) {
-      setOptions({ ...options, ...changes });
-      setEdits(DEFAULT_EDITS);
+      const keepsStops = options.length === SAVED_LENGTH && !changes.length && !changes.categories;
+      if (keepsStops) setOptions({ ...options, ...changes });
+      else replan(changes);
     },
     shufflePlan: () =>
-      setEdits({ seed: seed + 1, droppedIds: [], excludedIds: [...excludedIds, ...droppedIds] }),
-    removeStop: (placeId) => setEdits({ ...edits, droppedIds: [...droppedIds, placeId] }),
+      replan(
+        {},
+        { seed: edits.seed + 1, excludedIds: [...edits.excludedIds, ...edits.droppedIds] },
+      ),
+    removeStop(stopId) {
+      const stops = plan.hasFixedOrder
+        ? plan.stops.filter(({ id }) => id !== stopId)
+        : dropStop({ ...plan, network }, stopId).stops;
+      const selection = createSelection(stops, plan.hasFixedOrder);
+      setEdits({ ...edits, selection, droppedIds: [...edits.droppedIds, stopId] });
+    },
+    moveStop(fromIndex, toIndex) {
+      const stops = [...plan.stops];
+      stops.splice(toIndex, 0, ...stops.splice(fromIndex, 1));
+      setEdits({ ...edits, selection: createSelection(stops, true) });
+    },
+    openSavedOuting({ stopIds, haltMinutes, mode, loop, end }) {
+      replan(
+        { ...DEFAULT_OPTIONS, length: SAVED_LENGTH, mode, loop, end },
+        { selection: { stopIds, haltMinutes, hasFixedOrder: true } },
+      );
+    },
   };
 }

@@ -17,10 +17,16 @@ import { Screen } from '../../ui/Screen.js';
 import { modes } from '../../ui/theme.js';
 import { OutingOptions } from '../components/OutingOptions.js';
 import { OutingPreview } from '../components/OutingPreview.js';
+import { SavedOutingsCard, SaveOutingButton } from '../components/SavedOutings.js';
 import { StartPromptDialog } from '../components/StartPromptDialog.js';
 import { StopList } from '../components/StopList.js';
 import { useActivityStarter } from '../hooks/useActivityStarter.js';
-import { GOAL_LENGTH, useOutingPlanner } from '../hooks/useOutingPlanner.js';
+import {
+  AFTERNOON_LENGTH,
+  GOAL_LENGTH,
+  SAVED_LENGTH,
+  useOutingPlanner,
+} from '../hooks/useOutingPlanner.js';
 import { useOutingStart } from '../hooks/useOutingStart.js';
 
 function NoPositionState() {
@@ -63,11 +69,11 @@ function GoalNotice({ plan, remainingGoalM }) {
   );
 }
 
-function OutingPlanner({ start }) {
+function OutingPlanner({ start, initialOptions }) {
   const { itinerary } = useAccount().guide;
   const starter = useActivityStarter();
-  const { plan, options, remainingGoalM, changeOptions, shufflePlan, removeStop } =
-    useOutingPlanner(start);
+  const planner = useOutingPlanner(start, initialOptions);
+  const { plan, options, remainingGoalM } = planner;
   const hasStops = plan.stops.length > 0;
 
   const footer = (
@@ -77,30 +83,45 @@ function OutingPlanner({ start }) {
         icon="shuffle"
         variant="secondary"
         disabled={!hasStops}
-        onPress={shufflePlan}
+        onPress={planner.shufflePlan}
       />
       <Button
         title={t('Start')}
         icon={modes[plan.mode].icon}
         variant="go"
-        disabled={!hasStops}
+        disabled={!hasStops && !options.end}
         onPress={() => starter.startActivity(plan.mode, () => itinerary.startOuting(plan))}
       />
     </ButtonRow>
   );
 
   return (
-    <Screen title={t('Plan an outing')} footer={footer}>
-      <OutingPreview plan={plan} />
+    <Screen
+      title={t('Plan an outing')}
+      headerRight={hasStops && <SaveOutingButton plan={plan} />}
+      footer={footer}
+    >
+      <SavedOutingsCard onOpen={planner.openSavedOuting} />
+      <OutingPreview plan={plan} isSaved={options.length === SAVED_LENGTH} />
       <OutingOptions
         options={options}
         hasGoalOption={remainingGoalM > 0}
-        onChange={changeOptions}
+        onChange={planner.changeOptions}
       />
       {hasStops && options.length === GOAL_LENGTH && (
         <GoalNotice plan={plan} remainingGoalM={remainingGoalM} />
       )}
-      {hasStops && <StopList plan={plan} onRemoveStop={removeStop} />}
+      {hasStops && options.length === AFTERNOON_LENGTH && (
+        <Notice
+          icon="wb-sunny"
+          text={t('The best sights within 3 hours, with {minutes, number} minutes at each.', {
+            minutes: plan.haltMinutes,
+          })}
+        />
+      )}
+      {hasStops && (
+        <StopList plan={plan} onRemoveStop={planner.removeStop} onMoveStop={planner.moveStop} />
+      )}
       <StartPromptDialog starter={starter} />
     </Screen>
   );
@@ -111,6 +132,7 @@ function createRemoveRouteAction(state, routeKey) {
   return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
 }
 
+/** `route.params` are initial options of useOutingPlanner, such as `aim` or `end`. */
 export function PlanOutingScreen({ navigation, route }) {
   const start = useOutingStart();
   const isActivityInProgress = useRecorder((state) => state.status !== 'idle');
@@ -121,7 +143,7 @@ export function PlanOutingScreen({ navigation, route }) {
       navigation.dispatch((state) => createRemoveRouteAction(state, route.key));
   }, [isActivityInProgress, navigation, route.key]);
 
-  if (start) return <OutingPlanner start={start} />;
+  if (start) return <OutingPlanner start={start} initialOptions={route.params} />;
   return (
     <Screen title={t('Plan an outing')}>
       <NoPositionState />

@@ -1,17 +1,21 @@
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { t } from '../../i18n/index.js';
-import { formatBearing } from '../../i18n/units.js';
+import { formatDestination, formatLegDirection, formatLegDistance } from '../../i18n/legs.js';
+import { isWaypoint } from '../../planner/estimate.js';
 import { countStops } from './outing.js';
 
-const formatLeg = ({ distanceM, bearingDeg }, units) =>
+const formatLeg = (leg, units) =>
   t('{distance} {direction}', {
-    distance: units.formatSpokenDistance(distanceM),
-    direction: formatBearing(bearingDeg),
+    distance: formatLegDistance(leg, units.formatSpokenDistance),
+    direction: formatLegDirection(leg, units.formatSpokenDistance),
   });
 
-/** `leg` is the guide's `target` or `returnLeg`. The text never contains the place's name. */
+/** `leg` is the guide's `target` or `destinationLeg`. The text never contains the place's name. */
 export function formatDirectionCue(leg, outing, units) {
-  if (!leg.place) return t('Back to your start, {leg}.', { leg: formatLeg(leg, units) });
+  const { destination } = leg;
+  if (destination && (destination.name || isWaypoint(destination)))
+    return `${formatDestination(destination)}, ${formatLeg(leg, units)}.`;
+  if (destination) return t('Back to your start, {leg}.', { leg: formatLeg(leg, units) });
 
   const direction = t(
     '{category, select, castle {A castle} palace {A palace} museum {A museum} park {A park} viewpoint {A viewpoint} hidden {A hidden corner} other {A place}}, {leg}.',

@@ -37,20 +37,20 @@ export function createCueTriggers(
   let lastDirection = null;
 
   function takeDirectionCue() {
-    const { target, returnLeg } = guide.store.getState();
-    const leg = target ?? returnLeg;
+    const { target, destinationLeg } = guide.store.getState();
+    const leg = target ?? destinationLeg;
     if (!leg) return null;
 
     const { mode } = recorder.store.getState();
     const direction = {
-      placeId: target?.place.id,
+      destination: target?.place.id ?? leg.destination,
       distanceM: leg.distanceM,
       isNear: leg.distanceM <= PROXIMITY_RADIUS_M[mode],
       timeMs: drivers.clock.getTimeMs(),
     };
 
     if (lastDirection) {
-      const isSameDestination = direction.placeId === lastDirection.placeId;
+      const isSameDestination = direction.destination === lastDirection.destination;
       if (isSameDestination && direction.isNear && !lastDirection.isNear) {
         lastDirection = direction;
         return { text: formatProximityCue(leg, getUnits()), hasHaptic: true };

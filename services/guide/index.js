@@ -1,23 +1,25 @@
 import { createStore } from 'zustand/vanilla';
 
 import { createItinerary } from './itinerary.js';
+import { createSavedOutings } from './savedOutings.js';
 import { NO_TARGETS, selectTargets } from './targets.js';
 
 /**
- * During an activity, `store` holds `target` and three `nearestTargets`, each
- * `{ place, distanceM, bearingDeg }`. On the way back to an outing's start, `target` is null and
- * `returnLeg` is `{ distanceM, bearingDeg }`.
+ * During an activity, `store` holds `target` and three `nearestTargets`, each a leg (see legs.js)
+ * with its `place`. On the way to anything but a place, `target` is null and `destinationLeg` is a
+ * leg with its `destination`.
  */
 export async function createGuide(platform, { places, album, recorder }) {
   const { locationTracker, addCleanup } = platform;
-  const itinerary = await createItinerary(platform, { album, recorder });
+  const itinerary = await createItinerary(platform, { places, album, recorder });
+  const savedOutings = await createSavedOutings(platform);
   const store = createStore(() => NO_TARGETS);
 
   function computeTargets() {
-    const { position } = locationTracker.store.getState();
-    if (!position || recorder.store.getState().status === 'idle') return NO_TARGETS;
+    const traveller = itinerary.getTraveller();
+    if (!traveller.position || recorder.store.getState().status === 'idle') return NO_TARGETS;
     return selectTargets({
-      position,
+      traveller,
       itinerary: itinerary.store.getState(),
       spatialIndex: places.store.getState().spatialIndex,
       isDiscovered: album.isDiscovered,
@@ -36,5 +38,5 @@ export async function createGuide(platform, { places, album, recorder }) {
   );
   updateTargets();
 
-  return { store, itinerary };
+  return { store, itinerary, savedOutings };
 }

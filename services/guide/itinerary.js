@@ -1,18 +1,23 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
+import { isWaypoint } from '../../planner/estimate.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
-import { applyArrivals, createOuting, removeStop } from './outing.js';
+import { applyArrivals, createDestination, createOuting, removeStop } from './outing.js';
 
-const EMPTY_ITINERARY = { activityId: null, chosenPlace: null, skippedIds: [], outing: null };
+const NO_CHOICE = { chosenPlace: null, chosenDestination: null };
+const EMPTY_ITINERARY = { ...NO_CHOICE, activityId: null, skippedIds: [], outing: null };
+// A waypoint need not lie on a path, and nothing there needs to be seen.
+const WAYPOINT_RADIUS_M = 75;
 
 /** Persists the user's choices for the current activity, and clears them when it ends. */
-export async function createItinerary(platform, { album, recorder }) {
+export async function createItinerary(platform, { places, album, recorder }) {
   const { locationTracker, addCleanup } = platform;
   const store = await createPersistedStore(platform, 'itinerary', EMPTY_ITINERARY);
   const commandEvents = createEventEmitter();
 
-  const getTravelState = () => ({
+  const getTraveller = () => ({
+    network: places.store.getState().network,
     position: locationTracker.store.getState().position,
     mode: recorder.store.getState().mode,
   });
@@ -25,16 +30,26 @@ export async function createItinerary(platform, { album, recorder }) {
   function applyDiscoveries() {
     const { isDiscovered } = album;
     const { chosenPlace, outing } = store.getState();
-    const nextOuting = outing && applyArrivals(outing, { isDiscovered, ...getTravelState() });
+    const isReached = (stop) => !isWaypoint(stop) && isDiscovered(stop);
+    const nextOuting = outing && applyArrivals(outing, isReached, getTraveller());
     if (nextOuting !== outing) store.setState({ outing: nextOuting });
     if (chosenPlace && isDiscovered(chosenPlace)) store.setState({ chosenPlace: null });
   }
 
-  function detectReturn({ position }) {
-    const { outing } = store.getState();
-    const isReturning = outing?.end && outing.remainingStops.length === 0;
-    if (isReturning && position && distanceM(position, outing.end) <= DISCOVERY_RADIUS_M)
-      store.setState({ outing: { ...outing, end: null } });
+  function applyPosition({ position }) {
+    const { chosenDestination, outing } = store.getState();
+    const isAt = (destination, radiusM = DISCOVERY_RADIUS_M) =>
+      position && destination && distanceM(position, destination) <= radiusM;
+    if (isAt(chosenDestination)) store.setState(NO_CHOICE);
+    if (!outing) return;
+
+    // Only the next waypoint counts, because a loop can pass its last one on the way out.
+    const [nextStop] = outing.remainingStops;
+    if (nextStop && isWaypoint(nextStop) && isAt(nextStop, WAYPOINT_RADIUS_M))
+      store.setState({
+        outing: applyArrivals(outing, (stop) => stop === nextStop, getTraveller()),
+      });
+    else if (!nextStop && isAt(outing.end)) store.setState({ outing: { ...outing, end: null } });
   }
 
   function applyCommand(changes) {
@@ -49,7 +64,7 @@ export async function createItinerary(platform, { album, recorder }) {
     applyCommand({
       chosenPlace: chosenPlace?.id === placeId ? null : chosenPlace,
       skippedIds: [...skippedIds, placeId],
-      outing: outing && removeStop(outing, { placeId, ...getTravelState() }),
+      outing: outing && removeStop(outing, placeId, getTraveller()),
     });
   }
 
@@ -58,20 +73,32 @@ export async function createItinerary(platform, { album, recorder }) {
     if (outing) applyCommand({ outing: { ...outing, ...changes } });
   }
 
+  /** Gives up what the guide's `destinationLeg` leads to. */
+  function skipDestination() {
+    const { chosenDestination, outing } = store.getState();
+    if (chosenDestination) applyCommand(NO_CHOICE);
+    else if (outing?.remainingStops.length > 0) skipPlace(outing.remainingStops[0].id);
+    else changeOuting({ end: null });
+  }
+
   clearIfActivityEnded();
   applyDiscoveries();
   addCleanup(recorder.store.subscribe(clearIfActivityEnded));
   addCleanup(album.store.subscribe(applyDiscoveries));
-  addCleanup(locationTracker.store.subscribe(detectReturn));
+  addCleanup(locationTracker.store.subscribe(applyPosition));
 
   return {
     store,
+    getTraveller,
     /** These commands do nothing unless an activity is in progress. */
-    choosePlace: (place) => applyCommand({ chosenPlace: place }),
-    startOuting: (plan) => applyCommand({ chosenPlace: null, outing: createOuting(plan) }),
+    choosePlace: (place) => applyCommand({ ...NO_CHOICE, chosenPlace: place }),
+    /** Leads to `{ lat, lon, name }`, such as a shop. */
+    chooseDestination: (destination) =>
+      applyCommand({ ...NO_CHOICE, chosenDestination: createDestination(destination) }),
+    startOuting: (plan) => applyCommand({ ...NO_CHOICE, outing: createOuting(plan) }),
     skipPlace,
     skipRemainingStops: () => changeOuting({ remainingStops: [] }),
-    skipReturn: () => changeOuting({ end: null }),
+    skipDestination,
     onCommand: commandEvents.subscribe,
   };
 }

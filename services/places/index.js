@@ -4,6 +4,7 @@ import { boundsOf, centreOf, distanceM } from '../../functions/game/geo.js';
 import { indexPlaces } from '../../functions/game/reach.js';
 import { createScopedStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
 import { createMarkerLoader } from './markerLoader.js';
+import { createNetworkLoader } from './networkLoader.js';
 import { createTileCache } from './tileCache.js';
 import { findCachedStory, findListedTiles, findStory, findTiles } from './tileLookup.js';
 
@@ -20,6 +21,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     cities: tileCache.getCities(),
     markers: [],
     spatialIndex: indexPlaces([]),
+    network: null,
     cachedFractions: tileCache.getCachedFractions(),
     hasLoadError: false,
   }));
@@ -27,6 +29,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
   const markerLoader = createMarkerLoader(tileCache, store, () =>
     Object.values(regions).flatMap(({ bounds }) => findListedTiles(tileCache, bounds, 'markers')),
   );
+  const networkLoader = createNetworkLoader(tileCache, store, () => regions.nearby?.bounds);
   let isSyncing = false;
   let cancelRetry = null;
 
@@ -37,6 +40,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
   async function loadMarkers(bounds) {
     // Cached markers are published first, because a request on a weak connection can stall.
     await markerLoader.loadCachedTiles();
+    await networkLoader.loadCachedTiles();
     const { tiles, isComplete } = await findTiles(tileCache, bounds, 'markers');
     return (await markerLoader.loadTiles(tiles)) && isComplete;
   }
@@ -60,7 +64,8 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
 
     const hasMarkers = await loadMarkers(bounds);
     const hasStories = name !== 'nearby' || (await cacheStories(bounds));
-    region.didFail = !hasMarkers || !hasStories;
+    const hasNetwork = name !== 'nearby' || (await networkLoader.loadTiles());
+    region.didFail = !hasNetwork || !hasMarkers || !hasStories;
 
     const hasLoadError = Object.values(regions).some(({ didFail }) => didFail);
     store.setState({ hasLoadError, cachedFractions: tileCache.getCachedFractions() });

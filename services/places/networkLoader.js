@@ -2,14 +2,15 @@ import { centreOf, getDiagonalM, holds } from '../../functions/game/geo.js';
 import { createPathNetwork, readNetworkTile } from '../../planner/network/index.js';
 import { findListedTiles } from './tileLookup.js';
 
-/** Publishes the path `network` around the user, or null where no city has one. */
-export function createNetworkLoader(tileCache, store) {
-  let loadedTiles = new Map();
-  let latestRequestId = 0;
+/** Publishes the path `network` within `getBounds()`, or null where no city has one. */
+export function createNetworkLoader(tileCache, store, getBounds) {
+  const tilesById = new Map();
+  let publishedIds = '';
 
   /** Node ids are private to a city, so the tiles all come from the smallest city at the centre. */
-  function listRequiredTiles(bounds) {
-    const tiles = findListedTiles(tileCache, bounds, 'network');
+  function listRequiredTiles() {
+    const bounds = getBounds();
+    const tiles = bounds ? findListedTiles(tileCache, bounds, 'network') : [];
     const [city] = (tileCache.getCities() ?? [])
       .filter(({ id }) => tiles.some(({ cityId }) => cityId === id))
       .filter((candidate) => holds(candidate.bounds, centreOf(bounds)))
@@ -17,29 +18,32 @@ export function createNetworkLoader(tileCache, store) {
     return tiles.filter(({ cityId }) => cityId === (city?.id ?? tiles[0].cityId));
   }
 
-  const isOnDevice = (tile) => loadedTiles.has(tile.id) || tileCache.hasTile(tile);
-  const readTile = async (tile) => [
-    tile.id,
-    loadedTiles.get(tile.id) ?? (await tileCache.readTile(tile.cityId, tile, readNetworkTile)),
-  ];
-
-  async function publishTiles(tiles, requestId) {
-    const results = await Promise.allSettled(tiles.map(readTile));
-    const entries = results.filter(({ value }) => value).map(({ value }) => value);
-    const isUnchanged =
-      entries.length === loadedTiles.size && entries.every(([id]) => loadedTiles.has(id));
-    if (requestId === latestRequestId && !isUnchanged) {
-      loadedTiles = new Map(entries);
-      const network = entries.length > 0 ? createPathNetwork([...loadedTiles.values()]) : null;
-      store.setState({ network });
+  function publishNetwork() {
+    const requiredIds = new Set(listRequiredTiles().map(({ id }) => id));
+    for (const tileId of tilesById.keys()) {
+      if (!requiredIds.has(tileId)) tilesById.delete(tileId);
     }
-    return entries.length === tiles.length;
+    const loadedIds = [...tilesById.keys()].sort().join();
+    if (loadedIds === publishedIds) return;
+    publishedIds = loadedIds;
+    store.setState({ network: loadedIds ? createPathNetwork([...tilesById.values()]) : null });
   }
 
-  return {
-    loadCachedTiles: (bounds) =>
-      publishTiles(listRequiredTiles(bounds).filter(isOnDevice), ++latestRequestId),
-    /** Resolves to false when any tile in `bounds` is unavailable. */
-    loadTiles: (bounds) => publishTiles(listRequiredTiles(bounds), ++latestRequestId),
-  };
+  async function loadTile(tile) {
+    // A concurrent load may have decoded the tile while this one was reading its file.
+    const parseTile = (text) =>
+      tilesById.has(tile.id) || tilesById.set(tile.id, readNetworkTile(text));
+    if (!tilesById.has(tile.id)) await tileCache.readTile(tile.cityId, tile, parseTile);
+  }
+
+  /** Resolves to false when any of `tiles` is unavailable. */
+  async function loadTiles(tiles = listRequiredTiles()) {
+    const results = await Promise.allSettled(tiles.map(loadTile));
+    publishNetwork();
+    return results.every(({ status }) => status === 'fulfilled');
+  }
+
+  const loadCachedTiles = () => loadTiles(listRequiredTiles().filter(tileCache.hasTile));
+
+  return { loadTiles, loadCachedTiles };
 }

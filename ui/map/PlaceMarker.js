@@ -3,9 +3,9 @@ import { memo } from 'react';
 import { t } from '../../i18n/index.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useDrivers } from '../../services/hooks/context.js';
-import { placeImage } from './markerImages.js';
+import { getDotImage, placeImage } from './markerImages.js';
 
-const Z_INDEX = { undiscovered: 1, found: 2, target: 4 };
+const Z_INDEX = { dot: 0, undiscovered: 1, found: 2, target: 4 };
 
 export const getUndiscoveredTitle = (category) =>
   t(
@@ -14,15 +14,15 @@ export const getUndiscoveredTitle = (category) =>
   );
 
 /** `state` is 'undiscovered', 'found' or 'target'. Only a 'found' marker exposes the place's name. */
-export const PlaceMarker = memo(function PlaceMarker({ place, state, onPress }) {
+export const PlaceMarker = memo(function PlaceMarker({ place, state, isDot, onPress }) {
   useLocale();
   const { Marker } = useDrivers().map;
   return (
     <Marker
       position={place}
-      image={placeImage(place.category, state)}
+      image={(isDot ? getDotImage : placeImage)(place.category, state)}
       label={state === 'found' ? place.name : getUndiscoveredTitle(place.category)}
-      zIndex={Z_INDEX[state]}
+      zIndex={isDot ? Z_INDEX.dot : Z_INDEX[state]}
       onPress={onPress && (() => onPress(place))}
     />
   );

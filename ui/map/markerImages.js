@@ -16,9 +16,13 @@ import viewpointTarget from '../../assets/markers/viewpoint-target.png';
 import hiddenUndiscovered from '../../assets/markers/hidden-undiscovered.png';
 import hiddenFound from '../../assets/markers/hidden-found.png';
 import hiddenTarget from '../../assets/markers/hidden-target.png';
-import cluster2 from '../../assets/markers/cluster-2.png';
-import cluster3 from '../../assets/markers/cluster-3.png';
-import cluster4 from '../../assets/markers/cluster-4.png';
+import castleDot from '../../assets/markers/dot-castle.png';
+import palaceDot from '../../assets/markers/dot-palace.png';
+import museumDot from '../../assets/markers/dot-museum.png';
+import parkDot from '../../assets/markers/dot-park.png';
+import viewpointDot from '../../assets/markers/dot-viewpoint.png';
+import hiddenDot from '../../assets/markers/dot-hidden.png';
+import undiscoveredDot from '../../assets/markers/dot-undiscovered.png';
 import cluster5 from '../../assets/markers/cluster-5.png';
 import cluster6 from '../../assets/markers/cluster-6.png';
 import cluster7 from '../../assets/markers/cluster-7.png';
@@ -56,19 +60,20 @@ import finish from '../../assets/markers/finish.png';
 // Every image is round and anchored at its centre; its size is in points.
 const image = (source, size) => ({ source, size });
 
-const placeStates = (undiscovered, found, target) => ({
+const placeStates = (undiscovered, found, target, foundDot) => ({
   undiscovered: image(undiscovered, 30),
   found: image(found, 34),
   target: image(target, 44),
+  dots: { undiscovered: image(undiscoveredDot, 24), found: image(foundDot, 24) },
 });
 
 const places = {
-  castle: placeStates(castleUndiscovered, castleFound, castleTarget),
-  palace: placeStates(palaceUndiscovered, palaceFound, palaceTarget),
-  museum: placeStates(museumUndiscovered, museumFound, museumTarget),
-  park: placeStates(parkUndiscovered, parkFound, parkTarget),
-  viewpoint: placeStates(viewpointUndiscovered, viewpointFound, viewpointTarget),
-  hidden: placeStates(hiddenUndiscovered, hiddenFound, hiddenTarget),
+  castle: placeStates(castleUndiscovered, castleFound, castleTarget, castleDot),
+  palace: placeStates(palaceUndiscovered, palaceFound, palaceTarget, palaceDot),
+  museum: placeStates(museumUndiscovered, museumFound, museumTarget, museumDot),
+  park: placeStates(parkUndiscovered, parkFound, parkTarget, parkDot),
+  viewpoint: placeStates(viewpointUndiscovered, viewpointFound, viewpointTarget, viewpointDot),
+  hidden: placeStates(hiddenUndiscovered, hiddenFound, hiddenTarget, hiddenDot),
 };
 
 const clusters = [
@@ -82,9 +87,6 @@ const clusters = [
   { from: 7, image: image(cluster7, 34) },
   { from: 6, image: image(cluster6, 34) },
   { from: 5, image: image(cluster5, 34) },
-  { from: 4, image: image(cluster4, 34) },
-  { from: 3, image: image(cluster3, 34) },
-  { from: 2, image: image(cluster2, 34) },
 ];
 
 const stops = [
@@ -108,12 +110,15 @@ const stops = [
   stop18,
   stop19,
   stop20,
-].map((source) => image(source, 30));
+].map((source) => image(source, 24));
 
 /** `state` is undiscovered, found or target. */
 export const placeImage = (category, state) => places[category][state];
 
-/** For two places or more: the exact count up to 9, then 10+, 25+, 50+, 100+ and 500+. */
+/** A small dot for a place that has no room for its marker. `state` is undiscovered or found. */
+export const getDotImage = (category, state) => places[category].dots[state];
+
+/** For five places or more: the exact count up to 9, then 10+, 25+, 50+, 100+ and 500+. */
 export const clusterImage = (count) => clusters.find(({ from }) => count >= from).image;
 
 /** For the stops of an outing, numbered 1 to 20. */

@@ -67,14 +67,14 @@ test('the outing continues after a detour to a chosen place', async () => {
   assert.equal(getTargetId(device), firstStop.id);
 });
 
-test('after the last stop of a loop, returnLeg points to the start', async () => {
+test('after the last stop of a loop, destinationLeg points to the start', async () => {
   const device = await launchOuting([secondStop], CITY_CENTER);
   await walkTo(device, secondStop);
 
-  const { target, returnLeg } = getGuideState(device);
+  const { target, destinationLeg } = getGuideState(device);
   assert.equal(target, null);
   assert.deepEqual(
-    [Math.round(returnLeg.distanceM), Math.round(returnLeg.bearingDeg)],
+    [Math.round(destinationLeg.distanceM), Math.round(destinationLeg.bearingDeg)],
     [300, SOUTH],
   );
 });
@@ -93,13 +93,13 @@ test('skipping the remaining stops of a loop leads back to its start', async () 
   await walkTo(device, firstStop);
   device.account.guide.itinerary.skipRemainingStops();
 
-  assert.equal(Math.round(getGuideState(device).returnLeg.distanceM), 300);
+  assert.equal(Math.round(getGuideState(device).destinationLeg.distanceM), 300);
 });
 
 test('skipping the return completes the loop', async () => {
   const device = await launchOuting([secondStop], CITY_CENTER);
   await walkTo(device, secondStop);
-  device.account.guide.itinerary.skipReturn();
+  device.account.guide.itinerary.skipDestination();
 
   assert.equal(isOutingComplete(getOuting(device)), true);
 });

@@ -136,5 +136,9 @@ test('there is no target outside an activity', async () => {
   const device = await startWalk(PLACES);
   await finishRecording(device);
 
-  assert.deepEqual(getGuideState(device), { target: null, returnLeg: null, nearestTargets: [] });
+  assert.deepEqual(getGuideState(device), {
+    target: null,
+    destinationLeg: null,
+    nearestTargets: [],
+  });
 });
