@@ -6,6 +6,7 @@ import { DISCOVERY_POINTS, DISCOVERY_RADIUS_M } from '../functions/game/rules.js
 import { formatDate } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
 import { formatLegAway } from '../i18n/legs.js';
+import { getPlaceName } from '../i18n/places.js';
 import { findAlbumEntry } from '../services/discoveries/album.js';
 import {
   useAccount,
@@ -97,7 +98,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
   return (
     <Sheet
       leading={<CategoryIcon category={place.category} isDiscovered={Boolean(entry)} size={48} />}
-      title={entry ? entry.name : getUndiscoveredTitle(place.category)}
+      title={entry ? getPlaceName(entry) : getUndiscoveredTitle(place.category)}
       subtitle={leg && formatLegAway(leg, units)}
       onDismiss={onDismiss}
     >

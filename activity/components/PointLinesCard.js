@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useAlbumEntries, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -32,7 +33,7 @@ function describeLine(line, mode, units) {
       return {
         icon,
         iconColor: color,
-        title: line.name,
+        title: getPlaceName(line),
         subtitle: line.factor > 1 ? `${label} · ×${formatNumber(line.factor)}` : label,
       };
     }

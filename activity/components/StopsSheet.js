@@ -4,6 +4,7 @@ import { MINUTE_MS } from '../../functions/game/rules.js';
 import { formatDuration } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatLegAway } from '../../i18n/legs.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { estimateOuting, isWaypoint } from '../../planner/estimate.js';
 import { measureLeg } from '../../services/guide/legs.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
@@ -57,7 +58,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
             <ListRow
               key={place.id}
               leading={<CategoryIcon category={place.category} size={STOP_ICON_SIZE} />}
-              title={place.name}
+              title={getPlaceName(place)}
               subtitle={t('Discovered')}
             />
           ))}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { DAILY_CAP_M } from '../../functions/game/rules.js';
 import { formatStopwatch, formatTimeOfDay } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { formatRefusal } from '../../i18n/refusals.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
@@ -86,12 +87,16 @@ export function UncountedCard({ activity }) {
           })}
         />
       )}
-      {takenBack.map(({ placeId, name, reason }) => (
+      {takenBack.map(({ placeId, name, names, reason }) => (
         <ListRow
           key={placeId}
           icon="undo"
           iconColor={colors.caution}
-          title={name ? t('{name} wasn’t confirmed', { name }) : t('A place wasn’t confirmed')}
+          title={
+            name
+              ? t('{name} wasn’t confirmed', { name: getPlaceName({ name, names }) })
+              : t('A place wasn’t confirmed')
+          }
           subtitle={t('{explanation} You can discover it another time.', {
             explanation: formatRefusal(reason),
           })}

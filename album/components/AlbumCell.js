@@ -4,6 +4,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
@@ -16,7 +17,8 @@ import { CategoryArtwork } from './CategoryArtwork.js';
 /** One discovery in the grid. Its thumbnail is loaded only while `isVisible`. */
 export const AlbumCell = memo(function AlbumCell({ entry, isVisible, onPress }) {
   useLocale();
-  const { name, category, isPending } = entry;
+  const { category, isPending } = entry;
+  const name = getPlaceName(entry);
   const { icon, color } = categories[category];
   const photo = usePhoto(entry);
   const { data: uri } = usePhotoUri(photo, 'thumbnail', { enabled: isVisible });

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Image, StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useIsOnline } from '../../services/hooks/context.js';
 import { Notice } from '../../ui/Notice.js';
 import { Spinner } from '../../ui/Spinner.js';
@@ -42,8 +43,8 @@ export function PlacePhoto({ entry, photo }) {
   return (
     <View>
       <Touchable
-        label={t('View your photo of {name}', { name: entry.name })}
-        onPress={() => navigation.navigate('Photo', { photo, placeName: entry.name })}
+        label={t('View your photo of {name}', { name: getPlaceName(entry) })}
+        onPress={() => navigation.navigate('Photo', { photo, placeName: getPlaceName(entry) })}
         style={styles.frame}
       >
         <Image aria-hidden source={{ uri }} fadeDuration={0} style={StyleSheet.absoluteFill} />

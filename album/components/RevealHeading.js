@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { formatRefusal } from '../../i18n/refusals.js';
 import { useAlbumEntries, useUploadQueue } from '../../services/hooks/context.js';
 import { Notice } from '../../ui/Notice.js';
@@ -41,7 +42,7 @@ export function RevealHeading({ entry }) {
         )}
       </Text>
       <Text role="heading" variant="display" isCentered style={styles.name}>
-        {entry.name}
+        {getPlaceName(entry)}
       </Text>
       <View aria-live="polite" style={styles.status}>
         <DiscoveryStatus placeId={entry.placeId} />

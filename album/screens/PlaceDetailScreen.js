@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDateTime, formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useAlbumEntries } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
@@ -24,7 +25,7 @@ function PlaceHeading({ entry }) {
   return (
     <View style={styles.heading}>
       <Text role="heading" aria-level={2} variant="display">
-        {entry.name}
+        {getPlaceName(entry)}
       </Text>
       <Row isWrapping gap={space.tight}>
         {entry.isPending ? (
@@ -56,7 +57,11 @@ function PlaceDetail({ entry, onReport }) {
       <PlaceHeading entry={entry} />
       <PhotoControls placeId={entry.placeId} hasPhoto={Boolean(photo)} />
       <PlaceStory entry={entry} />
-      <MiniMap positions={positions} label={t('Map of {name}', { name: entry.name })} height={180}>
+      <MiniMap
+        positions={positions}
+        label={t('Map of {name}', { name: getPlaceName(entry) })}
+        height={180}
+      >
         <PlaceMarker place={entry} state="found" />
       </MiniMap>
       <Button

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { reportForm } from '../../functions/game/inputs/report.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useAlbumEntries } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
@@ -44,7 +45,8 @@ function DiscardNoteGuard({ navigation, hasNote }) {
 export function ReportPlaceScreen({ navigation, route }) {
   const { placeId } = route.params;
   // The name comes only from the album, so an undiscovered place stays anonymous.
-  const placeName = useAlbumEntries()[placeId]?.name;
+  const entry = useAlbumEntries()[placeId];
+  const placeName = entry && getPlaceName(entry);
   const { mutateAsync: reportPlace, isSuccess } = useFunctionMutation('reportPlace');
   const { control, submitForm, isSubmitting, submitError } = useSchemaForm({
     schema: reportForm,

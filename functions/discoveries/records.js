@@ -2,6 +2,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import { albumPageOf, packEntry } from '../game/album.js';
 import { holds } from '../game/geo.js';
+import { pickNames } from '../game/placeNames.js';
 import { discoveryPoints, factorAt } from '../game/points.js';
 import { reachBounds, reaches } from '../game/reach.js';
 import { markerOf } from '../game/tiles.js';
@@ -38,7 +39,7 @@ export function newDiscovery({ uid }, activityId, { place, fix }, area) {
     profileId: uid,
     placeId: place.id,
     activityId,
-    name: place.name,
+    ...pickNames(place),
     category: place.category,
     lat: place.lat,
     lon: place.lon,

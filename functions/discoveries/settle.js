@@ -1,4 +1,5 @@
 import { holds } from '../game/geo.js';
+import { pickNames } from '../game/placeNames.js';
 import { idsOf } from '../game/reach.js';
 import { MAX_DISCOVERIES } from '../game/rules.js';
 import { ownedRef, placeRef, readAll } from '../platform/paths.js';
@@ -38,7 +39,8 @@ async function checkClaims(db, claimed, fixes, arrivals) {
   );
   return doubtful.flatMap((placeId, i) => {
     const found = arrivalAt(docs[i], fixes);
-    if (found.reason) return [{ placeId, name: docs[i]?.name ?? '', reason: found.reason }];
+    if (found.reason)
+      return [{ placeId, ...pickNames({ name: '', ...docs[i] }), reason: found.reason }];
     arrivals.set(placeId, found);
     return [];
   });
@@ -57,7 +59,11 @@ function listMergedClaims(held, won, refused, discoveriesByPlaceId) {
   return held
     .filter(({ placeId }) => !judgedIds.has(placeId))
     .map(({ placeId }) => discoveriesByPlaceId.get(placeId))
-    .map(({ placeId, name }) => ({ placeId, name, reason: 'unknown-place' }));
+    .map((discovery) => ({
+      placeId: discovery.placeId,
+      ...pickNames(discovery),
+      reason: 'unknown-place',
+    }));
 }
 
 /**

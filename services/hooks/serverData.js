@@ -2,6 +2,7 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 
 import { MINUTE_MS } from '../../functions/game/rules.js';
+import { localizeStory } from '../../i18n/places.js';
 import { MEMORY_ONLY } from '../platform/queryCache.js';
 import { useAccount, useDrivers } from './context.js';
 
@@ -93,6 +94,8 @@ export function useStory(albumEntry) {
   return useQuery({
     queryKey: [MEMORY_ONLY, 'story', albumEntry.placeId],
     queryFn: () => discoveries.loadStory(albumEntry),
+    // An inline selector runs on every render, so it follows a change of language.
+    select: (story) => localizeStory(story),
     gcTime: MINUTE_MS,
   });
 }

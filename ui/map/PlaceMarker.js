@@ -1,6 +1,7 @@
 import { memo } from 'react';
 
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { getDotImage, placeImage } from './markerImages.js';
@@ -21,7 +22,7 @@ export const PlaceMarker = memo(function PlaceMarker({ place, state, isDot, onPr
     <Marker
       position={place}
       image={(isDot ? getDotImage : placeImage)(place.category, state)}
-      label={state === 'found' ? place.name : getUndiscoveredTitle(place.category)}
+      label={state === 'found' ? getPlaceName(place) : getUndiscoveredTitle(place.category)}
       zIndex={isDot ? Z_INDEX.dot : Z_INDEX[state]}
       onPress={onPress && (() => onPress(place))}
     />

@@ -1,6 +1,7 @@
 import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
@@ -37,9 +38,9 @@ const formatTarget = ({ place, distanceM, bearingDeg }, units) => ({
   direction: formatCompassPoint(bearingDeg),
 });
 
-const formatDiscovery = ({ placeId, name, category, points }) => ({
+const formatDiscovery = ({ placeId, name, names, category, points }) => ({
   id: placeId,
-  name,
+  name: getPlaceName({ name, names }),
   category,
   points: `+${formatPoints(points)}`,
 });

@@ -1,6 +1,7 @@
 import { albumPageOf, packEntry } from '../../../functions/game/album.js';
 import { arrival, finishedActivity } from '../../../functions/game/inputs/activity.js';
 import { judgeTrack } from '../../../functions/game/movement.js';
+import { pickNames } from '../../../functions/game/placeNames.js';
 import { distancePoints } from '../../../functions/game/points.js';
 import { Refusal } from '../../../functions/game/refusals/index.js';
 import { DISCOVERY_POINTS } from '../../../functions/game/rules.js';
@@ -33,9 +34,18 @@ function createHandlers(documents) {
     const path = `profiles/${uid}/discoveries/${placeId}`;
     if (documents.has(path)) return documents.get(path);
 
-    const { name, category, lat, lon } = documents.get(`places/${placeId}`);
+    const { category, lat, lon, ...place } = documents.get(`places/${placeId}`);
     const points = DISCOVERY_POINTS;
-    const discovery = { placeId, activityId, name, category, lat, lon, discoveredAt, points };
+    const discovery = {
+      placeId,
+      activityId,
+      ...pickNames(place),
+      category,
+      lat,
+      lon,
+      discoveredAt,
+      points,
+    };
     const pagePath = `profiles/${uid}/album/${albumPageOf(placeId)}`;
     const page = documents.get(pagePath);
     const entries = { ...page?.entries, [placeId]: packEntry(discovery) };
