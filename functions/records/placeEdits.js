@@ -6,7 +6,7 @@ const editedText = story.omit({ osmRef: true, translations: true }).extend({ nam
 
 // `texts` is keyed by language.
 const operatorEdit = z
-  .object({ category, texts: z.record(z.string(), editedText.partial()), ...editedText.shape })
+  .object({ category, texts: z.record(z.string(), editedText.partial()) })
   .partial();
 
 /** A missing or ambiguous article has only an empty `text`. */
@@ -31,14 +31,36 @@ const wikidataItem = z.object({
   articles: z.array(z.object({ wiki: z.string(), title: z.string() })),
 });
 
+const tags = z.record(z.string(), z.string());
+
+/** The result of one row of an imported table. See operator/city/tables/entries.js. */
+const tableEntry = z.object({
+  tableId: z.string(),
+  ref: z.string(),
+  formerRef: z.string().optional(),
+  score: z.number(),
+  position,
+  tags,
+  story: story
+    .pick({ history: true, source: true, sourceUrl: true, licence: true, language: true })
+    .optional(),
+  place: z
+    .object({ name: z.string(), category, tags, distinctRefs: z.array(z.string()).optional() })
+    .optional(),
+});
+
 const createEditSchema = (keyPrefix, record) =>
   z.object({ key: z.string().startsWith(keyPrefix), record });
 
-/** What earlier imports read from story files. The document id is `key` in base64url. */
+/** What earlier imports read from their files. The document id is `key` in base64url. */
 export const placeEditRecords = {
   'placeEdits/*': z.union([
     createEditSchema('osm:', operatorEdit),
     createEditSchema('wikipedia:', wikipediaArticle),
     createEditSchema('wikidata:', wikidataItem),
+    createEditSchema('tables:index', z.object({ cells: z.array(z.string()) })),
+    createEditSchema('tables:', z.object({ entries: z.array(tableEntry) })),
+    createEditSchema('match:', z.record(z.string(), z.enum(['yes', 'no']))),
+    createEditSchema('language:', z.object({ language: z.string() })),
   ]),
 };

@@ -1,3 +1,5 @@
+import { placeLanguagesMigration } from './placeLanguages.js';
+
 /**
  * Firestore's migrations, in order. Each is `{ id, format, migrateShared?, migrateAccount? }`, where
  * `format` is the DATA_FORMAT that it leads to.
@@ -10,4 +12,4 @@
  * Both write only through `writer` (see writer.js), and write nothing for data that is already
  * converted. In a dry run they see data that the earlier migrations have not changed.
  */
-export const MIGRATIONS = [];
+export const MIGRATIONS = [placeLanguagesMigration];
