@@ -78,3 +78,9 @@ export async function retirePlace(db, placeId, now) {
   await republish(db, place.cityIds);
   return place;
 }
+
+/** Replaces one stored place and republishes the maps of its cities. */
+export async function updatePlace(db, place) {
+  await placeRef(db, place.id).set(place);
+  await republish(db, place.cityIds);
+}

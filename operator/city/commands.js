@@ -84,6 +84,27 @@ export function addCityCommands(program, { openDatabase, now }) {
     });
 
   program
+    .command('edit-place')
+    .description('change one place at once; later imports keep the change, and - takes it back')
+    .argument('<place>', 'its id, or its reference, such as way/123')
+    .option('--name <text>')
+    .option('--category <category>')
+    .option('--history <text>')
+    .option('--facts <text>', 'separated by |')
+    .option('--source <text>')
+    .option('--source-url <address>')
+    .option('--licence <text>')
+    .option('--language <code>', 'the language of these texts (default: every language)')
+    .action(async (reference, options) => {
+      const { editPlace } = await import('./editPlace.js');
+      const { name, osmRef } = await editPlace(await openDatabase(), reference, options);
+      console.log(`Changed ${name} (${osmRef}).`);
+      if (Object.values(options).includes('-')) {
+        console.log('The next import restores the imported values of what you took back.');
+      }
+    });
+
+  program
     .command('retire-place')
     .description('take a place off the map for good; it stays in albums')
     .argument('<place>', 'its id, or its OpenStreetMap reference, such as way/123')

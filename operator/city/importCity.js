@@ -2,6 +2,7 @@ import { cityIdOf, publishCity } from '../../functions/cities/publish.js';
 import { InputError } from '../InputError.js';
 import { placesFromFile } from './placesFromFile.js';
 import { refsOf } from './osm/reference.js';
+import { getLocalLanguageKey } from './places/translatedNames.js';
 import { recallRecords, storeRecords } from './storedEdits.js';
 
 const SUSPECT_LOSS = { share: 1 / 3, places: 10 };
@@ -40,7 +41,8 @@ export async function importCity(
   if (!retireMissing) await refuseGreatLoss(db, { file, name }, places);
 
   // Stored first, so that the run that finishes an interrupted one needs no --stories.
-  await storeRecords(db, records);
+  const languageRecord = [getLocalLanguageKey(cityIdOf(name)), { language: found.localLanguage }];
+  await storeRecords(db, [...records, languageRecord]);
   return {
     ...found,
     published: await publishCity(

@@ -6,7 +6,7 @@ import { indexLandscape, withLandscape } from './landscape.js';
 import { buildNetwork } from './network/index.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
-import { pickForPlaces, listCandidates, selectPlaces } from './places/select.js';
+import { listCandidates, pickForPlaces, selectPlaces } from './places/select.js';
 import { buildNames, detectLocalLanguage } from './places/translatedNames.js';
 import { drawStamp } from './stamps/drawStamp.js';
 import { createLayerFinder } from './stamps/osmLayers.js';
@@ -45,8 +45,9 @@ function unusedRowWarnings(rows, places, skipped) {
 }
 
 /**
- * Turns an extract, and the story files or folders in `stories`, into
- * `{ bounds, places, network, skipped }` with no database. Also gives the `downloads` that would add stories, `warnings`, and the
+ * Turns an extract, the story files or folders in `stories` and the --table options in `tables`
+ * into `{ bounds, places, network, skipped }` with no database.
+ * Also gives the `downloads` that would add stories, `warnings`, and the
  * `records` read from the story files, which a later run's `recall(keys)` may hand back.
  */
 export async function placesFromFile(file, { stories = [], tables, recall, onProgress } = {}) {
@@ -100,6 +101,7 @@ export async function placesFromFile(file, { stories = [], tables, recall, onPro
       ...unusedRowWarnings(given.rows, places, skipped),
     ],
     tableReport: listed.report && { ...listed.report, ...countTablePlaces(chosen) },
+    localLanguage,
     records: library.fresh,
   };
 }

@@ -1,10 +1,9 @@
-import { z } from 'zod';
-import { placeIdOf } from '../../functions/cities/placeId.js';
 import { cityIdOf, retirePlace } from '../../functions/cities/publish.js';
 import { cityRef, placeRef, readAll } from '../../functions/platform/paths.js';
 import { InputError } from '../InputError.js';
 import { oneLine } from '../textFile.js';
-import { osmUrl, parseOsmRef } from './osm/reference.js';
+import { findPlace } from './findPlace.js';
+import { isTableRef, osmUrl } from './osm/reference.js';
 
 async function reportsQuery(db, city) {
   const all = db.collection('placeReports');
@@ -38,7 +37,7 @@ export async function reportedPlaces(db, city) {
 
 export function reportsText(places) {
   const lines = places.flatMap(({ name, osmRef, isRetired, reports }) => [
-    `${name}${isRetired ? ' (retired)' : ''}  ${osmRef}  ${osmUrl(osmRef)}`,
+    `${name}${isRetired ? ' (retired)' : ''}  ${osmRef}  ${isTableRef(osmRef) ? '' : osmUrl(osmRef)}`.trimEnd(),
     ...reports.map(({ createdAt, problem, note }) =>
       `  ${new Date(createdAt).toISOString().slice(0, 10)}  ${problem.padEnd(11)}  ${note}`.trimEnd(),
     ),
@@ -48,15 +47,5 @@ export function reportsText(places) {
 
 /** Retires the place with this id or OpenStreetMap reference, and gives it. */
 export async function retireByReference(db, reference, now) {
-  const osmRef = parseOsmRef(reference);
-  const { data: id } = z
-    .uuid()
-    .safeParse(osmRef ? placeIdOf(osmRef) : reference.trim().toLowerCase());
-  const place = id && (await retirePlace(db, id, now));
-  if (!place) {
-    throw new InputError(
-      `There is no place ${reference}. Give its id, or a reference like way/123.`,
-    );
-  }
-  return place;
+  return retirePlace(db, (await findPlace(db, reference)).id, now);
 }

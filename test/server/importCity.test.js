@@ -4,8 +4,11 @@ import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { placeIdOf } from '../../functions/cities/placeId.js';
 import { cityRef, placeRef } from '../../functions/platform/paths.js';
+import { editPlace } from '../../operator/city/editPlace.js';
 import { importCity } from '../../operator/city/importCity.js';
+import { listDatabaseViolations } from '../support/databaseDump.js';
 import { openServer } from '../support/server.js';
+import { createRow, createTableOptions, LONG_TEXT, TEXT } from '../unit/import/tables.js';
 import {
   extract,
   museum,
@@ -134,4 +137,69 @@ test('the operator reads reports without who sent them, and retires a place for 
   await run(museums(2));
   assert.equal((await city()).counts.museum, 1);
   assert.match(await command('list-reports'), /Museum 2 \(retired\)/);
+});
+
+test('the places and histories of a table outlast an import without it', async () => {
+  const { db, run, place, city } = openOperator();
+  const rows = [
+    createRow('Museum 1', [0, 0]),
+    createRow('Old Tannery', [0, 300], { description: LONG_TEXT }),
+  ];
+  await run(museums(2), { tables: createTableOptions(rows) });
+
+  const { published } = await run(museums(2));
+
+  assert.deepEqual([published.changed, published.retired], [0, 0]);
+  assert.deepEqual([(await place('node/1')).history, (await city()).counts.hidden], [TEXT, 1]);
+  assert.deepEqual(await listDatabaseViolations(db), []);
+});
+
+test('edit-place publishes a change that the next import keeps', async () => {
+  const { run, command, place, city } = openOperator();
+  const { published } = await run(museums(2));
+
+  await command(
+    'edit-place',
+    'n1',
+    '--name',
+    'Old Mill',
+    '--category',
+    'castle',
+    '--history',
+    TEXT,
+  );
+
+  const { name, category, history } = await place('node/1');
+  assert.deepEqual([name, category, history], ['Old Mill', 'castle', TEXT]);
+  assert.notEqual((await city()).version, published.version);
+  await run(museums(2));
+  assert.equal((await place('node/1')).history, TEXT);
+});
+
+test('edits in several languages give the same place as the next import', async () => {
+  const { db, run, place } = openOperator();
+  const tags = { name: 'Mühle', 'name:en': 'Mill', wikipedia: 'de:Mühle', 'description:en': TEXT };
+  const town = [museum(1, [0, 0], tags)];
+  await run(town);
+
+  await editPlace(db, 'node/1', {
+    language: 'de',
+    name: 'Alte Mühle',
+    history: 'Text.',
+    facts: 'Eins.',
+  });
+  await editPlace(db, placeIdOf('node/1'), { language: 'es', name: 'Molino' });
+  const editedPlace = await place('node/1');
+  await run(town);
+
+  assert.deepEqual(editedPlace.names, { en: 'Mill', de: 'Alte Mühle', es: 'Molino' });
+  assert.deepEqual(await place('node/1'), editedPlace);
+});
+
+test('edit-place refuses an unknown place, an invalid value and an empty edit', async () => {
+  const { db, run } = openOperator();
+  await run(museums(1));
+  await assert.rejects(editPlace(db, 'node/9', { name: 'A' }), /There is no place node\/9/);
+  await assert.rejects(editPlace(db, 'node/1', { category: 'zoo' }), /category: use one of/);
+  await assert.rejects(editPlace(db, 'node/1', { language: 'de' }), /at least one change/);
 });

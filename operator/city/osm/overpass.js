@@ -1,31 +1,39 @@
 import { z } from 'zod';
 import { InputError } from '../../InputError.js';
-import { oneLine, readText } from '../../textFile.js';
-import { checkReply, parseReply } from '../savedReply.js';
+import { readText } from '../../textFile.js';
+import {
+  checkReply,
+  createListSchema,
+  createRecordSchema,
+  formatValue,
+  parseReply,
+} from '../savedReply.js';
 
 const LIMIT_MB = 200;
 
 const lat = z.number().min(-90).max(90);
 const lon = z.number().min(-180).max(180);
 const position = z.object({ lat, lon });
-const id = z.coerce.number();
+const id = z.union([z.number(), z.string().pipe(z.coerce.number())], 'expected a number');
 
 const located = z.object({
   type: z.enum(['node', 'way', 'relation', 'area', 'count']),
   lat: lat.nullish(),
   lon: lon.nullish(),
-  geometry: z.array(position.nullable()).nullish(),
+  geometry: createListSchema(position.nullable()).nullish(),
 });
 
 const replySchema = z.object({
-  elements: z.array(
+  elements: createListSchema(
     located.extend({
       id,
-      tags: z
-        .record(z.string(), z.union([z.string(), z.number().transform(String)], 'expected text'))
-        .nullish(),
-      nodes: z.array(id).nullish(),
-      members: z.array(located.extend({ ref: id, role: z.string().default('') })).nullish(),
+      tags: createRecordSchema(
+        z.union([z.string(), z.number().transform(String)], 'expected text'),
+      ).nullish(),
+      nodes: createListSchema(id).nullish(),
+      members: createListSchema(
+        located.extend({ ref: id, role: z.string().default('') }),
+      ).nullish(),
       center: position.nullish(),
       bounds: z.object({ minlat: lat, minlon: lon, maxlat: lat, maxlon: lon }).nullish(),
     }),
@@ -43,7 +51,7 @@ export async function readOverpass(path, take) {
   // Overpass reports a time-out as a success, with a remark and whatever it had found by then.
   if (reply.remark) {
     throw new InputError(
-      `${path} is incomplete. Overpass left a remark: "${oneLine(String(reply.remark))}". Download it again.`,
+      `${path} is incomplete. Overpass left a remark: "${formatValue(reply.remark)}". Download it again.`,
     );
   }
   const { elements } = checkReply(path, reply, replySchema, 'an Overpass reply');

@@ -125,6 +125,29 @@ export const isMonument = (tags) =>
     { amenity: 'fountain' },
   ]);
 
+const CLOSED_TAGS = [
+  ...['disused', 'abandoned', 'closed'].map((key) => ({ [key]: 'yes' })),
+  { opening_hours: ['closed', 'off'] },
+  { operational_status: 'closed' },
+];
+/** Uses that end with a closure. A castle, a lighthouse or a dry fountain is still a sight. */
+const VISITOR_USES = {
+  tourism: ['museum', 'gallery', 'aquarium', 'attraction', 'viewpoint'],
+  amenity: ['theatre', 'concert_hall', 'marketplace'],
+  leisure: ['park', 'garden'],
+};
+
+/** Returns the keys of the uses that `tags` mark as ended, also by a prefix such as `disused:`. */
+export const listClosedUses = (tags) =>
+  Object.keys(VISITOR_USES).filter(
+    (key) =>
+      VISITOR_USES[key].includes(tags[key]) &&
+      (fitsAny(tags, CLOSED_TAGS) ||
+        ['disused', 'abandoned', 'was', 'closed'].some(
+          (prefix) => tags[`${prefix}:${key}`] === tags[key],
+        )),
+  );
+
 // Most of a file is addresses and kerbs, so a row is tried only on tags that have its first key.
 const rowsByKey = new Map();
 CATEGORY_TABLE.forEach(({ tags }, index) => {

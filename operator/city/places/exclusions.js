@@ -2,7 +2,7 @@ import { distanceM, holds } from '../../../functions/game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../../../functions/game/rules.js';
 import { refsOf } from '../osm/reference.js';
 import { isLoop } from '../osm/shape.js';
-import { fitsAny, isKnown, isMonument } from './categories.js';
+import { fitsAny, isKnown, isMonument, listClosedUses } from './categories.js';
 import { cornersOf, encloses, indexByBounds, nearestEdge, widen } from './geometry.js';
 import { isMilitary, isOpen, isPrivate } from './surroundings.js';
 
@@ -22,8 +22,9 @@ const DISTRICTS = [
 ];
 const GONE = [
   { building: ['construction', 'demolished'] },
-  { razed: 'yes' },
-  { demolished: 'yes' },
+  ...['razed', 'demolished', 'destroyed', 'removed', 'proposed', 'construction'].map((key) => ({
+    [key]: 'yes',
+  })),
 ];
 const DOORS = [
   { entrance: /./ },
@@ -48,6 +49,7 @@ export function reasonInTags(candidate) {
   if (fitsAny(tags, ROUTES)) return 'not a place: a route';
   if (fitsAny(tags, DISTRICTS)) return 'not a place: a district or region';
   if (fitsAny(tags, GONE)) return 'not a place: gone or being built';
+  if (listClosedUses(tags).length > 0) return 'not a place: closed';
   if (isDoor(candidate)) return 'not a place: an entrance';
   if (isMilitary(tags)) return 'military';
   if (isPrivate(tags) || ['private', 'residential'].includes(tags['garden:type'])) return 'private';

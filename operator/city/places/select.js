@@ -1,7 +1,8 @@
 import { boundsOf } from '../../../functions/game/geo.js';
+import { InputError } from '../../InputError.js';
 import { getEditedField } from '../stories/editRecord.js';
 import { addEntryData } from '../tables/entries.js';
-import { classify, isKnown } from './categories.js';
+import { classify, isKnown, listClosedUses } from './categories.js';
 import { reasonInTags, strayReason, surroundingsReason } from './exclusions.js';
 import { mergeDuplicates } from './merge.js';
 import { nameIn, withViewpointNames } from './names.js';
@@ -9,10 +10,25 @@ import { markerAndOutline } from './outline.js';
 import { settingOf, withSurroundings } from './surroundings.js';
 import { crowdedOut } from './thin.js';
 
+/** Returns `{ tags, row }` for a closed object that is a sight without its ended use. */
+function findRemainingSight(allTags) {
+  const closedKeys = listClosedUses(allTags);
+  if (closedKeys.length === 0) return undefined;
+  const obsoleteKeys = [...closedKeys, 'opening_hours', 'fee'];
+  const tags = Object.fromEntries(
+    Object.entries(allTags).filter(([key]) => !obsoleteKeys.includes(key)),
+  );
+  // An article or a heritage status alone would bring a closed museum back under its own name.
+  const row = (tags.historic || tags.man_made) && classify(tags);
+  return row ? { tags, row } : undefined;
+}
+
 /** For `readOsm`: keeps the tags of what may be a place, and the role of what may surround one. */
 export function pickForPlaces(tags, type) {
   const setting = settingOf(tags, type);
   const row = classify(tags);
+  const remainingSight = row && findRemainingSight(tags);
+  if (remainingSight) return { setting, ...remainingSight };
   // A known building that no row takes is listed as left out, so the operator can bring it in.
   const mayBePlace = row || (tags.building && tags.name && isKnown(tags));
   return mayBePlace ? { setting, tags, row } : setting && { setting };
@@ -44,6 +60,17 @@ export const listCandidates = (osm) =>
       };
     });
 
+/** Bounds, tiles and the map all assume `west <= east`. */
+function checkLongitudeSpan(sights) {
+  const isWest = ({ bounds }) => bounds.west < -90;
+  const isEast = ({ bounds }) => bounds.east > 90;
+  if (sights.some(isWest) && sights.some(isEast)) {
+    throw new InputError(
+      'The extract has places on both sides of longitude 180. Cut it there, and import each side as its own city.',
+    );
+  }
+}
+
 const addEdit = (candidate, edit) => ({
   ...candidate,
   edit,
@@ -68,8 +95,12 @@ export function selectPlaces(unedited, osm, editOf) {
   const candidates = unedited.map((candidate) => addEdit(candidate, editOf(candidate.osmRef)));
   const sights = sift(candidates, (one) =>
     one.category ? reasonInTags(one) : 'not a place: an ordinary building',
-  ).map((sight) => ({ ...sight, ...markerAndOutline(sight.shape) }));
+  ).map((sight) => {
+    checkLongitudeSpan([sight]);
+    return { ...sight, ...markerAndOutline(sight.shape) };
+  });
   const local = sift(sights, strayReason(sights, osm.declaredBounds));
+  checkLongitudeSpan(local);
 
   const merged = withSurroundings(mergeDuplicates(local), osm);
   const byRef = new Map(local.map((one) => [one.osmRef, one]));

@@ -3,6 +3,9 @@ import { oneLine } from '../../textFile.js';
 import { ANY_LANGUAGE } from '../stories/editRecord.js';
 import { articlesInTags } from '../stories/wikipedia.js';
 
+/** The key under which an import stores a city's local language for `edit-place`. */
+export const getLocalLanguageKey = (cityId) => `language:${cityId}`;
+
 /** Returns the language of the city's `name` tags, or '' when the tags do not show it. */
 export function detectLocalLanguage(places) {
   const counts = new Map();

@@ -2,12 +2,12 @@ import { LANGUAGES } from '../../../i18n/languages.js';
 import { parseDateFact } from '../facts/dates.js';
 import { createNamesFact } from '../facts/tagFacts.js';
 import { listStoriesInTags } from './descriptions.js';
-import { ANY_LANGUAGE, getEditedField, listEditedTexts } from './editRecord.js';
+import { ANY_LANGUAGE, listEditedTexts } from './editRecord.js';
 import { isArticleAbout, isItemAbout } from './subject.js';
+import { buildStoryFields, keepFirstBy } from './versions.js';
 import { itemInTags, itemKey } from './wikidata.js';
 import { ANY_WIKI, articleKey, articlesInTags, articleUrl } from './wikipedia.js';
 
-const NO_STORY = { history: '', source: '', sourceUrl: '', licence: '', language: '' };
 const MAX_LOCAL_WIKIS = 2;
 
 /** The wikis that the city's mappers link to most, and those of the app's languages. */
@@ -19,11 +19,6 @@ export function preferredWikis(places) {
   const localWikis = [...counts.keys()].sort((a, b) => counts.get(b) - counts.get(a));
   return [...new Set([...localWikis.slice(0, MAX_LOCAL_WIKIS), ...Object.keys(LANGUAGES)])];
 }
-
-const keepFirstBy = (items, getKey) =>
-  items.filter(
-    (item, index) => items.findIndex((other) => getKey(other) === getKey(item)) === index,
-  );
 
 const sortEnglishFirst = (stories) =>
   stories.toSorted((a, b) => (b.language === 'en') - (a.language === 'en'));
@@ -100,32 +95,6 @@ function lookUp(place, get, wikis) {
   };
 }
 
-/** Returns the best story in each language, the default one first. */
-function selectStories(editedTexts, importedStories) {
-  const editedStories = editedTexts
-    .filter(({ history }) => history)
-    .map(({ name, facts, language, ...story }) => ({
-      ...NO_STORY,
-      ...story,
-      language: language === ANY_LANGUAGE ? '' : language,
-    }));
-  if (editedStories.some(({ language }) => !language)) return editedStories;
-  return keepFirstBy([...editedStories, ...importedStories], ({ language }) => language).filter(
-    ({ language }, index) => language || index === 0,
-  );
-}
-
-/** Returns `stories` with the operator's facts in each language that differ from `defaultFacts`. */
-function buildTranslations(stories, editedTexts, defaultFacts) {
-  const translations = new Map(stories.map((story) => [story.language, story]));
-  for (const { language, facts } of editedTexts) {
-    if (facts && facts !== defaultFacts) {
-      translations.set(language, { ...translations.get(language), language, facts });
-    }
-  }
-  return [...translations.values()];
-}
-
 /**
  * A place's `story` (history, facts, credit and `translations`), the `itemFacts` from Wikidata,
  * and the articles and items `wanted` to better it. In each language, the history is the first of:
@@ -133,26 +102,17 @@ function buildTranslations(stories, editedTexts, defaultFacts) {
  */
 export function composeStory(place, get, { wikis, localLanguage }) {
   const found = lookUp(place, get, wikis);
-  const editedTexts = listEditedTexts(place.edit);
-  const editedFacts = getEditedField(place.edit, 'facts');
-  const [story, ...otherStories] = selectStories(editedTexts, [
+  const story = buildStoryFields(place.edit, [
     ...found.stories,
     ...sortEnglishFirst(place.tableStories ?? []),
     ...sortEnglishFirst(listStoriesInTags(place, localLanguage)),
   ]);
-  const translations = buildTranslations(otherStories, editedTexts, editedFacts);
-  // Without a history, the operator's credit applies to the facts.
-  const { name, facts, language, ...editedCredit } = editedTexts[0] ?? {};
   const isEdited = ({ wiki }) =>
-    editedTexts.some(
+    listEditedTexts(place.edit).some(
       (text) => text.history && ([wiki, ANY_LANGUAGE].includes(text.language) || !LANGUAGES[wiki]),
     );
   return {
-    story: {
-      ...(story ?? { ...NO_STORY, ...editedCredit }),
-      facts: editedFacts ?? [],
-      ...(translations.length > 0 && { translations }),
-    },
+    story,
     itemFacts: found.itemFacts,
     wanted: { ...found.wanted, articles: found.wanted.articles.filter((link) => !isEdited(link)) },
   };

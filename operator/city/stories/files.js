@@ -1,8 +1,8 @@
 import { readdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { InputError } from '../../InputError.js';
-import { oneLine, readText, statInput } from '../../textFile.js';
-import { parseReply } from '../savedReply.js';
+import { readText, statInput } from '../../textFile.js';
+import { formatValue, parseReply } from '../savedReply.js';
 import { readEdits } from './edits.js';
 import { itemsInReply } from './wikidata.js';
 import { articlesInReply } from './wikipedia.js';
@@ -25,7 +25,7 @@ function recordsInReply(path, reply) {
   if (reply?.query) return articlesInReply(path, reply);
   if (reply?.entities) return itemsInReply(path, reply);
   if (reply?.error) {
-    const cause = oneLine(`${reply.error.code}: ${reply.error.info}`);
+    const cause = [reply.error.code, reply.error.info].map(formatValue).join(': ');
     throw new InputError(`${path} is an error reply (${cause}). Download it again, or delete it.`);
   }
   throw new InputError(`${path} is neither a Wikipedia extract nor a Wikidata entity reply.`);

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { oneLine } from '../../textFile.js';
-import { checkReply } from '../savedReply.js';
+import { checkReply, createListSchema, createRecordSchema } from '../savedReply.js';
 
 const INSTANCE_OF = 'P31';
 const COORDINATES = 'P625';
@@ -19,7 +19,7 @@ export const itemInTags = (tags) => /^Q\d+/.exec(tags.wikidata ?? '')?.[0];
 const table = (value) =>
   z.preprocess(
     (found) => (found?.length === 0 ? {} : found),
-    z.record(z.string(), value).default({}),
+    createRecordSchema(value).default({}),
   );
 
 const claimSchema = z.object({
@@ -31,7 +31,7 @@ const entitiesSchema = table(
   z.object({
     id: z.string().max(20).optional(),
     labels: table(z.object({ value: z.string() })),
-    claims: table(z.array(claimSchema)),
+    claims: table(createListSchema(claimSchema)),
     sitelinks: table(z.object({ title: z.string().max(255) })),
   }),
 );

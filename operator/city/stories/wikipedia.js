@@ -1,6 +1,6 @@
 import { unescape } from 'node:querystring';
 import { z } from 'zod';
-import { checkReply, htmlToText } from '../savedReply.js';
+import { checkReply, createListSchema, htmlToText } from '../savedReply.js';
 import { paragraphs, shortened } from './text.js';
 
 const HISTORY_LENGTH = 1200;
@@ -34,9 +34,9 @@ export function articlesInTags(tags) {
     .filter(({ title }) => title && !/[#|]/.test(title));
 }
 
-const renames = z
-  .array(z.object({ from: z.string(), to: z.string(), tofragment: z.string().optional() }))
-  .default([]);
+const renames = createListSchema(
+  z.object({ from: z.string(), to: z.string(), tofragment: z.string().optional() }),
+).default([]);
 
 const pageSchema = z.object({
   title: z.string().max(255).optional(),
@@ -45,15 +45,15 @@ const pageSchema = z.object({
   invalid: z.unknown().optional(),
   fullurl: z.string().default(''),
   pagelanguage: z.string().default(''),
-  pageprops: z.record(z.string(), z.unknown()).default({}),
-  coordinates: z.array(z.object({ lat: z.number(), lon: z.number() })).default([]),
+  pageprops: z.looseObject({ wikibase_item: z.string().optional() }).default({}),
+  coordinates: createListSchema(z.object({ lat: z.number(), lon: z.number() })).default([]),
 });
 
 const querySchema = z.object({
   normalized: renames,
   redirects: renames,
   // The pages are an object in the first version of the format, and a list in the second.
-  pages: z.preprocess((pages) => pages && Object.values(pages), z.array(pageSchema)),
+  pages: z.preprocess((pages) => pages && Object.values(pages), createListSchema(pageSchema)),
 });
 
 function introOf(extract) {
@@ -73,7 +73,7 @@ function articleOf({ title, extract, missing, invalid, pageprops, pagelanguage, 
     title,
     text: introOf(extract),
     language: pagelanguage,
-    item: String(pageprops.wikibase_item ?? ''),
+    item: pageprops.wikibase_item ?? '',
     position: coordinates[0] ?? null,
   };
 }

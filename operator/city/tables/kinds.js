@@ -2,7 +2,8 @@ import { fits, isMonument } from '../places/categories.js';
 
 /**
  * Kinds of different families are never the same object. `tags` recognize an OpenStreetMap object
- * of the kind and describe a new place of it. `category` defaults to 'hidden'.
+ * of the kind and describe a new place of it, unless it has `newPlaceTags`.
+ * `category` defaults to 'hidden'.
  */
 export const KINDS = {
   fountain: { family: 'monument', tags: { amenity: 'fountain' } },
@@ -17,7 +18,7 @@ export const KINDS = {
   museum: { family: 'building', tags: { tourism: 'museum' }, category: 'museum' },
   theatre: { family: 'building', tags: { amenity: 'theatre' } },
   tower: { family: 'building', tags: { man_made: 'tower' } },
-  gate: { family: 'building', tags: { historic: 'city_gate' } },
+  gate: { family: 'building', tags: { historic: 'city_gate' }, newPlaceTags: {} },
   building: { family: 'building' },
   dwelling: { family: 'building' },
   bridge: { family: 'bridge', tags: { man_made: 'bridge' } },

@@ -17,7 +17,7 @@ const NAME_TAG = /^((alt|official|old|short|loc)_)?name(:[a-z]{2,3})?$/;
 /** Two objects of one of these kinds rarely stand within a few metres of each other. */
 const SOLITARY_KINDS = ['fountain', 'worship', 'bridge'];
 
-const { overlapping, contained, sameTerms, equal } = NAME_SIMILARITY;
+const { overlapping, contained, equal } = NAME_SIMILARITY;
 
 const parseNames = (names) =>
   [...new Set(names.filter(Boolean).flatMap((name) => [name, removeRemarks(name)]))].map(parseName);
@@ -78,10 +78,9 @@ function isCertain(row, evidence) {
   }
   if (evidence.isAliasInText && distanceM === 0) return true;
   if (kindRelation !== 'same') return false;
-  if (nameSimilarity >= sameTerms) return distanceM <= MAX_DISTANCE_M.sameName;
   // "Rectory of St Anne" and "School of St Anne" are both plain buildings.
   const isPlainBuilding = ['building', 'dwelling'].includes(row.kind);
-  if (nameSimilarity === contained)
+  if (nameSimilarity >= contained)
     return distanceM <= (isPlainBuilding ? 0 : MAX_DISTANCE_M.similarName);
   const isNameCompatible = isGenericName || nameSimilarity === overlapping;
   return (
@@ -96,16 +95,24 @@ function findDoubt(row, evidence) {
     const evidence = isLinked ? 'same article' : 'same name';
     return `${evidence}, but ${kindRelation === 'different' ? 'another kind' : 'far apart'}`;
   }
-  if (kindRelation === 'different') return undefined;
+  if (kindRelation === 'different' || row.kind === 'dwelling') return undefined;
   const minSimilarity = kindRelation === 'related' && distanceM > 0 ? equal : overlapping;
   if (nameSimilarity >= minSimilarity && distanceM <= MAX_DISTANCE_M.similarName)
     return 'similar name';
-  const mentionDistanceM =
+  const nearbyDistanceM =
     kindRelation === 'same' ? MAX_DISTANCE_M.sameName : MAX_DISTANCE_M.similarName;
-  if (evidence.isNamedInText && distanceM <= mentionDistanceM) return 'named in the text';
+  if (evidence.isNamedInText && distanceM <= nearbyDistanceM) return 'named in the text';
+  // A church has several names, and as a new place it would be a duplicate.
+  if (
+    row.place &&
+    row.kind === 'worship' &&
+    kindRelation === 'same' &&
+    distanceM <= nearbyDistanceM
+  )
+    return 'same kind, but another name';
   const maxDistanceM = getFamily(row.kind) === 'monument' ? MAX_DISTANCE_M.sameKind : 0;
   const isSamePosition = kindRelation !== 'unknown' && distanceM <= maxDistanceM;
-  return isSamePosition && row.kind !== 'dwelling' ? 'same position, but another name' : undefined;
+  return isSamePosition ? 'same position, but another name' : undefined;
 }
 
 const scoreEvidence = ({ nameSimilarity, isLinked, kindRelation }) =>

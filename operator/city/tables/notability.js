@@ -1,4 +1,3 @@
-import { nameKey } from '../places/names.js';
 import { MAX_NAME_LENGTH } from '../stories/edits.js';
 import { extractProse, shortened } from '../stories/text.js';
 import { getFamily, KINDS } from './kinds.js';
@@ -10,7 +9,8 @@ const MIN_GENERIC_COUNT = 4;
 /** A table with this many ordinary rows is a complete register, not a selection of sights. */
 const MIN_REGISTER_ROWS = 10;
 const MIN_TEXT_LENGTH = { sight: 80, registeredBuilding: 250 };
-const ADDRESS = /^(nos?\.? )?\d{1,4}[a-z]?\b[ ,/–-]|\p{L}[.,]? \d{1,3} ?[a-z]?([/–-]\d+[a-z]?)*$/iu;
+const ADDRESS =
+  /^(nos?\.? )?\d{1,4}[a-z]?([ ,/–-]|$)|\p{L}[.,]? \d{1,3} ?[a-z]?([/–-]\d+[a-z]?)*$/iu;
 
 function countValues(values) {
   const counts = new Map();
@@ -23,9 +23,7 @@ function countValues(values) {
  * table's own statistics, so they also work in a language that the vocabulary lacks.
  */
 export function createNotabilityRules(table, rows) {
-  const nameCounts = countValues(
-    table.records.map(({ fields }) => nameKey(parseCell(fields.name))),
-  );
+  const nameCounts = countValues(table.records.map(({ fields }) => fields.name.toLowerCase()));
   const linkCounts = countValues(table.records.map(({ fields }) => fields.link));
 
   function isProperName(name, row) {
@@ -36,11 +34,12 @@ export function createNotabilityRules(table, rows) {
   }
 
   const hasProperName = (row) =>
-    isProperName(row.name, row) && nameCounts.get(nameKey(row.name)) < MIN_GENERIC_COUNT;
+    isProperName(row.name, row) &&
+    nameCounts.get(row.fields.name.toLowerCase()) < MIN_GENERIC_COUNT;
 
   /** A monument's link often leads to its artist or its subject instead. */
-  function hasOwnArticle({ article, url, name, kind }) {
-    if (!article || (url && linkCounts.get(url) >= MIN_GENERIC_COUNT)) return false;
+  function hasOwnArticle({ article, fields, name, kind }) {
+    if (!article || linkCounts.get(fields.link) >= MIN_GENERIC_COUNT) return false;
     const title = parseName(removeRemarks(article.title));
     if (getFamily(kind) !== 'monument') {
       const isSameFamily = title.kind && (!kind || getFamily(title.kind) === getFamily(kind));
@@ -89,8 +88,10 @@ export function createNotabilityRules(table, rows) {
   /** Returns the `{ name, category, tags }` of the place that `row` deserves, or undefined. */
   function describePlace(row) {
     const name = shortened(findPlaceName(row), MAX_NAME_LENGTH);
-    const { category = 'hidden', tags } = KINDS[row.kind] ?? {};
-    return name ? { name, category: row.category ?? category, tags: { ...tags, name } } : undefined;
+    const { category = 'hidden', tags, newPlaceTags = tags } = KINDS[row.kind] ?? {};
+    return name
+      ? { name, category: row.category ?? category, tags: { ...newPlaceTags, name } }
+      : undefined;
   }
 
   return { hasOwnArticle, describePlace };

@@ -55,6 +55,7 @@ export function parseRow({ fields, position }, table) {
   return {
     id: `row-${hashValues(nameKey(name), position.lat.toFixed(5), position.lon.toFixed(5))}`,
     table,
+    fields,
     name,
     position,
     text,

@@ -84,7 +84,7 @@ export function resolveRows(rows, { candidates, storedEntries, decisionsByRow })
   const doubtfulMatches = [];
   for (const [row, matches] of matchesByRow) {
     const match = findCertain(matches);
-    const formerRef = (match || row.place) && findFormerRef(row);
+    const formerRef = findFormerRef(row);
     if (match) {
       const { candidate, score } = match;
       entries.push(
@@ -101,6 +101,8 @@ export function resolveRows(rows, { candidates, storedEntries, decisionsByRow })
         distinctRefs: matches.map(({ candidate }) => candidate.osmRef),
       };
       entries.push(createEntry(row, { ref: formerRef ?? generateRef(row), score: 0, place }));
+    } else if (formerRef) {
+      entries.push(createEntry(row, { ref: formerRef, score: 0 }));
     }
   }
   return { entries, doubtfulMatches };
