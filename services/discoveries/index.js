@@ -1,10 +1,12 @@
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { pickNames } from '../../functions/game/placeNames.js';
 import { discoveryPoints } from '../../functions/game/points.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName, localizeStory } from '../../i18n/places.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { createStoryLoader } from './stories.js';
 
@@ -33,23 +35,24 @@ export function createDiscoveryService(
   }
 
   async function announceDiscovery(entry) {
-    const story = await loadStory(entry, { isCacheOnly: true }).catch(() => null);
+    const cachedStory = await loadStory(entry, { isCacheOnly: true }).catch(() => null);
+    const story = cachedStory && localizeStory(cachedStory);
     // Not awaited, because the recorder is locked and a listener may await a recorder command.
     discoveryEvents.emit(entry, story).catch(console.warn);
     if (drivers.appState.isActive() || !settings.getState().arrivalAlerts) return;
     await drivers.notifications.showNotification({
       id: entry.placeId,
       channel: 'discoveries',
-      title: t('You found {name}', { name: entry.name }),
+      title: t('You found {name}', { name: getPlaceName(entry) }),
       body: story?.history || t('Open Cobblehop to see what you found.'),
       route: { screen: 'Reveal', params: { placeId: entry.placeId } },
     });
   }
 
-  async function recordDiscovery({ id: placeId, name, category, lat, lon }, fix) {
+  async function recordDiscovery({ id: placeId, category, lat, lon, ...place }, fix) {
     const { id: activityId, mode } = recorder.store.getState();
     const points = discoveryPoints(multipliers.getFactor(fix));
-    const entry = { placeId, name, category, lat, lon, discoveredAt: fix.t, points };
+    const entry = { placeId, ...pickNames(place), category, lat, lon, discoveredAt: fix.t, points };
     const track = encodeTrack(recorder.getFixesAround(fix.t));
 
     const savePromise = pendingDiscoveries.addDiscovery({ activityId, mode, track, entry });

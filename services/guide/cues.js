@@ -1,9 +1,12 @@
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { createCuePlayer } from './cuePlayer.js';
 import { createCueTriggers } from './cueTriggers.js';
 
-function listArrivalCues({ name }, story) {
-  const cues = [{ text: t('You found {name}.', { name }), hasOwnNotification: true }];
+function listArrivalCues(entry, story) {
+  const cues = [
+    { text: t('You found {name}.', { name: getPlaceName(entry) }), hasOwnNotification: true },
+  ];
   if (story?.history)
     cues.push({ text: story.history, language: story.language, hasOwnNotification: true });
   return cues;
