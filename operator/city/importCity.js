@@ -40,9 +40,10 @@ export async function importCity(
   }
   if (!retireMissing) await refuseGreatLoss(db, { file, name }, places);
 
+  const language = found.localLanguage;
+  if (language) records.set(getLocalLanguageKey(cityIdOf(name)), { language });
   // Stored first, so that the run that finishes an interrupted one needs no --stories.
-  const languageRecord = [getLocalLanguageKey(cityIdOf(name)), { language: found.localLanguage }];
-  await storeRecords(db, [...records, languageRecord]);
+  await storeRecords(db, records);
   return {
     ...found,
     published: await publishCity(

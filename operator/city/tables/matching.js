@@ -88,31 +88,30 @@ function isCertain(row, evidence) {
   );
 }
 
-/** Returns why a match that is not certain is still possible, or undefined. */
-function findDoubt(row, evidence) {
-  const { distanceM, kindRelation, nameSimilarity, isLinked, isGenericName } = evidence;
-  if (isLinked || (nameSimilarity === equal && !isGenericName)) {
-    const evidence = isLinked ? 'same article' : 'same name';
-    return `${evidence}, but ${kindRelation === 'different' ? 'another kind' : 'far apart'}`;
-  }
-  if (kindRelation === 'different' || row.kind === 'dwelling') return undefined;
+function findWeakEvidence(row, { distanceM, kindRelation, nameSimilarity, isNamedInText }) {
   const minSimilarity = kindRelation === 'related' && distanceM > 0 ? equal : overlapping;
-  if (nameSimilarity >= minSimilarity && distanceM <= MAX_DISTANCE_M.similarName)
+  if (nameSimilarity >= minSimilarity && distanceM <= MAX_DISTANCE_M.similarName) {
     return 'similar name';
-  const nearbyDistanceM =
-    kindRelation === 'same' ? MAX_DISTANCE_M.sameName : MAX_DISTANCE_M.similarName;
-  if (evidence.isNamedInText && distanceM <= nearbyDistanceM) return 'named in the text';
-  // A church has several names, and as a new place it would be a duplicate.
-  if (
-    row.place &&
-    row.kind === 'worship' &&
-    kindRelation === 'same' &&
-    distanceM <= nearbyDistanceM
-  )
-    return 'same kind, but another name';
+  }
+  const isSameKind = kindRelation === 'same';
+  if (distanceM <= (isSameKind ? MAX_DISTANCE_M.sameName : MAX_DISTANCE_M.similarName)) {
+    if (isNamedInText) return 'named in the text';
+    // A church has several names, and as a new place it would be a duplicate.
+    if (isSameKind && row.place && row.kind === 'worship') return 'same kind, but another name';
+  }
   const maxDistanceM = getFamily(row.kind) === 'monument' ? MAX_DISTANCE_M.sameKind : 0;
   const isSamePosition = kindRelation !== 'unknown' && distanceM <= maxDistanceM;
   return isSamePosition ? 'same position, but another name' : undefined;
+}
+
+/** Returns why a match that is not certain is still possible, or undefined. */
+function findDoubt(row, evidence) {
+  const { kindRelation, nameSimilarity, isLinked, isGenericName } = evidence;
+  const isOtherKind = kindRelation === 'different';
+  if (isLinked || (nameSimilarity === equal && !isGenericName)) {
+    return `same ${isLinked ? 'article' : 'name'}, but ${isOtherKind ? 'another kind' : 'far apart'}`;
+  }
+  return isOtherKind || row.kind === 'dwelling' ? undefined : findWeakEvidence(row, evidence);
 }
 
 const scoreEvidence = ({ nameSimilarity, isLinked, kindRelation }) =>

@@ -2,7 +2,6 @@ import { MAX_NAME_LENGTH } from '../stories/edits.js';
 import { extractProse, shortened } from '../stories/text.js';
 import { getFamily, KINDS } from './kinds.js';
 import { compareNames, NAME_SIMILARITY, parseName, removeRemarks } from './parseName.js';
-import { parseCell } from './parseRow.js';
 
 /** A name or link that occurs this often in a table describes a class of objects, not one. */
 const MIN_GENERIC_COUNT = 4;

@@ -66,7 +66,9 @@ export function parseRow({ fields, position }, table) {
     url: rowSchema.shape.sourceUrl.safeParse(link).data ?? '',
     wikidata: /\bQ\d+$/.exec(fields.wikidata ?? '')?.[0],
     osmRef: parseOsmRef(fields.osmRef ?? ''),
-    category: CATEGORIES.find((category) => category === fields.category?.toLowerCase()),
+    category: CATEGORIES.find(
+      (category) => category === nameKey((fields.category ?? '').normalize('NFKC')),
+    ),
     tags: { ...(artist && { artist_name: artist }), ...(date && { start_date: date }) },
   };
 }

@@ -2,7 +2,7 @@ import { fromPair } from '../../../functions/game/geo.js';
 import { markerAndOutline } from '../places/outline.js';
 
 const ANGLE =
-  /^([NSEW+-])?\s*(\d+(?:\.\d+)?)\s*(?:°\s*(?:(\d+(?:\.\d+)?)\s*['′’]\s*(?:(\d+(?:\.\d+)?)\s*(?:["”]|['′’]{2}))?)?)?\s*([NSEW])?$/i;
+  /^([NSEW+-])?\s*(\d+(?:\.\d+)?(?:e[+-]?\d+)?)\s*(?:°\s*(?:(\d+(?:\.\d+)?)\s*['′’]\s*(?:(\d+(?:\.\d+)?)\s*(?:["”]|['′’]{2}))?)?)?\s*([NSEW])?$/i;
 // The nesting depth of `coordinates` above a list of lines.
 const DEPTH_BY_GEOMETRY_TYPE = new Map([
   ['Point', 0],

@@ -28,8 +28,10 @@ function createFormerRefFinder(storedEntries) {
 }
 
 /** Returns a function that derives a reference which survives edits of a row's text and position. */
-function createRefGenerator() {
-  const positionsByRef = new Map();
+function createRefGenerator(storedEntries) {
+  const positionsByRef = new Map(
+    storedEntries.map(({ ref, formerRef, position }) => [formerRef ?? ref, position]),
+  );
   return function generateRef({ id, place, position }) {
     const ref = `table/${hashValues(nameKey(place.name), position.lat.toFixed(1), position.lon.toFixed(1))}`;
     if (!positionsByRef.has(ref)) positionsByRef.set(ref, position);
@@ -58,7 +60,7 @@ export function resolveRows(rows, { candidates, storedEntries, decisionsByRow })
   const candidatesByRef = new Map(candidates.map((candidate) => [candidate.osmRef, candidate]));
   const listMatches = createMatcher(candidates.filter(({ bounds }) => bounds));
   const findFormerRef = createFormerRefFinder(storedEntries);
-  const generateRef = createRefGenerator();
+  const generateRef = createRefGenerator(storedEntries);
 
   function listAllowedMatches(row) {
     const decisions = decisionsByRow.get(row.id) ?? {};

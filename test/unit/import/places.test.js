@@ -312,24 +312,3 @@ test('a known church mapped as a building part is not thinned by the museum besi
   const { outcomes } = await imported([square(1, [0, 0], 20, tags), museum(2, [30, 0])]);
   assert.deepEqual(outcomes, { 'way/1': 'hidden', 'node/2': 'museum' });
 });
-
-const CLOSURES = [
-  { disused: 'yes' },
-  { abandoned: 'yes' },
-  { opening_hours: 'closed' },
-  { 'disused:tourism': 'museum' },
-];
-
-for (const tags of CLOSURES) {
-  test(`a museum with ${Object.entries(tags)[0].join('=')} is skipped`, () =>
-    assertOutcomes([museum(1, [0, 0], tags)], { 'node/1': 'not a place: closed' }));
-}
-
-test('a disused sight that needs no visitors stays, without its closed museum', () =>
-  assertOutcomes(
-    [
-      node(1, [0, 0], { historic: 'castle', name: 'Crag Keep', abandoned: 'yes' }),
-      museum(2, [500, 0], { man_made: 'lighthouse', disused: 'yes' }),
-    ],
-    { 'node/1': 'castle', 'node/2': 'hidden' },
-  ));

@@ -4,7 +4,7 @@ import { afterEach, test } from 'node:test';
 import { moveBy } from '../../../functions/game/geo.js';
 import { setLanguage } from '../../../i18n/index.js';
 import { CITY_CENTER, createPlace } from '../../support/device.js';
-import { startGuidedWalk, walkTo } from '../guide/scenarios.js';
+import { startWalk, walkTo } from '../guide/scenarios.js';
 
 const GERMAN_HISTORY = 'Hier wurde Roggen gemahlen.';
 const PLACE = {
@@ -16,7 +16,7 @@ const PLACE = {
 };
 
 async function discoverInLanguage(language) {
-  const device = await startGuidedWalk([PLACE]);
+  const device = await startWalk([PLACE], { settings: { voice: true } });
   setLanguage(language);
   await device.setActive(false);
   await walkTo(device, PLACE);
