@@ -1,7 +1,11 @@
+import { ids } from './ids.js';
 import { systemModule } from './systemModule.js';
 
-// `performance.now()` and expo-device's uptime can stop while the phone sleeps.
+// If the system withholds its boot id, each launch counts as a restart of the phone.
+const bootId = systemModule.getBootId() ?? ids.createUuid();
+
+// `performance.now()` can stop while the phone sleeps.
 export const uptime = {
   getUptimeMs: () => systemModule.getUptimeMs(),
-  getBootId: () => systemModule.getBootId(),
+  getBootId: () => bootId,
 };

@@ -5,23 +5,26 @@ import { useAccount } from '../services/hooks/context.js';
 const hasRoute = (navigationRef, routeName) =>
   navigationRef.getRootState().routes.some(({ name }) => name === routeName);
 
-/** Replaces the Live route in place, so a Reveal screen above it stays on top. */
-function replaceLiveRoute(navigationRef, replacementRoutes) {
+/** Replaces each route named `routeName` in place, so a Reveal screen above it stays on top. */
+function replaceRoute(navigationRef, routeName, replacementRoutes) {
   const state = navigationRef.getRootState();
   const routes = state.routes.flatMap((route) =>
-    route.name === 'Live' ? replacementRoutes : [route],
+    route.name === routeName ? replacementRoutes : [route],
   );
   navigationRef.reset({ ...state, routes, index: routes.length - 1 });
 }
 
 function subscribeToRecorder(navigationRef, { recorder }) {
   function showLiveScreen({ id }, previousState) {
-    if (id && id !== previousState?.id) navigationRef.navigate('Live', undefined, { pop: true });
+    if (!id || id === previousState?.id) return;
+    // The watch can start an activity while the summary of the last one is still open.
+    if (hasRoute(navigationRef, 'Summary')) replaceRoute(navigationRef, 'Summary', []);
+    navigationRef.navigate('Live', undefined, { pop: true });
   }
 
   function showSummary(activityId) {
     if (hasRoute(navigationRef, 'Live'))
-      replaceLiveRoute(navigationRef, [{ name: 'Summary', params: { activityId } }]);
+      replaceRoute(navigationRef, 'Live', [{ name: 'Summary', params: { activityId } }]);
     else navigationRef.navigate('Summary', { activityId });
   }
 

@@ -1,3 +1,4 @@
+import { withClockCorrection } from '../tracks/clockCorrection.js';
 import { submitActivity } from './submitActivity.js';
 
-export const activities = { callables: { submitActivity } };
+export const activities = { callables: { submitActivity: withClockCorrection(submitActivity) } };

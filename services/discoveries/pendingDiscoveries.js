@@ -3,6 +3,7 @@ import { MAX_DISCOVERIES } from '../../functions/game/rules.js';
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
+import { readActivityClock } from '../platform/activityClock.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 /**
@@ -51,7 +52,7 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
     !isSeen || Boolean(uploadQueue.findItem(activityId)) || listQueueItems(activityId).length > 0;
 
   /** Resolves when the request is persisted. Drops earlier activities' records that are not in use. */
-  function addDiscovery({ activityId, mode, track, entry }) {
+  function addDiscovery({ activityId, mode, clockAnchor, track, entry }) {
     const { placeId } = entry;
     // A place that is reached again after a refusal has one reveal.
     markRevealsSeen([placeId]);
@@ -65,13 +66,15 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
       id: drivers.ids.createUuid(),
       kind: 'discovery',
       place: pickNames(entry),
-      payload: { activityId, placeId, mode, track },
+      payload: { activityId, placeId, mode, clockAnchor, track },
     });
   }
 
-  async function sendItem({ id, place, payload: { activityId, placeId, mode, track } }) {
+  async function sendItem({ id, place, payload }) {
+    const { activityId, placeId, mode, clockAnchor, track } = payload;
     try {
-      const input = { requestId: id, activityId, placeId, mode, track };
+      const sentAt = readActivityClock(drivers, clockAnchor);
+      const input = { requestId: id, activityId, placeId, mode, track, sentAt };
       albumPages.addEntry(await callFunction('confirmDiscovery', input));
       setStatus(activityId, [placeId], 'confirmed');
     } catch (error) {

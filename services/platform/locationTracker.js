@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { isFix } from '../../functions/game/trackCodec.js';
+import { logError, logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from './eventEmitter.js';
 
 // Off screen, fixes are delivered in batches, because Android charges each delivery to a job quota.
@@ -19,19 +20,35 @@ export function getRecordingBlocker({ foreground, isPrecise, servicesEnabled }) 
   return isPrecise ? null : 'approximate';
 }
 
-/** The single source of fixes: the background task while it runs, otherwise a foreground watcher. */
+/** The single source of fixes: the background task while it delivers, otherwise a foreground watcher. */
 export function createLocationTracker({ location, appState }) {
   const store = createStore(() => ({ permissions: null, position: null }));
   const fixEvents = createEventEmitter();
+  const handledEvents = createEventEmitter();
   const runExclusive = pLimit(1);
-  let isTaskRunning = false;
-  let hasRegisteredTask = false;
+  let isTaskRegistered = false;
+  let hasStartedTask = false;
+  let isAwaitingTaskFix = false;
+  let pendingBatchCount = 0;
   let stopWatcher = null;
 
-  function handleFixes(batch) {
-    const fixes = batch.filter(isFix).sort((a, b) => a.t - b.t);
-    if (fixes.length > 0) store.setState({ position: fixes.at(-1) });
-    return fixEvents.emit(fixes);
+  /** Keeps the order of delivery, because timestamps can step back. */
+  async function handleFixes(batch) {
+    const fixes = batch.filter(isFix);
+    if (fixes.length === 0) return;
+    pendingBatchCount += 1;
+    try {
+      store.setState({ position: fixes.at(-1) });
+      await fixEvents.emit(fixes);
+    } finally {
+      pendingBatchCount -= 1;
+      await handledEvents.emit();
+    }
+  }
+
+  async function getLastFix() {
+    const fix = await location.getLastFix().catch(logErrorAs('last-fix-failed'));
+    return fix && isFix(fix) ? fix : null;
   }
 
   async function syncWatcher() {
@@ -40,7 +57,7 @@ export function createLocationTracker({ location, appState }) {
 
     const isAllowed = canReadPosition(permissions);
     if (!isAllowed) store.setState({ position: null });
-    if (isAllowed && appState.isActive() && !isTaskRunning) {
+    if (isAllowed && appState.isActive() && (!isTaskRegistered || isAwaitingTaskFix)) {
       stopWatcher ??= await location.watchPosition(handleFixes);
     } else {
       stopWatcher?.();
@@ -49,35 +66,43 @@ export function createLocationTracker({ location, appState }) {
     return permissions;
   }
 
-  /** Returns `source` ('background', 'foreground' or 'none'), `didStartTask` and any `blocker`. */
-  async function startTracking() {
-    const wasTaskRunning = await location.isBackgroundTaskRegistered();
-    isTaskRunning = wasTaskRunning;
+  async function startTask() {
+    try {
+      await location.startBackgroundTask({ batchIntervalMs: BATCH_INTERVAL_MS });
+      hasStartedTask = true;
+      isTaskRegistered = true;
+    } catch (error) {
+      // Android rejects the call while the app is in the background.
+      hasStartedTask = false;
+      if (appState.isActive()) logError('location-task-start-failed', error);
+    }
+    await syncWatcher();
+  }
+
+  /**
+   * Returns `source` ('background', 'foreground' or 'none'), `didStartTask` and any `blocker`.
+   * With `isTaskSilent`, the task is restarted and the watcher runs until the task delivers again.
+   */
+  async function startTracking({ isTaskSilent = false } = {}) {
+    const wasRegistered = await location.isBackgroundTaskRegistered();
+    isTaskRegistered = wasRegistered;
+    isAwaitingTaskFix ||= isTaskSilent;
     const permissions = await syncWatcher();
     const blocker = getRecordingBlocker(permissions);
     if (blocker) return { source: 'none', blocker };
 
     // Android restores the task of a killed process without its foreground service, which limits it
-    // to a few fixes an hour. Registering the task again from the foreground starts the service.
-    const needsRegistration = !isTaskRunning || (!hasRegisteredTask && appState.isActive());
-    if (needsRegistration && permissions.background === 'granted') {
-      try {
-        await location.startBackgroundTask({ batchIntervalMs: BATCH_INTERVAL_MS });
-        hasRegisteredTask = true;
-        isTaskRunning = true;
-      } catch {
-        // Android rejects the call while the app is in the background.
-        hasRegisteredTask = false;
-      }
-      await syncWatcher();
-    }
-    if (isTaskRunning) return { source: 'background', didStartTask: !wasTaskRunning };
+    // to a few fixes an hour. Starting the task again from the foreground starts the service.
+    const needsStart = !wasRegistered || isTaskSilent || (!hasStartedTask && appState.isActive());
+    if (needsStart && permissions.background === 'granted') await startTask();
+    if (isTaskRegistered) return { source: 'background', didStartTask: !wasRegistered };
     return stopWatcher ? { source: 'foreground' } : { source: 'none', blocker: 'open-app' };
   }
 
   async function stopTracking() {
     if (await location.isBackgroundTaskRegistered()) await location.stopBackgroundTask();
-    isTaskRunning = false;
+    isTaskRegistered = false;
+    isAwaitingTaskFix = false;
     await syncWatcher();
   }
 
@@ -93,13 +118,20 @@ export function createLocationTracker({ location, appState }) {
     return refreshPermissions();
   }
 
-  location.onBackgroundFixes(handleFixes);
-  appState.onActiveChange(() => refreshPermissions().catch(console.warn));
-  refreshPermissions().catch(console.warn);
+  location.onBackgroundFixes((batch) => {
+    isAwaitingTaskFix = false;
+    return handleFixes(batch);
+  });
+  appState.onActiveChange(() => refreshPermissions().catch(logErrorAs('location-sync-failed')));
+  refreshPermissions().catch(logErrorAs('location-sync-failed'));
 
   return {
     store,
     onFixes: fixEvents.subscribe,
+    /** Fires when every listener of `onFixes` has finished with a batch. */
+    onFixesHandled: handledEvents.subscribe,
+    isHandlingFixes: () => pendingBatchCount > 0,
+    getLastFix,
     refreshPermissions,
     requestPermission,
     startTracking: () => runExclusive(startTracking),

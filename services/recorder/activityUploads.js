@@ -1,5 +1,6 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
+import { readActivityClock } from '../platform/activityClock.js';
 
 export const enqueueActivity = (uploadQueue, { id, ...payload }) =>
   uploadQueue.addItem({ id, kind: 'activity', payload });
@@ -19,7 +20,7 @@ export async function enqueueRecoveredActivities(uploadQueue, trackStore, activi
 
 /** `onScored` receives the server's activity. */
 export function registerActivityUploads(platform, { trackStore, pendingDiscoveries, onScored }) {
-  const { uploadQueue, queryCache, callFunction, getProfilePath, uiEvents } = platform;
+  const { drivers, uploadQueue, queryCache, callFunction, getProfilePath, uiEvents } = platform;
   // Offline retries would otherwise decode and encode the whole track on every attempt.
   const encodedTracks = new Map();
 
@@ -44,6 +45,7 @@ export function registerActivityUploads(platform, { trackStore, pendingDiscoveri
       timeZone: payload.timeZone,
       goalKm: payload.goalKm,
       track: await getEncodedTrack(id),
+      sentAt: readActivityClock(drivers, payload.clockAnchor),
       revealed: pendingDiscoveries.listRevealedIds(id),
     });
     queryCache.createDocumentSource(getProfilePath(`activities/${id}`)).patchDocument(activity);

@@ -2,6 +2,13 @@ import { createStore } from 'zustand/vanilla';
 
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
+import { logEvent } from '../diagnostics/log.js';
+import {
+  createClockAnchor,
+  isAnchorCurrent,
+  readActivityClock,
+} from '../platform/activityClock.js';
+import { createFixRetimer } from './fixRetimer.js';
 import { createMetricsCalculator, EMPTY_METRICS } from './liveMetrics.js';
 import { findSegmentIndex, IDLE_STATE, reduceRecorderState } from './reducer.js';
 
@@ -9,11 +16,25 @@ const RECENT_FIX_COUNT = 300;
 const LOOKAHEAD_MS = 30_000;
 const CHECKPOINT_INTERVAL_MS = 5 * MINUTE_MS;
 
+const logClockStep = (stepMs) =>
+  logEvent('receiver-clock-stepped', {
+    isBackward: stepMs > 0,
+    secondCount: Math.round(Math.abs(stepMs) / 1000),
+  });
+
+/** After a restart of the phone, the activity's clock continues from the phone's, never backwards. */
+function getClockAnchor(drivers, { metadata, intervals, savedFixes = [] }) {
+  if (isAnchorCurrent(drivers, metadata.clockAnchor)) return metadata.clockAnchor;
+  const { from, to = from } = intervals.at(-1);
+  return createClockAnchor(drivers, Math.max(to, savedFixes.at(-1)?.t ?? 0));
+}
+
 /** The in-memory state of the current recording, kept in sync with `trackStore`. */
 export function createRecording({ drivers }, { multipliers, trackStore }) {
   const store = createStore(() => IDLE_STATE);
   const dispatch = (event) => store.setState((state) => reduceRecorderState(state, event), true);
   let calculateMetrics;
+  let retimer;
   let seenTimestamps;
   let recentFixes;
   let lastCheckpointAt;
@@ -23,14 +44,14 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
     dispatch({ type: 'write-settled', didFail: status === 'rejected' });
   }
 
-  function applyFixes(fixes, isAppActive) {
+  function applyFixes(fixes) {
     const { lastFixAt } = store.getState();
     const newerFixes = fixes.filter(({ t }) => t > lastFixAt);
     recentFixes = [...recentFixes.slice(-RECENT_FIX_COUNT), ...newerFixes];
     const { judgedFixes, totals, metrics } = calculateMetrics(
       newerFixes.filter(({ t }) => t > lastCheckpointAt),
     );
-    dispatch({ type: 'fixes-added', fixes, metrics, isAppActive });
+    dispatch({ type: 'fixes-added', fixes, metrics });
     return { judgedFixes, totals };
   }
 
@@ -43,16 +64,18 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
     });
     seenTimestamps = new Set(savedFixes?.map(({ t }) => t));
     recentFixes = [];
+    retimer = createFixRetimer(logClockStep);
+    const clockAnchor = getClockAnchor(drivers, { metadata, intervals, savedFixes });
     const isInterrupted = savedFixes !== undefined;
     dispatch({
       type: 'loaded',
-      metadata,
+      metadata: { ...metadata, clockAnchor },
       intervals,
       source,
       isInterrupted,
       metrics: EMPTY_METRICS,
     });
-    if (isInterrupted) applyFixes(savedFixes, true);
+    if (isInterrupted) applyFixes(savedFixes);
   }
 
   /** Drops duplicates and fixes from before the start or inside a pause, and sets `segment`. */
@@ -70,7 +93,7 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
   /** Persists `fixes` and returns the fixes that the movement rules have now classified. */
   async function appendFixes(fixes) {
     await reportWriteResult(trackStore.appendFixes(fixes));
-    const { judgedFixes, totals } = applyFixes(fixes, drivers.appState.isActive());
+    const { judgedFixes, totals } = applyFixes(fixes);
 
     const { lastFixAt, isStorageFull } = store.getState();
     if (!isStorageFull && lastFixAt - lastCheckpointAt >= CHECKPOINT_INTERVAL_MS) {
@@ -96,5 +119,7 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
     appendFixes,
     updateIntervals,
     getFixesAround,
+    getRetimer: () => retimer,
+    getTimeMs: () => readActivityClock(drivers, store.getState().clockAnchor),
   };
 }

@@ -1,22 +1,36 @@
 export const IDLE_STATE = { status: 'idle' };
 
 const MAX_RELAUNCH_GAP_MS = 60_000;
+const CLEARED_PROBLEMS = { isInterrupted: false, isSilent: false, warning: null };
 
-// `intervals` lists the unpaused periods as { from, to }. A fix's `segment` is its interval's index.
+// `intervals` lists the recorded periods as { from, to, endReason }. A fix's `segment` is its
+// interval's index. While no source of fixes runs, `stopReason` is the `endReason` that applies.
 
-function closeLastInterval(intervals, closeTime) {
+/** Closes the open interval at `timeMs`, or at its last fix if the recording had stopped. */
+function closeLastInterval({ intervals, isInterrupted, stopReason, lastFixAt }, timeMs) {
   const { from, to } = intervals.at(-1);
   if (to !== undefined) return intervals;
-  return [...intervals.slice(0, -1), { from, to: Math.max(closeTime, from) }];
+  const endReason = isInterrupted ? 'app-closed' : (stopReason ?? 'paused');
+  const closeTime = Math.max(from, lastFixAt, endReason === 'paused' ? timeMs : 0);
+  return [...intervals.slice(0, -1), { from, to: closeTime, endReason }];
 }
 
-const startInterval = (state, startTime) => ({
-  ...state,
-  status: 'recording',
-  isInterrupted: false,
-  warning: null,
-  intervals: [...closeLastInterval(state.intervals, state.lastFixAt), { from: startTime }],
-});
+function startInterval(state, timeMs) {
+  const stopReason = state.stopReason ?? 'tracking-stopped';
+  const intervals = closeLastInterval({ ...state, stopReason }, timeMs);
+  return {
+    ...state,
+    ...CLEARED_PROBLEMS,
+    status: 'recording',
+    intervals: [...intervals, { from: Math.max(timeMs, intervals.at(-1).to) }],
+  };
+}
+
+function getStopReason({ source, stopReason }, blocker) {
+  if (!blocker) return null;
+  const isOffScreen = source === 'foreground' && blocker === 'open-app';
+  return stopReason ?? (isOffScreen ? 'off-screen' : 'tracking-stopped');
+}
 
 export function reduceRecorderState(state, event) {
   switch (event.type) {
@@ -28,6 +42,9 @@ export function reduceRecorderState(state, event) {
         intervals: event.intervals,
         isInterrupted: event.isInterrupted,
         source: event.source,
+        blocker: null,
+        stopReason: null,
+        isSilent: false,
         restartedAt: null,
         isStorageFull: false,
         fixCount: 0,
@@ -36,20 +53,27 @@ export function reduceRecorderState(state, event) {
     case 'paused':
       return {
         ...state,
+        ...CLEARED_PROBLEMS,
         status: 'paused',
-        isInterrupted: false,
-        warning: null,
-        intervals: closeLastInterval(
-          state.intervals,
-          state.isInterrupted ? state.lastFixAt : event.at,
-        ),
+        intervals: closeLastInterval(state, event.at),
       };
     case 'resumed':
       return startInterval(state, event.at);
     case 'tracking-restarted':
       return { ...startInterval(state, event.at), restartedAt: event.at };
     case 'source-changed':
-      return { ...state, source: event.source };
+      return {
+        ...state,
+        source: event.source,
+        blocker: event.blocker,
+        stopReason: getStopReason(state, event.blocker),
+      };
+    case 'continued':
+      return { ...state, isInterrupted: false };
+    case 'interruption-seen':
+      return { ...state, status: 'paused', intervals: closeLastInterval(state) };
+    case 'silence-detected':
+      return { ...state, isSilent: true };
     case 'fixes-added':
       return {
         ...state,
@@ -58,8 +82,7 @@ export function reduceRecorderState(state, event) {
         totalM: Math.max(state.totalM, event.metrics.totalM),
         fixCount: state.fixCount + event.fixes.length,
         lastFixAt: Math.max(state.lastFixAt, event.fixes.at(-1)?.t ?? 0),
-        // Fixes received in the background mean that the OS relaunched the app without a gap.
-        isInterrupted: state.isInterrupted && event.isAppActive,
+        isSilent: false,
       };
     case 'write-settled':
       return state.isStorageFull === event.didFail
@@ -76,16 +99,14 @@ export function reduceRecorderState(state, event) {
 export const findSegmentIndex = ({ intervals }, timeMs) =>
   intervals.findIndex(({ from, to = Infinity }) => timeMs >= from && timeMs <= to);
 
+/** The time of the last fix, or of the last Start or Resume if no fix has followed it. */
+export const getLastProgressAt = ({ intervals, lastFixAt }) =>
+  Math.max(lastFixAt, intervals.at(-1).from);
+
 /** True when an interrupted recording missed too much time to continue its segment at `timeMs`. */
-export function hasRelaunchGap({ status, isInterrupted, intervals, lastFixAt }, timeMs) {
-  const gapMs = timeMs - Math.max(lastFixAt, intervals.at(-1).from);
-  return isInterrupted && status === 'recording' && gapMs > MAX_RELAUNCH_GAP_MS;
-}
+export const hasRelaunchGap = (state, timeMs) =>
+  timeMs - getLastProgressAt(state) > MAX_RELAUNCH_GAP_MS;
 
 /** Computed from timestamps, because Android suspends JavaScript timers in the background. */
-export function getElapsedMs({ intervals, isInterrupted, lastFixAt }, nowMs) {
-  // A screen samples `nowMs` once a second, so it can be earlier than `lastFixAt`.
-  const endMs = isInterrupted ? lastFixAt : Math.max(nowMs, lastFixAt);
-  const closedIntervals = closeLastInterval(intervals, endMs);
-  return closedIntervals.reduce((sum, { from, to }) => sum + to - from, 0);
-}
+export const getElapsedMs = (state, nowMs) =>
+  closeLastInterval(state, nowMs).reduce((sum, { from, to }) => sum + to - from, 0);

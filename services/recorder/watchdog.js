@@ -1,65 +1,72 @@
-import { t } from '../../i18n/index.js';
-import { formatRefusal } from '../../i18n/refusals.js';
+import { MINUTE_MS } from '../../functions/game/rules.js';
+import { logErrorAs, logEvent } from '../diagnostics/log.js';
+import { getLastProgressAt } from './reducer.js';
 
-const CHECK_INTERVAL_MS = 5000;
+const ON_SCREEN_CHECK_MS = 5000;
+// Longer than two batches of the background task.
+const RESTART_AFTER_MS = 15_000;
+const RESTART_INTERVAL_MS = MINUTE_MS;
+const WARN_AFTER_MS = MINUTE_MS;
 
-/** Restarts the location task if the OS stopped it, and notifies the user when that fails. */
-export async function ensureTracking({ drivers, locationTracker }, recording) {
-  const { source, didStartTask } = await locationTracker.startTracking();
-  const { source: previousSource, status } = recording.store.getState();
-  if (source !== previousSource) recording.dispatch({ type: 'source-changed', source });
-  if (status !== 'recording') return;
+/** Keeps fixes arriving. Only the age of the last fix shows that the system has ended the task. */
+export function createWatchdog({ locationTracker }, recording) {
+  const { getState } = recording.store;
+  let lastRestartAt = 0;
 
-  if (didStartTask && ['background', 'none'].includes(previousSource)) {
-    await recording.updateIntervals({ type: 'tracking-restarted', at: drivers.clock.getTimeMs() });
-  } else if (source === 'none' && previousSource === 'background') {
-    await drivers.notifications.showNotification({
-      id: 'recording',
-      channel: 'recording',
-      title: t('Your phone stopped the recording'),
-      body: t('What you recorded is safe. Open Cobblehop to carry on.'),
-      route: { screen: 'Live' },
-    });
-  }
-}
-
-/** Shows one notification per activity when writes fail and no screen can display the notice. */
-export function startStorageAlerts({ drivers, addCleanup }, recorderStore) {
-  let notifiedActivityId = null;
-
-  function notifyIfStorageFull({ id, isStorageFull }) {
-    if (!isStorageFull || id === notifiedActivityId || drivers.appState.isActive()) return;
-    notifiedActivityId = id;
-    const notification = {
-      id: 'storage-full',
-      channel: 'recording',
-      title: t('Your route isn’t being saved'),
-      body: formatRefusal('storage-full'),
-      route: { screen: 'Live' },
-    };
-    drivers.notifications.showNotification(notification).catch(console.warn);
+  /** Starts a source of fixes if none is running, and a new segment if the source had stopped. */
+  async function ensureTracking(options) {
+    const { source, blocker = null, didStartTask } = await locationTracker.startTracking(options);
+    const previous = getState();
+    const wasStopped = previous.stopReason || (didStartTask && previous.source === 'background');
+    if (wasStopped && !blocker && previous.status === 'recording')
+      await recording.updateIntervals({ type: 'tracking-restarted', at: recording.getTimeMs() });
+    if (source === previous.source && blocker === previous.blocker) return;
+    recording.dispatch({ type: 'source-changed', source, blocker });
+    await logEvent('location-source-changed', { source, blocker });
   }
 
-  addCleanup(recorderStore.subscribe(notifyIfStorageFull));
+  async function checkTracking() {
+    const state = getState();
+    if (state.isInterrupted) return;
+    const nowMs = recording.getTimeMs();
+    const silentMs = state.status === 'recording' ? nowMs - getLastProgressAt(state) : 0;
+    const isTaskSilent =
+      silentMs >= RESTART_AFTER_MS && Math.abs(nowMs - lastRestartAt) >= RESTART_INTERVAL_MS;
+    if (isTaskSilent) lastRestartAt = nowMs;
+    if (silentMs >= WARN_AFTER_MS && !state.isSilent) {
+      recording.dispatch({ type: 'silence-detected' });
+      await logEvent('location-silent', { source: state.source });
+    }
+    await ensureTracking({ isTaskSilent });
+  }
+
+  return { ensureTracking, checkTracking };
 }
 
-/** While recording, calls `checkRecording` periodically and on each return to the foreground. */
-export function startWatchdog({ drivers, addCleanup }, recorderStore, checkRecording) {
-  const runCheck = () => checkRecording().catch(console.warn);
+/**
+ * During an activity, calls `checkRecording` periodically. Off screen, each delivery postpones the
+ * call, so that it adds no wake-up. Android runs no timer there: see stopAlert.js.
+ */
+export function scheduleChecks(platform, recorderStore, checkRecording) {
+  const { drivers, locationTracker, addCleanup } = platform;
   let cancelTimer = null;
   let isStopped = false;
 
   function scheduleCheck() {
-    if (isStopped || cancelTimer || recorderStore.getState().status === 'idle') return;
-    cancelTimer = drivers.clock.setTimer(CHECK_INTERVAL_MS, async () => {
-      await runCheck();
-      cancelTimer = null;
-      scheduleCheck();
-    });
+    cancelTimer?.();
+    if (isStopped || recorderStore.getState().status === 'idle') return;
+    const delayMs = drivers.appState.isActive() ? ON_SCREEN_CHECK_MS : RESTART_AFTER_MS;
+    cancelTimer = drivers.clock.setTimer(delayMs, runCheck);
   }
 
-  addCleanup(recorderStore.subscribe(scheduleCheck));
-  addCleanup(drivers.appState.onActiveChange((isActive) => isActive && runCheck()));
+  async function runCheck() {
+    await checkRecording().catch(logErrorAs('recording-check-failed'));
+    scheduleCheck();
+  }
+
+  addCleanup(recorderStore.subscribe(({ id }, previous) => id !== previous.id && scheduleCheck()));
+  addCleanup(locationTracker.onFixesHandled(() => drivers.appState.isActive() || scheduleCheck()));
+  addCleanup(drivers.appState.onActiveChange(runCheck));
   addCleanup(() => {
     isStopped = true;
     cancelTimer?.();

@@ -72,7 +72,7 @@ export function createTestDevice(overrides = {}) {
   const options = { ...DEFAULT_OPTIONS, ...(emulator && { timeMs: emulator.time }), ...overrides };
   const appState = createFakeAppState();
   const clock = createFakeClock(options, appState);
-  const backend = emulator ? createEmulatorBackend(emulator, clock) : createMemoryBackend();
+  const backend = emulator ? createEmulatorBackend(emulator, clock) : createMemoryBackend(clock);
   const fakes = createFakes(options, { clock, appState, backend });
   let appProcess = null;
 

@@ -16,7 +16,7 @@ export function startWatchLink(services) {
       scoredActivity,
       timeMs: drivers.clock.getTimeMs(),
     });
-  const requestPublish = createSnapshotPublisher(drivers, getSnapshot);
+  const requestPublish = createSnapshotPublisher(services, getSnapshot);
   const dispatchCommand = createCommandDispatcher(services);
 
   function handleRecorderChange(state, previousState) {

@@ -1,3 +1,5 @@
+import { logErrorAs } from '../../services/diagnostics/log.js';
+
 export const SNAPSHOT_INTERVAL_MS = 3000;
 
 /** A change to one of these values bypasses the throttle. */
@@ -5,7 +7,9 @@ const serializeUrgentValues = ({ state, activity, summary }) =>
   JSON.stringify([state, summary, activity?.id, activity?.discovery, activity?.distance.unit]);
 
 /** Returns `requestPublish`, which publishes `getSnapshot()` at most once per SNAPSHOT_INTERVAL_MS. */
-export function createSnapshotPublisher({ watch, clock }, getSnapshot) {
+export function createSnapshotPublisher({ drivers, locationTracker }, getSnapshot) {
+  const { watch, clock } = drivers;
+  let isDeferred = false;
   let lastSnapshot = null;
   let cancelTimer = null;
 
@@ -16,16 +20,24 @@ export function createSnapshotPublisher({ watch, clock }, getSnapshot) {
     return SNAPSHOT_INTERVAL_MS - Math.abs(snapshot.sentAt - lastSnapshot.sentAt);
   }
 
-  return function requestPublish() {
+  function publishWhenDue() {
+    isDeferred = false;
     cancelTimer?.();
     const snapshot = getSnapshot();
     const delayMs = getDelayMs(snapshot);
     if (delayMs > 0) {
       // Android suspends this timer in the background, where the next fix publishes instead.
-      cancelTimer = clock.setTimer(delayMs, requestPublish);
+      cancelTimer = clock.setTimer(delayMs, publishWhenDue);
       return;
     }
     lastSnapshot = snapshot;
-    watch.publishSnapshot(JSON.stringify(snapshot)).catch(console.warn);
+    watch.publishSnapshot(JSON.stringify(snapshot)).catch(logErrorAs('watch-publish-failed'));
+  }
+
+  // A batch of fixes changes several stores. One snapshot follows it, and needs no timer.
+  locationTracker.onFixesHandled(() => isDeferred && publishWhenDue());
+  return function requestPublish() {
+    isDeferred = locationTracker.isHandlingFixes();
+    if (!isDeferred) publishWhenDue();
   };
 }

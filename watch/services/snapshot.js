@@ -4,11 +4,16 @@ import { formatCategory } from '../../i18n/labels.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
+import { getMainProblem } from '../../services/recorder/problems.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
 import { getProvisionalPoints } from '../../services/scoring/provisionalScore.js';
 import { PROTOCOL_VERSION } from './protocol.js';
 
-const getWarningTexts = () => ({
+const TARGET_COUNT = 3;
+
+const getProblemTexts = () => ({
+  'storage-full': t('Phone storage is full'),
+  silent: t('No GPS. Not recording.'),
   'weak-signal': t('Weak GPS signal'),
   'too-fast': t('Too fast to count'),
   vehicle: t('Vehicle speed'),
@@ -23,16 +28,21 @@ export function getWatchState(account) {
   return isInterrupted ? 'paused' : status;
 }
 
-function getNotice({ source, isStorageFull, warning }) {
-  if (source === 'none') return t('Not recording. Open the phone app.');
-  if (isStorageFull) return t('Phone storage is full');
-  return getWarningTexts()[warning] ?? null;
+function getNotice(recording) {
+  if (recording.blocker) return t('Not recording. Open the phone app.');
+  return getProblemTexts()[getMainProblem(recording)] ?? null;
+}
+
+/** The phone's own destination comes first, then the nearest other places. */
+function listTargets({ target, returnLeg, nearestTargets }) {
+  const otherTargets = nearestTargets.filter(({ place }) => place.id !== target?.place.id);
+  return [target ?? returnLeg, ...otherTargets].filter(Boolean).slice(0, TARGET_COUNT);
 }
 
 // Only the category of `place` is sent, because its name stays hidden until arrival.
 const formatTarget = ({ place, distanceM, bearingDeg }, units) => ({
-  category: place.category,
-  label: formatCategory(place.category),
+  category: place?.category ?? 'start',
+  label: place ? formatCategory(place.category) : t('Your start'),
   distance: units.formatDistance(distanceM),
   bearingDeg: Math.round(bearingDeg) % 360,
   direction: formatCompassPoint(bearingDeg),
@@ -45,13 +55,13 @@ const formatDiscovery = ({ placeId, name, names, category, points }) => ({
   points: `+${formatPoints(points)}`,
 });
 
-function formatActivity(account, timeMs) {
+function formatActivity(account) {
   const recording = account.recorder.store.getState();
   const { id, mode, totalM } = recording;
   const units = UNIT_SYSTEMS[account.settings.getState().units];
-  const elapsedMs = Math.round(getElapsedMs(recording, timeMs));
+  const elapsedMs = Math.round(getElapsedMs(recording, account.recorder.getTimeMs()));
   const points = getProvisionalPoints(account);
-  const { nearestTargets } = account.guide.store.getState();
+  const targets = listTargets(account.guide.store.getState());
   const latestDiscovery = account.discoveries.listForActivity(id).at(-1);
   return {
     id,
@@ -65,7 +75,7 @@ function formatActivity(account, timeMs) {
       unit: t('{points, plural, one {point} other {points}}', { points }),
     },
     notice: getNotice(recording),
-    targets: nearestTargets.map((target) => formatTarget(target, units)),
+    targets: targets.map((target) => formatTarget(target, units)),
     discovery: latestDiscovery ? formatDiscovery(latestDiscovery) : null,
   };
 }
@@ -92,7 +102,7 @@ export function createSnapshot({ account, scoredActivity, timeMs }) {
     version: PROTOCOL_VERSION,
     sentAt: Math.round(timeMs),
     state,
-    activity: ['recording', 'paused'].includes(state) ? formatActivity(account, timeMs) : null,
+    activity: ['recording', 'paused'].includes(state) ? formatActivity(account) : null,
     summary: state === 'idle' ? formatSummary(account, scoredActivity) : null,
   };
 }

@@ -24,6 +24,7 @@ const track = (mostFixes) =>
 export const finishedActivity = change({
   mode: z.enum(MODES),
   startedAt: instant,
+  sentAt: instant.optional(),
   timeZone,
   goalKm,
   track: track(MAX_FIXES),
@@ -33,6 +34,7 @@ export const finishedActivity = change({
 export const arrival = change({
   activityId: id,
   placeId: id,
+  sentAt: instant.optional(),
   mode: z.enum(MODES),
   track: track(MAX_RECENT_FIXES).refine(
     (fixes) => fixes?.length > 0,

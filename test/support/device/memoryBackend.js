@@ -6,6 +6,7 @@ import { distancePoints } from '../../../functions/game/points.js';
 import { Refusal } from '../../../functions/game/refusals/index.js';
 import { DISCOVERY_POINTS } from '../../../functions/game/rules.js';
 import { mainFault } from '../../../functions/game/stretches.js';
+import { correctClock } from '../../../functions/tracks/clockCorrection.js';
 
 const OPERATORS = {
   '==': (field, value) => field === value,
@@ -29,7 +30,7 @@ function applyQuery(documents, { where = [], orderBy = ['id'], startAfter, limit
 }
 
 /** Idempotent stand-ins that validate input and judge distance, but accept every claimed place. */
-function createHandlers(documents) {
+function createHandlers(documents, clock) {
   function addDiscovery(uid, activityId, placeId, discoveredAt) {
     const path = `profiles/${uid}/discoveries/${placeId}`;
     if (documents.has(path)) return documents.get(path);
@@ -54,12 +55,18 @@ function createHandlers(documents) {
   }
 
   function confirmDiscovery(input, uid) {
-    const { activityId, placeId, track } = arrival.parse(input);
+    const { activityId, placeId, track } = correctClock(arrival.parse(input), clock.timeMs);
     return addDiscovery(uid, activityId, placeId, track.at(-1).t);
   }
 
   function submitActivity(input, uid) {
-    const { requestId: id, mode, startedAt, track, revealed } = finishedActivity.parse(input);
+    const {
+      requestId: id,
+      mode,
+      startedAt,
+      track,
+      revealed,
+    } = correctClock(finishedActivity.parse(input), clock.timeMs);
     const path = `profiles/${uid}/activities/${id}`;
     if (documents.has(path)) return documents.get(path);
 
@@ -92,9 +99,9 @@ function createHandlers(documents) {
 }
 
 /** A database in memory. `documents` maps paths to data. */
-export function createMemoryBackend() {
+export function createMemoryBackend(clock) {
   const documents = new Map();
-  const handlers = createHandlers(documents);
+  const handlers = createHandlers(documents, clock);
   const getDocument = (path) =>
     documents.has(path) ? { id: path.split('/').pop(), ...documents.get(path) } : null;
 
