@@ -1,3 +1,4 @@
+import { sendPendingUploads } from './account/backgroundUploads.js';
 import { createSession } from './account/session.js';
 import { logErrorAs } from './diagnostics/log.js';
 import { MIGRATIONS } from './migrations/index.js';
@@ -32,6 +33,10 @@ export function startServices(drivers) {
   locationTracker.onFixes(async (fixes) => {
     const { session } = await servicesPromise;
     await session.store.getState().account?.recorder.addFixes(fixes);
+  });
+  drivers.backgroundSync.setTaskHandler(async () => {
+    const { account } = (await servicesPromise).session.store.getState();
+    await sendPendingUploads(drivers, account);
   });
   return servicesPromise;
 }

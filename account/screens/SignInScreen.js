@@ -16,6 +16,7 @@ import { Touchable } from '../../ui/Touchable.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { LanguageButton } from '../components/LanguagePicker.js';
 import { ProviderButtons } from '../components/ProviderButtons.js';
+import { SignedOutNotices } from '../components/SignedOutNotices.js';
 import { signInForm, signUpForm } from '../signInForms.js';
 
 const getFormModes = () => [
@@ -52,6 +53,7 @@ export function SignInScreen({ navigation }) {
           {t('Walk or ride to the city’s hidden places, and hear what they have to tell.')}
         </Text>
       </View>
+      <SignedOutNotices />
       <Card>
         <SegmentedControl
           label={t('Account')}

@@ -9,7 +9,8 @@ import {
   useRecorder,
   useUnits,
 } from '../../services/hooks/context.js';
-import { useTimeMs } from '../../services/hooks/time.js';
+import { useClock } from '../../services/hooks/time.js';
+import { isStalled } from '../../services/recorder/problems.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
 import { getProvisionalPoints } from '../../services/scoring/provisionalScore.js';
 import { Icon } from '../../ui/Icon.js';
@@ -19,16 +20,20 @@ import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { colors, modes, space } from '../../ui/theme.js';
 
+function StatusTag({ recording }) {
+  if (recording.status === 'paused' || recording.isInterrupted)
+    return <Tag title={t('Paused')} icon="pause" color="caution" />;
+  if (isStalled(recording))
+    return <Tag title={t('Not recording')} icon="location-off" color="dangerText" />;
+  return <Tag title={t('Recording')} icon={modes[recording.mode].icon} color="goText" />;
+}
+
 // Being offline is shown here, because a notice would cover the map for a whole activity.
-function RecordingStatus({ mode, isPaused }) {
+function RecordingStatus({ recording }) {
   const isOnline = useIsOnline();
   return (
     <View style={styles.status}>
-      {isPaused ? (
-        <Tag title={t('Paused')} icon="pause" color="caution" />
-      ) : (
-        <Tag title={t('Recording')} icon={modes[mode].icon} color="goText" />
-      )}
+      <StatusTag recording={recording} />
       {!isOnline && (
         <Row gap={space.hair}>
           <Icon name="cloud-off" size={14} color={colors.muted} />
@@ -45,12 +50,12 @@ export function LiveStats() {
   const account = useAccount();
   const units = useUnits();
   const recording = useRecorder((state) => state);
-  const nowMs = useTimeMs();
+  const nowMs = useClock(account.recorder.getTimeMs);
   // Subscribes to the album, because discoveries contribute to the provisional points.
   useAlbumEntries();
   if (recording.status === 'idle') return null;
 
-  const { mode, status, isInterrupted, totalM } = recording;
+  const { mode, totalM } = recording;
   const elapsedMs = getElapsedMs(recording, nowMs);
   return (
     <>
@@ -62,7 +67,7 @@ export function LiveStats() {
         >
           {formatStopwatch(elapsedMs)}
         </Text>
-        <RecordingStatus mode={mode} isPaused={status === 'paused' || isInterrupted} />
+        <RecordingStatus recording={recording} />
       </Row>
       <StatRow>
         <Stat label={t('Distance')} {...units.getDistanceStat(totalM)} />

@@ -113,7 +113,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
-    marginHorizontal: space.pad,
     paddingVertical: space.tight,
     paddingLeft: space.gap,
     paddingRight: space.hair,

@@ -1,10 +1,10 @@
 import { t } from '../../i18n/index.js';
-import { Notice } from '../../ui/Notice.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useRecorder } from '../../services/hooks/context.js';
+import { isStalled } from '../../services/recorder/problems.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { BaseMap } from '../../ui/map/BaseMap.js';
 import { LocateButton } from '../../ui/map/LocateButton.js';
@@ -17,7 +17,7 @@ import { PlaceSheet } from '../../ui/PlaceSheet.js';
 import { colors, radius, space } from '../../ui/theme.js';
 import { useSheet } from '../../ui/useSheet.js';
 import { LiveControls } from '../components/LiveControls.js';
-import { LiveNotices } from '../components/LiveNotices.js';
+import { LiveNotice } from '../components/LiveNotice.js';
 import { LiveStats } from '../components/LiveStats.js';
 import { StopsButton } from '../components/StopsButton.js';
 import { TargetBanner } from '../components/TargetBanner.js';
@@ -29,7 +29,8 @@ const CAMERA_RADIUS_M = { walk: 220, bike: 450 };
 
 function LiveActivity({ activityId, mode, onMinimize }) {
   const safeArea = useSafeAreaInsets();
-  const isInterrupted = useRecorder((state) => state.isInterrupted);
+  // Without fixes, a direction would be out of date.
+  const hasDirection = !useRecorder(isStalled);
   const camera = useFollowCamera(CAMERA_RADIUS_M[mode]);
   const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
   const [selectedPlace, openPlaceSheet, closePlaceSheet] = useSheet();
@@ -51,8 +52,14 @@ function LiveActivity({ activityId, mode, onMinimize }) {
             <PositionMarker />
           </BaseMap>
         )}
-        header={<TargetBanner />}
-        notices={<LiveNotices />}
+        onInsetsChange={camera.recenterCamera}
+        header={
+          // The notice is in the header, so that the map centres the position below it.
+          <View style={styles.header}>
+            {hasDirection && <TargetBanner />}
+            <LiveNotice mode={mode} />
+          </View>
+        }
         buttons={
           <MapButtonRow>
             <StopsButton mode={mode} />
@@ -73,15 +80,6 @@ function LiveActivity({ activityId, mode, onMinimize }) {
               alwaysBounceVertical={false}
               contentContainerStyle={styles.section}
             >
-              {isInterrupted && (
-                <Notice
-                  icon="restore"
-                  text={t(
-                    'Cobblehop was closed {mode, select, bike {during this ride} other {during this walk}}. What you recorded is safe: resume it or finish it.',
-                    { mode },
-                  )}
-                />
-              )}
               <LiveStats />
             </ScrollView>
             <DoubleTapGuard style={styles.section}>
@@ -111,6 +109,7 @@ export function LiveScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
+  header: { gap: space.tight, marginHorizontal: space.pad },
   panel: {
     flexShrink: 1,
     gap: space.gap,

@@ -69,7 +69,7 @@ function ControlsPage({ isPaused, onCommand }) {
 }
 
 function TargetRow({ target: { category, label, distance, bearingDeg, direction } }) {
-  const { color } = categories[category];
+  const color = categories[category]?.color;
   return (
     <div className="watch-target" role="group" aria-label={`${label}, ${distance} ${direction}`}>
       <div>

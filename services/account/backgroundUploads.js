@@ -21,3 +21,21 @@ export function scheduleBackgroundUploads({ drivers, uploadQueue, addCleanup }) 
   addCleanup(uploadQueue.store.subscribe(syncSchedule));
   addCleanup(() => setScheduled(false));
 }
+
+/** The task itself. It resolves only when the queue is idle, because the system then suspends the app. */
+export async function sendPendingUploads({ backgroundSync }, account) {
+  if (!account) {
+    await backgroundSync.setTaskScheduled(false);
+    return;
+  }
+  const { store, retryAll } = account.uploadQueue;
+  await retryAll();
+  if (!store.getState().sendingId) return;
+  await new Promise((resolve) => {
+    const unsubscribe = store.subscribe(({ sendingId }) => {
+      if (sendingId) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}

@@ -7,15 +7,6 @@ import { createAccountStorage, createDeviceStorage } from '../platform/scopedSto
 
 const PENDING_REQUEST_KEY = 'pending-deletion';
 
-export async function deleteDeviceData(drivers, uid) {
-  const { notifications, sharing } = drivers;
-  await createAccountStorage(drivers, uid).deleteAllData();
-  await sharing.deleteSharedFiles();
-  // 'multipliers' is the only channel whose notifications are scheduled in advance.
-  const notificationIds = await notifications.listScheduledIds('multipliers');
-  await Promise.all(notificationIds.map((id) => notifications.cancelNotification(id)));
-}
-
 /** Uses a callable, because a snapshot that predates createProfile also reports a null profile. */
 async function isProfileDeleted(callFunction) {
   try {
@@ -69,7 +60,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       uiEvents.showToast(formatError(error), 'danger');
       return;
     }
-    await deleteDeviceData(drivers, request.uid);
+    await createAccountStorage(drivers, request.uid).deleteAllData();
     if (session.store.getState().user?.uid === request.uid) await session.signOut();
     await clearRequest(outcome);
   }

@@ -11,6 +11,7 @@ import { createPhotoService } from '../photos/index.js';
 import { createAccountPlatform } from '../platform/accountPlatform.js';
 import { createRecorder } from '../recorder/index.js';
 import { createVoucherService } from '../vouchers/index.js';
+import { scheduleBackgroundUploads } from './backgroundUploads.js';
 
 /** Creates the services of the account `uid` from device storage, without any network request. */
 export async function createAccountServices({ places, ...appPlatform }, uid) {
@@ -39,6 +40,7 @@ export async function createAccountServices({ places, ...appPlatform }, uid) {
   const guide = await createGuide(platform, { places, album, recorder });
   startCues(platform, { multipliers, recorder, discoveries, guide });
   await startMultiplierAlerts(platform, { multipliers });
+  scheduleBackgroundUploads(platform);
   uploadQueue.startProcessing();
 
   return {

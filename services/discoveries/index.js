@@ -50,12 +50,18 @@ export function createDiscoveryService(
   }
 
   async function recordDiscovery({ id: placeId, category, lat, lon, ...place }, fix) {
-    const { id: activityId, mode } = recorder.store.getState();
+    const { id: activityId, mode, clockAnchor } = recorder.store.getState();
     const points = discoveryPoints(multipliers.getFactor(fix));
     const entry = { placeId, ...pickNames(place), category, lat, lon, discoveredAt: fix.t, points };
     const track = encodeTrack(recorder.getFixesAround(fix.t));
 
-    const savePromise = pendingDiscoveries.addDiscovery({ activityId, mode, track, entry });
+    const savePromise = pendingDiscoveries.addDiscovery({
+      activityId,
+      mode,
+      clockAnchor,
+      track,
+      entry,
+    });
     // Awaited, because the OS may suspend the app as soon as the location task resolves.
     await Promise.all([savePromise, announceDiscovery(entry).catch(console.warn)]);
   }

@@ -1,4 +1,5 @@
 import { getVoiceLocale, t } from '../../i18n/index.js';
+import { logError, logErrorAs } from '../diagnostics/log.js';
 
 // Every cue uses the same id, so each notification replaces the previous one.
 const NOTIFICATION_ID = 'guide';
@@ -36,10 +37,10 @@ export function createCuePlayer({ drivers, settings }) {
     if (!settings.getState().voice) return;
     await speakCues(cues)
       .catch((error) => {
-        console.warn('Speech failed, so the cue is shown as a notification.', error);
+        logError('speech-failed', error);
         return showCueNotification(cues);
       })
-      .catch(console.warn);
+      .catch(logErrorAs('cue-notification-failed'));
   }
 
   return {

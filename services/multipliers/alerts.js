@@ -29,15 +29,17 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
   const { drivers, settings, notificationPermission, addCleanup } = platform;
   const { notifications, clock } = drivers;
   // `handledWindows` lists the windows, of any city, whose notification was scheduled or shown.
+  // Android fixes whether an alarm is exact when it is scheduled, and `isExact` records that.
   const alertStore = await createPersistedStore(platform, 'multiplier-alerts', {
     handledWindows: [],
+    isExact: null,
   });
   const runExclusive = pLimit(1);
 
   /** Resolves to true when the notification for `window` is now scheduled or shown. */
-  async function deliverAlert(window, isScheduled) {
+  async function deliverAlert(window, isScheduled, isExact) {
     if (window.startsAt > clock.getTimeMs()) {
-      if (!isScheduled)
+      if (!isScheduled || isExact !== alertStore.getState().isExact)
         await notifications.scheduleNotification(buildNotification(window), window.startsAt);
       return true;
     }
@@ -51,6 +53,7 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     const scheduledIds = await notifications.listScheduledIds('multipliers');
     const previousWindows = alertStore.getState().handledWindows;
     const nowMs = clock.getTimeMs();
+    const isExact = notifications.canScheduleExactly();
     const unexpiredWindows = multipliers.store
       .getState()
       .windows.filter(({ endsAt }) => endsAt > nowMs)
@@ -68,11 +71,13 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     const firedIds = listIds(handledWindows);
     for (const window of alertWindows.filter(({ id }) => !firedIds.includes(id))) {
       const { id, startsAt, endsAt } = window;
-      if (await deliverAlert(window, scheduledIds.includes(id)))
+      if (await deliverAlert(window, scheduledIds.includes(id), isExact))
         handledWindows.push({ id, startsAt, endsAt });
     }
     if (!shallow(listIds(handledWindows), listIds(previousWindows)))
       alertStore.setState({ handledWindows });
+    if (alertWindows.length > 0 && isExact !== alertStore.getState().isExact)
+      alertStore.setState({ isExact });
   }
 
   const areAlertsEnabled = () =>
@@ -80,10 +85,10 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     notificationPermission.store.getState().status === 'granted';
   const requestSync = () => runExclusive(() => syncAlerts(areAlertsEnabled())).catch(console.warn);
 
-  // Android 14 denies exact alarms by default, and expo-notifications cannot read that setting.
+  // Android 14 denies exact alarms by default.
   function handlePermissionChange({ status }, previousState) {
     if (status === 'granted' && previousState.status !== 'granted')
-      settings.setState({ isExactAlarmPromptDue: notifications.hasExactAlarmSetting });
+      settings.setState({ isExactAlarmPromptDue: !notifications.canScheduleExactly() });
   }
 
   addCleanup(notificationPermission.store.subscribe(handlePermissionChange));

@@ -127,6 +127,13 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     publishCachedFractions();
   }
 
+  async function clearCache() {
+    for (const cityId of Object.keys(tileCache.getCachedFractions()))
+      await tileCache.evictCity(cityId);
+    markerLoader.publishMarkers();
+    publishCachedFractions();
+  }
+
   locationTracker.store.subscribe(prefetchNearby);
   prefetchNearby(locationTracker.store.getState());
   connectivity.onRetryTrigger(refreshRegions);
@@ -135,6 +142,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     store,
     startSync,
     downloadCity,
+    clearCache,
     evictCity: (cityId) => tileCache.evictCity(cityId).then(publishCachedFractions),
     loadViewport: (bounds) => loadRegion('viewport', bounds),
     findCachedStory: (place) => findCachedStory(tileCache, place),

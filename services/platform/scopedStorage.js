@@ -45,6 +45,7 @@ export function createScopedStorage({ storage, files }, prefix) {
       readText,
       ...createRecordReader(recordPrefix, readText),
       listDirectory: (path) => files.listDirectory(addPrefix(path)),
+      listAllFiles: () => files.listFilesRecursively(prefix),
       writeText: guardWrite((path, text) => files.writeText(addPrefix(path), text)),
       deletePath: guardWrite((path) => files.deletePath(addPrefix(path))),
     },

@@ -1,5 +1,6 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { GOAL_KM } from '../../functions/game/rules.js';
+import { logError, logEvent } from '../diagnostics/log.js';
 import { createClockAnchor } from '../platform/activityClock.js';
 import { enqueueActivity } from './activityUploads.js';
 import { createFixIntake } from './fixIntake.js';
@@ -31,7 +32,8 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
     const intervals = [{ from: metadata.startedAt }];
     try {
       await trackStore.beginRecording(metadata, intervals);
-    } catch {
+    } catch (error) {
+      logError('recording-start-failed', error);
       await locationTracker.stopTracking();
       return 'storage-full';
     }
@@ -69,11 +71,13 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
     await trackStore.flushWrites().catch(uiEvents.reportStorageFull);
     try {
       await trackStore.finishRecording(metadata);
-    } catch {
+    } catch (error) {
+      logError('recording-finish-failed', error);
       uiEvents.reportStorageFull();
       throw new Refusal('storage-full');
     }
     await enqueueActivity(uploadQueue, metadata);
+    logEvent('recording-finished', { fixCount: getState().fixCount });
     recording.dispatch({ type: 'ended' });
     await Promise.all([onFinished(id), locationTracker.stopTracking()]);
   }

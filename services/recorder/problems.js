@@ -8,3 +8,6 @@ export function getMainProblem({ blocker, isStorageFull, isInterrupted, isSilent
   if (isInterrupted) return 'interrupted';
   return isSilent ? 'silent' : (warning ?? null);
 }
+
+/** True while no fix can be recorded, whether or not the activity is paused. */
+export const isStalled = ({ blocker, isSilent }) => Boolean(blocker || isSilent);

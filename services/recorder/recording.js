@@ -75,6 +75,7 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
       isInterrupted,
       metrics: EMPTY_METRICS,
     });
+    logEvent(isInterrupted ? 'recording-recovered' : 'recording-started', { source });
     if (isInterrupted) applyFixes(savedFixes);
   }
 
@@ -104,6 +105,7 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
   }
 
   function updateIntervals(event) {
+    logEvent(`recording-${event.type}`);
     dispatch(event);
     return reportWriteResult(trackStore.saveIntervals(store.getState().intervals));
   }

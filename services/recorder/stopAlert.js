@@ -33,7 +33,8 @@ const TEXTS_BY_CAUSE = {
  * Keeps one notification scheduled that says the recording has stopped. Fixes postpone it, so it
  * also fires after the process is killed. Returns a function to await after each change.
  */
-export function createStopAlert({ drivers: { notifications, clock, appState } }, recording) {
+export function createStopAlert({ drivers, addCleanup }, recording) {
+  const { notifications, clock, appState } = drivers;
   const { getState } = recording.store;
   const getSilenceLeadMs = () =>
     notifications.canScheduleExactly() ? SILENCE_LEAD_MS.exact : SILENCE_LEAD_MS.inexact;
@@ -93,5 +94,6 @@ export function createStopAlert({ drivers: { notifications, clock, appState } },
     else alert.fixCount = state.fixCount;
   }
 
+  addCleanup(clearAlert);
   return () => syncAlert().catch(logErrorAs('stop-alert-failed'));
 }

@@ -32,6 +32,8 @@ export const accountRecords = {
   migrations: z.object({ completedIds: z.array(z.string()) }),
   language: z.object({ override: z.string().nullable() }),
   'last-uid': z.string().regex(/^[\w-]+$/),
+  // Present from a sign-out that the user did not ask for until the next sign-in.
+  revocation: z.object({ isRevoked: z.literal(true) }),
   'pending-deletion': z.union([
     z.object({
       uid: z.string(),

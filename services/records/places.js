@@ -35,5 +35,7 @@ export const placeRecords = {
   'accounts/*/last-city': z.object({ cityId: z.string().nullable() }),
   'accounts/*/multiplier-alerts': z.object({
     handledWindows: z.array(z.object({ id: z.string(), startsAt: timeMs, endsAt: timeMs })),
+    // Whether the scheduled alerts are exact alarms. Null before the first is scheduled.
+    isExact: z.boolean().nullish(),
   }),
 };

@@ -3,18 +3,26 @@ import { z } from 'zod';
 import { timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 
+/** See services/platform/activityClock.js. Absent in what release 1.0.0 recorded. */
+export const clockAnchor = z.object({ bootId: z.string(), bootedAt: z.number() }).optional();
+
+const endReason = z.enum(['paused', 'app-closed', 'off-screen', 'tracking-stopped']);
+
 export const activityMetadata = z.object({
   id: z.string(),
   mode: z.enum(MODES),
   startedAt: timeMs,
+  clockAnchor,
   timeZone: z.string(),
   goalKm: z.number(),
   // Absent until the activity is finished.
   durationMs: z.number().optional(),
+  // The `endReason` of each interval, or null for one that Finish ended.
+  segmentEnds: z.array(endReason.nullable()).optional(),
 });
 
 /** An unpaused period. The last one has no `to` while recording. */
-const interval = z.object({ from: timeMs, to: timeMs.optional() });
+const interval = z.object({ from: timeMs, to: timeMs.optional(), endReason: endReason.optional() });
 
 const currentRecording = z.object({
   id: z.string(),

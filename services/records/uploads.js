@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { placeName, timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 import { photoChange } from './photos.js';
-import { activityMetadata } from './recorder.js';
+import { activityMetadata, clockAnchor } from './recorder.js';
 
 const arrival = z.object({
   activityId: z.string(),
   placeId: z.string(),
   mode: z.enum(MODES),
+  clockAnchor,
   // The encoded fixes around the arrival.
   track: z.string(),
 });

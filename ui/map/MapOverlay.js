@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,11 +15,15 @@ const createHeightHandler =
  * The layout of a full-bleed map screen. `renderMap(insets)` receives the heights that `header` and
  * `footer` cover. `notices` and `buttons` float over the map and do not change the insets.
  */
-export function MapOverlay({ renderMap, header, notices, buttons, footer }) {
+export function MapOverlay({ renderMap, header, notices, buttons, footer, onInsetsChange }) {
   const safeArea = useSafeAreaInsets();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
+
+  useEffect(() => {
+    onInsetsChange?.();
+  }, [insets, onInsetsChange]);
 
   return (
     <View style={styles.screen}>

@@ -44,10 +44,23 @@ export function useFollowCamera(radiusM) {
     setIsFollowing(true);
   }, [locationTracker, radiusM]);
 
+  // A native map does not move its camera when its insets change.
+  const recenterCamera = useCallback(() => {
+    if (isFollowing && centerRef.current) mapRef.current?.centerOn(centerRef.current);
+  }, [isFollowing]);
+
   const showBounds = useCallback((bounds) => {
     setIsFollowing(false);
     mapRef.current?.fitBounds(bounds);
   }, []);
 
-  return { mapRef, initialBounds, isFollowing, startFollowing, stopFollowing, showBounds };
+  return {
+    mapRef,
+    initialBounds,
+    isFollowing,
+    startFollowing,
+    stopFollowing,
+    recenterCamera,
+    showBounds,
+  };
 }

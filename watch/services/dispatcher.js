@@ -26,9 +26,9 @@ export function createCommandDispatcher({ drivers: { clock }, session }) {
     const { account } = session.store.getState();
     if (getWatchState(account) === 'signed-out') return 'signed-out';
     const { id: activityId = null } = account.recorder.store.getState();
-    if (isExpired(command) || isOutOfOrder(command)) return 'stale';
+    if (isExpired(command) || isOutOfOrder(command) || command.activityId !== activityId)
+      return 'stale';
     if (!activityId && isDoubleTap(command)) return null;
-    if (command.activityId !== activityId) return 'stale';
 
     try {
       return await COMMAND_HANDLERS[command.type](account);

@@ -13,7 +13,7 @@ test('with location services off, a permission request opens their settings page
 
 test('granting notifications on Android makes the exact alarm prompt due', async () => {
   const device = await launchDevice({ notificationPermission: 'denied' });
-  device.services.drivers.notifications.hasExactAlarmSetting = true;
+  device.notifications.hasExactAlarms = false;
 
   await device.services.notificationPermission.requestPermission();
 

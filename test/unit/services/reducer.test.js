@@ -26,7 +26,6 @@ const createFixEvent = (fixes) => ({
   type: 'fixes-added',
   fixes,
   metrics: EMPTY_METRICS,
-  isAppActive: true,
 });
 
 /** Returns the events that the recorder dispatches for `action` in `state`. */

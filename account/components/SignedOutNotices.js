@@ -1,0 +1,70 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useStore } from 'zustand';
+
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { useServices } from '../../services/hooks/context.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { Notice } from '../../ui/Notice.js';
+import { colors } from '../../ui/theme.js';
+
+function DeleteUnsentDialog({ onDismiss }) {
+  const { session } = useServices();
+  const deletion = useMutation({ mutationFn: session.deleteUnsentData, onSuccess: onDismiss });
+  return (
+    <Dialog
+      icon="delete-outline"
+      iconColor={colors.dangerText}
+      title={t('Remove what wasn’t uploaded?')}
+      text={t(
+        'These routes and photos exist only on this phone, and will earn no points. This can’t be undone.',
+      )}
+      errorText={formatError(deletion.error)}
+      actions={[
+        {
+          title: t('Remove for good'),
+          variant: 'danger',
+          isLoading: deletion.isPending,
+          onPress: deletion.mutate,
+        },
+      ]}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+/** Says why the user is signed out, and what is left on the phone. */
+export function SignedOutNotices() {
+  const { session } = useServices();
+  const isRevoked = useStore(session.revocationStore, (state) => state.isRevoked);
+  const unsentCount = useStore(session.store, (state) => state.unsentCount);
+  const [isConfirming, setIsConfirming] = useState(false);
+
+  return (
+    <>
+      {isRevoked && (
+        <Notice
+          tone="caution"
+          icon="lock-reset"
+          text={t(
+            'You were signed out because your password or account was changed somewhere else.',
+          )}
+          isAnnounced
+        />
+      )}
+      {unsentCount > 0 && (
+        <Notice
+          icon="cloud-upload"
+          text={t(
+            '{count, plural, one {# route or photo uploads when its owner signs in here.} other {# routes or photos upload when their owner signs in here.}}',
+            { count: unsentCount },
+          )}
+          actionTitle={t('Remove from this phone')}
+          onPress={() => setIsConfirming(true)}
+        />
+      )}
+      {isConfirming && <DeleteUnsentDialog onDismiss={() => setIsConfirming(false)} />}
+    </>
+  );
+}

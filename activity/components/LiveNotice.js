@@ -1,0 +1,88 @@
+import { useCallback } from 'react';
+
+import { MINUTE_MS } from '../../functions/game/rules.js';
+import { t } from '../../i18n/index.js';
+import { formatRefusal } from '../../i18n/refusals.js';
+import { getOutingCompleteText } from '../../services/guide/cueTexts.js';
+import { isOutingComplete } from '../../services/guide/outing.js';
+import { useAccount, useRecorder } from '../../services/hooks/context.js';
+import { useOuting } from '../../services/hooks/guide.js';
+import { useClock } from '../../services/hooks/time.js';
+import { getMainProblem } from '../../services/recorder/problems.js';
+import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
+import { Notice } from '../../ui/Notice.js';
+
+const RESTART_NOTICE_MS = 2 * MINUTE_MS;
+
+/** Maps each result of `getMainProblem` to the props of its Notice. */
+function getProblemNotices(mode, locationTracker) {
+  const createBlockerNotice = (text) => ({
+    tone: 'danger',
+    text,
+    actionTitle: t('Turn it on'),
+    onPress: () => locationTracker.requestPermission('foreground'),
+  });
+  const createWarning = (text) => ({ tone: 'caution', text });
+
+  return {
+    'no-permission': createBlockerNotice(
+      t('Location is off for Cobblehop, so nothing is being recorded.'),
+    ),
+    'location-off': createBlockerNotice(
+      t('Your phone’s location is off, so nothing is being recorded.'),
+    ),
+    approximate: createBlockerNotice(t('Precise location is off, so nothing is being recorded.')),
+    'storage-full': { tone: 'danger', text: formatRefusal('storage-full') },
+    interrupted: {
+      icon: 'restore',
+      text: t(
+        'Cobblehop was closed {mode, select, bike {during this ride} other {during this walk}}. What you recorded is safe: resume it or finish it.',
+        { mode },
+      ),
+    },
+    silent: {
+      tone: 'danger',
+      text: t('Your phone isn’t reporting its position. Go outdoors, or turn off battery saving.'),
+    },
+    'weak-signal': createWarning(t('Weak GPS signal. Distance counts again once it clears.')),
+    'too-fast': createWarning(t('You’re moving too fast for this to count.')),
+    vehicle: createWarning(t('Vehicle speed detected. This stretch won’t count.')),
+    mocked: createWarning(t('Your phone reports a simulated location, which doesn’t count.')),
+  };
+}
+
+/** Shows the one notice that matters most. The cases are in order of priority. */
+export function LiveNotice({ mode }) {
+  const { locationTracker, recorder } = useAccount();
+  const outing = useOuting();
+  const problem = useRecorder(getMainProblem);
+  const source = useRecorder((state) => state.source);
+  const restartedAt = useRecorder((state) => state.restartedAt);
+  const wasJustRestarted = useClock(
+    useCallback(
+      () => Boolean(restartedAt) && recorder.getTimeMs() - restartedAt < RESTART_NOTICE_MS,
+      [recorder, restartedAt],
+    ),
+  );
+
+  if (problem) return <Notice {...getProblemNotices(mode, locationTracker)[problem]} />;
+  if (wasJustRestarted && source === 'background')
+    return (
+      <Notice
+        tone="caution"
+        text={t(
+          'Your phone stopped the recording for a while. It’s running again, with a gap in the route.',
+        )}
+      />
+    );
+  if (isOutingComplete(outing)) return <Notice tone="success" text={getOutingCompleteText()} />;
+  if (source === 'foreground')
+    return (
+      <Notice
+        text={t('Recording continues only while Cobblehop is open.')}
+        actionTitle={t('Allow it in the background')}
+        onPress={() => locationTracker.requestPermission('background')}
+      />
+    );
+  return <MultiplierBanner />;
+}
