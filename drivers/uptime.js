@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 import { ids } from './ids.js';
 import { systemModule } from './systemModule.js';
 
@@ -8,4 +10,10 @@ const bootId = systemModule.getBootId() ?? ids.createUuid();
 export const uptime = {
   getUptimeMs: () => systemModule.getUptimeMs(),
   getBootId: () => bootId,
+
+  onClockChange(listener) {
+    if (Platform.OS !== 'android') return () => {};
+    const subscription = systemModule.addListener('onClockChange', () => listener());
+    return () => subscription.remove();
+  },
 };

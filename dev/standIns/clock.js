@@ -1,6 +1,6 @@
 import { clock as systemClock } from '../../drivers/clock.js';
 import { askLauncher } from '../askLauncher.js';
-import { createLocalStore } from '../localStore.js';
+import { createLocalStore, subscribeToKey } from '../localStore.js';
 
 /** Real time plus a monotonically increasing offset, shared with the dev server through the launcher. */
 export function createClockStandIn(initialOffsetMs) {
@@ -26,7 +26,8 @@ export const createPhoneClockStandIn = ({ clock, device }) => ({
   getTimeMs: () => clock.getTimeMs() + device.getState().phoneClockErrorMs,
 });
 
-export const createUptimeStandIn = ({ clock }) => ({
+export const createUptimeStandIn = ({ clock, device }) => ({
+  onClockChange: (listener) => subscribeToKey(device, 'phoneClockErrorMs', () => listener()),
   getUptimeMs: clock.getTimeMs,
   getBootId: () => 'browser',
 });

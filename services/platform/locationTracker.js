@@ -20,7 +20,7 @@ export function getRecordingBlocker({ foreground, isPrecise, servicesEnabled }) 
   return isPrecise ? null : 'approximate';
 }
 
-/** The single source of fixes: the background task while it delivers, otherwise a foreground watcher. */
+/** The single source of fixes: the background task while it delivers, otherwise a position watcher. */
 export function createLocationTracker({ location, appState }) {
   const store = createStore(() => ({ permissions: null, position: null }));
   const fixEvents = createEventEmitter();
@@ -30,7 +30,7 @@ export function createLocationTracker({ location, appState }) {
   let hasStartedTask = false;
   let isAwaitingTaskFix = false;
   let pendingBatchCount = 0;
-  let stopWatcher = null;
+  let watcher = null;
 
   /** Keeps the order of delivery, because timestamps can step back. */
   async function handleFixes(batch) {
@@ -57,12 +57,14 @@ export function createLocationTracker({ location, appState }) {
 
     const isAllowed = canReadPosition(permissions);
     if (!isAllowed) store.setState({ position: null });
-    if (isAllowed && appState.isActive() && (!isTaskRegistered || isAwaitingTaskFix)) {
-      stopWatcher ??= await location.watchPosition(handleFixes);
-    } else {
-      stopWatcher?.();
-      stopWatcher = null;
+    const isActive = appState.isActive();
+    const needsWatcher = isAllowed && (isTaskRegistered ? isAwaitingTaskFix : isActive);
+    // Android suspends a watcher when the app leaves the screen, but not one started afterwards.
+    if (!needsWatcher || watcher?.isActive !== isActive) {
+      watcher?.stop();
+      watcher = null;
     }
+    if (needsWatcher) watcher ??= { isActive, stop: await location.watchPosition(handleFixes) };
     return permissions;
   }
 
@@ -96,7 +98,7 @@ export function createLocationTracker({ location, appState }) {
     const needsStart = !wasRegistered || isTaskSilent || (!hasStartedTask && appState.isActive());
     if (needsStart && permissions.background === 'granted') await startTask();
     if (isTaskRegistered) return { source: 'background', didStartTask: !wasRegistered };
-    return stopWatcher ? { source: 'foreground' } : { source: 'none', blocker: 'open-app' };
+    return watcher ? { source: 'foreground' } : { source: 'none', blocker: 'open-app' };
   }
 
   async function stopTracking() {
@@ -107,6 +109,7 @@ export function createLocationTracker({ location, appState }) {
   }
 
   const refreshPermissions = () => runExclusive(syncWatcher);
+  const requestSync = () => refreshPermissions().catch(logErrorAs('location-sync-failed'));
 
   /** `kind` is 'foreground' or 'background'. Opens the system settings when a prompt cannot help. */
   async function requestPermission(kind) {
@@ -119,11 +122,12 @@ export function createLocationTracker({ location, appState }) {
   }
 
   location.onBackgroundFixes((batch) => {
+    if (isAwaitingTaskFix) requestSync();
     isAwaitingTaskFix = false;
     return handleFixes(batch);
   });
-  appState.onActiveChange(() => refreshPermissions().catch(logErrorAs('location-sync-failed')));
-  refreshPermissions().catch(logErrorAs('location-sync-failed'));
+  appState.onActiveChange(requestSync);
+  requestSync();
 
   return {
     store,
@@ -134,7 +138,7 @@ export function createLocationTracker({ location, appState }) {
     getLastFix,
     refreshPermissions,
     requestPermission,
-    startTracking: () => runExclusive(startTracking),
+    startTracking: (options) => runExclusive(startTracking, options),
     stopTracking: () => runExclusive(stopTracking),
   };
 }

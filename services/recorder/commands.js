@@ -42,7 +42,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
   }
 
   async function pauseActivity() {
-    await intake.flushFixes();
+    await intake.addLastFix();
     await recording.updateIntervals({ type: 'paused', at: recording.getTimeMs() });
   }
 
@@ -96,6 +96,9 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
   const checkRecording = () =>
     intake.hasReachedLimit() ? finishActivity() : watchdog.checkTracking();
 
+  /** Android's task drops every fix that is dated before the last one it delivered. */
+  const handleClockChange = () => watchdog.ensureTracking({ isTaskSilent: true });
+
   /** A recording that the user has seen as paused must not continue by itself off screen. */
   async function keepInterruptedPaused(isAppActive) {
     if (!isAppActive && getState().isInterrupted)
@@ -110,6 +113,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
     discardActivity,
     addFixes,
     checkRecording,
+    handleClockChange,
     keepInterruptedPaused,
   };
 }

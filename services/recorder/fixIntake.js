@@ -49,12 +49,17 @@ export function createFixIntake({ drivers, locationTracker }, { recording, watch
   }
 
   /** Takes in the newest position before an interval ends: the task drops the fixes it defers. */
-  async function flushFixes() {
+  async function addLastFix() {
     const isDeferring = getState().source === 'background' && !drivers.appState.isActive();
     const lastFix = isDeferring && (await locationTracker.getLastFix());
     if (lastFix) await addBatch([lastFix], recording.getTimeMs());
+  }
+
+  /** Also saves the fixes that the retimer still holds. Call before the activity ends. */
+  async function flushFixes() {
+    await addLastFix();
     await saveFixes(recording.getRetimer().releaseFixes(recording.getTimeMs()));
   }
 
-  return { addBatch, flushFixes, hasReachedLimit };
+  return { addBatch, addLastFix, flushFixes, hasReachedLimit };
 }

@@ -57,6 +57,7 @@ export async function createRecorder(platform, { profile, multipliers, pendingDi
   runExclusive(syncStopAlert);
   scheduleChecks(platform, recording.store, wrapCommand(commands.checkRecording));
   platform.addCleanup(drivers.appState.onActiveChange(wrapCommand(commands.keepInterruptedPaused)));
+  platform.addCleanup(drivers.uptime.onClockChange(wrapCommand(commands.handleClockChange)));
   startStorageAlerts(platform, recording.store);
 
   return {

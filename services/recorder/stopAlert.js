@@ -39,6 +39,8 @@ export function createStopAlert({ drivers, addCleanup }, recording) {
   const getSilenceLeadMs = () =>
     notifications.canScheduleExactly() ? SILENCE_LEAD_MS.exact : SILENCE_LEAD_MS.inexact;
 
+  const getClockSkewMs = () => clock.getTimeMs() - recording.getTimeMs();
+
   // Undefined until the first sync, and null while nothing is scheduled or shown.
   let alert;
   let hasFired = false;
@@ -64,7 +66,8 @@ export function createStopAlert({ drivers, addCleanup }, recording) {
       },
       clock.getTimeMs() + leadMs,
     );
-    alert = { cause, progressAt, dueAt: nowMs + leadMs, fixCount: getState().fixCount };
+    const { fixCount } = getState();
+    alert = { cause, progressAt, dueAt: nowMs + leadMs, fixCount, skewMs: getClockSkewMs() };
   }
 
   function hasRecovered() {
@@ -84,10 +87,14 @@ export function createStopAlert({ drivers, addCleanup }, recording) {
     if (alert === undefined) alert = inferAlert(state);
     if (alert && recording.getTimeMs() >= alert.dueAt) hasFired = true;
     if (state.status !== 'recording' || (hasFired && hasRecovered())) await clearAlert();
-    if (state.status !== 'recording' || state.isInterrupted || hasFired) return;
+    if (state.status !== 'recording' || hasFired) return;
 
     const cause = state.stopReason ?? 'silence';
+    // Setting the phone's clock delays an Android alarm, or fires it early.
+    const wasClockSet = Math.abs(getClockSkewMs() - alert?.skewMs) > STOP_LEAD_MS;
+    if (wasClockSet) await notifications.dismissNotification(NOTIFICATION_ID);
     const isOutdated =
+      wasClockSet ||
       cause !== alert?.cause ||
       (cause === 'silence' && getLastProgressAt(state) - alert.progressAt >= POSTPONE_INTERVAL_MS);
     if (isOutdated) await scheduleAlert(cause);

@@ -14,7 +14,7 @@ test('acceptance 11: a walk in airplane mode, with a restart midway, is scored o
   await app.setOnline(false);
   await app.startActivity('Walk');
   await app.travelLegs([firstLeg]);
-  await app.restartApp();
+  await app.restartApp({ closedMs: 120_000 });
   await app.waitForRole('button', 'Resume');
   await app.checkScreen('live interrupted');
   await app.pressButton('Resume');

@@ -124,7 +124,7 @@ test('the stops list shows the same outing after a restart', async (t) => {
   const [firstStop] = (await getGuideSnapshot(app)).outing.remainingStops;
   await walkTo(app, firstStop);
   const expectedOuting = (await getGuideSnapshot(app)).outing;
-  await app.restartApp();
+  await app.restartApp({ closedMs: 120_000 });
   await app.waitForRole('button', 'Resume');
   await app.checkScreen('outing interrupted');
   await app.pressButton('Resume');

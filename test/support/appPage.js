@@ -171,11 +171,23 @@ class AppPage {
     );
   }
 
-  async restartApp() {
+  /** `closedMs` passes with no fix before the app starts again. */
+  async restartApp({ closedMs = 0 } = {}) {
+    if (closedMs) await this.passSilence(closedMs);
     // Lets pending IndexedDB writes finish.
     await this.page.waitForTimeout(700);
     await this.page.reload();
     await this.page.waitForFunction(() => window.cobblehop);
+    if (closedMs) await this.setDevice({ hasGpsFixes: true });
+  }
+
+  /** Stops the fixes, and advances the clock by `durationMs`. */
+  async passSilence(durationMs) {
+    await this.setDevice({ hasGpsFixes: false });
+    await this.page.evaluate((skipMs) => {
+      const { clock } = window.cobblehop;
+      clock.advanceTo(clock.getTimeMs() + skipMs);
+    }, durationMs);
   }
 
   saveScreenshot(name) {

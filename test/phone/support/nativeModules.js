@@ -26,6 +26,7 @@ mocksByName.set('ExpoNotificationChannelManager', { setNotificationChannelAsync:
 mocksByName.set('ExpoNotificationChannelGroupManager', {});
 mocksByName.set('ExpoTopicSubscriptionModule', {});
 mocksByName.set('CobblehopSystem', {
+  addListener: jest.fn(() => ({ remove: jest.fn() })),
   getUptimeMs: () => Date.now(),
   getBootId: () => 'boot-1',
   canScheduleExactAlarms: jest.fn(() => true),

@@ -1,9 +1,12 @@
+import { callListeners } from './process.js';
+
 /**
  * `timeMs` is the true time, which moves only through `advanceTo`. The phone's clock reads `errorMs`
  * ahead of it: assign that to set the clock. With `os` 'android', the app's timers wait off screen.
  */
 export function createFakeClock({ timeMs, timeZone, os }, appState) {
   const timers = new Set();
+  let errorMs = 0;
 
   function setTimer(delayMs, callback) {
     const timer = { dueAt: clock.timeMs + Math.max(delayMs, 0), callback };
@@ -33,9 +36,18 @@ export function createFakeClock({ timeMs, timeZone, os }, appState) {
 
   const clock = {
     timeMs,
-    errorMs: 0,
     timeZone,
     setTimer,
+    changeListeners: new Set(),
+
+    get errorMs() {
+      return errorMs;
+    },
+    set errorMs(value) {
+      const didChange = value !== errorMs;
+      errorMs = value;
+      if (didChange && os === 'android') callListeners(clock.changeListeners);
+    },
 
     /** Fires the timers due by `endMs` in order, and awaits `afterTimer` after each. */
     async advanceTo(endMs, afterTimer) {
@@ -60,7 +72,8 @@ export function createFakeClock({ timeMs, timeZone, os }, appState) {
 export function createFakeUptime(clock) {
   const uptime = {
     bootedAt: clock.timeMs - 1,
-    createDriver: () => ({
+    createDriver: (appProcess) => ({
+      onClockChange: (listener) => appProcess.addListener(clock.changeListeners, listener),
       getUptimeMs: () => clock.timeMs - uptime.bootedAt,
       getBootId: () => String(uptime.bootedAt),
     }),

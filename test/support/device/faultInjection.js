@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/game/rules.js';
 import { pickOne, seededRandom } from '../../../planner/random.js';
 import { createWalk } from '../device.js';
 import {
@@ -12,6 +13,27 @@ import {
 } from './scenarios.js';
 
 const OUTING_DISTANCE_M = 240;
+const SILENCE_MS = 5 * MINUTE_MS;
+const CLOCK_ERRORS_MS = [0, -HOUR_MS, HOUR_MS, -DAY_MS, -1024 * 7 * DAY_MS];
+
+/** Sets the phone's clock, the receiver's, or both together. */
+function changeClocks(device, random) {
+  const errorMs = pickOne(CLOCK_ERRORS_MS, random);
+  const { clock, location } = device;
+  for (const fake of pickOne([[clock], [location], [clock, location]], random))
+    fake.errorMs = errorMs;
+}
+
+/** Lets SILENCE_MS pass off screen with no fix, and returns the number of stop alerts shown. */
+async function passSilence(device, shouldKill) {
+  const countAlerts = () =>
+    device.notifications.shown.filter(({ id }) => id === 'recording').length;
+  const initialCount = countAlerts();
+  await device.setActive(false);
+  if (shouldKill) device.killApp();
+  await device.advanceTime(SILENCE_MS);
+  return countAlerts() - initialCount;
+}
 
 function setFaults(device, random, diskFailureRate, networkFaults) {
   const shouldFail = () => random() < diskFailureRate;
@@ -26,16 +48,21 @@ function ignoreStorageFull(error) {
 }
 
 /**
- * Records one walk on a launched `device` under random kills, disk failures and network faults, then
- * removes the faults. `savedFixes` are those that the recorder accepted without a storage warning.
+ * Records one walk on a launched `device` under random kills, disk failures, network faults, clock
+ * changes and one silence, then removes the faults. `savedFixes` are those that the recorder accepted
+ * without a storage warning.
  */
 export async function recordOutingWithFaults(device, seed) {
   const random = seededRandom(seed);
   const drawInteger = (limit) => Math.floor(random() * limit);
-  const fixes = createWalk(device, OUTING_DISTANCE_M);
+  const silenceIndex = 20 + drawInteger(120);
+  const fixes = createWalk(device, OUTING_DISTANCE_M).map((fix, index) =>
+    index < silenceIndex ? fix : { ...fix, t: fix.t + SILENCE_MS },
+  );
   const savedFixes = [];
   let bufferedFixes = [];
   let killCount = 0;
+  let clockChangeCount = 0;
 
   async function relaunchIfKilled() {
     while (!device.isRunning) {
@@ -66,11 +93,27 @@ export async function recordOutingWithFaults(device, seed) {
     await device.deliverFixes(batch, { batchSize: batch.length });
     if (!isRecording || !device.isRunning) return;
     bufferedFixes.push(...batch);
-    if (!getRecorderState(device).isStorageFull) savedFixes.push(...bufferedFixes.splice(0));
+    const { isStorageFull, lastFixAt } = getRecorderState(device);
+    if (!isStorageFull && lastFixAt === batch.at(-1).t) savedFixes.push(...bufferedFixes.splice(0));
   }
 
   const isRecording = ({ status, isInterrupted }) =>
     status === 'recording' && !(isInterrupted && device.appState.isActive);
+
+  async function deliverFixes(remainingFixes) {
+    while (remainingFixes.length > 0) {
+      if (random() < 0.1) await runAction(() => device.setOnline(random() < 0.5), 0.2);
+      if (random() < 0.1) await runAction(() => device.setActive(random() < 0.5), 0.2);
+      if (random() < 0.1) {
+        changeClocks(device, random);
+        clockChangeCount += 1;
+      }
+      if (random() < 0.03)
+        await repeatCommand('pauseActivity', undefined, ({ status }) => status === 'paused');
+      await repeatCommand('resumeActivity', undefined, isRecording);
+      await runAction(() => deliverBatch(remainingFixes.splice(0, 1 + drawInteger(20))), 0.08);
+    }
+  }
 
   setFaults(device, random, pickOne([0, 0.1, 0.4], random), [
     null,
@@ -78,15 +121,11 @@ export async function recordOutingWithFaults(device, seed) {
     'drop-response',
   ]);
   await repeatCommand('startActivity', 'walk', ({ status }) => status !== 'idle');
-  const remainingFixes = [...fixes];
-  while (remainingFixes.length > 0) {
-    if (random() < 0.1) await runAction(() => device.setOnline(random() < 0.5), 0.2);
-    if (random() < 0.1) await runAction(() => device.setActive(random() < 0.5), 0.2);
-    if (random() < 0.03)
-      await repeatCommand('pauseActivity', undefined, ({ status }) => status === 'paused');
-    await repeatCommand('resumeActivity', undefined, isRecording);
-    await runAction(() => deliverBatch(remainingFixes.splice(0, 1 + drawInteger(20))), 0.08);
-  }
+  await deliverFixes(fixes.slice(0, silenceIndex));
+  await repeatCommand('resumeActivity', undefined, isRecording);
+  const stopAlertCount = await passSilence(device, random() < 0.5);
+  await relaunchIfKilled();
+  await deliverFixes(fixes.slice(silenceIndex));
   await repeatCommand('finishActivity', undefined, ({ status }) => status === 'idle');
   for (let attempt = 0; attempt < 3; attempt++) {
     await runAction(() => device.setOnline(true), 0.5);
@@ -95,7 +134,7 @@ export async function recordOutingWithFaults(device, seed) {
 
   setFaults(device, random, 0, [null]);
   await device.launchApp();
-  return { fixes, savedFixes, killCount };
+  return { fixes, savedFixes, killCount, clockChangeCount, stopAlertCount };
 }
 
 /** Asserts that the outing became one activity with every saved fix, and returns that activity. */

@@ -13,10 +13,11 @@ const ALL_GRANTED = {
  *
  * With an `os`, the task behaves as in expo-location's native code. Off screen it holds fixes until
  * their timestamps span the batch interval, and drops them on stop. On Android it also drops each
- * fix that is not dated after the last delivered one.
+ * fix that is not dated after the last delivered one, and lets a watcher started off screen run.
  */
 export function createFakeLocation({ locationPermissions, os }, appState) {
   const watchers = new Set();
+  const offScreenWatchers = new Set();
   const taskListeners = new Set();
   let batchIntervalMs = 0;
   let deferredFixes = [];
@@ -59,6 +60,7 @@ export function createFakeLocation({ locationPermissions, os }, appState) {
       await Promise.all([
         location.isTaskRunning && !location.isTaskStalled && runTask(fixes),
         appState.isActive && callListeners(watchers, fixes),
+        os === 'android' && location.isTaskRunning && callListeners(offScreenWatchers, fixes),
       ]);
     },
 
@@ -72,7 +74,8 @@ export function createFakeLocation({ locationPermissions, os }, appState) {
         openServicesSettings() {
           location.permissions.servicesEnabled = true;
         },
-        watchPosition: (listener) => appProcess.addListener(watchers, listener),
+        watchPosition: (listener) =>
+          appProcess.addListener(appState.isActive ? watchers : offScreenWatchers, listener),
         getLastFix: () => lastFix,
         startBackgroundTask(taskOptions) {
           if (!appState.isActive && os !== 'ios')

@@ -142,3 +142,27 @@ test('a cached window multiplies provisional points after an offline launch', as
 
   assert.equal(getProvisionalPoints(device.account), 20);
 });
+
+test('granting exact alarms reschedules an alert that was already set', async () => {
+  const device = await launchDeviceInCity([]);
+  device.notifications.hasExactAlarms = false;
+  await saveWindow(device, WINDOW_ID, { startsAt: device.clock.timeMs + HOUR_MS });
+
+  await device.setActive(false);
+  device.notifications.hasExactAlarms = true;
+  await device.setActive(true);
+  await device.advanceTime(HOUR_MS);
+
+  assert.deepEqual(listShownIds(device), [WINDOW_ID]);
+});
+
+test('exact alarms granted while the app was closed apply at the next launch', async () => {
+  const device = await launchDeviceInCity([]);
+  device.notifications.hasExactAlarms = false;
+  await saveWindow(device, WINDOW_ID, { startsAt: device.clock.timeMs + HOUR_MS });
+
+  device.notifications.hasExactAlarms = true;
+  await device.launchApp();
+
+  assert.equal(device.notifications.scheduled.get(WINDOW_ID).isExact, true);
+});
