@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DOUBLE_TAP_MS } from '../../watch/services/dispatcher.js';
 import { createUser, openApp } from '../support/browser.js';
 import { createEastwardLegs, EMPTY_AREA, LEGS_TO_MUSEUM, MUSEUM } from '../support/munich.js';
 
@@ -125,4 +126,21 @@ test('the watch reports an unreachable phone and shows the pause on reconnect', 
   await watch.setInRange(true);
 
   await watch.waitForText('Paused');
+});
+
+test('two activities from the watch leave one summary on the phone', async (t) => {
+  const { app, watch } = await openAppWithWatch(t, { position: EMPTY_AREA });
+  for (const leg of createEastwardLegs(EMPTY_AREA, Array(2).fill({ metres: 300, kmh: 15 }))) {
+    await watch.pressButton('Start ride');
+    await watch.waitForText('Riding');
+    await app.travelLegs([leg]);
+    await watch.openPage('Controls');
+    await watch.pressButton('Finish');
+    await watch.waitForText('Last ride');
+    await app.page.waitForTimeout(DOUBLE_TAP_MS);
+  }
+
+  await app.pressButton('Done');
+
+  await app.waitForRole('button', 'Walk');
 });

@@ -8,7 +8,7 @@ const serializeUrgentValues = ({ state, activity, summary }) =>
 
 /** Returns `requestPublish`, which publishes `getSnapshot()` at most once per SNAPSHOT_INTERVAL_MS. */
 export function createSnapshotPublisher({ drivers, locationTracker }, getSnapshot) {
-  const { watch, clock } = drivers;
+  const { watch, clock, appState } = drivers;
   let isDeferred = false;
   let lastSnapshot = null;
   let cancelTimer = null;
@@ -20,22 +20,24 @@ export function createSnapshotPublisher({ drivers, locationTracker }, getSnapsho
     return SNAPSHOT_INTERVAL_MS - Math.abs(snapshot.sentAt - lastSnapshot.sentAt);
   }
 
-  function publishWhenDue() {
+  function publishWhenDue({ canWaitForFixes = false } = {}) {
     isDeferred = false;
     cancelTimer?.();
     const snapshot = getSnapshot();
     const delayMs = getDelayMs(snapshot);
     if (delayMs > 0) {
-      // Android suspends this timer in the background, where the next fix publishes instead.
-      cancelTimer = clock.setTimer(delayMs, publishWhenDue);
+      if (!canWaitForFixes) cancelTimer = clock.setTimer(delayMs, publishWhenDue);
       return;
     }
     lastSnapshot = snapshot;
     watch.publishSnapshot(JSON.stringify(snapshot)).catch(logErrorAs('watch-publish-failed'));
   }
 
-  // A batch of fixes changes several stores. One snapshot follows it, and needs no timer.
-  locationTracker.onFixesHandled(() => isDeferred && publishWhenDue());
+  // A batch of fixes changes several stores. One snapshot follows it. Off screen it sets no timer,
+  // which would be a wake-up on iOS, and on Android would fire just before the next batch.
+  locationTracker.onFixesHandled(
+    () => isDeferred && publishWhenDue({ canWaitForFixes: !appState.isActive() }),
+  );
   return function requestPublish() {
     isDeferred = locationTracker.isHandlingFixes();
     if (!isDeferred) publishWhenDue();

@@ -29,7 +29,7 @@ async function passSilence(device, shouldKill) {
   const countAlerts = () =>
     device.notifications.shown.filter(({ id }) => id === 'recording').length;
   const initialCount = countAlerts();
-  await device.setActive(false);
+  if (device.appState.isActive) await device.setActive(false);
   if (shouldKill) device.killApp();
   await device.advanceTime(SILENCE_MS);
   return countAlerts() - initialCount;
@@ -104,7 +104,8 @@ export async function recordOutingWithFaults(device, seed) {
     while (remainingFixes.length > 0) {
       if (random() < 0.1) await runAction(() => device.setOnline(random() < 0.5), 0.2);
       if (random() < 0.1) await runAction(() => device.setActive(random() < 0.5), 0.2);
-      if (random() < 0.1) {
+      // Timestamps that are wrong for only one batch count as stray, so each error lasts for two.
+      if (random() < 0.15 && bufferedFixes.length === 0) {
         changeClocks(device, random);
         clockChangeCount += 1;
       }

@@ -91,7 +91,7 @@ test('a location task restored in the background is registered again in the fore
   const startTask = context.mock.method(device.services.drivers.location, 'startBackgroundTask');
 
   await device.setActive(true);
-  await device.advanceTime(60_000);
+  await device.deliverFixes(createWalk(device, 85, fixes.at(-1)));
 
   assert.equal(startTask.mock.callCount(), 1);
 });
