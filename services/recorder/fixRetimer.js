@@ -6,18 +6,20 @@ const MAX_NORMAL_LAG_MS = 10_000;
 const MIN_STEADY_MS = 4000;
 const MAX_LAG_JITTER_MS = 2000;
 const MAX_HELD_BATCHES = 30;
-const MIN_MS_PER_METRE = 100;
+// 120 km/h, which a receiver's noise rarely reaches.
+const MIN_MS_PER_METRE = 30;
 
-/**
- * Returns the index of the first of `fixes` after a clock step that changed the lag by `stepMs`:
- * the one with the least time to spare for its distance, or for a step forward, the most.
- */
+/** Returns the index of the first of `fixes` after a clock step that changed the lag by `stepMs`. */
 function findStepIndex(previousFix, fixes, stepMs) {
-  const scores = fixes.map((fix, index) => {
-    const from = fixes[index - 1] ?? previousFix;
-    return Math.sign(stepMs) * (fix.t - from.t - distanceM(from, fix) * MIN_MS_PER_METRE);
-  });
-  return scores.reduce((best, score, index) => (score < scores[best] ? index : best), 0);
+  // A step back leaves too little time for the distance, and a step forward leaves a gap.
+  const hasStep = (from, to) =>
+    stepMs > 0
+      ? to.t - from.t < distanceM(from, to) * MIN_MS_PER_METRE
+      : to.t - from.t >= -stepMs - MAX_LAG_JITTER_MS;
+  const stepIndex = fixes.findIndex((fix, index) =>
+    hasStep(fixes[index - 1] ?? previousFix ?? fix, fix),
+  );
+  return Math.max(stepIndex, 0);
 }
 
 /**
@@ -40,10 +42,8 @@ export function createFixRetimer(onClockStep) {
     heldBatches.splice(0, batchCount).flatMap(({ fixes }) => fixes);
 
   function applyClockStep(stepMs, nowMs) {
-    const [{ receivedAt }] = heldBatches;
     const fixes = takeHeldFixes();
-    const startFix = previousFix ?? { ...fixes[0], t: receivedAt };
-    const stepIndex = findStepIndex(startFix, fixes, stepMs);
+    const stepIndex = findStepIndex(previousFix, fixes, stepMs);
     const earlierFixes = convertFixes(fixes.slice(0, stepIndex), nowMs);
     const lastTimeMs = (previousFix?.t ?? -Infinity) + offsetMs;
     offsetMs += stepMs;

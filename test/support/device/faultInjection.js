@@ -91,7 +91,7 @@ export async function recordOutingWithFaults(device, seed) {
   async function deliverBatch(batch) {
     const isRecording = getRecorderState(device).status === 'recording';
     await device.deliverFixes(batch, { batchSize: batch.length });
-    if (!isRecording || !device.isRunning) return;
+    if (!isRecording || !device.isRunning || getRecorderState(device).isInterrupted) return;
     bufferedFixes.push(...batch);
     const { isStorageFull, lastFixAt } = getRecorderState(device);
     if (!isStorageFull && lastFixAt === batch.at(-1).t) savedFixes.push(...bufferedFixes.splice(0));
