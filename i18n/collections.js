@@ -43,3 +43,6 @@ export function formatCollectionTitle({ type, value, district, part }) {
   if (part) return t('{title}, part {part}', { title, part });
   return district ? t('{title} around {district}', { title, district }) : title;
 }
+
+export const formatCollectionProgress = ({ foundCount, slots }) =>
+  t('{value} of {total}', { value: foundCount, total: slots.length });

@@ -40,8 +40,8 @@ function CategoryProgress({ category, discoveredCount, totalCount, fraction }) {
   );
 }
 
-/** The share of a city discovered, overall and by category. `progress` is from useCityProgress. */
-export function CityProgress({ progress }) {
+/** The `progress` from useCityProgress, overall and, unless `isCompact`, by category. */
+export function CityProgress({ progress, isCompact }) {
   const { city, discoveredCount, totalCount, fraction, byCategory } = progress;
   return (
     <View style={styles.container}>
@@ -58,11 +58,13 @@ export function CityProgress({ progress }) {
         <Text variant="figure">{formatDiscoveredPercent(progress)}</Text>
       </Row>
       <ProgressBar fraction={fraction} label={t('{city} discovered', { city: city.name })} />
-      <Row isWrapping>
-        {byCategory.map((categoryProgress) => (
-          <CategoryProgress key={categoryProgress.category} {...categoryProgress} />
-        ))}
-      </Row>
+      {!isCompact && (
+        <Row isWrapping>
+          {byCategory.map((categoryProgress) => (
+            <CategoryProgress key={categoryProgress.category} {...categoryProgress} />
+          ))}
+        </Row>
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { Button } from './Button.js';
 import { Card } from './Card.js';
 import { DoubleTapGuard } from './DoubleTapGuard.js';
 import { IconTile } from './IconTile.js';
+import { FittedText } from './FittedText.js';
 import { Notice } from './Notice.js';
 import { FONT_SCALE_LIMITS, FontScaleLimitContext, Text } from './Text.js';
 import { colors, space } from './theme.js';
@@ -53,9 +54,9 @@ export function Dialog({
           <FontScaleLimitContext value={FONT_SCALE_LIMITS.scrolling}>
             <Card style={styles.card}>
               {icon && <IconTile icon={icon} color={iconColor} size={52} />}
-              <Text role="heading" variant="title">
+              <FittedText role="heading" variant="title">
                 {title}
-              </Text>
+              </FittedText>
               {text ? <Text color="muted">{text}</Text> : null}
               {children}
               <Notice tone="danger" text={errorText} />

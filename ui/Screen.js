@@ -5,8 +5,9 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/index.js';
+import { FittedText } from './FittedText.js';
 import { IconButton } from './IconButton.js';
-import { FONT_SCALE_LIMITS, FontScaleLimitContext, Text } from './Text.js';
+import { FONT_SCALE_LIMITS, FontScaleLimitContext } from './Text.js';
 import { colors, space } from './theme.js';
 import { useScrollToFocusedInput } from './useScrollToFocusedInput.js';
 
@@ -17,9 +18,9 @@ function Header({ title, hasBackButton, headerRight }) {
       {hasBackButton && (
         <IconButton icon="arrow-back" label={t('Back')} onPress={navigation.goBack} />
       )}
-      <Text role="heading" variant="title" numberOfLines={2} style={styles.fill}>
+      <FittedText role="heading" variant="title" numberOfLines={2} style={styles.fill}>
         {title}
-      </Text>
+      </FittedText>
       <FontScaleLimitContext value={FONT_SCALE_LIMITS.fixed}>{headerRight}</FontScaleLimitContext>
     </View>
   );

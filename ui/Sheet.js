@@ -4,6 +4,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/index.js';
+import { FittedText } from './FittedText.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -78,9 +79,9 @@ export function Sheet({ leading, title, subtitle, onDismiss, children }) {
           <Row>
             {leading}
             <View style={styles.titles}>
-              <Text role="heading" variant="section">
+              <FittedText role="heading" variant="section">
                 {title}
-              </Text>
+              </FittedText>
               {subtitle ? (
                 <Text variant="caption" color="muted">
                   {subtitle}

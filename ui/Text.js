@@ -11,12 +11,14 @@ export const FONT_SCALE_LIMITS = { scrolling: 2, fixed: 1.3 };
 /** A value of FONT_SCALE_LIMITS. Content that cannot scroll, such as a map's controls, is `fixed`. */
 export const FontScaleLimitContext = createContext(FONT_SCALE_LIMITS.scrolling);
 
+export const useMaxFontScale = (variant) =>
+  Math.min(useContext(FontScaleLimitContext), MAX_FONT_SCALE[variant] ?? Infinity);
+
 /** `variant` is a key of `type` and `color` is a key of `colors` in ui/theme.js. */
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }) {
-  const fontScaleLimit = useContext(FontScaleLimitContext);
   return (
     <NativeText
-      maxFontSizeMultiplier={Math.min(fontScaleLimit, MAX_FONT_SCALE[variant] ?? Infinity)}
+      maxFontSizeMultiplier={useMaxFontScale(variant)}
       style={[type[variant], { color: colors[color] }, isCentered && styles.centered, style]}
       {...props}
     />

@@ -1,4 +1,5 @@
 import { formatBadgeRule, formatBadgeTitle } from '../../i18n/badges.js';
+import { formatCollectionTitle } from '../../i18n/collections.js';
 import { t } from '../../i18n/index.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { StyleSheet } from 'react-native';
@@ -13,8 +14,10 @@ import { colors } from '../../ui/theme.js';
 export function AchievementsCard({ activity }) {
   const units = useUnits();
   const badges = BADGES.filter(({ id }) => activity.newBadges.includes(id));
+  const { newCollectionBadges = [] } = activity;
   const hasMetGoal = activity.lines.some(({ kind }) => kind === 'goal');
-  if (!activity.newLevel && !hasMetGoal && badges.length === 0) return null;
+  if (!activity.newLevel && !hasMetGoal && badges.length + newCollectionBadges.length === 0)
+    return null;
 
   return (
     <Card title={t('Well done!')} isList style={styles.card}>
@@ -41,6 +44,15 @@ export function AchievementsCard({ activity }) {
           iconColor={getBadgeColor(badge)}
           title={t('New badge: {title}', { title: formatBadgeTitle(badge) })}
           subtitle={formatBadgeRule(badge, units)}
+        />
+      ))}
+      {newCollectionBadges.map(({ id, theme }) => (
+        <ListRow
+          key={id}
+          icon="workspace-premium"
+          iconColor={colors.goText}
+          title={t('New badge: {title}', { title: formatCollectionTitle(theme) })}
+          subtitle={t('You completed this collection')}
         />
       ))}
     </Card>

@@ -1,9 +1,9 @@
-import { hasLargeText } from '../../ui/hasLargeText.js';
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { useCallback, useRef, useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { space } from '../../ui/theme.js';
+import { useStampGrid } from '../hooks/useStampGrid.js';
 import { AlbumCell } from './AlbumCell.js';
 
 const CELL_PADDING = space.gap / 2;
@@ -19,8 +19,8 @@ export function AlbumGrid({ entries, header, emptyState }) {
   const navigation = useNavigation();
   const listRef = useRef(null);
   const [visiblePlaceIds, setVisiblePlaceIds] = useState([]);
-  const isSingleColumn = hasLargeText();
-  const columnCount = isSingleColumn ? 1 : 2;
+  const { columnCount, stampWidth } = useStampGrid();
+  const isSingleColumn = columnCount === 1;
   useScrollToTop(listRef);
 
   const handleViewableItemsChanged = useCallback(
@@ -33,9 +33,10 @@ export function AlbumGrid({ entries, header, emptyState }) {
   );
 
   const renderCell = ({ item }) => (
-    <View style={isSingleColumn ? styles.fullWidthCell : styles.halfWidthCell}>
+    <View style={isSingleColumn ? styles.fullWidthCell : styles.cell}>
       <AlbumCell
         entry={item}
+        width={stampWidth}
         isVisible={visiblePlaceIds.includes(item.placeId)}
         onPress={openPlaceDetail}
       />
@@ -67,6 +68,6 @@ export function AlbumGrid({ entries, header, emptyState }) {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingBottom: space.gap },
   row: { paddingHorizontal: space.pad - CELL_PADDING },
-  halfWidthCell: { width: '50%', padding: CELL_PADDING },
+  cell: { padding: CELL_PADDING },
   fullWidthCell: { paddingHorizontal: space.pad, paddingVertical: CELL_PADDING },
 });

@@ -14,18 +14,20 @@ import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { Tag } from '../../ui/Tag.js';
 import { categories, space } from '../../ui/theme.js';
 import { AlbumGrid } from '../components/AlbumGrid.js';
+import { CollectionList } from '../components/CollectionList.js';
 
-function AlbumHeader({ children }) {
+function AlbumHeader({ isCompact, children }) {
   const cityProgress = useCityProgress();
   return (
     <View style={styles.header}>
       <OfflineNotice style={styles.inset} />
       {cityProgress && (
         <Card style={styles.inset}>
-          <CityProgress progress={cityProgress} />
+          <CityProgress progress={cityProgress} isCompact={isCompact} />
         </Card>
       )}
       {children}
@@ -59,6 +61,7 @@ export function AlbumScreen({ navigation }) {
   // The album service already syncs the pages. This listener only reports a failed first load.
   const pageQuery = useSource(album.pageSource, !isLoaded);
   const [category, setCategory] = useState(null);
+  const [view, setView] = useState('stamps');
 
   const entryCount = Object.keys(entries).length;
   const filteredEntries = useMemo(
@@ -74,7 +77,7 @@ export function AlbumScreen({ navigation }) {
     <AlbumGrid
       entries={filteredEntries}
       header={
-        <AlbumHeader>
+        <AlbumHeader isCompact>
           {hasEntries && <CategoryFilter value={category} onChange={setCategory} />}
         </AlbumHeader>
       }
@@ -87,6 +90,8 @@ export function AlbumScreen({ navigation }) {
       }
     />
   );
+  const renderView =
+    view === 'stamps' ? renderGrid : () => <CollectionList header={<AlbumHeader />} />;
 
   return (
     <Screen
@@ -95,14 +100,25 @@ export function AlbumScreen({ navigation }) {
       isScrollable={false}
       headerRight={hasEntries && <Tag title={formatPlaceCount(entryCount)} />}
     >
+      <View style={styles.viewControl}>
+        <SegmentedControl
+          label={t('Album')}
+          options={[
+            { value: 'stamps', title: t('Stamps') },
+            { value: 'collections', title: t('Collections') },
+          ]}
+          value={view}
+          onChange={setView}
+        />
+      </View>
       {isLoaded || hasEntries ? (
-        renderGrid()
+        renderView()
       ) : (
         <QueryBoundary
           query={pageQuery}
           offlineText={t('Your album will load when you’re back online.')}
         >
-          {renderGrid}
+          {renderView}
         </QueryBoundary>
       )}
     </Screen>
@@ -110,6 +126,7 @@ export function AlbumScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  header: { gap: space.tight, paddingTop: space.hair },
+  header: { gap: space.tight, paddingVertical: space.hair },
+  viewControl: { marginHorizontal: space.pad, marginBottom: space.tight },
   inset: { marginHorizontal: space.pad },
 });

@@ -6,32 +6,37 @@ import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { useAlbumEntries } from '../../services/hooks/context.js';
+import { useStory } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
+import { FittedText } from '../../ui/FittedText.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
 import { Row } from '../../ui/Row.js';
 import { Screen } from '../../ui/Screen.js';
+import { Stamp } from '../../ui/stamp/Stamp.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
-import { radius, space } from '../../ui/theme.js';
-import { CategoryArtwork } from '../components/CategoryArtwork.js';
+import { space } from '../../ui/theme.js';
 import { MissingEntryScreen } from '../components/MissingEntryScreen.js';
 import { PhotoControls } from '../components/PhotoControls.js';
+import { PlaceCollections } from '../components/PlaceCollections.js';
 import { PlacePhoto } from '../components/PlacePhoto.js';
 import { PlaceStory } from '../components/PlaceStory.js';
 import { usePhoto } from '../hooks/usePhoto.js';
 
-function PlaceHeading({ entry }) {
+const STAMP_WIDTH = 216;
+
+function PlaceHeading({ entry, isQuiet }) {
   return (
     <View style={styles.heading}>
-      <Text role="heading" aria-level={2} variant="display">
+      <FittedText role="heading" aria-level={2} variant="display">
         {getPlaceName(entry)}
-      </Text>
+      </FittedText>
       <Row isWrapping gap={space.tight}>
         {entry.isPending ? (
           <Tag title={t('Awaiting confirmation')} icon="schedule" />
         ) : (
-          <Tag title={`+${formatPoints(entry.points)}`} color="points" />
+          !isQuiet && <Tag title={`+${formatPoints(entry.points)}`} color="points" />
         )}
         <Text variant="caption" color="muted">
           {t('Discovered {date}', { date: formatDateTime(entry.discoveredAt) })}
@@ -43,6 +48,7 @@ function PlaceHeading({ entry }) {
 
 function PlaceDetail({ entry, onReport }) {
   const photo = usePhoto(entry);
+  const { stamp, isQuiet } = useStory(entry).data ?? {};
   const positions = useMemo(() => [entry], [entry]);
 
   return (
@@ -50,13 +56,20 @@ function PlaceDetail({ entry, onReport }) {
       {photo ? (
         <PlacePhoto entry={entry} photo={photo} />
       ) : (
-        <View style={styles.artworkFrame}>
-          <CategoryArtwork category={entry.category} iconSize={88} />
+        <View style={styles.stamp}>
+          <Stamp
+            width={STAMP_WIDTH}
+            placeId={entry.placeId}
+            category={entry.category}
+            stamp={stamp}
+            isQuiet={isQuiet}
+          />
         </View>
       )}
-      <PlaceHeading entry={entry} />
+      <PlaceHeading entry={entry} isQuiet={isQuiet} />
       <PhotoControls placeId={entry.placeId} hasPhoto={Boolean(photo)} />
       <PlaceStory entry={entry} />
+      <PlaceCollections entry={entry} />
       <MiniMap
         positions={positions}
         label={t('Map of {name}', { name: getPlaceName(entry) })}
@@ -85,5 +98,5 @@ export function PlaceDetailScreen({ navigation, route }) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.tight, paddingVertical: space.tight },
-  artworkFrame: { height: 148, overflow: 'hidden', borderRadius: radius.card },
+  stamp: { alignItems: 'center', paddingVertical: space.tight },
 });

@@ -12,10 +12,10 @@ import { Button } from '../../ui/Button.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { FormField } from '../../ui/FormField.js';
+import { FittedText } from '../../ui/FittedText.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
-import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { ProblemField } from '../components/ProblemField.js';
@@ -81,11 +81,11 @@ export function ReportPlaceScreen({ navigation, route }) {
   return (
     <Screen title={t('Report a problem')} footer={footer}>
       {!submitError && <OfflineNotice text={t('You’re offline. A report needs a connection.')} />}
-      <Text variant="section">
+      <FittedText variant="section">
         {placeName
           ? t('What’s the matter with {name}?', { name: placeName })
           : t('What’s the matter with this place?')}
-      </Text>
+      </FittedText>
       <ProblemField control={control} />
       <FormField
         control={control}

@@ -1,4 +1,5 @@
 import { AlbumScreen } from './AlbumScreen.js';
+import { CollectionScreen } from './CollectionScreen.js';
 import { PhotoScreen } from './PhotoScreen.js';
 import { PlaceDetailScreen } from './PlaceDetailScreen.js';
 import { ReportPlaceScreen } from './ReportPlaceScreen.js';
@@ -9,6 +10,7 @@ export const albumTabScreens = { Album: AlbumScreen };
 export const albumRootScreens = {
   Reveal: RevealScreen,
   PlaceDetail: PlaceDetailScreen,
+  Collection: CollectionScreen,
   Photo: PhotoScreen,
   ReportPlace: ReportPlaceScreen,
 };

@@ -11,6 +11,7 @@ import { Avatar } from '../../ui/Avatar.js';
 import { Card } from '../../ui/Card.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Stat } from '../../ui/Stat.js';
+import { FittedText } from '../../ui/FittedText.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
@@ -68,9 +69,9 @@ export function SharedProfile({ sharedProfile }) {
     <>
       <Card style={styles.identity}>
         <Avatar displayName={displayName} size={72} />
-        <Text role="heading" aria-level={2} variant="title" isCentered style={styles.name}>
+        <FittedText role="heading" aria-level={2} variant="title" isCentered style={styles.name}>
           {displayName}
-        </Text>
+        </FittedText>
         <Tag title={t('Level {level}', { level })} icon="military-tech" color="link" />
       </Card>
       {badgeIds && <BadgesCard badgeIds={badgeIds} />}

@@ -1,3 +1,4 @@
+import { awardCollectionBadges } from '../discoveries/collectionBadges.js';
 import { judgeDiscoveries, settleDiscoveries } from '../discoveries/settle.js';
 import { badgesDue } from '../game/badges.js';
 import { partsOf, priceDistance } from '../game/distanceScore.js';
@@ -82,5 +83,6 @@ export async function credit(call, tx, profile, { fixes, area, indexes }) {
     takenBack: judged.lost.map(({ previous, ...claim }) => claim),
     newLevel: profile.level > levelBefore ? profile.level : null,
     newBadges: awardBadges(call, tx, profile),
+    newCollectionBadges: await awardCollectionBadges(call, tx, profile, area.cities, judged),
   };
 }

@@ -29,21 +29,43 @@ export async function areaOf(db, fixes) {
   return { cities, windows: windows.flat() };
 }
 
+const listTiles = (db, { id, version }) =>
+  remembered(`${id}/${version}`, async () => readTileList((await cityRef(db, id).get()).data()));
+
+const loadTile = (db, city, tile, parseTile) =>
+  remembered(tile.id, async () => {
+    const snapshot = await cityRef(db, city.id).collection('tiles').doc(tile.id).get();
+    return parseTile(snapshot.get('text'), tile);
+  });
+
+/** Returns `parseTile(text, tile)` for each tile of `cities` that passes `isNeeded`. */
+async function loadTiles(db, cities, isNeeded, parseTile) {
+  const perCity = cities.map(async (city) => {
+    const tiles = (await listTiles(db, city)).filter(isNeeded);
+    return Promise.all(tiles.map((tile) => loadTile(db, city, tile, parseTile)));
+  });
+  return (await Promise.all(perCity)).flat();
+}
+
 /** An index of places for each tile that the fixes enter. */
-export async function placeIndexesAlong(db, cities, fixes) {
-  const perCity = cities.map(async ({ id, version }) => {
-    const ref = cityRef(db, id);
-    const tiles = await remembered(`${id}/${version}`, async () =>
-      readTileList((await ref.get()).data()),
+export const placeIndexesAlong = (db, cities, fixes) =>
+  loadTiles(
+    db,
+    cities,
+    ({ kind, bounds }) => kind === 'markers' && fixes.some((fix) => holds(bounds, fix)),
+    (text, { bounds }) => ({ bounds, ...indexPlaces(readMarkerTile(text)) }),
+  );
+
+/** Returns the collections of `cities`, each with its `cityName`. */
+export async function loadCollections(db, cities) {
+  const perCity = cities.map(async (city) => {
+    const tiles = await loadTiles(
+      db,
+      [city],
+      ({ kind }) => kind === 'collections',
+      (text) => JSON.parse(text),
     );
-    const entered = tiles.filter(
-      ({ kind, bounds }) => kind === 'markers' && fixes.some((fix) => holds(bounds, fix)),
-    );
-    const load = async (tile) => {
-      const doc = await ref.collection('tiles').doc(tile.id).get();
-      return { bounds: tile.bounds, ...indexPlaces(readMarkerTile(doc.data().text)) };
-    };
-    return Promise.all(entered.map((tile) => remembered(tile.id, () => load(tile))));
+    return tiles.flat().map((collection) => ({ ...collection, cityName: city.name }));
   });
   return (await Promise.all(perCity)).flat();
 }

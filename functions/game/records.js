@@ -33,7 +33,25 @@ const storyText = z.object({
 export const story = storyText.extend({
   osmRef: z.string(),
   translations: z.array(storyText.partial()).optional(),
+  // The fields below are absent until a city from format 1 is imported again.
+  // i18n/facts/index.js lists the values of each `type`.
+  composedFacts: z.array(z.looseObject({ type: z.string() })).optional(),
+  // Any of `openingHours`, `fee`, `charge` and `wheelchair`.
+  visit: z.record(z.string(), z.string()).optional(),
+  // Encoded by stampCodec.js.
+  stamp: z.string().optional(),
+  isQuiet: z.boolean().optional(),
 });
+
+/** What the places of a collection share. `district` or `part` names one part of a large theme. */
+export const theme = z.object({
+  type: z.string(),
+  value: z.union([z.string(), z.int()]),
+  district: z.string().optional(),
+  part: z.int().optional(),
+});
+
+export const collectionBadge = z.object({ theme, cityName: z.string(), earnedAt: timeMs });
 
 export const cityListing = z.object({
   id: z.string(),

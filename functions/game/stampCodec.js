@@ -2,7 +2,8 @@
 // each point: x and y on a square grid whose origin is the north-west corner.
 
 export const STAMP_GRID_SIZE = 80;
-export const MAX_STAMP_BYTES = 500;
+// 500 with the quotes of a JSON string.
+export const MAX_STAMP_BYTES = 498;
 export const STAMP_LAYERS = [
   'green',
   'water',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { category, placeName, position, timeMs } from '../game/records.js';
+import { category, collectionBadge, placeName, position, timeMs } from '../game/records.js';
 import { MODES } from '../game/rules.js';
 import { localDate, purgeAt } from './fields.js';
 
@@ -56,6 +56,7 @@ const activity = z.object({
   takenBack: z.array(z.object({ placeId: z.string(), ...placeName.shape, reason: z.string() })),
   newLevel: z.int().nullable(),
   newBadges: z.array(z.string()),
+  newCollectionBadges: z.array(collectionBadge.extend({ id: z.string() })).optional(),
   stretches: z.array(stretch),
   hasTrack: z.boolean(),
   trackRevision: z.int(),

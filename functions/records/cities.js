@@ -1,7 +1,15 @@
 import { z } from 'zod';
 
 import { reportForm } from '../game/inputs/report.js';
-import { category, cityListing, placeName, position, story, timeMs } from '../game/records.js';
+import {
+  category,
+  cityListing,
+  placeName,
+  position,
+  story,
+  theme,
+  timeMs,
+} from '../game/records.js';
 import { localDate } from './fields.js';
 
 const place = z.object({
@@ -12,6 +20,8 @@ const place = z.object({
   // Encoded polylines.
   outline: z.array(z.string()),
   ...story.shape,
+  themes: z.array(theme).optional(),
+  district: z.string().optional(),
   mergedRefs: z.array(z.string()),
   // The ids of the places that this one absorbed.
   formerIds: z.array(z.string()),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { timeMs } from '../game/records.js';
+import { collectionBadge, timeMs } from '../game/records.js';
 import { callCounter, localDate, purgeAt } from './fields.js';
 
 const profile = z.object({
@@ -26,6 +26,10 @@ const profile = z.object({
   stats: z.record(z.string(), z.number()),
   // By badge id, when it was earned.
   badges: z.record(z.string(), timeMs),
+  // By collection id.
+  collectionBadges: z.record(z.string(), collectionBadge).optional(),
+  // The city versions for which every collection was last checked.
+  checkedCityVersions: z.string().optional(),
   timeZone: z.string(),
   createdAt: timeMs,
   trackRevision: z.int().optional(),
@@ -51,6 +55,7 @@ export const profileRecords = {
   'profiles/*/earnedBadges/*': z.object({
     profileId: z.string(),
     badgeId: z.string(),
+    ...collectionBadge.partial().shape,
     earnedAt: timeMs,
   }),
   'profiles/*/limits/*': z.union([callCounter, redemptionCounter]),

@@ -1,3 +1,4 @@
+import { composedFacts } from './composedFacts.js';
 import { placeLanguagesMigration } from './placeLanguages.js';
 
 /**
@@ -12,4 +13,4 @@ import { placeLanguagesMigration } from './placeLanguages.js';
  * Both write only through `writer` (see writer.js), and write nothing for data that is already
  * converted. In a dry run they see data that the earlier migrations have not changed.
  */
-export const MIGRATIONS = [placeLanguagesMigration];
+export const MIGRATIONS = [placeLanguagesMigration, composedFacts];

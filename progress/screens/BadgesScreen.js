@@ -3,6 +3,7 @@ import { useProfile } from '../../services/hooks/context.js';
 import { Screen } from '../../ui/Screen.js';
 import { groupBadges } from '../badgeProgress.js';
 import { BadgeGrid } from '../components/BadgeGrid.js';
+import { CollectionBadges } from '../components/CollectionBadges.js';
 import { SectionHeader } from '../components/SectionHeader.js';
 
 function BadgeSection({ title, badges }) {
@@ -16,10 +17,12 @@ function BadgeSection({ title, badges }) {
 }
 
 export function BadgesScreen() {
-  const { earned, locked } = groupBadges(useProfile());
+  const profile = useProfile();
+  const { earned, locked } = groupBadges(profile);
   return (
     <Screen title={t('Badges')}>
       <BadgeSection title={t('Earned')} badges={earned} />
+      <CollectionBadges collectionBadges={profile.collectionBadges} />
       <BadgeSection title={t('Still to earn')} badges={locked} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { composedFacts } from './composedFacts.js';
 import { pendingDiscoveries } from './pendingDiscoveries.js';
 import { uploadTitles } from './uploadTitles.js';
 
@@ -6,4 +7,4 @@ import { uploadTitles } from './uploadTitles.js';
  * with the `scope` of scope.js. `migrateAccount` runs for every account on the phone. A migration
  * runs again after a kill, so it must leave a value that is already migrated as it is.
  */
-export const MIGRATIONS = [pendingDiscoveries, uploadTitles];
+export const MIGRATIONS = [pendingDiscoveries, uploadTitles, composedFacts];

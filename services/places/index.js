@@ -6,7 +6,13 @@ import { createScopedStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedS
 import { createMarkerLoader } from './markerLoader.js';
 import { createNetworkLoader } from './networkLoader.js';
 import { createTileCache } from './tileCache.js';
-import { findCachedStory, findListedTiles, findStory, findTiles } from './tileLookup.js';
+import {
+  findCachedStory,
+  findListedTiles,
+  findStory,
+  findTiles,
+  loadCollections,
+} from './tileLookup.js';
 
 const PREFETCH_RADIUS_M = 4000;
 const PREFETCH_STEP_M = 400;
@@ -47,7 +53,8 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
 
   /** Downloads the nearest tile first. Resolves to false when a retry is needed. */
   async function cacheStories(bounds) {
-    const { tiles } = await findTiles(tileCache, bounds, 'stories');
+    const { tiles: storyTiles } = await findTiles(tileCache, bounds, 'stories');
+    const tiles = [...storyTiles, ...findListedTiles(tileCache, bounds, 'collections')];
     try {
       for (const tile of tiles) await tileCache.cacheTile(tile.cityId, tile);
       return true;
@@ -146,6 +153,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     evictCity: (cityId) => tileCache.evictCity(cityId).then(publishCachedFractions),
     loadViewport: (bounds) => loadRegion('viewport', bounds),
     findCachedStory: (place) => findCachedStory(tileCache, place),
+    loadCollections: (cityIds) => loadCollections(tileCache, cityIds),
     findStory: (place) => findStory(tileCache, place),
   };
 }

@@ -127,7 +127,9 @@ export async function createTileCache({ database, files, uiEvents }) {
   return {
     hasTile,
     cacheTile,
-    readTile,
+    // The cells of the Album ask for the same story tile at once.
+    readTile: (cityId, tile, parseTile) =>
+      deduplicate(`read:${tile.id}`, () => readTile(cityId, tile, parseTile)),
     refreshStaleCities,
     getCities: () => index.cities,
     getListedTiles: (cityId) => index.manifests[cityId]?.tiles ?? [],

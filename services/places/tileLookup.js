@@ -85,3 +85,18 @@ export async function findStory(tileCache, place) {
   const { tiles } = await findTiles(tileCache, boundsOf([place]), 'stories');
   return searchStoryTiles(tileCache, tiles, place.id);
 }
+
+async function loadCityCollections(tileCache, cityId) {
+  const tiles = (await tileCache.listTiles(cityId)).filter(({ kind }) => kind === 'collections');
+  const parts = await Promise.all(
+    tiles.map((tile) => tileCache.readTile(cityId, tile, JSON.parse)),
+  );
+  return parts.flat().map((collection) => ({ ...collection, cityId }));
+}
+
+/** Returns the collections of those of `cityIds` that are available. Rejects if none is. */
+export async function loadCollections(tileCache, cityIds) {
+  const results = await Promise.allSettled(cityIds.map((id) => loadCityCollections(tileCache, id)));
+  if (results.length > 0 && results.every(({ reason }) => reason)) throw results[0].reason;
+  return results.flatMap(({ value = [] }) => value);
+}

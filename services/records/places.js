@@ -15,6 +15,8 @@ export const marker = z.object({
   category,
   ...position.shape,
   hasStory: z.boolean(),
+  hasFacts: z.boolean().optional(),
+  isQuiet: z.boolean().optional(),
   outline: z.array(z.array(position)),
   formerIds: z.array(z.string()),
 });

@@ -212,8 +212,8 @@ test('the Album reads no more thumbnails with 1,000 discoveries than with 100', 
   }
 
   const readCounts = [await countThumbnailReads(100), await countThumbnailReads(1000)];
-  // Three rows of two cells are visible.
-  assert.deepEqual(readCounts, [6, 6]);
+  // Three rows of three cells are visible.
+  assert.deepEqual(readCounts, [9, 9]);
 });
 
 test('a report typed offline is kept and can be sent after reconnecting', async (t) => {

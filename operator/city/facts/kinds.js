@@ -17,7 +17,7 @@ const matchWorship = (religion) => ({ amenity: 'place_of_worship', religion });
  * worded in i18n/facts/kinds.js, and is null where it would only repeat the category. The places
  * of one `family` are compared and collected together.
  */
-const KIND_TABLE = [
+export const KIND_TABLE = [
   ['botanicalGarden', 'park', [{ 'garden:type': ['botanical', 'arboretum'] }]],
   ['communityGarden', 'park', [{ 'garden:type': 'community' }]],
   ['natureReserve', 'park', [{ leisure: 'nature_reserve' }]],
