@@ -35,7 +35,7 @@ export function parseDeclarations(filePath, source) {
     const fieldEntries = findNodes(node, FIELD_KINDS[language]).map((field) =>
       field
         .text()
-        .match(/(\w+): (.+)/)
+        .match(/(\w+): ([^=]*[^= ])/)
         .slice(1),
     );
     declarations[typeName] = { enumValues, fields: Object.fromEntries(fieldEntries) };
