@@ -1,4 +1,6 @@
 import { readFirebaseSettings } from './drivers/firebase/settings.js';
+import { LANGUAGES, SOURCE_LANGUAGE } from './i18n/languages.js';
+import { getPermissionTexts } from './i18n/permissionTexts.js';
 import { colors } from './ui/theme.js';
 import { applyWatchConfig } from './watch/config.cjs';
 
@@ -6,17 +8,6 @@ const APPLICATION_ID = 'com.cobblehop.app';
 // Both stores require a higher number for each upload. The version is read from package.json.
 const BUILD_NUMBER = 1;
 const NOTIFICATION_ICON = './assets/notification-icon.png';
-
-const PERMISSION_TEXTS = {
-  foregroundLocation:
-    'Cobblehop uses your location to show places near you and to record your walks and rides. Their routes are sent to us to count your points.',
-  backgroundLocation:
-    'Cobblehop keeps recording your walk or ride while your phone is locked, and stops when you finish.',
-  camera: 'Cobblehop uses the camera for your album photos and to scan friend and voucher codes.',
-  photos: 'Cobblehop adds the photo you choose to your album.',
-  // Never shown. The App Store rejects a build without it, because expo-location links CoreMotion.
-  motion: 'Cobblehop does not read your motion or fitness data.',
-};
 
 const listPlugins = (mapsApiKey) => [
   './plugins/withoutUnusedIosCapabilities.cjs',
@@ -27,33 +18,16 @@ const listPlugins = (mapsApiKey) => [
   [
     'expo-location',
     {
-      locationWhenInUsePermission: PERMISSION_TEXTS.foregroundLocation,
-      locationAlwaysAndWhenInUsePermission: PERMISSION_TEXTS.backgroundLocation,
-      locationAlwaysPermission: PERMISSION_TEXTS.backgroundLocation,
-      motionUsagePermission: PERMISSION_TEXTS.motion,
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,
       androidForegroundServiceIcon: NOTIFICATION_ICON,
     },
   ],
-  [
-    'expo-camera',
-    {
-      cameraPermission: PERMISSION_TEXTS.camera,
-      microphonePermission: false,
-      recordAudioAndroid: false,
-    },
-  ],
-  [
-    'expo-image-picker',
-    {
-      cameraPermission: PERMISSION_TEXTS.camera,
-      photosPermission: PERMISSION_TEXTS.photos,
-      microphonePermission: false,
-    },
-  ],
+  ['expo-camera', { microphonePermission: false, recordAudioAndroid: false }],
+  ['expo-image-picker', { microphonePermission: false }],
   'expo-background-task',
+  ['expo-localization', { supportedLocales: { ios: Object.keys(LANGUAGES) }, supportsRTL: false }],
   ['expo-notifications', { icon: NOTIFICATION_ICON, color: colors.action }],
   [
     'expo-splash-screen',
@@ -75,11 +49,15 @@ export default function createExpoConfig() {
     userInterfaceStyle: 'dark',
     backgroundColor: colors.screen,
     icon: './assets/icon.png',
+    locales: Object.fromEntries(
+      Object.keys(LANGUAGES).map((language) => [language, { ios: getPermissionTexts(language) }]),
+    ),
     ios: {
       bundleIdentifier: APPLICATION_ID,
       buildNumber: String(BUILD_NUMBER),
       appleTeamId: process.env.APPLE_TEAM_ID || undefined,
       usesAppleSignIn: Boolean(process.env.EXPO_PUBLIC_APPLE_SIGN_IN),
+      infoPlist: getPermissionTexts(SOURCE_LANGUAGE),
       config: { usesNonExemptEncryption: false },
       // Speech on a locked phone.
       infoPlist: { UIBackgroundModes: ['audio'] },

@@ -7,7 +7,7 @@ import { getMessageKey } from '../../i18n/index.js';
 import { APP_LAYERS, LIBRARY_LAYERS } from '../../layers.js';
 
 const ROOT = join(import.meta.dirname, '../..');
-const SOURCE_PATHS = ['app.config.js', 'drivers', ...APP_LAYERS.flat(), ...LIBRARY_LAYERS.flat()];
+const SOURCE_PATHS = ['drivers', ...APP_LAYERS.flat(), ...LIBRARY_LAYERS.flat()];
 
 const listFiles = (path) =>
   path.endsWith('.js')

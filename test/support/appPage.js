@@ -196,7 +196,22 @@ class AppPage {
     });
   }
 
-  /** Asserts that axe finds nothing serious. With SCREENSHOTS=1, also saves it at 320 and 430 pt. */
+  async saveLocalizedScreenshot(name, locale) {
+    const previousLocale = await this.page.evaluate(
+      () => window.cobblehop.device.getState().locale,
+    );
+    await this.setDevice({ locale });
+    await this.page.setViewportSize({ ...DEFAULT_VIEWPORT, width: REVIEW_VIEWPORTS[0].width });
+    await this.page.waitForTimeout(700);
+    await this.saveScreenshot(`${locale} ${name}`);
+    await this.page.setViewportSize(DEFAULT_VIEWPORT);
+    await this.setDevice({ locale: previousLocale });
+  }
+
+  /**
+   * Asserts that axe finds nothing serious. With SCREENSHOTS=1, also saves it at 320 and 430 pt, and
+   * with a locale, such as SCREENSHOTS=de-DE, at 320 pt in that locale.
+   */
   async checkScreen(name) {
     // Entrance animations must finish, because axe measures contrast from computed opacity.
     await this.page.evaluate(waitForStableDom);
@@ -205,7 +220,9 @@ class AppPage {
       window.axe.run({ resultTypes: ['violations'] }),
     );
 
-    if (process.env.SCREENSHOTS) {
+    if (process.env.SCREENSHOTS?.includes('-')) {
+      await this.saveLocalizedScreenshot(name, process.env.SCREENSHOTS);
+    } else if (process.env.SCREENSHOTS) {
       for (const viewport of REVIEW_VIEWPORTS) {
         await this.page.setViewportSize(viewport);
         await this.page.waitForTimeout(700);

@@ -45,6 +45,20 @@ describe('iOS', () => {
     assert.match(ios.infoPlist.NSPhotoLibraryUsageDescription, /your album/);
   });
 
+  test('each permission prompt is translated', () => {
+    const keys = Object.keys(ios.infoPlist).filter((key) =>
+      String(ios.infoPlist[key]).startsWith('Cobblehop '),
+    );
+    for (const language of ['de', 'es']) {
+      const texts = config.locales[language].ios;
+      assert.deepEqual(
+        keys.filter((key) => !texts[key] || texts[key] === ios.infoPlist[key]),
+        [],
+      );
+    }
+    assert.deepEqual(ios.infoPlist.CFBundleLocalizations, Object.keys(config.locales));
+  });
+
   test('the microphone is not declared', () => {
     assert.equal(ios.infoPlist.NSMicrophoneUsageDescription, undefined);
   });

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { formatInvitation, formatQrText, friendCodeText } from '../../../friends/friendCodeText.js';
+import { setLanguage } from '../../../i18n/index.js';
 
 const FRIEND_CODE = 'AB23CD45';
 
@@ -30,5 +31,14 @@ for (const [description, text] of Object.entries(VALID_TEXTS)) {
 for (const [description, text] of Object.entries(INVALID_TEXTS)) {
   test(`friendCodeText rejects ${description}`, () => {
     assert.equal(friendCodeText.safeParse(text).success, false);
+  });
+}
+
+for (const language of ['de', 'es']) {
+  test(`a pasted invitation in ${language} gives its code`, () => {
+    setLanguage(language);
+    const invitation = formatInvitation(FRIEND_CODE);
+    setLanguage('en');
+    assert.equal(friendCodeText.parse(`[12:30] Tester: ${invitation}`), FRIEND_CODE);
   });
 }

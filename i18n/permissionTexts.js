@@ -1,0 +1,25 @@
+import { getLanguage, setLanguage, t } from './index.js';
+
+/** The purpose strings of Info.plist in `language`. They are compiled into the iOS app. */
+export function getPermissionTexts(language) {
+  const previousLanguage = getLanguage();
+  setLanguage(language);
+  const backgroundLocation = t(
+    'Cobblehop keeps recording your walk or ride while your phone is locked, and stops when you finish.',
+  );
+  const texts = {
+    NSLocationWhenInUseUsageDescription: t(
+      'Cobblehop uses your location to show places near you and to record your walks and rides. Their routes are sent to us to count your points.',
+    ),
+    NSLocationAlwaysAndWhenInUseUsageDescription: backgroundLocation,
+    NSLocationAlwaysUsageDescription: backgroundLocation,
+    NSCameraUsageDescription: t(
+      'Cobblehop uses the camera for your album photos and to scan friend and voucher codes.',
+    ),
+    NSPhotoLibraryUsageDescription: t('Cobblehop adds the photo you choose to your album.'),
+    // Never shown. The App Store rejects a build without it, because expo-location links CoreMotion.
+    NSMotionUsageDescription: t('Cobblehop does not read your motion or fitness data.'),
+  };
+  setLanguage(previousLanguage);
+  return texts;
+}

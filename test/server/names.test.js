@@ -1,0 +1,48 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { importOffers, setOfferActive } from '../../operator/rewards/offers.js';
+import { getPartner } from '../../operator/rewards/partners.js';
+import { openMigratedServer } from '../support/format1Server.js';
+import { createPartner, openServerWithCity, readOffer } from '../support/rewards.js';
+
+test('a partner cannot be added again in Turkish capitals', async () => {
+  const server = await openServerWithCity();
+  await createPartner(server, { name: 'Diyarbakır Fırını' });
+
+  await assert.rejects(
+    createPartner(server, { name: 'DİYARBAKIR FIRINI' }),
+    /"Diyarbakır Fırını" already exists/,
+  );
+});
+
+async function openServerWithFormat1Offer() {
+  const server = await openMigratedServer();
+  const [document] = (await server.db.collection('offers').limit(1).get()).docs;
+  return { server, offer: document.data() };
+}
+
+test('an import updates a format 1 offer under its stored id', async () => {
+  const { server, offer } = await openServerWithFormat1Offer();
+  const values = {
+    ...offer,
+    partner: offer.partnerName.toUpperCase(),
+    title: offer.title.toUpperCase(),
+    cost: 7,
+  };
+  await importOffers(server.db, { path: 'offers.csv', rows: [{ row: 2, values }] });
+
+  assert.equal((await readOffer(server, offer.id)).cost, 7);
+});
+
+test('a format 1 offer is paused by its partner’s name and its title', async () => {
+  const { server, offer } = await openServerWithFormat1Offer();
+  await setOfferActive(
+    server.db,
+    await getPartner(server.db, offer.partnerName),
+    offer.title,
+    !offer.active,
+  );
+
+  assert.equal((await readOffer(server, offer.id)).active, !offer.active);
+});
