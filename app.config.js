@@ -57,10 +57,12 @@ export default function createExpoConfig() {
       buildNumber: String(BUILD_NUMBER),
       appleTeamId: process.env.APPLE_TEAM_ID || undefined,
       usesAppleSignIn: Boolean(process.env.EXPO_PUBLIC_APPLE_SIGN_IN),
-      infoPlist: getPermissionTexts(SOURCE_LANGUAGE),
       config: { usesNonExemptEncryption: false },
-      // Speech on a locked phone.
-      infoPlist: { UIBackgroundModes: ['audio'] },
+      infoPlist: {
+        ...getPermissionTexts(SOURCE_LANGUAGE),
+        // Speech on a locked phone.
+        UIBackgroundModes: ['audio'],
+      },
     },
     android: {
       package: APPLICATION_ID,

@@ -38,7 +38,7 @@ test('an explorer signs up, walks, reveals and redeems in German, with no Englis
   await checkGermanScreen(app, 'name');
   await app.pressButton('Los geht’s');
   await app.waitForText('0 Punkte');
-  await app.waitForPlaces();
+  await app.waitForRole('button', 'Unentdecktes Museum');
   await checkGermanScreen(app, 'map');
 
   await app.pressButton('Zu Fuß');
@@ -82,7 +82,7 @@ test('a language chosen on the sign-in screen rewords the error and keeps the ty
 
 test('a language chosen in Settings reaches every open screen with no restart', async (t) => {
   const app = await openApp(t, { user: await createUser() });
-  await app.waitForPlaces();
+  await app.waitForRole('button', 'Undiscovered museum');
   for (const tabName of ['Album', 'Progress', 'Friends', 'Map']) await app.openTab(tabName);
   await app.pressButton('Settings');
   assert.ok((await listEnglishTexts(app.page)).includes('0 points'));
