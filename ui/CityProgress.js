@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber, formatPercent } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
 import { formatCategoryPlural } from '../i18n/labels.js';
+import { getPlaceName } from '../i18n/places.js';
 import { Icon } from './Icon.js';
 import { ProgressBar } from './ProgressBar.js';
 import { Row } from './Row.js';
@@ -47,7 +48,7 @@ export function CityProgress({ progress, isCompact }) {
     <View style={styles.container}>
       <Row>
         <View style={styles.titles}>
-          <Text variant="section">{city.name}</Text>
+          <Text variant="section">{getPlaceName(city)}</Text>
           <Text variant="caption" color="muted">
             {t('{count, number} of {total, plural, one {# place} other {# places}} discovered', {
               count: discoveredCount,
@@ -57,7 +58,10 @@ export function CityProgress({ progress, isCompact }) {
         </View>
         <Text variant="figure">{formatDiscoveredPercent(progress)}</Text>
       </Row>
-      <ProgressBar fraction={fraction} label={t('{city} discovered', { city: city.name })} />
+      <ProgressBar
+        fraction={fraction}
+        label={t('{city} discovered', { city: getPlaceName(city) })}
+      />
       {!isCompact && (
         <Row isWrapping>
           {byCategory.map((categoryProgress) => (

@@ -35,6 +35,7 @@ const places = [
 
 export const munich = {
   name: 'Munich',
+  names: { de: 'München', es: 'Múnich' },
   timeZone: 'Europe/Berlin',
   bounds: boundsOf(places, RIDING_ROOM_M),
   places,

@@ -6,7 +6,7 @@ import { useStore } from 'zustand';
 import { createWatchApp } from '../simulator/watchApp.js';
 import { Section } from './controls.js';
 import { ActivityPager } from './WatchPages.js';
-import { DiscoveryView, MessageView, StartView } from './WatchViews.js';
+import { DiscoveryView, MessageView, StartView, TranslationsContext } from './WatchViews.js';
 
 function WatchScreen({ watchApp: { store, sendCommand }, isInRange, clock }) {
   const { snapshot, refusal, newDiscovery } = useStore(store);
@@ -45,11 +45,14 @@ export function WatchFace({ drivers, clock, outputLog }) {
   const { transport } = drivers.watch;
   const [watchApp] = useState(() => createWatchApp({ transport, clock, outputLog }));
   const isInRange = useStore(transport.store, (state) => state.isInRange);
+  const translations = useStore(watchApp.store, (state) => state.snapshot?.translations);
 
   return (
     <Section title="Watch">
       <div id="watch-face">
-        <WatchScreen watchApp={watchApp} isInRange={isInRange} clock={clock} />
+        <TranslationsContext value={translations}>
+          <WatchScreen watchApp={watchApp} isInRange={isInRange} clock={clock} />
+        </TranslationsContext>
       </div>
       <label>
         Phone in range

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { formatStopwatch } from '../../i18n/format.js';
 import { Icon } from '../../ui/Icon.js';
 import { categories } from '../../ui/theme.js';
-import { WatchButton } from './WatchViews.js';
+import { WatchButton, WatchText } from './WatchViews.js';
 
 const PAGE_NAMES = ['Controls', 'Live', 'Targets'];
 
@@ -20,7 +20,7 @@ function ActivityHeader({ snapshot: { state, sentAt, activity }, clock }) {
   return (
     <div className="watch-heading">
       <small className={warningText ? 'watch-warning' : 'watch-recording'}>
-        {warningText ?? (activity.mode === 'bike' ? 'Riding' : 'Walking')}
+        <WatchText text={warningText ?? (activity.mode === 'bike' ? 'Riding' : 'Walking')} />
       </small>
       <span role="timer">{formatStopwatch(activity.elapsedMs + snapshotAgeMs)}</span>
     </div>
@@ -85,10 +85,16 @@ function TargetRow({ target: { category, label, distance, bearingDeg, direction 
 
 function TargetsPage({ targets }) {
   if (targets.length === 0)
-    return <span className="watch-message">No undiscovered places nearby.</span>;
+    return (
+      <span className="watch-message">
+        <WatchText text="No undiscovered places nearby." />
+      </span>
+    );
   return (
     <div className="watch-targets">
-      <small>Nearby · north is up</small>
+      <small>
+        <WatchText text="Nearby · north is up" />
+      </small>
       {targets.map((target, index) => (
         <TargetRow key={index} target={target} />
       ))}

@@ -1,12 +1,19 @@
+import { createContext, use } from 'react';
+
 import { Icon } from '../../ui/Icon.js';
 import { categories, colors, modes } from '../../ui/theme.js';
+
+export const TranslationsContext = createContext(undefined);
+
+/** One of the watch's own texts, in the language of the last snapshot. */
+export const WatchText = ({ text }) => use(TranslationsContext)?.[text] ?? text;
 
 /** `variant` is 'go', 'action' or undefined. */
 export function WatchButton({ title, icon, variant, onPress }) {
   return (
     <button className="watch-button" data-variant={variant} onClick={onPress}>
       {icon && <Icon name={icon} color={variant === 'go' ? colors.ink : colors.text} />}
-      {title}
+      <WatchText text={title} />
     </button>
   );
 }
@@ -15,8 +22,14 @@ export function MessageView({ icon, title, text, onDismiss }) {
   return (
     <div className="watch-message" role="status">
       <Icon name={icon} size={36} color={colors.caution} />
-      {title && <h3>{title}</h3>}
-      <span>{text}</span>
+      {title && (
+        <h3>
+          <WatchText text={title} />
+        </h3>
+      )}
+      <span>
+        <WatchText text={text} />
+      </span>
       {onDismiss && <WatchButton title="OK" onPress={onDismiss} />}
     </div>
   );
@@ -45,7 +58,9 @@ export function StartView({ summary, onCommand }) {
       ) : (
         <div className="watch-heading">
           <small>Cobblehop</small>
-          <h3>Ready to explore?</h3>
+          <h3>
+            <WatchText text="Ready to explore?" />
+          </h3>
         </div>
       )}
       <WatchButton

@@ -1,12 +1,13 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { findByName } from '../game/text.js';
 import { createWindows } from '../multipliers/windows.js';
 import { cityRef, placeRef } from '../platform/paths.js';
 import { writeAll } from '../platform/writeAll.js';
 import { identify } from './identify.js';
 import { publishMap } from './publishMap.js';
 
-/** The same however the name's capitals, accents and punctuation are typed. */
+/** The readable id of a new city. Use `findCityId` for a name that may be stored. */
 export const cityIdOf = (name) =>
   name
     .normalize('NFKD')
@@ -15,6 +16,15 @@ export const cityIdOf = (name) =>
     .toLowerCase()
     .replace(/[^\p{L}\p{M}\p{N}]+/gu, '-')
     .replace(/^-|-$/g, '');
+
+/** The id of the stored city that `name` matches, or else the id that it would get. */
+export async function findCityId(db, name) {
+  const { docs } = await db.collection('cities').select('name').get();
+  const cities = docs.map((doc) => ({ id: doc.id, name: doc.get('name') }));
+  const newId = cityIdOf(name);
+  if (cities.some(({ id }) => id === newId)) return newId;
+  return findByName(cities, name)?.id ?? newId;
+}
 
 async function placesOf(db, cityId) {
   const { docs } = await db.collection('places').where('cityIds', 'array-contains', cityId).get();
@@ -34,8 +44,12 @@ export async function republish(db, cityIds) {
  * Makes `places` the whole of a city. Every step writes only what differs, so running it again
  * finishes an interrupted run. A place that has gone keeps its document, for the albums that hold it.
  */
-export async function publishCity(db, { name, timeZone, bounds, places, networkTiles }, now) {
-  const city = { id: cityIdOf(name), name, timeZone, bounds };
+export async function publishCity(
+  db,
+  { name, names, timeZone, bounds, places, networkTiles },
+  now,
+) {
+  const city = { id: await findCityId(db, name), name, names, timeZone, bounds };
   const [{ stored, wanted }, before] = await Promise.all([
     identify(db, city.id, places),
     placesOf(db, city.id),

@@ -17,7 +17,7 @@ const heartOf = (places) => ({
  * Packs a city's places and switches phones and the server to them in one write. `networkTiles`,
  * each `{ bounds, text }`, replace its path network. Without them, it keeps the one it has.
  */
-export async function publishMap(db, { id, name, timeZone, bounds }, stored, networkTiles) {
+export async function publishMap(db, { id, name, names, timeZone, bounds }, stored, networkTiles) {
   const places = stored.filter((place) => !place.retiredAt);
   const ref = cityRef(db, id);
   const [previous, present] = await Promise.all([
@@ -41,6 +41,8 @@ export async function publishMap(db, { id, name, timeZone, bounds }, stored, net
   const listing = {
     id,
     name,
+    // Names in other languages outlast an import that does not repeat them.
+    ...((previous?.names || names) && { names: { ...previous?.names, ...names } }),
     timeZone,
     bounds,
     centre: places.length ? heartOf(places) : centreOf(bounds),

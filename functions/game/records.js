@@ -53,9 +53,8 @@ export const theme = z.object({
 
 export const collectionBadge = z.object({ theme, cityName: z.string(), earnedAt: timeMs });
 
-export const cityListing = z.object({
+export const cityListing = placeName.extend({
   id: z.string(),
-  name: z.string(),
   timeZone: z.string(),
   bounds,
   centre: position,

@@ -3,6 +3,7 @@ import { useMutation } from '@tanstack/react-query';
 import { distanceM } from '../../functions/game/geo.js';
 import { formatBytes, formatError, formatPlaceCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { usePlaces, useServices, useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
@@ -33,7 +34,7 @@ export function CityCard({ city, position, onShowOnMap }) {
     <Card>
       <Row isSpread isWrapping>
         <Text role="heading" aria-level={2} variant="section">
-          {city.name}
+          {getPlaceName(city)}
         </Text>
         {isSaved && <Tag title={t('Saved on this phone')} icon="offline-pin" color="goText" />}
       </Row>
@@ -43,7 +44,7 @@ export function CityCard({ city, position, onShowOnMap }) {
       {!isSaved && (
         <ProgressBar
           fraction={cachedFraction}
-          label={t('Share of {city} saved', { city: city.name })}
+          label={t('Share of {city} saved', { city: getPlaceName(city) })}
         />
       )}
       {download.isError && !isSaved && (
@@ -55,7 +56,7 @@ export function CityCard({ city, position, onShowOnMap }) {
       <ButtonRow>
         <Button
           title={t('Show on map')}
-          label={t('Show on map: {city}', { city: city.name })}
+          label={t('Show on map: {city}', { city: getPlaceName(city) })}
           variant="secondary"
           isCompact
           onPress={onShowOnMap}
@@ -63,7 +64,7 @@ export function CityCard({ city, position, onShowOnMap }) {
         {isSaved ? (
           <Button
             title={t('Remove')}
-            label={t('Remove {city} from this phone', { city: city.name })}
+            label={t('Remove {city} from this phone', { city: getPlaceName(city) })}
             variant="secondary"
             isCompact
             onPress={() => places.evictCity(city.id)}
@@ -71,7 +72,7 @@ export function CityCard({ city, position, onShowOnMap }) {
         ) : (
           <Button
             title={t('Save this city')}
-            label={t('Save this city: {city}', { city: city.name })}
+            label={t('Save this city: {city}', { city: getPlaceName(city) })}
             icon="download"
             isCompact
             isLoading={download.isPending}

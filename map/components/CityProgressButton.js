@@ -1,4 +1,5 @@
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useCityProgress } from '../../services/hooks/useCityProgress.js';
 import { formatDiscoveredPercent } from '../../ui/CityProgress.js';
 import { MapPill } from '../../ui/map/MapPill.js';
@@ -11,7 +12,7 @@ export function CityProgressButton() {
   if (!progress) return null;
 
   const percent = formatDiscoveredPercent(progress);
-  const city = progress.city.name;
+  const city = getPlaceName(progress.city);
   return (
     <>
       <MapPill

@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { distanceM } from '../../functions/game/geo.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { usePlaces, useServices } from '../../services/hooks/context.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
@@ -24,7 +25,7 @@ function CityList({ cities, onShowCity }) {
   }
 
   const compareByDistance = (a, b) => distanceM(a.centre, position) - distanceM(b.centre, position);
-  const compareByName = (a, b) => a.name.localeCompare(b.name);
+  const compareByName = (a, b) => getPlaceName(a).localeCompare(getPlaceName(b));
   return (
     <>
       <OfflineNotice text={t('You’re offline. Connect to save a city.')} />

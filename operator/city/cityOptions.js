@@ -4,15 +4,32 @@ import { oneLine } from '../textFile.js';
 
 const MAX_NAME_LENGTH = 80;
 
-/** Validates the --name and --time-zone options. */
-export function parseCityOptions(options) {
-  const name = oneLine(options.name);
+function parseName(text, flag) {
+  const name = oneLine(text);
   if (!/[\p{L}\p{N}]/u.test(name) || name.length > MAX_NAME_LENGTH) {
-    throw new InputError(`--name: Give the city's name, in at most ${MAX_NAME_LENGTH} characters.`);
+    throw new InputError(
+      `${flag}: Give the city's name, in at most ${MAX_NAME_LENGTH} characters.`,
+    );
   }
+  return name;
+}
+
+function parseTranslatedName(text) {
+  const [, language, name] = text.match(/^\s*([a-z]{2,3})\s*=(.*)$/is) ?? [];
+  if (!language)
+    throw new InputError(
+      `--names ${oneLine(text)}: Give a language and a name, such as de=München.`,
+    );
+  return [language.toLowerCase(), parseName(name, '--names')];
+}
+
+/** Validates the --name, --names and --time-zone options. */
+export function parseCityOptions(options) {
+  const name = parseName(options.name, '--name');
+  const names = options.names && Object.fromEntries(options.names.map(parseTranslatedName));
   const { data: timeZone, error } = timeZoneSchema.safeParse(options.timeZone);
   if (error) throw new InputError(`--time-zone ${options.timeZone}: ${error.issues[0].message}`);
-  return { name, timeZone };
+  return { name, names, timeZone };
 }
 
 /** Collects the --table options. Returns undefined without --table. */

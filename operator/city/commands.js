@@ -35,6 +35,7 @@ export function addCityCommands(program, { openDatabase, now }) {
     .description('make or update a city from an OpenStreetMap extract')
     .argument('<file>', 'an .osm.pbf extract or a saved Overpass JSON reply')
     .requiredOption('--name <name>', "the city's name; the same name updates the same city")
+    .option('--names <language=name...>', 'its name in other languages, such as de=München')
     .requiredOption('--time-zone <zone>', 'its IANA time zone, such as Europe/Oslo')
     .option('--stories <path...>', 'your CSV, Wikipedia and Wikidata replies, or folders of them')
     .option('--table <file...>', 'lists with a name, a position and a text: CSV, JSON or GeoJSON')

@@ -1,4 +1,4 @@
-import { cityIdOf, publishCity } from '../../functions/cities/publish.js';
+import { findCityId, publishCity } from '../../functions/cities/publish.js';
 import { InputError } from '../InputError.js';
 import { placesFromFile } from './placesFromFile.js';
 import { refsOf } from './osm/reference.js';
@@ -8,10 +8,10 @@ import { recallRecords, storeRecords } from './storedEdits.js';
 const SUSPECT_LOSS = { share: 1 / 3, places: 10 };
 
 /** The wrong file under an existing city's name would wipe that city's map. */
-async function refuseGreatLoss(db, { file, name }, places) {
+async function refuseGreatLoss(db, { file, name, cityId }, places) {
   const { docs } = await db
     .collection('places')
-    .where('cityIds', 'array-contains', cityIdOf(name))
+    .where('cityIds', 'array-contains', cityId)
     .select('osmRef', 'mergedRefs')
     .get();
   const staying = new Set(places.flatMap(refsOf));
@@ -29,7 +29,7 @@ async function refuseGreatLoss(db, { file, name }, places) {
  */
 export async function importCity(
   db,
-  { file, name, timeZone, stories, tables, retireMissing, onProgress },
+  { file, name, names, timeZone, stories, tables, retireMissing, onProgress },
   now,
 ) {
   const recall = (keys) => recallRecords(db, keys);
@@ -38,17 +38,18 @@ export async function importCity(
   if (places.length === 0) {
     throw new InputError(`${file} holds no places, so nothing was changed. --dry-run shows why.`);
   }
-  if (!retireMissing) await refuseGreatLoss(db, { file, name }, places);
+  const cityId = await findCityId(db, name);
+  if (!retireMissing) await refuseGreatLoss(db, { file, name, cityId }, places);
 
   const language = found.localLanguage;
-  if (language) records.set(getLocalLanguageKey(cityIdOf(name)), { language });
+  if (language) records.set(getLocalLanguageKey(cityId), { language });
   // Stored first, so that the run that finishes an interrupted one needs no --stories.
   await storeRecords(db, records);
   return {
     ...found,
     published: await publishCity(
       db,
-      { name, timeZone, bounds, places, networkTiles: found.network.tiles },
+      { name, names, timeZone, bounds, places, networkTiles: found.network.tiles },
       now,
     ),
   };

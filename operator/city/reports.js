@@ -1,4 +1,4 @@
-import { cityIdOf, retirePlace } from '../../functions/cities/publish.js';
+import { findCityId, retirePlace } from '../../functions/cities/publish.js';
 import { cityRef, placeRef, readAll } from '../../functions/platform/paths.js';
 import { InputError } from '../InputError.js';
 import { oneLine } from '../textFile.js';
@@ -8,7 +8,7 @@ import { isTableRef, osmUrl } from './osm/reference.js';
 async function reportsQuery(db, city) {
   const all = db.collection('placeReports');
   if (city === undefined) return all;
-  const cityId = cityIdOf(city);
+  const cityId = await findCityId(db, city);
   if (!cityId || !(await cityRef(db, cityId).get()).exists) {
     throw new InputError(`There is no city named ${city}.`);
   }

@@ -1,6 +1,7 @@
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
@@ -49,7 +50,9 @@ export function OfferList({ city, offersQuery, onRedeem }) {
             <EmptyState
               icon="storefront"
               title={
-                city ? t('No offers in {city} yet', { city: city.name }) : t('No offers here yet')
+                city
+                  ? t('No offers in {city} yet', { city: getPlaceName(city) })
+                  : t('No offers here yet')
               }
               text={t('Keep exploring. Your points will be waiting when local shops join.')}
             />

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { formatTimeOfDay } from '../../i18n/format.js';
-import { t } from '../../i18n/index.js';
+import { getLocale, localeStore, t } from '../../i18n/index.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 // iOS keeps at most 64 pending notifications per app.
@@ -29,17 +29,18 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
   const { drivers, settings, notificationPermission, addCleanup } = platform;
   const { notifications, clock } = drivers;
   // `handledWindows` lists the windows, of any city, whose notification was scheduled or shown.
-  // Android fixes whether an alarm is exact when it is scheduled, and `isExact` records that.
+  // An alert's exactness and wording are fixed when it is scheduled: `isExact` and `locale`.
   const alertStore = await createPersistedStore(platform, 'multiplier-alerts', {
     handledWindows: [],
     isExact: null,
+    locale: null,
   });
   const runExclusive = pLimit(1);
 
   /** Resolves to true when the notification for `window` is now scheduled or shown. */
-  async function deliverAlert(window, isScheduled, isExact) {
+  async function deliverAlert(window, isScheduled, isOutdated) {
     if (window.startsAt > clock.getTimeMs()) {
-      if (!isScheduled || isExact !== alertStore.getState().isExact)
+      if (!isScheduled || isOutdated)
         await notifications.scheduleNotification(buildNotification(window), window.startsAt);
       return true;
     }
@@ -51,9 +52,10 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
 
   async function syncAlerts(isEnabled) {
     const scheduledIds = await notifications.listScheduledIds('multipliers');
-    const previousWindows = alertStore.getState().handledWindows;
+    const { handledWindows: previousWindows, ...previousOptions } = alertStore.getState();
     const nowMs = clock.getTimeMs();
-    const isExact = notifications.canScheduleExactly();
+    const options = { isExact: notifications.canScheduleExactly(), locale: getLocale() };
+    const isOutdated = !shallow(options, previousOptions);
     const unexpiredWindows = multipliers.store
       .getState()
       .windows.filter(({ endsAt }) => endsAt > nowMs)
@@ -71,13 +73,12 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     const firedIds = listIds(handledWindows);
     for (const window of alertWindows.filter(({ id }) => !firedIds.includes(id))) {
       const { id, startsAt, endsAt } = window;
-      if (await deliverAlert(window, scheduledIds.includes(id), isExact))
+      if (await deliverAlert(window, scheduledIds.includes(id), isOutdated))
         handledWindows.push({ id, startsAt, endsAt });
     }
     if (!shallow(listIds(handledWindows), listIds(previousWindows)))
       alertStore.setState({ handledWindows });
-    if (alertWindows.length > 0 && isExact !== alertStore.getState().isExact)
-      alertStore.setState({ isExact });
+    if (alertWindows.length > 0 && isOutdated) alertStore.setState(options);
   }
 
   const areAlertsEnabled = () =>
@@ -92,7 +93,7 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
   }
 
   addCleanup(notificationPermission.store.subscribe(handlePermissionChange));
-  for (const store of [multipliers.store, settings, notificationPermission.store])
+  for (const store of [multipliers.store, settings, notificationPermission.store, localeStore])
     addCleanup(store.subscribe(requestSync));
   addCleanup(() => runExclusive(() => syncAlerts(false)));
   requestSync();

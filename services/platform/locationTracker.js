@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { createStore } from 'zustand/vanilla';
 
 import { isFix } from '../../functions/game/trackCodec.js';
+import { localeStore } from '../../i18n/index.js';
 import { logError, logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from './eventEmitter.js';
 
@@ -127,6 +128,12 @@ export function createLocationTracker({ location, appState }) {
     return handleFixes(batch);
   });
   appState.onActiveChange(requestSync);
+  // Starting the task again rewords Android's recording notification.
+  localeStore.subscribe(() =>
+    runExclusive(() => isTaskRegistered && appState.isActive() && startTask()).catch(
+      logErrorAs('location-sync-failed'),
+    ),
+  );
   requestSync();
 
   return {

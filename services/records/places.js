@@ -39,5 +39,7 @@ export const placeRecords = {
     handledWindows: z.array(z.object({ id: z.string(), startsAt: timeMs, endsAt: timeMs })),
     // Whether the scheduled alerts are exact alarms. Null before the first is scheduled.
     isExact: z.boolean().nullish(),
+    // The locale in which they are worded.
+    locale: z.string().nullish(),
   }),
 };

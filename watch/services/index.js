@@ -1,3 +1,4 @@
+import { localeStore } from '../../i18n/index.js';
 import { createCommandDispatcher } from './dispatcher.js';
 import { createReply, parseCommand } from './protocol.js';
 import { createSnapshotPublisher } from './publisher.js';
@@ -59,6 +60,7 @@ export function startWatchLink(services) {
 
   drivers.watch.onCommand(handleCommand);
   session.store.subscribe(handleSessionChange);
+  localeStore.subscribe(requestPublish);
   handleSessionChange(session.store.getState());
   subscribeToStartNotifications(services);
 }

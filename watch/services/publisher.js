@@ -3,8 +3,15 @@ import { logErrorAs } from '../../services/diagnostics/log.js';
 export const SNAPSHOT_INTERVAL_MS = 3000;
 
 /** A change to one of these values bypasses the throttle. */
-const serializeUrgentValues = ({ state, activity, summary }) =>
-  JSON.stringify([state, summary, activity?.id, activity?.discovery, activity?.distance.unit]);
+const serializeUrgentValues = ({ state, activity, summary, translations }) =>
+  JSON.stringify([
+    state,
+    summary,
+    translations,
+    activity?.id,
+    activity?.discovery,
+    activity?.distance.unit,
+  ]);
 
 /** Returns `requestPublish`, which publishes `getSnapshot()` at most once per SNAPSHOT_INTERVAL_MS. */
 export function createSnapshotPublisher({ drivers, locationTracker }, getSnapshot) {

@@ -8,6 +8,7 @@ import { getMainProblem } from '../../services/recorder/problems.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
 import { getProvisionalPoints } from '../../services/scoring/provisionalScore.js';
 import { PROTOCOL_VERSION } from './protocol.js';
+import { getWatchTranslations } from './translations.js';
 
 const TARGET_COUNT = 3;
 
@@ -104,5 +105,6 @@ export function createSnapshot({ account, scoredActivity, timeMs }) {
     state,
     activity: ['recording', 'paused'].includes(state) ? formatActivity(account) : null,
     summary: state === 'idle' ? formatSummary(account, scoredActivity) : null,
+    translations: getWatchTranslations(),
   };
 }

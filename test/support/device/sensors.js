@@ -49,6 +49,7 @@ export function createFakeLocation({ locationPermissions, os }, appState) {
     /** The status that the user chooses in a permission prompt. */
     promptResult: 'granted',
     isTaskRunning: false,
+    taskStartCount: 0,
     isTaskStalled: false,
     errorMs: 0,
 
@@ -81,6 +82,7 @@ export function createFakeLocation({ locationPermissions, os }, appState) {
           if (!appState.isActive && os !== 'ios')
             throw new Error('The task cannot start in the background.');
           batchIntervalMs = taskOptions.batchIntervalMs;
+          location.taskStartCount += 1;
           location.isTaskRunning = true;
           location.isTaskStalled = false;
         },

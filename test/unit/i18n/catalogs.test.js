@@ -3,8 +3,10 @@ import { test } from 'node:test';
 
 import { extractMessageKeys } from '../../../dev/i18n/extractMessages.js';
 import { BADGES } from '../../../functions/game/badges.js';
+import { REASONS } from '../../../functions/game/refusals/index.js';
 import { formatBadgeRule, formatBadgeTitle } from '../../../i18n/badges.js';
 import { LANGUAGES, SOURCE_LANGUAGE } from '../../../i18n/languages.js';
+import { formatRefusal } from '../../../i18n/refusals.js';
 import { UNIT_SYSTEMS } from '../../../i18n/units.js';
 import { checkTranslation } from './checkTranslation.js';
 
@@ -51,6 +53,11 @@ for (const [message, translation, problem] of MISMATCHES) {
     assert.deepEqual(checkTranslation(message, translation, 'de'), [problem]);
   });
 }
+
+test('every refusal reason has a sentence', () => {
+  const hasNoSentence = (reason) => formatRefusal(reason) === formatRefusal('unknown-reason');
+  assert.deepEqual(Object.keys(REASONS).filter(hasNoSentence), []);
+});
 
 test('every badge has its own title and rule', () => {
   assert.equal(new Set(BADGES.map(formatBadgeTitle)).size, BADGES.length);

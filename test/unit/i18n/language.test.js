@@ -5,6 +5,7 @@ import { formatDate, formatPoints, formatTimeOfDay } from '../../../i18n/format.
 import { getLocale, getVoiceLocale } from '../../../i18n/index.js';
 import { UNIT_SYSTEMS } from '../../../i18n/units.js';
 import { createTestDevice } from '../../support/device.js';
+import { launchDeviceInCity, startRecording } from '../../support/device/scenarios.js';
 
 function parseLocale(tag) {
   const [language, region = null] = tag.split('-');
@@ -56,6 +57,15 @@ test('a change of language renames the notification channels', async () => {
   const device = await launchDevice(['en-GB']);
   device.services.languageSetting.setState({ override: 'de' });
   assert.equal(device.notifications.channelUpdateCount, 2);
+});
+
+test('a change of language during a walk starts the location task again for its notification', async () => {
+  const device = await launchDeviceInCity([]);
+  await startRecording(device, []);
+  device.services.languageSetting.setState({ override: 'de' });
+  await device.waitUntilIdle();
+  assert.equal(device.location.taskStartCount, 2);
+  assert.equal(device.account.recorder.store.getState().intervals.length, 1);
 });
 
 test('the region makes the first choice of units, and the explorer the last', async () => {

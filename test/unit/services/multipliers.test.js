@@ -43,6 +43,26 @@ test('a future window is scheduled for its start time', async () => {
   assert.deepEqual(listShownIds(device), []);
 });
 
+test('a change of language rewords a scheduled alert', async () => {
+  const { device } = await launchWithWindow();
+  device.services.languageSetting.setState({ override: 'de' });
+  await device.advanceTime(HOUR_MS);
+
+  assert.deepEqual(
+    device.notifications.shown.map(({ title }) => title),
+    ['Jetzt gibt es Punkte ×2'],
+  );
+});
+
+test('a launch in another language rewords a scheduled alert', async () => {
+  const { device } = await launchWithWindow();
+  device.killApp();
+  device.locale.locales = [{ language: 'es', region: 'ES' }];
+  await device.launchApp();
+
+  assert.equal(device.notifications.scheduled.get(WINDOW_ID).title, 'Ya hay puntos ×2');
+});
+
 test('the announcement does not repeat a delivered alert', async () => {
   const { device, openAndAnnounceWindow } = await launchWithWindow();
 

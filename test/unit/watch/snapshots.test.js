@@ -144,6 +144,15 @@ describe('the summary', () => {
   });
 });
 
+test('a change of language publishes a translated snapshot at once', async () => {
+  const { device, watch } = await launchAndWalk(120);
+  device.services.languageSetting.setState({ override: 'de' });
+  await device.waitUntilIdle();
+  const { activity, translations } = watch.getSnapshot();
+
+  assert.deepEqual([activity.distance.label, translations.Finish], ['Strecke', 'Beenden']);
+});
+
 describe('changing accounts', () => {
   test('signing out replaces the retained snapshot with one that has no user data', async () => {
     const { device, watch } = await launchAndWalk(250);
