@@ -27,6 +27,8 @@ import { CollectionStatus } from '../components/CollectionStatus.js';
 import { EmptySlot } from '../components/EmptySlot.js';
 import { useStampGrid } from '../hooks/useStampGrid.js';
 
+const OUTING_MINUTES = 90;
+
 function UndiscoveredCell({ slot, width }) {
   const position = usePosition();
   const units = useUnits();
@@ -94,7 +96,7 @@ export function CollectionScreen({ navigation, route }) {
   function planOuting() {
     const title = formatCollectionTitle(collection.theme);
     const placeIds = collection.slots.filter(({ entry }) => !entry).map(({ id }) => id);
-    navigation.navigate('PlanOuting', { aim: { title, placeIds } });
+    navigation.navigate('PlanOuting', { aim: { title, placeIds }, length: OUTING_MINUTES });
   }
 
   const canPlan = isIdle && collection && !collection.isComplete;

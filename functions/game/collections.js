@@ -3,6 +3,7 @@
 
 import { splitAcrossLongerSide } from './geo.js';
 import { groupBy } from './groupBy.js';
+import { getNameKey } from './text.js';
 
 export const COLLECTION_SIZE = { min: 4, max: 12 };
 
@@ -10,7 +11,7 @@ export const COLLECTION_SIZE = { min: 4, max: 12 };
 const THEME_TYPES = ['custom', 'artist', 'architect', 'style', 'century', 'kind'];
 
 export const getThemeKey = ({ type, value, district = '', part = '' }) =>
-  `${THEME_TYPES.indexOf(type)}/${String(value).toLowerCase()}/${district}${part}`;
+  `${THEME_TYPES.indexOf(type)}/${getNameKey(String(value))}/${district}${part}`;
 
 const compareBy = (getKey) => (a, b) => (getKey(a) < getKey(b) ? -1 : 1);
 

@@ -6,7 +6,12 @@ const editedText = story.omit({ osmRef: true, translations: true }).extend({ nam
 
 // `texts` is keyed by language.
 const operatorEdit = z
-  .object({ category, texts: z.record(z.string(), editedText.partial()) })
+  .object({
+    category,
+    quiet: z.boolean(),
+    collections: z.array(z.string()),
+    texts: z.record(z.string(), editedText.partial()),
+  })
   .partial();
 
 /** A missing or ambiguous article has only an empty `text`. */

@@ -46,9 +46,4 @@ export const LARGEST_SENTENCES = {
       'The {rank, plural, =1 {largest} =2 {second-largest} =3 {third-largest} =4 {fourth-largest} other {fifth-largest}} of the {count} squares fully outlined on our map of this city.',
       { rank, count },
     ),
-  church: ({ rank, count }) =>
-    t(
-      'The {rank, plural, =1 {largest} =2 {second-largest} =3 {third-largest} =4 {fourth-largest} other {fifth-largest}} of the {count} churches fully outlined on our map of this city, by ground area.',
-      { rank, count },
-    ),
 };

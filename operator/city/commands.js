@@ -96,6 +96,8 @@ export function addCityCommands(program, { openDatabase, now }) {
     .option('--source-url <address>')
     .option('--licence <text>')
     .option('--language <code>', 'the language of these texts (default: every language)')
+    .option('--quiet <yes|no>', 'whether its reveal is quiet, as for a memorial to victims')
+    .option('--collections <titles>', 'your own collections that it is in, separated by |')
     .action(async (reference, options) => {
       const { editPlace } = await import('./editPlace.js');
       const { name, osmRef } = await editPlace(await openDatabase(), reference, options);

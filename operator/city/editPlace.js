@@ -64,6 +64,11 @@ function buildNameFields(place, edit, localLanguage) {
   return pickNames({ name, names: buildNames({ name, mappedName, tags, edit }, localLanguage) });
 }
 
+const replaceCustomThemes = (themes = [], titles = []) => [
+  ...titles.map((value) => ({ type: 'custom', value })),
+  ...themes.filter(({ type }) => type !== 'custom'),
+];
+
 /**
  * Applies `options`, the columns of the operator's CSV, to one published place and stores them for
  * later imports. Returns the updated place.
@@ -93,6 +98,8 @@ export async function editPlace(db, reference, options) {
     ...buildNameFields(place, edit, records.get(languageKey)?.language),
     ...buildStoryFields(edit, listImportedStories(place, storedEdit)),
     category: edit.category ?? place.category,
+    isQuiet: edit.quiet ?? place.isQuiet ?? false,
+    themes: replaceCustomThemes(place.themes, edit.collections),
   };
   await updatePlace(db, updatedPlace);
   return updatedPlace;

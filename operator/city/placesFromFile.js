@@ -1,4 +1,5 @@
 import { placeIdOf } from '../../functions/cities/placeId.js';
+import { COLLECTION_SIZE, groupByTheme } from '../../functions/game/collections.js';
 import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 import { describePlaces } from './facts/describePlaces.js';
@@ -43,6 +44,17 @@ function unusedRowWarnings(rows, places, skipped) {
         `${where}: ${osmRef} ${reasons.get(osmRef) ?? 'is no place in this extract'}.`,
     );
 }
+
+const listSmallCollectionWarnings = (places) =>
+  groupByTheme(places)
+    .filter(
+      ({ theme, places: members }) =>
+        theme.type === 'custom' && members.length < COLLECTION_SIZE.min,
+    )
+    .map(
+      ({ theme, places: members }) =>
+        `The collection "${theme.value}" has ${members.length} places that are not quiet. It appears once it has ${COLLECTION_SIZE.min}.`,
+    );
 
 /**
  * Turns an extract, the story files or folders in `stories` and the --table options in `tables`
@@ -99,6 +111,7 @@ export async function placesFromFile(file, { stories = [], tables, recall, onPro
       ...given.warnings,
       ...listed.warnings,
       ...unusedRowWarnings(given.rows, places, skipped),
+      ...listSmallCollectionWarnings(places),
     ],
     tableReport: listed.report && { ...listed.report, ...countTablePlaces(chosen) },
     localLanguage,

@@ -8,6 +8,7 @@ import { encodeTrack } from '../../functions/game/trackCodec.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName, localizeStory } from '../../i18n/places.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
+import { getStoryAnnouncement } from './arrivalTexts.js';
 import { createStoryLoader } from './stories.js';
 
 // Prevents a place that the server refused from being revealed again on every fix.
@@ -40,11 +41,15 @@ export function createDiscoveryService(
     // Not awaited, because the recorder is locked and a listener may await a recorder command.
     discoveryEvents.emit(entry, story).catch(console.warn);
     if (drivers.appState.isActive() || !settings.getState().arrivalAlerts) return;
+    const name = getPlaceName(entry);
     await drivers.notifications.showNotification({
       id: entry.placeId,
       channel: 'discoveries',
-      title: t('You found {name}', { name: getPlaceName(entry) }),
-      body: story?.history || t('Open Cobblehop to see what you found.'),
+      title: story?.isQuiet
+        ? t('You have reached {name}', { name })
+        : t('You found {name}', { name }),
+      body:
+        getStoryAnnouncement(story, settings).text || t('Open Cobblehop to see what you found.'),
       route: { screen: 'Reveal', params: { placeId: entry.placeId } },
     });
   }

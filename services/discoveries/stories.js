@@ -1,3 +1,5 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { storyOf } from '../../functions/game/tiles.js';
 
@@ -14,11 +16,11 @@ export function createStoryLoader({ drivers, files, uiEvents, connectivity }, { 
     const place = { id: placeId, lat, lon };
     const path = `stories/${placeId}`;
     const savedStory = await files.readRecord(path);
-    const savedText = JSON.stringify(savedStory);
 
     function saveStory(story) {
-      const text = JSON.stringify(story);
-      if (text !== savedText) files.writeText(path, text).catch(uiEvents.reportStorageFull);
+      const hasChanged = replaceEqualDeep(savedStory, story) !== savedStory;
+      if (hasChanged)
+        files.writeText(path, JSON.stringify(story)).catch(uiEvents.reportStorageFull);
       return story;
     }
 

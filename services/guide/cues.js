@@ -1,15 +1,17 @@
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
+import { getStoryAnnouncement } from '../discoveries/arrivalTexts.js';
 import { createCuePlayer } from './cuePlayer.js';
 import { createCueTriggers } from './cueTriggers.js';
 
-function listArrivalCues(entry, story) {
-  const cues = [
-    { text: t('You found {name}.', { name: getPlaceName(entry) }), hasOwnNotification: true },
-  ];
-  if (story?.history)
-    cues.push({ text: story.history, language: story.language, hasOwnNotification: true });
-  return cues;
+function listArrivalCues(entry, story, settings) {
+  const name = getPlaceName(entry);
+  const nameText = story?.isQuiet
+    ? t('You have reached {name}.', { name })
+    : t('You found {name}.', { name });
+  return [{ text: nameText }, getStoryAnnouncement(story, settings)]
+    .filter(({ text }) => text)
+    .map((cue) => ({ ...cue, hasOwnNotification: true }));
 }
 
 /** Plays cues in response to fixes and events. It uses no timer: timers stop in the background. */
@@ -41,7 +43,7 @@ export function startCues(platform, { multipliers, recorder, discoveries, guide 
 
   function handleDiscovery(entry, story) {
     triggers.resetDirectionCue();
-    return player.playCues(listArrivalCues(entry, story));
+    return player.playCues(listArrivalCues(entry, story, settings));
   }
 
   /** Replaces any queued speech with the current direction. */

@@ -105,6 +105,23 @@ test('a memorial to victims', async (t) => {
   });
 });
 
+test('Plan aims at the undiscovered places of a collection', async (t) => {
+  const app = await openApp(t, { user: await createUser(), position: at([0, 0]) });
+  await app.openTab('Album');
+  await app.getByRole('radio', 'Collections').click();
+  await app.pressButton('Works by The Town Foundry, 0 of 4');
+  await app.pressButton('Plan an outing');
+  await app.waitForRole('button', /^Start/);
+  await app.checkScreen('plan for a collection');
+  await app.pressButton(/^Start/);
+  await app.waitForRole('button', 'Finish');
+  const stopNames = await app.page.evaluate(() => {
+    const { itinerary } = window.cobblehop.services.session.store.getState().account.guide;
+    return itinerary.store.getState().outing.remainingStops.map(({ name }) => name);
+  });
+  assert.deepEqual(stopNames.sort(), ['Statue 1', 'Statue 2', 'Statue 3', 'Statue 4']);
+});
+
 test('finishing a collection earns its badge', async (t) => {
   const app = await startWalkInTown(t);
   for (const id of [1, 2, 3, 4]) {

@@ -196,6 +196,21 @@ test('edits in several languages give the same place as the next import', async 
   assert.deepEqual(await place('node/1'), editedPlace);
 });
 
+test('edit-place sets quiet and collections as a later import does', async () => {
+  const { db, run, place } = openOperator();
+  await run(museums(1));
+  await editPlace(db, 'node/1', { quiet: 'yes', collections: 'Harbour Trail' });
+  const editedPlace = await place('node/1');
+  await run(museums(1));
+
+  assert.deepEqual(
+    [editedPlace.isQuiet, editedPlace.themes[0]],
+    [true, { type: 'custom', value: 'Harbour Trail' }],
+  );
+  assert.deepEqual(await place('node/1'), editedPlace);
+  assert.deepEqual(await listDatabaseViolations(db), []);
+});
+
 test('edit-place refuses an unknown place, an invalid value and an empty edit', async () => {
   const { db, run } = openOperator();
   await run(museums(1));

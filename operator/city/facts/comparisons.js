@@ -14,20 +14,27 @@ const MAX_RANK = 5;
 // Rarity means nothing in a small extract.
 const MIN_CITY_SIZE_FOR_RARITY = 30;
 const MAX_RARE_COUNT = 3;
-// Mappers leave these kinds untagged so often that a low count says nothing about the city.
-const UNDERCOUNTED_FAMILIES = [
-  'statue',
-  'bust',
-  'sculpture',
-  'installation',
-  'streetArt',
-  'plaque',
-  'memorial',
-  'museum',
-  'square',
-  'bridge',
-  'theatre',
-  'tower',
+// Other kinds are so often unmapped, or so normally unique, that a low count says nothing.
+const COUNTED_FAMILIES = [
+  'park',
+  'castle',
+  'church',
+  'mosque',
+  'synagogue',
+  'temple',
+  'ruins',
+  'gate',
+];
+const COUNTED_KINDS = [
+  'ship',
+  'monastery',
+  'farm',
+  'bunker',
+  'lighthouse',
+  'windmill',
+  'watermill',
+  'waterfall',
+  'cave',
 ];
 const MUSEUM_CLUSTER_RADIUS_M = 300;
 const MIN_MUSEUM_NEIGHBOUR_COUNT = 2;
@@ -41,9 +48,8 @@ const RANKINGS = [
   },
   {
     type: 'largest',
-    families: ['park', 'square', 'church'],
-    getRange: ({ place, family, areaM2 }) =>
-      areaM2 > 0 && (family !== 'church' || place.tags.building) && [-areaM2, -areaM2],
+    families: ['park', 'square'],
+    getRange: ({ areaM2 }) => areaM2 > 0 && [-areaM2, -areaM2],
   },
 ];
 
@@ -78,7 +84,8 @@ function listCreatorCounts(profiles, role) {
 function listRareKinds(profiles) {
   if (profiles.length < MIN_CITY_SIZE_FOR_RARITY) return [];
   const candidates = profiles.filter(
-    ({ kind, family }) => kind && !UNDERCOUNTED_FAMILIES.includes(family),
+    ({ kind, family }) =>
+      kind && (COUNTED_FAMILIES.includes(family) || COUNTED_KINDS.includes(kind)),
   );
   return [...groupBy(candidates, ({ kind }) => kind).values()]
     .filter((group) => group.length <= MAX_RARE_COUNT)
@@ -91,7 +98,9 @@ function listRareKinds(profiles) {
 }
 
 function listSharedBuildings(profiles) {
-  const occupants = profiles.flatMap((profile) =>
+  // An outline inside a building is usually a courtyard or a garden.
+  const isIndoors = ({ place }) => !place.shape.isArea || place.tags.building;
+  const occupants = profiles.filter(isIndoors).flatMap((profile) =>
     [...new Set([...refsOf(profile.place), ...profile.place.around.buildings])].map((ref) => ({
       profile,
       ref,

@@ -109,7 +109,7 @@ export function describePlaces(places, stories, landscape) {
     return {
       composedFacts: selectFacts(profile, ownComparisons, isSpoiler),
       visit: readVisitDetails(place.tags),
-      isQuiet: place.edit.isQuiet ?? isQuietPlace(place, stories[index].story.history),
+      isQuiet: place.edit.quiet ?? isQuietPlace(place, stories[index].story.history),
       themes: listThemes(profile),
       district: listDistrictNames(landscape, place.marker).find((name) => !isSpoiler(name)) ?? '',
     };

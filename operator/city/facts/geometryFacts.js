@@ -4,7 +4,7 @@ import { encloses, getSignedArea, planeAround } from '../places/geometry.js';
 const MIN_AREA_M2 = 100;
 const MAX_LANDMARK_COUNT = 2;
 const MIN_LANDMARK_DISTANCE_M = 20;
-const LANDMARK_RANGES_M = { peak: 5000, bay: 1500, coast: 1500, water: 600, river: 400 };
+const LANDMARK_RANGES_M = { peak: 5000, bay: 700, coast: 1500, water: 600, river: 400 };
 
 const roundToTwoDigits = (value) => Number(value.toPrecision(2));
 

@@ -73,7 +73,7 @@ export const KIND_TABLE = [
   ['square', 'square', [{ place: 'square' }]],
   ['courtyard', null, [{ man_made: 'courtyard' }]],
   ['cityGate', 'gate', [{ historic: 'city_gate' }]],
-  ['cityWall', null, [{ historic: 'citywalls' }, { historic: /./, barrier: 'city_wall' }]],
+  ['cityWall', null, [{ historic: 'citywalls' }]],
   ['theatre', 'theatre', [{ amenity: 'theatre' }]],
   ['concertHall', 'theatre', [{ amenity: 'concert_hall' }]],
   ['townHall', null, [{ amenity: 'townhall' }]],

@@ -1,5 +1,5 @@
 import { oneLine } from '../../textFile.js';
-import { isMonument } from '../places/categories.js';
+import { fitsAny, isMonument } from '../places/categories.js';
 import { nameKey } from '../places/names.js';
 import { shortened } from '../stories/text.js';
 import { parseDateFact } from './dates.js';
@@ -8,6 +8,12 @@ const METRES_PER_FOOT = 0.3048;
 const MAX_INSCRIPTION_LENGTH = 400;
 const MAX_OTHER_NAMES = 2;
 const MIN_NOTABLE_STOREYS = 7;
+const MIN_HIGH_RISE_HEIGHT_M = 50;
+const TOWERS = [
+  { man_made: /tower|lighthouse|obelisk|windmill/ },
+  { historic: 'tower' },
+  { waterway: 'waterfall' },
+];
 const DATE_KEYS = [
   'start_date',
   'year_of_construction',
@@ -63,14 +69,14 @@ export const createNamesFact = (type, names) => names.length > 0 && { type, name
 function listNameFacts({ tags, name, category }) {
   const differsFromName = (other) =>
     !nameKey(name).includes(nameKey(other)) && !nameKey(other).includes(nameKey(name));
-  // An alternative name is often just another spelling, which starts the same.
-  const startsDifferently = (other) => nameKey(other).slice(0, 5) !== nameKey(name).slice(0, 5);
+  // An alternative name that repeats the stem of a word in `name` is mostly another spelling.
+  const stems = name.match(/\p{L}{4,}/gu)?.map((word) => nameKey(word).slice(0, 5)) ?? [];
+  const hasNewStems = (other) => !stems.some((stem) => nameKey(other).includes(stem));
   const listOtherNames = (key) =>
-    listValues(tags, key)
-      .filter(differsFromName)
-      .filter(startsDifferently)
-      .slice(0, MAX_OTHER_NAMES);
-  const subjects = listLinkedNames(tags, 'subject').filter((subject) => !/^\p{Ll}/u.test(subject));
+    listValues(tags, key).filter(differsFromName).filter(hasNewStems).slice(0, MAX_OTHER_NAMES);
+  const subjects = listLinkedNames(tags, 'subject')
+    .filter(differsFromName)
+    .filter((subject) => !/^\p{Ll}/u.test(subject));
   return [
     isMonument(tags) && createNamesFact(tags.historic ? 'commemorates' : 'depicts', subjects),
     createNamesFact('namedAfter', listLinkedNames(tags, 'name:etymology')),
@@ -87,12 +93,14 @@ function listNameFacts({ tags, name, category }) {
 
 function listMeasurementFacts({ tags, category }) {
   const heightM = parseMetres(tags.height);
+  // On a lower building, `height` often leaves out its towers. On a park, it is that of the fence.
+  const isFullHeight =
+    isMonument(tags) || fitsAny(tags, TOWERS) || heightM >= MIN_HIGH_RISE_HEIGHT_M;
   const elevationM = parseMetres(tags.ele);
   const storeyCount = Number(tags['building:levels']);
   const hasAudience = /worship|theatre|concert_hall/.test(tags.amenity);
   return [
-    // On a park or a fenced area, `height` is that of the fence.
-    heightM > 0 && category !== 'park' && !tags.barrier && { type: 'height', metres: heightM },
+    heightM > 0 && isFullHeight && { type: 'height', metres: heightM },
     category === 'viewpoint' && elevationM > 0 && { type: 'elevation', metres: elevationM },
     Number.isInteger(storeyCount) &&
       storeyCount >= MIN_NOTABLE_STOREYS &&

@@ -27,6 +27,13 @@ const languageSchema = z
   .regex(/^[a-z]{2,3}([-_][a-z0-9]{2,8})*$/, 'use a code such as en or de')
   .transform((tag) => tag.split(/[-_]/)[0]);
 
+const listSchema = z.string().transform((text) =>
+  text
+    .split(/[|\r\n]/)
+    .map(oneLine)
+    .filter(Boolean),
+);
+
 export const rowSchema = z.object({
   osmRef: z
     .string()
@@ -41,21 +48,13 @@ export const rowSchema = z.object({
       .pipe(z.enum(CATEGORIES, `use one of ${CATEGORIES.join(', ')}`)),
   ),
   history: cell(z.string().transform(paragraphs).pipe(atMost(MAX_HISTORY_LENGTH))),
-  facts: cell(
-    z
-      .string()
-      .transform((text) =>
-        text
-          .split(/[|\r\n]/)
-          .map(oneLine)
-          .filter(Boolean),
-      )
-      .pipe(z.array(atMost(400)).max(10, 'holds more than 10 facts')),
-  ),
+  facts: cell(listSchema.pipe(z.array(atMost(400)).max(10, 'holds more than 10 facts'))),
   source: cell(line(200)),
   sourceUrl: cell(line(1000).pipe(z.httpUrl('write an address that starts with https://'))),
   licence: cell(line(100)),
   language: cell(languageSchema),
+  quiet: cell(z.stringbool({ error: 'write yes or no' })),
+  collections: cell(listSchema.pipe(z.array(atMost(60)).max(5, 'holds more than 5 collections'))),
 });
 
 const ALIASES = {
@@ -64,6 +63,7 @@ const ALIASES = {
   osmReference: 'osmRef',
   story: 'history',
   license: 'licence',
+  collection: 'collections',
 };
 const FOR_READING = ['currentName', 'currentCategory', 'map'];
 

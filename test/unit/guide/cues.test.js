@@ -132,6 +132,17 @@ describe('arrivals', () => {
     assert.deepEqual(device.speech.utterances.at(-1), { text: museum.history, language: 'de' });
   });
 
+  test('a quiet place without a history is announced with its facts', async () => {
+    const grave = { ...park, isQuiet: true, composedFacts: [{ type: 'kind', kind: 'grave' }] };
+    const device = await startGuidedWalk([grave]);
+    await walkTo(device, grave);
+
+    assert.deepEqual(listSpokenTexts(device).slice(-2), [
+      'You have reached Rose Garden.',
+      'A grave.',
+    ]);
+  });
+
   test('a place without a story has only its name spoken', async () => {
     const device = await startGuidedWalk([park]);
     await walkTo(device, park);

@@ -39,7 +39,7 @@ test('a table that the operator has filled in is never overwritten', () => {
   assert.equal(readFileSync(filled, 'utf8'), 'my work');
   assert.match(
     readFileSync(join(folder, 'stories-2.csv'), 'utf8'),
-    /language\r\nnode\/2,Museum 2,/,
+    /collections\r\nnode\/2,Museum 2,/,
   );
   assert.match(readFileSync(join(folder, 'addresses.txt'), 'utf8'), /^https:.*ids=Q2\n$/);
 });
