@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
 
+import { appInfo } from './drivers/appInfo.js';
 import { appState } from './drivers/appState.js';
 import { backgroundSync } from './drivers/backgroundSync.js';
 import { camera } from './drivers/camera.js';
 import { clock } from './drivers/clock.js';
 import { compass } from './drivers/compass.js';
+import { crashes } from './drivers/crashes.js';
 import { files } from './drivers/files.js';
 import { createFirebaseDrivers } from './drivers/firebase/index.js';
 import { initializeFirebase } from './drivers/firebase/initialize.js';
@@ -27,11 +29,13 @@ import { startApp } from './shell/startApp.js';
 
 const drivers = {
   ...createFirebaseDrivers(initializeFirebase(readFirebaseSettings())),
+  appInfo,
   appState,
   backgroundSync,
   camera,
   clock,
   compass,
+  crashes,
   files,
   haptics,
   ids,

@@ -34,10 +34,10 @@ async function startDevApp() {
   const simulator = { world, device, clock, gps, outputLog: createOutputLog() };
 
   const drivers = createStandInDrivers(simulator);
-  const { App, servicesPromise } = startApp(drivers);
+  const { App, getServices } = startApp(drivers);
   registerRootComponent(App);
 
-  const services = await servicesPromise;
+  const services = await getServices();
   const routePlayer = createRoutePlayer({
     gps,
     device,

@@ -5,6 +5,7 @@ import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { Refusal } from './game/refusals/index.js';
+import { parseMinAppVersion } from './platform/appVersion.js';
 import { invoke } from './platform/invoke.js';
 import { redactError } from './platform/redactError.js';
 import { callables, schedules } from './subjects.js';
@@ -12,7 +13,8 @@ import { callables, schedules } from './subjects.js';
 /** Every Cloud Function by name, running on the clock that is handed in. */
 export function buildFunctions({ now }) {
   const app = initializeApp();
-  const backend = () => ({ db: getFirestore(app), auth: getAuth(app), now });
+  const minAppVersion = parseMinAppVersion(process.env.MIN_APP_VERSION);
+  const backend = () => ({ db: getFirestore(app), auth: getAuth(app), now, minAppVersion });
   const functions = {};
 
   for (const [name, callable] of Object.entries(callables)) {

@@ -10,9 +10,10 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { logErrorAs } from '../services/diagnostics/log.js';
 import { iconFont } from '../ui/Icon.js';
 import { colors } from '../ui/theme.js';
-import { CrashScreen } from './CrashScreen.js';
+import { LaunchFailureScreen } from './LaunchFailureScreen.js';
 import { LaunchScreen } from './LaunchScreen.js';
 import { RootNavigator } from './RootNavigator.js';
 import { ServiceProviders } from './ServiceProviders.js';
@@ -26,14 +27,14 @@ const FONTS = {
   ...iconFont,
 };
 
-function AppContent({ servicesPromise }) {
+function AppContent({ getServices }) {
   const { showBoundary } = useErrorBoundary();
   const [areFontsLoaded, fontError] = useFonts(FONTS);
   const [services, setServices] = useState(null);
 
   useEffect(() => {
-    servicesPromise.then(setServices, showBoundary);
-  }, [servicesPromise, showBoundary]);
+    getServices().then(setServices, showBoundary);
+  }, [getServices, showBoundary]);
 
   if (!services || !(areFontsLoaded || fontError)) return <LaunchScreen />;
   return (
@@ -44,13 +45,17 @@ function AppContent({ servicesPromise }) {
   );
 }
 
-export function AppRoot({ servicesPromise }) {
+export function AppRoot({ getServices, diagnostics }) {
+  const renderFailure = ({ resetErrorBoundary }) => (
+    <LaunchFailureScreen diagnostics={diagnostics} onRetry={resetErrorBoundary} />
+  );
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style="light" />
-        <ErrorBoundary FallbackComponent={CrashScreen}>
-          <AppContent servicesPromise={servicesPromise} />
+        <ErrorBoundary fallbackRender={renderFailure} onError={logErrorAs('app-crashed')}>
+          <AppContent getServices={getServices} />
         </ErrorBoundary>
       </SafeAreaProvider>
     </GestureHandlerRootView>

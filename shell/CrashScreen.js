@@ -3,11 +3,12 @@ import { useContext } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { t } from '../i18n/index.js';
+import { logError } from '../services/diagnostics/log.js';
 import { EmptyState } from '../ui/EmptyState.js';
 import { Screen } from '../ui/Screen.js';
 import { colors } from '../ui/theme.js';
 
-export function CrashScreen({ resetErrorBoundary }) {
+function CrashScreen({ resetErrorBoundary }) {
   const navigation = useContext(NavigationContext);
   const canGoBack = navigation?.getState().index > 0;
 
@@ -26,6 +27,11 @@ export function CrashScreen({ resetErrorBoundary }) {
 }
 
 /** A navigator's `screenLayout` that confines a render error to its own screen. */
-export const wrapInErrorBoundary = ({ children }) => (
-  <ErrorBoundary FallbackComponent={CrashScreen}>{children}</ErrorBoundary>
+export const wrapInErrorBoundary = ({ route, children }) => (
+  <ErrorBoundary
+    FallbackComponent={CrashScreen}
+    onError={(error) => logError('screen-crashed', error, { screen: route.name.toLowerCase() })}
+  >
+    {children}
+  </ErrorBoundary>
 );

@@ -4,11 +4,10 @@ import { AppRoot } from './AppRoot.js';
 
 /** Call at module load: a background launch runs the services without mounting `App`. */
 export function startApp(drivers) {
-  const servicesPromise = startServices(drivers);
-  servicesPromise.then(startWatchLink).catch(console.error);
+  const { getServices, diagnostics } = startServices(drivers, startWatchLink);
 
   function App() {
-    return <AppRoot servicesPromise={servicesPromise} />;
+    return <AppRoot getServices={getServices} diagnostics={diagnostics} />;
   }
-  return { App, servicesPromise };
+  return { App, getServices };
 }

@@ -11,6 +11,7 @@ import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { colors } from '../../ui/theme.js';
 import { AlertsCard } from '../components/AlertsCard.js';
 import { DailyGoalStepper } from '../components/DailyGoalStepper.js';
+import { DiagnosticsRow } from '../components/DiagnosticsRow.js';
 import { DisplayNameDialog } from '../components/DisplayNameDialog.js';
 import { LanguageRow } from '../components/LanguagePicker.js';
 import { SignOutDialog } from '../components/SignOutDialog.js';
@@ -92,6 +93,7 @@ export function SettingsScreen({ navigation }) {
           subtitle={t('The game, your data, credits')}
           onPress={() => navigation.navigate('About')}
         />
+        <DiagnosticsRow />
       </Card>
       <Card title={t('Account')} isList>
         <ListRow

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
+import { toKnownCategory } from '../../functions/game/categories.js';
 import { formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
@@ -28,7 +29,7 @@ function describeLine(line, mode, units) {
         subtitle: t('For {distance} of the way', { distance: units.formatDistance(line.metres) }),
       };
     case 'discovery': {
-      const { icon, color } = categories[line.category];
+      const { icon, color } = categories[toKnownCategory(line.category)];
       const label = formatCategory(line.category);
       return {
         icon,

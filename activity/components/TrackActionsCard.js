@@ -9,20 +9,11 @@ import { Dialog } from '../../ui/Dialog.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors } from '../../ui/theme.js';
-import { buildGpxFile } from '../gpx.js';
+import { useGpxExport } from '../hooks/useGpxExport.js';
 
 function ExportRow({ activity }) {
-  const { history, drivers, uiEvents } = useAccount();
-  const gpxExport = useMutation({
-    async mutationFn() {
-      const fixes = await history.fetchTrack(activity.id);
-      await drivers.sharing.shareFile(buildGpxFile(activity, fixes));
-    },
-    onError(error) {
-      const message = formatError(error, t('The file couldn’t be shared. Try again.'));
-      uiEvents.showToast(message, 'danger');
-    },
-  });
+  const { history } = useAccount();
+  const gpxExport = useGpxExport(activity, () => history.fetchTrack(activity.id));
 
   return (
     <ListRow

@@ -3,7 +3,7 @@ import { t } from '../../i18n/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
 import { formatUploadTitle } from '../../i18n/uploads.js';
 import { useAccount, useUploadQueue } from '../../services/hooks/context.js';
-import { isPendingUpload } from '../../services/platform/uploadQueue.js';
+import { isPendingUpload, isUnstoredActivity } from '../../services/platform/uploadQueue.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
@@ -13,6 +13,10 @@ import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors, modes } from '../../ui/theme.js';
+import { UpdateNotice } from '../../ui/UpdateNotice.js';
+import { RefusedActivityCard } from '../components/RefusedActivityCard.js';
+
+const REASONS_WITH_NOTICE = ['unreachable', 'app-outdated'];
 
 function getItemIcon({ kind, payload }) {
   if (kind === 'activity') return modes[payload.mode].icon;
@@ -20,7 +24,7 @@ function getItemIcon({ kind, payload }) {
 }
 
 function describePendingItem({ createdAt, lastFailureReason }) {
-  const hasSpecificReason = lastFailureReason && lastFailureReason !== 'unreachable';
+  const hasSpecificReason = lastFailureReason && !REASONS_WITH_NOTICE.includes(lastFailureReason);
   return hasSpecificReason ? formatRefusal(lastFailureReason) : formatDateTime(createdAt);
 }
 
@@ -28,7 +32,7 @@ export function UploadsScreen({ navigation }) {
   const { uploadQueue } = useAccount();
   const { items, sendingId } = useUploadQueue((state) => state);
   const pendingItems = items.filter(isPendingUpload);
-  const refusedItems = items.filter((item) => !isPendingUpload(item));
+  const refusedItems = items.filter((item) => !isPendingUpload(item) && !isUnstoredActivity(item));
   const hasPendingItems = pendingItems.length > 0;
 
   return (
@@ -53,6 +57,7 @@ export function UploadsScreen({ navigation }) {
           text={t('Walks, discoveries and photos wait here when there’s no signal.')}
         />
       )}
+      <UpdateNotice />
       {hasPendingItems && (
         <OfflineNotice
           text={t(
@@ -78,6 +83,9 @@ export function UploadsScreen({ navigation }) {
           ))}
         </Card>
       )}
+      {items.filter(isUnstoredActivity).map((item) => (
+        <RefusedActivityCard key={item.id} item={item} />
+      ))}
       {refusedItems.length > 0 && (
         <Card title={t('Didn’t count')} isList>
           {refusedItems.map((item) => (

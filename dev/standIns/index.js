@@ -1,5 +1,6 @@
 import { ids } from '../../drivers/ids.js';
 import { storage } from '../../drivers/storage.js';
+import { appInfo, crashes } from './app.js';
 import { createCameraStandIn } from './camera.js';
 import { createPhoneClockStandIn, createUptimeStandIn } from './clock.js';
 import { files } from './files.js';
@@ -23,6 +24,8 @@ export const createStandInDrivers = (simulator) => ({
   ...createEmulatorDrivers(simulator),
   clock: createPhoneClockStandIn(simulator),
   uptime: createUptimeStandIn(simulator),
+  appInfo,
+  crashes,
   ids,
   storage,
   files,

@@ -16,8 +16,17 @@ import {
 
 import { Refusal } from '../../functions/game/refusals/index.js';
 
+// Any other code is a fault of the project, such as 'failed-precondition' for a missing index.
+const REASON_BY_ERROR_CODE = {
+  unavailable: 'unreachable',
+  'deadline-exceeded': 'unreachable',
+  aborted: 'busy',
+  'permission-denied': 'access-denied',
+  unauthenticated: 'access-denied',
+};
+
 const toRefusal = (error) =>
-  new Refusal(error.code === 'permission-denied' ? 'access-denied' : 'unreachable', {
+  new Refusal(REASON_BY_ERROR_CODE[error.code] ?? 'server-error', {
     firestoreCode: error.code,
   });
 

@@ -47,6 +47,8 @@ async function tryRevokeAppleToken({ db, uid, input }) {
 /** The deletion marker is the receipt for a repeated request. */
 export const deleteAccount = {
   options: { timeoutSeconds: 300 },
+  // A phone that cannot be updated must still be able to delete its account.
+  acceptsOutdatedApp: true,
   input: accountDeletionRequest,
   async run(call) {
     const marker = await ensureDeletionMarker(call);

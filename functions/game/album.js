@@ -1,3 +1,4 @@
+import { toKnownCategory } from './categories.js';
 import { pickNames } from './placeNames.js';
 
 // The album's index is spread over a fixed number of pages, so that opening it costs the same few
@@ -15,7 +16,7 @@ function readEntry(placeId, text, photoId = null) {
   return {
     placeId,
     ...pickNames({ name, names }),
-    category,
+    category: toKnownCategory(category),
     lat,
     lon,
     discoveredAt,

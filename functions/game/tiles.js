@@ -1,3 +1,4 @@
+import { toKnownCategory } from './categories.js';
 import { decodeLine } from './lines.js';
 import { CATEGORIES } from './rules.js';
 
@@ -30,7 +31,7 @@ const NONE = [];
 
 const readMarker = ([id, category, lat, lon, name, flags, outline, formerIds = NONE, names]) => ({
   id,
-  category: CATEGORIES[category],
+  category: toKnownCategory(CATEGORIES[category]),
   lat,
   lon,
   name,

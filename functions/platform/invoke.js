@@ -1,17 +1,24 @@
 import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { Refusal } from '../game/refusals/index.js';
+import { assertAppVersion } from './appVersion.js';
 import { countOpenCall } from './rateLimit.js';
 
 /**
- * Runs a callable: `{ input, run, open }`, where `input` is a zod schema and `open` admits callers
- * who are not signed in. `backend` is `{ db, auth, now }`.
+ * Runs a callable: `{ input, run, open, acceptsOutdatedApp }`, where `input` is a zod schema and
+ * `open` admits callers who are not signed in. `backend` is `{ db, auth, now, minAppVersion }`.
  */
-export async function invoke(backend, name, { input, run, open = false }, request) {
-  const { as, ...data } = isObject(request.data) ? request.data : { data: request.data };
+export async function invoke(backend, name, callable, request) {
+  const { input, run, open, acceptsOutdatedApp } = callable;
+  const { as, appVersion, ...data } = isObject(request.data)
+    ? request.data
+    : { data: request.data };
   const uid = request.auth?.uid;
   // The phone says whose request this is, so one in flight at sign-out can't reach the next account.
   if (!open && (!uid || (as !== undefined && as !== uid))) throw new Refusal('signed-out');
+
+  // Before parsing, because an outdated input would be refused for good as 'invalid-input'.
+  if (!acceptsOutdatedApp) assertAppVersion(appVersion, backend.minAppVersion);
 
   const parsed = input.safeParse(data);
   if (!parsed.success) {

@@ -17,6 +17,7 @@ import { canReadPosition } from '../../services/platform/locationTracker.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
 import { Notice } from '../../ui/Notice.js';
+import { UpdateNotice } from '../../ui/UpdateNotice.js';
 
 function LocationNotice() {
   const { locationTracker } = useServices();
@@ -135,7 +136,11 @@ function SyncNotice() {
     return (
       <Notice
         tone="offline"
-        text={t('Some places here aren’t on your phone yet. They’ll appear when you’re connected.')}
+        text={
+          isOnline
+            ? t('Some places here didn’t load. Cobblehop keeps trying.')
+            : t('Some places here aren’t on your phone yet. They’ll appear when you’re connected.')
+        }
       />
     );
   return isOnline ? null : (
@@ -149,7 +154,9 @@ export function MapNotices() {
       <MultiplierBanner />
       <LocationNotice />
       <CoverageNotice />
-      <SyncNotice />
+      <UpdateNotice>
+        <SyncNotice />
+      </UpdateNotice>
       <AlertsNotice />
     </>
   );

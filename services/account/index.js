@@ -1,3 +1,4 @@
+import { logError } from '../diagnostics/log.js';
 import { createAlbum } from '../discoveries/album.js';
 import { createAlbumPages } from '../discoveries/albumPages.js';
 import { createDiscoveryService } from '../discoveries/index.js';
@@ -9,14 +10,14 @@ import { startMultiplierAlerts } from '../multipliers/alerts.js';
 import { createMultiplierService } from '../multipliers/index.js';
 import { createPhotoService } from '../photos/index.js';
 import { createAccountPlatform } from '../platform/accountPlatform.js';
+import { deleteQueryCache } from '../platform/queryCache.js';
+import { createAccountStorage } from '../platform/scopedStorage.js';
 import { createRecorder } from '../recorder/index.js';
 import { createVoucherService } from '../vouchers/index.js';
 import { scheduleBackgroundUploads } from './backgroundUploads.js';
 
-/** Creates the services of the account `uid` from device storage, without any network request. */
-export async function createAccountServices({ places, ...appPlatform }, uid) {
-  const platform = await createAccountPlatform(appPlatform, uid);
-  const { queryCache, uploadQueue, addCleanup } = platform;
+async function createGameServices(platform, places) {
+  const { uid, queryCache, uploadQueue, addCleanup } = platform;
 
   const profile = queryCache.createDocumentSource(`profiles/${uid}`);
   addCleanup(profile.startSync());
@@ -56,4 +57,27 @@ export async function createAccountServices({ places, ...appPlatform }, uid) {
     vouchers,
     guide,
   };
+}
+
+async function loadAccountServices({ places, ...appPlatform }, uid) {
+  const platform = await createAccountPlatform(appPlatform, uid);
+  try {
+    return await createGameServices(platform, places);
+  } catch (error) {
+    await platform.dispose();
+    throw error;
+  }
+}
+
+/** Creates the services of the account `uid` from device storage, without any network request. */
+export async function createAccountServices(appServices, uid) {
+  try {
+    return await loadAccountServices(appServices, uid);
+  } catch (error) {
+    // The documents in the query cache are the only stored values that no schema checks.
+    if (!(error instanceof TypeError || error instanceof SyntaxError)) throw error;
+    logError('query-cache-damaged', error);
+    await deleteQueryCache(createAccountStorage(appServices.drivers, uid).files);
+    return loadAccountServices(appServices, uid);
+  }
 }

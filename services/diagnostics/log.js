@@ -9,7 +9,7 @@ export function setLogWriter(writer) {
 
 /**
  * Adds `event`, a kebab-case code, to the diagnostics log. Of `details`, only booleans, counts and
- * kebab-case codes are kept. Resolves when the entry is saved, and never rejects.
+ * codes are kept. Resolves when the entry is saved, and never rejects.
  */
 export async function logEvent(event, details = {}) {
   await appendEntry?.([event, ...describeDetails(details)].join(' '));

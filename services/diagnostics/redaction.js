@@ -1,7 +1,7 @@
 import { listStackFrames } from '../../functions/game/stackFrames.js';
 
-// These are allowlists: a position has decimals, a name capitals or spaces, and a token digits.
-const DETAIL_VALUE = /^([a-z][a-z*./-]{0,59}|\d{1,5})$/;
+// These are allowlists: a position has decimals, a name an initial capital, and a token digits.
+const DETAIL_VALUE = /^([a-z][A-Za-z*./-]{0,59}|\d{1,5})$/;
 const ERROR_CODE = /^([A-Za-z][A-Za-z_./-]{0,59}|\d{1,5})$/;
 const DIRECTORY_PATH = /[^\s(]*\//g;
 const MAX_FRAME_COUNT = 6;

@@ -1,3 +1,4 @@
+import { toKnownCategory } from '../../functions/game/categories.js';
 import { holds } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 
@@ -9,9 +10,12 @@ const sumField = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0)
  */
 export function computeCityProgress(city, albumEntries) {
   const cityEntries = Object.values(albumEntries).filter((entry) => holds(city.bounds, entry));
+  const counts = Object.fromEntries(CATEGORIES.map((category) => [category, 0]));
+  for (const [category, count] of Object.entries(city.counts))
+    counts[toKnownCategory(category)] += count;
 
-  const byCategory = CATEGORIES.filter((category) => city.counts[category] > 0).map((category) => {
-    const totalCount = city.counts[category];
+  const byCategory = CATEGORIES.filter((category) => counts[category] > 0).map((category) => {
+    const totalCount = counts[category];
     const entryCount = cityEntries.filter((entry) => entry.category === category).length;
     // A retired place stays in the album but is no longer in `city.counts`.
     const discoveredCount = Math.min(entryCount, totalCount);

@@ -1,3 +1,5 @@
+import { Refusal } from '../../functions/game/refusals/index.js';
+
 const PHOTO_DIRECTORY = 'photos';
 
 const getPath = (photoId, variant) => `${PHOTO_DIRECTORY}/${photoId}.${variant}`;
@@ -6,6 +8,14 @@ const getPath = (photoId, variant) => `${PHOTO_DIRECTORY}/${photoId}.${variant}`
 export const createPhotoFiles = (files) => ({
   readJpeg: (photoId, variant) => files.readRecord(getPath(photoId, variant)),
   writeJpeg: (photoId, variant, base64) => files.writeText(getPath(photoId, variant), base64),
+
+  /** For the server to judge, which also accepts a JPEG with data after its end marker. */
+  async readUncheckedJpegs(photoId) {
+    const full = await files.readText(getPath(photoId, 'full'));
+    const thumbnail = await files.readText(getPath(photoId, 'thumbnail'));
+    if (!full || !thumbnail) throw new Refusal('photo-not-found');
+    return { full, thumbnail };
+  },
 
   /** `getRetainedIds` returns a Set per variant. It is called after the listing, so that it is current. */
   async deleteUnusedJpegs(getRetainedIds) {

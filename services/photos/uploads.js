@@ -1,5 +1,4 @@
 import { pickNames } from '../../functions/game/placeNames.js';
-import { Refusal } from '../../functions/game/refusals/index.js';
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
@@ -19,8 +18,8 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
     const full = await photoFiles.readJpeg(photoId, 'full');
     const thumbnail = await photoFiles.readJpeg(photoId, 'thumbnail');
     if (full && thumbnail) return { full, thumbnail };
-    if (!full && !thumbnail) throw new Refusal('photo-not-found');
-    return encodePhoto(drivers.images, createJpegUri(full ?? thumbnail));
+    if (full || thumbnail) return encodePhoto(drivers.images, createJpegUri(full ?? thumbnail));
+    return photoFiles.readUncheckedJpegs(photoId);
   }
 
   async function sendChange({ requestId, placeId, photoId, changedAt }) {

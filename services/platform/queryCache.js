@@ -9,6 +9,7 @@ import pLimit from 'p-limit';
 import { DAY_MS } from '../../functions/game/rules.js';
 import { logErrorAs } from '../diagnostics/log.js';
 
+const FILE_PATH = 'query-cache.json';
 const RETENTION_MS = 90 * DAY_MS;
 const RESUBSCRIBE_DELAY_MS = 15_000;
 
@@ -26,12 +27,14 @@ export const createQueryClient = () =>
     },
   });
 
+export const deleteQueryCache = (files) => files.deletePath(FILE_PATH);
+
 const isPersistable = ({ queryKey, state }) =>
   queryKey[0] !== MEMORY_ONLY && state.data !== undefined;
 
 async function persistToFile(queryClient, { files, uiEvents, addCleanup }) {
   const persister = createAsyncStoragePersister({
-    key: 'query-cache.json',
+    key: FILE_PATH,
     // A throttled write would wait for a timer, and Android suspends timers in the background.
     throttleTime: 0,
     storage: { getItem: files.readRecord, setItem: files.writeText, removeItem: files.deletePath },

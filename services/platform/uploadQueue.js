@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { activities as rejectionReasons } from '../../functions/game/refusals/activities.js';
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { logError } from '../diagnostics/log.js';
@@ -10,6 +11,10 @@ const MAX_BACKOFF_MS = 5 * MINUTE_MS;
 const getBackoffMs = (failureCount) => Math.min(1000 * 2 ** failureCount, MAX_BACKOFF_MS);
 
 export const isPendingUpload = (item) => !item.refusalReason;
+
+/** True for a refused activity that exists only on this phone. The server stores a rejected one. */
+export const isUnstoredActivity = ({ kind, refusalReason }) =>
+  kind === 'activity' && Boolean(refusalReason) && !(refusalReason in rejectionReasons);
 
 /** Persists queue items. An item whose write failed is written again by `saveUnsavedItems`. */
 function createItemStorage({ storage, uiEvents }) {

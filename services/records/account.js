@@ -31,6 +31,15 @@ const queryCache = z.looseObject({
 export const accountRecords = {
   migrations: z.object({ completedIds: z.array(z.string()) }),
   language: z.object({ override: z.string().nullable() }),
+  'diagnostics.json': z.array(
+    z.object({
+      firstAt: timeMs,
+      lastAt: timeMs,
+      count: z.int(),
+      appVersion: z.string(),
+      text: z.string(),
+    }),
+  ),
   'last-uid': z.string().regex(/^[\w-]+$/),
   // Present from a sign-out that the user did not ask for until the next sign-in.
   revocation: z.object({ isRevoked: z.literal(true) }),

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 
+import { z } from 'zod';
+
 import { placeIdOf } from '../../functions/cities/placeId.js';
 import { migrateDatabase } from '../../operator/migrations/runner.js';
 import { dumpDatabase, listDatabaseViolations } from '../support/databaseDump.js';
@@ -11,7 +13,7 @@ import { listPhoneViolations } from '../support/recordSchemas.js';
 import { callSignedOut, openTill } from '../support/rewards.js';
 import { assertLedgerBalances } from '../support/server.js';
 
-const { activityIds, documents, phone, pins, uid, voucherCodes } = FORMAT_1;
+const { activityIds, cityId, documents, phone, pins, uid, voucherCodes } = FORMAT_1;
 const PROFILE_PATH = `profiles/${uid}`;
 
 describe('the format 1 database after migrating', () => {
@@ -74,6 +76,30 @@ describe('the format 1 database after migrating', () => {
       assertFieldsKept(new RegExp(`(^|/)${collection}/[^/]+$`), fields);
     });
   }
+
+  test('release 1.0.0 can still read the republished tiles', () => {
+    const readRows = (kind) =>
+      JSON.parse(migrated[`cities/${cityId}`].tilesJson)
+        .filter((tile) => tile.kind === kind)
+        .flatMap(({ id }) => JSON.parse(migrated[`cities/${cityId}/tiles/${id}`].text));
+    const [text, number, texts] = [z.string(), z.number(), z.array(z.string())];
+    const markerRow = z.tuple(
+      [
+        text,
+        z.int().min(0).max(5),
+        number,
+        number,
+        text,
+        number,
+        texts.optional(),
+        texts.optional(),
+      ],
+      z.unknown(),
+    );
+    const storyRow = z.tuple([text, z.object({ osmRef: text, history: text, facts: texts })]);
+    assert.equal(z.array(markerRow).parse(readRows('markers')).length, 11);
+    assert.equal(z.array(storyRow).parse(readRows('stories')).length, 11);
+  });
 
   test('the export has every activity, discovery, photo and voucher', async () => {
     const { call } = server.explorer;
@@ -140,6 +166,12 @@ describe('the format 1 phone with the migrated database', () => {
   test('only the refused uploads remain in the queue', () => {
     const ids = getQueueItems(device).map(({ id }) => id);
     assert.deepEqual(ids, [activityIds.rejectedDrive, activityIds.refusedWalk]);
+  });
+
+  test('the walk that was refused as invalid input is scored when it is sent again', async () => {
+    await device.account.uploadQueue.retryItem(activityIds.refusedWalk);
+    const { state } = await readDocument(`${PROFILE_PATH}/activities/${activityIds.refusedWalk}`);
+    assert.equal(state, 'scored');
   });
 
   test('everything that the phone and the server then hold fits its schema', async () => {

@@ -90,6 +90,20 @@ describe('server logs', () => {
     assert.match(log, /RangeError \(code 3\).*\n\s+at .*redeemOffer\.js/s);
   });
 
+  const SETUP_ERRORS = {
+    'a missing permission': [7, 'Missing or insufficient permissions.'],
+    'a missing index': [9, 'The query requires an index. You can create it here: the link'],
+    'a missing exemption': [9, 'The query requires a COLLECTION_GROUP_ASC index for collection a'],
+  };
+  for (const [cause, [code, message]] of Object.entries(SETUP_ERRORS)) {
+    test(`the error for ${cause} is logged with its text`, async (context) => {
+      context.mock.method(Object.getPrototypeOf(server.db), 'collection', () => {
+        throw Object.assign(new Error(message), { code });
+      });
+      assert.ok((await captureCallLog('redeemOffer', inputsByName.redeemOffer)).includes(message));
+    });
+  }
+
   // Last, because it deletes the account.
   test('a successful call logs no position, PIN or code', async () => {
     const responses = [];

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 
 import { startServices } from '../../services/index.js';
+import { createFakeAppInfo, createFakeCrashes } from './device/app.js';
 import { createFakeClock, createFakeUptime } from './device/clock.js';
 import { createFakeFiles, createFakeStorage } from './device/disk.js';
 import { createEmulatorBackend } from './device/emulatorBackend.js';
@@ -38,6 +39,8 @@ function createFakes(options, { clock, appState, backend }) {
   return {
     clock,
     uptime: createFakeUptime(clock),
+    appInfo: createFakeAppInfo(),
+    crashes: createFakeCrashes(),
     appState,
     backgroundSync: createFakeBackgroundSync(),
     network,
@@ -118,7 +121,8 @@ export function createTestDevice(overrides = {}) {
       appProcess = createProcess();
       device.scheduleKill(killAfterCallCount);
       fakes.appState.isActive = isActive;
-      device.services = await appProcess.raceWithExit(startServices(createDrivers()));
+      device.getServices = startServices(createDrivers()).getServices;
+      device.services = await appProcess.raceWithExit(device.getServices());
       await waitUntilIdle();
       return device.services;
     },

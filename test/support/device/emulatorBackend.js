@@ -18,11 +18,11 @@ export function createEmulatorBackend(server, clock) {
     return (await query.get()).docs.map(readSnapshot);
   }
 
-  async function callFunction({ name, data, uid }) {
+  async function callFunction({ name, data, uid, appVersion }) {
     // Imported on demand, so that unit tests do not load the Admin SDK.
     const { callerFor } = await import('../../../dev/seed/inProcess.js');
     server.passTime(clock.timeMs);
-    return callerFor(server, uid)(name, data);
+    return callerFor(server, uid)(name, { ...data, appVersion });
   }
 
   return {

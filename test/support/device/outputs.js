@@ -121,6 +121,10 @@ export function createFakeSharing() {
   return {
     files,
     createDriver: (appProcess) =>
-      appProcess.wrapMethods({ shareStreamedFile, deleteSharedFiles: () => void files.splice(0) }),
+      appProcess.wrapMethods({
+        shareFile: (file) => void files.push(file),
+        shareStreamedFile,
+        deleteSharedFiles: () => void files.splice(0),
+      }),
   };
 }

@@ -85,8 +85,8 @@ export function createFakeDatabase(backend, network) {
  * to script a callable, and `getFault(call)` to return 'drop-request' or 'drop-response'.
  */
 export function createFakeServer(backend, { network, auth, database }) {
-  async function callFunction(name, data) {
-    const call = { name, data: copyAsJson(data), uid: auth.uid };
+  async function callFunction(name, { appVersion, ...data }) {
+    const call = { name, data: copyAsJson(data), uid: auth.uid, appVersion };
     server.calls.push(call);
     await requireConnection(network);
     const fault = server.getFault(call);

@@ -1,0 +1,18 @@
+import packageJson from '../../package.json';
+
+export const appInfo = {
+  version: packageJson.version,
+  buildNumber: 'dev',
+  system: 'browser',
+  storeUrl: 'https://example.com/store',
+};
+
+export const crashes = {
+  onUncaughtError(listener) {
+    const controller = new AbortController();
+    const options = { signal: controller.signal };
+    window.addEventListener('error', ({ error }) => listener(error, true), options);
+    window.addEventListener('unhandledrejection', ({ reason }) => listener(reason, false), options);
+    return () => controller.abort();
+  },
+};

@@ -1,0 +1,19 @@
+/** Assign `version` before a launch to install an update. */
+export function createFakeAppInfo() {
+  const appInfo = {
+    version: '1.1.0',
+    createDriver: () => ({ version: appInfo.version, buildNumber: '2', system: 'test' }),
+  };
+  return appInfo;
+}
+
+export function createFakeCrashes() {
+  const listeners = new Set();
+  return {
+    /** Resolves when the system would end the process. */
+    emitFatalError: (error) => Promise.all([...listeners].map((listener) => listener(error, true))),
+    createDriver: (appProcess) => ({
+      onUncaughtError: (listener) => appProcess.addListener(listeners, listener),
+    }),
+  };
+}
