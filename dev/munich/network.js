@@ -8,6 +8,7 @@ import { munich } from './index.js';
 
 const ROUTABLE_KINDS = ['main-street', 'street', 'path', 'square'];
 const MAX_GAP_M = 15;
+const MAX_END_GAP_M = 60;
 
 function findIntersection({ start: a, end: b }, { start: c, end: d }) {
   const cross = (from, to, point) =>
@@ -54,7 +55,10 @@ export function buildMunichNetwork() {
   });
   const gapLinks = lines.flatMap((line) => {
     const otherSegments = segments.filter((segment) => segment.line !== line);
-    return line.flatMap((pair) => linkToNearest(fromPair(pair), otherSegments, MAX_GAP_M));
+    return line.flatMap((pair, index) => {
+      const isEnd = index === 0 || index === line.length - 1;
+      return linkToNearest(fromPair(pair), otherSegments, isEnd ? MAX_END_GAP_M : MAX_GAP_M);
+    });
   });
   const lanes = munich.places.flatMap((place) => linkToNearest(place, segments, Infinity));
 

@@ -4,7 +4,7 @@ import { getCostFactor } from './access.js';
 import { MAX_TILE_NODE_COUNT, NODE_INDEX_BITS } from './tileCodec.js';
 
 // A label is the result of searching the contraction hierarchy upward from some snaps:
-// `{ snaps, hubs, costs, lengthsM }`. The cheapest path between two positions passes through a hub
+// `{ snaps, mode, hubs, costs, lengthsM }`. The cheapest path between two positions passes through a hub
 // that the origin's outward label and the destination's inward label share. The loops are plain
 // because the phone's engine has no JIT.
 
@@ -25,7 +25,7 @@ export function createLabelSearch(tiles) {
     const nodeCosts = costBuffer;
     const nodeLengthsM = lengthBuffer;
     const queue = new FlatQueue();
-    const label = { snaps, hubs: [], costs: [], lengthsM: [] };
+    const label = { snaps, mode, hubs: [], costs: [], lengthsM: [] };
     const settledNodes = [];
 
     for (const { node, cost, lengthM } of snaps.flatMap((snap) =>
@@ -72,16 +72,12 @@ export function createLabelSearch(tiles) {
 }
 
 /** The two ends of a snap's edge, with the cost and length between each and the snapped position. */
-function listSeeds({ edges, edge, fraction, offsetM }, mode, isOutward) {
-  const createSeed = (node, share, isForward) => {
-    const alongM = edges.lengthsM[edge] * share;
-    const costFactor = getCostFactor(edges.accessFlags[edge], mode, isForward);
-    return {
-      node,
-      cost: Math.round(offsetM + alongM * costFactor),
-      lengthM: Math.round(offsetM + alongM),
-    };
-  };
+function listSeeds(snap, mode, isOutward) {
+  const { edges, edge, fraction, offsetM } = snap;
+  const createSeed = (node, share, isForward) => ({
+    node,
+    ...measureAlongEdge(snap, { mode, share, isForward, offsetM }),
+  });
   return [
     createSeed(edges.fromNodes[edge], fraction, !isOutward),
     createSeed(edges.toNodes[edge], 1 - fraction, isOutward),
@@ -98,32 +94,48 @@ function isStalled(cost, nodeCosts, targets, reverseCosts, start, end) {
   return false;
 }
 
-/** The length between two labels along an edge that both are snapped to, or Infinity. */
-function measureSharedEdge(origin, destination) {
+/** The cost and length of `share` of a snap's edge plus `offsetM`, in whole metres. */
+function measureAlongEdge({ edges, edge }, { mode, share, isForward, offsetM }) {
+  const alongM = edges.lengthsM[edge] * share;
+  const costFactor = getCostFactor(edges.accessFlags[edge], mode, isForward);
+  return { cost: Math.round(offsetM + alongM * costFactor), lengthM: Math.round(offsetM + alongM) };
+}
+
+/**
+ * The whole metres of the cheapest path from an outward to an inward label, or Infinity. Among
+ * equally cheap paths, the shortest counts.
+ */
+export function measureBetweenLabels(origin, destination) {
+  let minCost = Infinity;
   let minLengthM = Infinity;
-  for (const a of origin.snaps) {
-    for (const b of destination.snaps) {
-      if (a.edge !== b.edge || a.edges !== b.edges) continue;
-      const alongM = Math.abs(a.fraction - b.fraction) * a.edges.lengthsM[a.edge];
-      minLengthM = Math.min(minLengthM, Math.round(a.offsetM + b.offsetM + alongM));
+  function offerPath(cost, lengthM) {
+    if (cost > minCost || (cost === minCost && lengthM >= minLengthM)) return;
+    minCost = cost;
+    minLengthM = lengthM;
+  }
+
+  origin.indexByHub ??= new Map(origin.hubs.map((hub, index) => [hub, index]));
+  const { hubs, costs, lengthsM, mode } = destination;
+  for (let index = 0; index < hubs.length; index++) {
+    const match = origin.indexByHub.get(hubs[index]);
+    if (match !== undefined)
+      offerPath(origin.costs[match] + costs[index], origin.lengthsM[match] + lengthsM[index]);
+  }
+
+  // A path within one edge passes no node.
+  for (const from of origin.snaps) {
+    for (const to of destination.snaps) {
+      if (from.edge !== to.edge || from.edges !== to.edges) continue;
+      const { cost, lengthM } = measureAlongEdge(from, {
+        mode,
+        share: Math.abs(to.fraction - from.fraction),
+        isForward: to.fraction > from.fraction,
+        offsetM: from.offsetM + to.offsetM,
+      });
+      offerPath(cost, lengthM);
     }
   }
   return minLengthM;
-}
-
-/** The whole metres of the cheapest path from an outward to an inward label, or Infinity. */
-export function measureBetweenLabels(origin, destination) {
-  origin.indexByHub ??= new Map(origin.hubs.map((hub, index) => [hub, index]));
-  const { hubs, costs, lengthsM } = destination;
-  let minCost = Infinity;
-  let lengthM = Infinity;
-  for (let index = 0; index < hubs.length; index++) {
-    const originIndex = origin.indexByHub.get(hubs[index]);
-    if (originIndex === undefined || origin.costs[originIndex] + costs[index] >= minCost) continue;
-    minCost = origin.costs[originIndex] + costs[index];
-    lengthM = origin.lengthsM[originIndex] + lengthsM[index];
-  }
-  return Math.min(lengthM, measureSharedEdge(origin, destination));
 }
 
 /** Appends `column, cost, lengthM` to the bucket of each hub of an inward label. */
@@ -145,9 +157,10 @@ function computeRow(buckets, { hubs, costs, lengthsM }, columnCount) {
     for (let entry = 0, end = bucket.length; entry < end; entry += 3) {
       const cost = hubCost + bucket[entry + 1];
       const column = bucket[entry];
-      if (cost >= rowCosts[column]) continue;
+      if (cost > rowCosts[column]) continue;
+      const lengthM = lengthsM[index] + bucket[entry + 2];
+      if (cost < rowCosts[column] || lengthM < row[column]) row[column] = lengthM;
       rowCosts[column] = cost;
-      row[column] = lengthsM[index] + bucket[entry + 2];
     }
   }
   return row;
@@ -167,15 +180,16 @@ export function measureLabelMatrix(outwardLabels, inwardLabels) {
     return row;
   });
 
+  const measurePair = (a, b) =>
+    Math.min(measureBetweenLabels(outwardLabels[a], inwardLabels[b]), UNREACHABLE_M);
   const snappedEdges = outwardLabels.map(({ snaps }) => snaps[0]?.edge);
   matrix.forEach((row, a) => {
     row[a] = 0;
     for (let b = 0; b < a; b++) {
       if (isSymmetric) matrix[b][a] = row[b];
       if (snappedEdges[a] !== snappedEdges[b]) continue;
-      const lengthM = measureSharedEdge(outwardLabels[a], inwardLabels[b]);
-      row[b] = Math.min(row[b], lengthM);
-      matrix[b][a] = Math.min(matrix[b][a], lengthM);
+      row[b] = measurePair(a, b);
+      matrix[b][a] = measurePair(b, a);
     }
   });
   return matrix;

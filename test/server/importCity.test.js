@@ -3,10 +3,12 @@ import { execFile } from 'node:child_process';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 import { placeIdOf } from '../../functions/cities/placeId.js';
+import { readTileList } from '../../functions/game/tiles.js';
 import { cityRef, placeRef } from '../../functions/platform/paths.js';
 import { editPlace } from '../../operator/city/editPlace.js';
 import { importCity } from '../../operator/city/importCity.js';
 import { listDatabaseViolations } from '../support/databaseDump.js';
+import { RIVER_TOWN } from '../support/riverTown.js';
 import { openServer } from '../support/server.js';
 import { createRow, createTableOptions, LONG_TEXT, TEXT } from '../unit/import/tables.js';
 import {
@@ -217,4 +219,15 @@ test('edit-place refuses an unknown place, an invalid value and an empty edit', 
   await assert.rejects(editPlace(db, 'node/9', { name: 'A' }), /There is no place node\/9/);
   await assert.rejects(editPlace(db, 'node/1', { category: 'zoo' }), /category: use one of/);
   await assert.rejects(editPlace(db, 'node/1', { language: 'de' }), /at least one change/);
+});
+
+test('a city’s path network is published, and outlasts the retirement of a place', async () => {
+  const { db, run, command, city } = openOperator();
+  const { network } = await run(RIVER_TOWN);
+  await command('retire-place', 'node/1');
+  await command('retire-place', 'node/2');
+
+  const { id } = readTileList(await city()).find(({ kind }) => kind === 'network');
+  const tile = await cityRef(db, 'testwick').collection('tiles').doc(id).get();
+  assert.equal(tile.data().text, network.tiles[0].text);
 });

@@ -73,3 +73,37 @@ test('the baseline passes over a nearer place that leaves no time to get home', 
   const stops = alwaysNearest({ ...stroll, places, loop: true });
   assert.deepEqual(idsOf({ stops }), ['first', 'aside']);
 });
+
+test('without a network, a plan says that it is rough', () => {
+  assert.equal(planOuting({ ...stroll, places: [placeAt('a', 500, 0)] }).isRough, true);
+});
+
+test('one story is preferred to three places with nothing to tell', () => {
+  const plainPlaces = [600, 610, 620].map((westM) => placeAt(`plain ${westM}`, -westM, 0));
+  assert.deepEqual(idsOf(plan([...plainPlaces, placeAt('story', 900, 0, { hasStory: true })])), [
+    'story',
+  ]);
+});
+
+test('onlyIds limits the stops to those places', () => {
+  const places = [100, 200, 300].map((eastM) => placeAt(`${eastM} m`, eastM, 0));
+  assert.deepEqual(idsOf(plan(places, { onlyIds: ['100 m', '300 m'] })), ['100 m', '300 m']);
+});
+
+test('a plan with an end takes the stops on the way to it', () => {
+  const places = [placeAt('behind', -300, 0, { hasStory: true }), placeAt('ahead', 500, 0)];
+  assert.deepEqual(idsOf(plan(places, { end: placeAt('shop', 1000, 0) })), ['ahead']);
+});
+
+test('an afternoon takes the best sights, not the many near ones', () => {
+  const corners = Array.from({ length: 100 }, (_, i) =>
+    placeAt(`corner ${i}`, i * 3, 50, { hasStory: true }),
+  );
+  const sights = ['castle', 'palace', 'museum', 'viewpoint'].flatMap((category, i) =>
+    [0, 200].map((northM) =>
+      placeAt(`${category} ${northM}`, 2500 + i * 500, northM, { category, hasStory: true }),
+    ),
+  );
+  const afternoon = plan([...corners, ...sights], { minutes: 180, isHighlights: true });
+  assert.deepEqual(idsOf(afternoon).sort(), idsOf({ stops: sights }).sort());
+});
