@@ -1,7 +1,8 @@
 import { logErrorAs } from '../diagnostics/log.js';
 import { createAccountStorage, createDeviceStorage } from '../platform/scopedStorage.js';
 
-const SETTINGS_KEY = 'settings';
+// The user's own choices, of which the server has no copy.
+const PERMANENT_KEYS = ['settings', 'saved-outings'];
 const PHOTO_CHANGES_KEY = 'photo-changes';
 // What an upload needs. Any other key or file is a copy of server data, and is deleted.
 const UNSENT_KEY_PATTERN =
@@ -39,7 +40,8 @@ async function purgeAccount(drivers, uid, shouldKeepUnsent) {
   const { count, photoPaths } = shouldKeepUnsent
     ? await findUnsentData(storage, keys, paths)
     : { count: 0, photoPaths: [] };
-  const isRetained = (key) => key === SETTINGS_KEY || (count > 0 && UNSENT_KEY_PATTERN.test(key));
+  const isRetained = (key) =>
+    PERMANENT_KEYS.includes(key) || (count > 0 && UNSENT_KEY_PATTERN.test(key));
 
   // Files go first, because a purge that was interrupted finds the account again by its keys.
   for (const path of paths) {
@@ -50,7 +52,7 @@ async function purgeAccount(drivers, uid, shouldKeepUnsent) {
 }
 
 /**
- * Deletes the data of every account but `signedInUid`, except settings and, with
+ * Deletes the data of every account but `signedInUid`, except PERMANENT_KEYS and, with
  * `shouldKeepUnsent`, what exists only on this phone. Returns the number of unsent items kept.
  * `previousUid` names an account that may have files but no keys.
  */

@@ -138,6 +138,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     for (const cityId of Object.keys(tileCache.getCachedFractions()))
       await tileCache.evictCity(cityId);
     markerLoader.publishMarkers();
+    await networkLoader.loadCachedTiles();
     publishCachedFractions();
   }
 
