@@ -26,6 +26,7 @@ export const {
   confirmVoucher,
   endShift,
   finishAccountDeletions,
+  settleAbandonedDiscoveries,
   createMultiplierWindows,
   announceMultiplierWindows,
 } = buildFunctions({ now: Date.now });

@@ -38,6 +38,7 @@ const SENTENCES = {
   'too-old': () => t('It ended over 30 days ago.'),
   'before-account': () => t('It was recorded before this account existed.'),
   overlap: () => t('This time is already covered by another of your walks or rides.'),
+  replayed: () => t('This is a copy of a recording that has already earned points.'),
   vehicle: () => t('Vehicle speed detected.'),
   'too-fast': () => t('You were moving too fast for it to count.'),
   still: () => t('You stayed in one spot.'),
@@ -45,6 +46,11 @@ const SENTENCES = {
   'lost-signal': () => t('The GPS signal was lost.'),
   mocked: () => t('The phone reported a simulated location.'),
   'not-at-place': () => t('Your track doesn’t come close enough to this place.'),
+  'too-little-distance': () =>
+    t(
+      'After a vehicle or an unrecorded trip, walk or cycle on for a minute or two before a place counts.',
+    ),
+  'too-brief': () => t('A recording of a few seconds finds only the nearest place.'),
   'unknown-place': () => t('This place is no longer on the map.'),
   'too-many-discoveries': () => t('Finish this walk or ride to discover more.'),
 

@@ -51,8 +51,8 @@ function awardBadges(call, tx, profile) {
 }
 
 /** Credits judged fixes to `profile` and returns the activity's figures. */
-export async function credit(call, tx, profile, { fixes, area, indexes }) {
-  const { mode, timeZone } = call.input;
+export async function credit(call, tx, profile, { fixes, area, indexes, timeZone }) {
+  const { mode } = call.input;
   const dateAt = localDates(timeZone);
   const parts = partsOf(fixes, dateAt, (position, t) => factorAt(area, position, t));
   const judged = await judgeDiscoveries(call, tx, profile, { fixes, indexes, area, dateAt });

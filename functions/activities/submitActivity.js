@@ -1,4 +1,5 @@
 import { areaOf, placeIndexesAlong } from '../cities/area.js';
+import { listGaps } from '../game/gaps.js';
 import { finishedActivity } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
@@ -8,9 +9,17 @@ import { DATA_FORMAT } from '../platform/dataFormat.js';
 import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
+import { createFingerprint, isReplayed } from '../tracks/fingerprint.js';
 import { timeFault, timeSpanOf } from '../tracks/limits.js';
+import {
+  createNeighbor,
+  findPreviousEnd,
+  gateByLaterNeighbors,
+  listNeighbors,
+} from '../tracks/neighbors.js';
 import { incrementTrackRevision } from '../tracks/trackRevision.js';
 import { credit } from './credit.js';
+import { recordTimeZoneClaim, resolveTimeZone } from './timeZone.js';
 
 const limit = { most: 60, perMs: HOUR_MS };
 const CHUNK_FIXES = 20_000;
@@ -22,13 +31,21 @@ function saveTrack(tx, activityRef, points) {
   }
 }
 
+/** The reason why the whole activity earns nothing, or null. `fingerprint` includes its time span. */
+async function findFault(call, tx, profile, fingerprint) {
+  if (!call.input.track) return 'too-many-fixes';
+  const fault = timeFault(fingerprint, profile, call.now);
+  if (fault) return fault;
+  return (await isReplayed(call, tx, fingerprint)) ? 'replayed' : null;
+}
+
 /** Scores a finished activity and gives its document, which is also the receipt for a repeat. */
 export const submitActivity = {
   options: { memory: '1GiB', concurrency: 20 },
   input: finishedActivity,
   async run(call) {
     const { db, uid, now } = call;
-    const { requestId: id, mode, timeZone, goalKm, startedAt, track } = call.input;
+    const { requestId: id, mode, goalKm, startedAt, track, segmentEnds } = call.input;
     const points = track ?? [];
     const span = timeSpanOf(points.length ? points : [{ t: startedAt }]);
     const ref = ownedRef(call, 'activities', id);
@@ -38,15 +55,22 @@ export const submitActivity = {
     // All costly work is inside `transact`, so that the rate limit applies to it.
     return transact(call, options, async (tx, profile, [first, ...covered]) => {
       if (first) return first;
-      const fault = track ? timeFault(span, profile, now) : 'too-many-fixes';
-      const judged = judgeTrack(points, mode);
+      const neighbors = listNeighbors(covered);
+      const timeZone = resolveTimeZone(call.input.timeZone, span, profile, neighbors);
+      const previousEnd = findPreviousEnd(neighbors, span.startedAt);
+      const judged = judgeTrack(points, mode, { previousEnd });
+      const fingerprint = { hashes: createFingerprint(judged.fixes), ...span };
+      const fault = await findFault(call, tx, profile, fingerprint);
       const spans = spansOf(judged.fixes);
-      const fixes = fault ? [] : withoutCovered(judged.fixes, covered);
+      const neighbor = createNeighbor(id, judged, timeZone);
+      const fixes = fault
+        ? []
+        : gateByLaterNeighbors(withoutCovered(judged.fixes, covered), neighbor, neighbors);
       const area = await areaOf(db, fixes);
       const presentFixes = fixes.filter(({ present }) => present);
       const indexes = await placeIndexesAlong(db, area.cities, presentFixes);
       const overlapM = Math.round(fixes.reduce((sum, fix) => sum + (fix.overlapM ?? 0), 0));
-      const figures = await credit(call, tx, profile, { fixes, area, indexes });
+      const figures = await credit(call, tx, profile, { fixes, area, indexes, timeZone });
       const scored = figures.validKm > 0;
 
       const activity = {
@@ -65,13 +89,19 @@ export const submitActivity = {
         ...figures,
         takenBack: figures.takenBack.map((lost) => ({ ...lost, reason: fault ?? lost.reason })),
         stretches: drawnStretches(judged),
+        gaps: listGaps(judged.fixes, segmentEnds),
         hasTrack: points.length > 0,
         trackRevision: incrementTrackRevision(profile),
       };
       tx.create(ref, activity);
       saveTrack(tx, ref, points);
-      if (figures.lines.length || scored) cover(tx, days, covered, spans);
-      profile.timeZone = timeZone;
+      const hasEarned = scored || figures.lines.length > 0;
+      if (neighbor && !fault) cover(tx, days, covered, hasEarned ? spans : [], neighbor);
+      if (scored && fingerprint.hashes.length > 0) {
+        tx.create(ownedRef(call, 'trackFingerprints', id), fingerprint);
+      }
+      if (timeZone === call.input.timeZone && !fault)
+        recordTimeZoneClaim(profile, timeZone, span.endedAt);
       return activity;
     });
   },

@@ -1,13 +1,15 @@
 import { areaOf } from '../cities/area.js';
 import { arrival } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
+import { REQUIRED_DISTANCE_M } from '../game/movement/arrivalGate.js';
 import { Refusal } from '../game/refusals/index.js';
-import { HOUR_MS, MAX_DISCOVERIES } from '../game/rules.js';
+import { HOUR_MS, MAX_DISCOVERIES, MIN_RECENT_FIXES } from '../game/rules.js';
 import { ownedRef, placeRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { post } from '../profiles/ledger.js';
 import { coverageRefs, withoutCovered } from '../tracks/coverage.js';
 import { timeFault, timeSpanOf } from '../tracks/limits.js';
+import { findPreviousEnd, listNeighbors } from '../tracks/neighbors.js';
 import { arrivalAt, discoveryRef, newDiscovery, saveDiscovery } from './records.js';
 
 const limit = { most: 300, perMs: HOUR_MS };
@@ -32,8 +34,13 @@ export const confirmDiscovery = {
       const known = docs.slice(0, knownAs.length).find(Boolean);
       if (known) return known;
 
-      const { fixes } = judgeTrack(track, mode);
-      const found = arrivalAt(stored, withoutCovered(fixes, docs.slice(knownAs.length)));
+      const coverageDocs = docs.slice(knownAs.length);
+      // A longer track may be only the end of the activity, far from where it started.
+      const isWholeTrack = track.length < MIN_RECENT_FIXES;
+      const previousEnd =
+        isWholeTrack && findPreviousEnd(listNeighbors(coverageDocs), span.startedAt);
+      const { fixes, validM } = judgeTrack(track, mode, { previousEnd });
+      const found = arrivalAt(stored, withoutCovered(fixes, coverageDocs));
       // A scored activity has had the last word on what it discovered.
       const lastWord =
         scored &&
@@ -47,7 +54,13 @@ export const confirmDiscovery = {
       const { points } = discovery;
       saveDiscovery(call, tx, discovery);
       post(call, tx, profile, { kind: 'discovery', activityId, placeId, total: points });
-      profile.held.push({ placeId, activityId, points });
+      profile.held.push({
+        placeId,
+        activityId,
+        points,
+        arrival: { lat: found.fix.lat, lon: found.fix.lon },
+        isUnsupported: validM < REQUIRED_DISTANCE_M,
+      });
       return discovery;
     });
   },

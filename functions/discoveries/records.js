@@ -25,7 +25,8 @@ export function arrivalAt(stored, fixes) {
   const fix = near.find(({ present }) => present);
   if (!fix) {
     const blamed = near.find(({ verdict }) => verdict !== 'counted' && verdict !== 'still');
-    return { reason: blamed?.verdict ?? 'not-at-place' };
+    if (blamed) return { reason: blamed.verdict };
+    return { reason: near.some(({ isGated }) => isGated) ? 'too-little-distance' : 'not-at-place' };
   }
   return stored.retiredAt && stored.retiredAt < fix.t
     ? { reason: 'unknown-place' }

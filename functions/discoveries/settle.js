@@ -4,6 +4,7 @@ import { idsOf } from '../game/reach.js';
 import { MAX_DISCOVERIES } from '../game/rules.js';
 import { ownedRef, placeRef, readAll } from '../platform/paths.js';
 import { post } from '../profiles/ledger.js';
+import { findConfirmedArrival, listSurplusArrivals } from './claims.js';
 import {
   arrivalAt,
   discoveryRef,
@@ -46,6 +47,31 @@ async function checkClaims(db, claimed, fixes, arrivals) {
   });
 }
 
+/** Moves the refused claims that were confirmed before their place moved into `arrivals`. */
+async function restoreMovedClaims(call, tx, claims, { held, fixes, arrivals }) {
+  const refusedClaims = [];
+  for (const claim of claims) {
+    const heldEntry = held.find(({ placeId }) => placeId === claim.placeId);
+    const [discovery] =
+      heldEntry && claim.reason !== 'unknown-place'
+        ? await tx.read(discoveryRef(call, claim.placeId))
+        : [];
+    const found = discovery && findConfirmedArrival(discovery, heldEntry, fixes);
+    if (found) arrivals.set(claim.placeId, found);
+    else refusedClaims.push(claim);
+  }
+  return refusedClaims;
+}
+
+/** Removes the surplus from `arrivals`, and returns the part of it that the phone claimed. */
+function dropSurplusArrivals(claimedIds, fixes, arrivals) {
+  const places = listSurplusArrivals([...arrivals.values()], fixes).map(({ place }) => place);
+  for (const { id } of places) arrivals.delete(id);
+  return places
+    .filter(({ id }) => claimedIds.includes(id))
+    .map((place) => ({ placeId: place.id, ...pickNames(place), reason: 'too-brief' }));
+}
+
 /** Settled points may already be spent, so `discovery` never has fewer than a settled `previous`. */
 function keepSettledPoints(discovery, previous) {
   if (!previous?.date || previous.points <= discovery.points) return discovery;
@@ -75,7 +101,11 @@ export async function judgeDiscoveries(call, tx, profile, { fixes, indexes, area
   const held = profile.held.filter((entry) => entry.activityId === activityId);
   const arrivals = arrivalsAlong(fixes, indexes);
   const claimed = [...held.map(({ placeId }) => placeId), ...revealed];
-  const refused = await checkClaims(call.db, claimed, fixes, arrivals);
+  const failedClaims = await checkClaims(call.db, claimed, fixes, arrivals);
+  const refused = [
+    ...(await restoreMovedClaims(call, tx, failedClaims, { held, fixes, arrivals })),
+    ...dropSurplusArrivals(claimed, fixes, arrivals),
+  ];
 
   const ids = [
     ...[...arrivals.values()].flatMap(({ place }) => idsOf(place)),

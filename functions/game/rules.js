@@ -17,6 +17,8 @@ export const MAX_FIXES = 100_000;
 export const MAX_UPLOAD_AGE_MS = 30 * DAY_MS;
 export const CLOCK_ERROR_MS = 10 * MINUTE_MS;
 export const MAX_DISCOVERIES = 500;
+/** A confirmDiscovery request carries at least this many fixes, unless the activity has fewer. */
+export const MIN_RECENT_FIXES = 300;
 export const MAX_RECENT_FIXES = 600;
 
 export const WINDOW_MS = 30 * MINUTE_MS;

@@ -3,6 +3,8 @@ import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS } from '../game/rules.js';
 import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
+import { coverageRefs } from '../tracks/coverage.js';
+import { removeNeighborPositions } from '../tracks/neighbors.js';
 import { incrementTrackRevision } from '../tracks/trackRevision.js';
 
 const RATE_LIMIT = { most: 200, perMs: HOUR_MS };
@@ -12,8 +14,17 @@ const removePositions = (activity) => ({
   ...activity,
   hasTrack: false,
   stretches: activity.stretches.map((stretch) => ({ ...stretch, line: '' })),
+  gaps: (activity.gaps ?? []).map((gap) => ({ ...gap, line: '' })),
   lines: activity.lines.map(({ lat, lon, ...pointLine }) => pointLine),
 });
+
+async function removeEndpoints(call, tx, activity) {
+  const refs = coverageRefs(call, activity);
+  (await tx.read(...refs)).forEach((coverage, i) => {
+    if (!coverage?.activities) return;
+    tx.update(refs[i], { activities: removeNeighborPositions(coverage.activities, activity.id) });
+  });
+}
 
 /**
  * Deletes every position of an activity and returns the updated activity. Its points remain, and so
@@ -31,6 +42,7 @@ export const deleteTrack = {
 
       const chunks = await tx.query(activityRef.collection('trackPoints').select());
       for (const chunk of chunks) tx.delete(chunk.ref);
+      await removeEndpoints(call, tx, activity);
 
       const trackRevision = incrementTrackRevision(profile);
       const updatedActivity = { ...removePositions(activity), trackRevision };

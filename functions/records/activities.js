@@ -30,6 +30,21 @@ const stretch = z.object({
   line: z.string(),
 });
 
+// An unrecorded period. `reason` is one of SEGMENT_END_REASONS, or 'unknown'.
+const gap = stretch.omit({ verdict: true }).extend({ reason: z.string() });
+
+// The position is removed with the track.
+const endpoint = z.object({ t: timeMs, ...position.partial().shape });
+
+const neighbor = z.object({
+  activityId: z.string(),
+  start: endpoint,
+  // With the state of the arrival gate.
+  end: endpoint.extend({ remainingM: z.int(), unrecordedM: z.int() }),
+  isShort: z.boolean(),
+  timeZone: z.string(),
+});
+
 const activity = z.object({
   format: z.int(),
   id: z.string(),
@@ -58,6 +73,7 @@ const activity = z.object({
   newBadges: z.array(z.string()),
   newCollectionBadges: z.array(collectionBadge.extend({ id: z.string() })).optional(),
   stretches: z.array(stretch),
+  gaps: z.array(gap).optional(),
   hasTrack: z.boolean(),
   trackRevision: z.int(),
 });
@@ -78,6 +94,13 @@ export const activityRecords = {
   // The id is the number of the UTC day.
   'profiles/*/coverage/*': z.object({
     spans: z.array(z.object({ from: timeMs, to: timeMs })),
+    activities: z.array(neighbor).optional(),
     purgeAt,
+  }),
+  // The id is the activity's. See tracks/fingerprint.js.
+  'profiles/*/trackFingerprints/*': z.object({
+    hashes: z.array(z.int()),
+    startedAt: timeMs,
+    endedAt: timeMs,
   }),
 };

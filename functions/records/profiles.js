@@ -1,7 +1,17 @@
 import { z } from 'zod';
 
-import { collectionBadge, timeMs } from '../game/records.js';
+import { collectionBadge, position, timeMs } from '../game/records.js';
 import { callCounter, localDate, purgeAt } from './fields.js';
+
+const heldDiscovery = z.object({
+  placeId: z.string(),
+  activityId: z.string(),
+  points: z.int(),
+  // The fix that reached the place.
+  arrival: position.optional(),
+  // The confirming track had too little distance to stand for an activity that never arrives.
+  isUnsupported: z.boolean().optional(),
+});
 
 const profile = z.object({
   format: z.int(),
@@ -14,7 +24,7 @@ const profile = z.object({
   totalPoints: z.int(),
   spendablePoints: z.int(),
   // Confirmed discoveries whose activity is not scored yet. Their points are not spendable.
-  held: z.array(z.object({ placeId: z.string(), activityId: z.string(), points: z.int() })),
+  held: z.array(heldDiscovery),
   level: z.int(),
   // The length of the streak that ended on `lastActiveDate`.
   streakDays: z.int(),
@@ -31,6 +41,8 @@ const profile = z.object({
   // The city versions for which every collection was last checked.
   checkedCityVersions: z.string().optional(),
   timeZone: z.string(),
+  // The end of the latest activity that claimed `timeZone`.
+  timeZoneClaimedAt: timeMs.optional(),
   createdAt: timeMs,
   trackRevision: z.int().optional(),
 });
@@ -47,7 +59,11 @@ const ledgerEntry = z.object({
   voucherId: z.string().optional(),
 });
 
-const redemptionCounter = z.object({ count: z.int(), date: localDate.optional() });
+const redemptionCounter = z.object({
+  count: z.int(),
+  date: localDate.optional(),
+  timeZone: z.string().optional(),
+});
 
 export const profileRecords = {
   'profiles/*': profile,

@@ -14,10 +14,11 @@ import { getOfferRef, getVoucherId, getVoucherRef } from './paths.js';
 const CALL_LIMIT = { most: 60, perMs: HOUR_MS };
 const runExclusive = createKeyedMutex();
 
-/** The counter resets only on a later date, so switching time zones back and forth gains nothing. */
-function getDailyCounter(storedCounter, profile, now) {
-  const date = localDate(now, profile.timeZone);
-  return storedCounter?.date >= date ? storedCounter : { date, count: 0 };
+/** The counter resets when its date is over both in its own time zone and in the profile's. */
+function getDailyCounter(storedCounter, { timeZone }, now) {
+  const timeZones = [timeZone, storedCounter?.timeZone ?? timeZone];
+  const isCurrent = timeZones.some((zone) => storedCounter?.date >= localDate(now, zone));
+  return isCurrent ? storedCounter : { date: localDate(now, timeZone), timeZone, count: 0 };
 }
 
 function findRefusalReason({ offer, profile, expectedCost, dailyCount, offerCount }) {
@@ -62,7 +63,8 @@ function issueVoucher(call) {
 
   return transact(call, { limit: CALL_LIMIT, reading }, (tx, profile, documents) => {
     const [offer, storedDailyCounter, offerCounter] = documents;
-    const { date, count: dailyCount } = getDailyCounter(storedDailyCounter, profile, now);
+    const dailyCounter = getDailyCounter(storedDailyCounter, profile, now);
+    const dailyCount = dailyCounter.count;
     const offerCount = offerCounter?.count ?? 0;
     const reason = findRefusalReason({ offer, profile, expectedCost, dailyCount, offerCount });
     if (reason) throw new Refusal(reason);
@@ -71,7 +73,7 @@ function issueVoucher(call) {
     // On a code collision, `create` fails the whole transaction and the request can be retried.
     tx.create(getVoucherRef(db, voucher.code), voucher);
     tx.update(offerRef, { stock: offer.stock - 1, issuedCount: offer.issuedCount + 1 });
-    tx.set(dailyCounterRef, { date, count: dailyCount + 1 });
+    tx.set(dailyCounterRef, { ...dailyCounter, count: dailyCount + 1 });
     tx.set(offerCounterRef, { count: offerCount + 1 });
     post(call, tx, profile, {
       kind: 'redemption',

@@ -1,10 +1,12 @@
+import { ADJACENT_ACTIVITY_MS } from '../game/movement/arrivalGate.js';
 import { DAY_MS, MAX_UPLOAD_AGE_MS } from '../game/rules.js';
 import { ownedRef } from '../platform/paths.js';
 
 // The time that scored activities cover is kept apart from their tracks, in a document for each UTC
-// day, until nothing could be uploaded for that day any more.
+// day, until nothing could be uploaded for that day any more. So is each activity's neighbor record.
 
 const MOST_SPANS = 100;
+const MAX_NEIGHBORS = 2000;
 
 /** The runs of recording between pauses. Past MOST_SPANS, the last one takes in the rest. */
 export function spansOf(fixes) {
@@ -16,9 +18,15 @@ export function spansOf(fixes) {
   return spans;
 }
 
-/** No activity lasts longer than a day, so its first and last days are all of them. */
+/** No activity lasts longer than a day, so these times give all the days that it or a neighbor touches. */
 export function coverageRefs(call, { startedAt, endedAt }) {
-  const days = new Set([startedAt, endedAt].map((t) => String(Math.floor(t / DAY_MS))));
+  const times = [
+    startedAt - ADJACENT_ACTIVITY_MS,
+    startedAt,
+    endedAt,
+    endedAt + ADJACENT_ACTIVITY_MS,
+  ];
+  const days = new Set(times.map((t) => String(Math.floor(t / DAY_MS))));
   return [...days].map((day) => ownedRef(call, 'coverage', day));
 }
 
@@ -44,9 +52,12 @@ export function withoutCovered(fixes, docs) {
   });
 }
 
-export function cover(tx, refs, docs, spans) {
-  const purgeAt = new Date(spans.at(-1).to + MAX_UPLOAD_AGE_MS + 3 * DAY_MS);
+export function cover(tx, refs, docs, spans, neighbor) {
   refs.forEach((ref, i) =>
-    tx.set(ref, { spans: merged([...(docs[i]?.spans ?? []), ...spans]), purgeAt }),
+    tx.set(ref, {
+      spans: merged([...(docs[i]?.spans ?? []), ...spans]),
+      activities: [...(docs[i]?.activities ?? []), neighbor].slice(-MAX_NEIGHBORS),
+      purgeAt: new Date((Number(ref.id) + 4) * DAY_MS + MAX_UPLOAD_AGE_MS),
+    }),
   );
 }

@@ -17,6 +17,7 @@ export const READERS = {
   'profiles/me/coverage/1': 'nobody',
   'profiles/me/limits/l': 'nobody',
   'profiles/me/receipts/r': 'nobody',
+  'profiles/me/trackFingerprints/a': 'nobody',
   'vouchers/v': 'owner',
 
   'directory/cities': 'explorers',

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { SEGMENT_END_REASONS } from '../gaps.js';
 import { MAX_DISCOVERIES, MAX_FIXES, MAX_RECENT_FIXES, MODES } from '../rules.js';
 import { decodeTrack } from '../trackCodec.js';
 import { change, goalKm, id, instant, timeZone } from './fields.js';
@@ -28,6 +29,7 @@ export const finishedActivity = change({
   timeZone,
   goalKm,
   track: track(MAX_FIXES),
+  segmentEnds: z.array(z.enum(SEGMENT_END_REASONS).nullable()).max(MAX_FIXES).default([]),
   revealed: z.array(id).max(MAX_DISCOVERIES).default([]),
 });
 

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../rules.js';
 
-const SHORTEST_REST_MS = 2 * MINUTE_MS;
+export const SHORTEST_REST_MS = 2 * MINUTE_MS;
 
 /** Consecutive steps with one verdict. Rounding is carried forward, so the metres add up. */
 export function stretchesOf(fixes) {

@@ -7,6 +7,7 @@ export const activities = {
   'too-old': REFUSED,
   'before-account': REFUSED,
   overlap: REFUSED,
+  replayed: REFUSED,
 
   // Named after the verdicts of the movement rules.
   vehicle: REFUSED,
@@ -17,6 +18,8 @@ export const activities = {
   mocked: REFUSED,
 
   'not-at-place': REFUSED,
+  'too-little-distance': REFUSED,
+  'too-brief': REFUSED,
   'unknown-place': { code: 'not-found' },
   'too-many-discoveries': REFUSED,
 };

@@ -1,0 +1,77 @@
+import { distanceM } from '../game/geo.js';
+import { profileRef } from '../platform/paths.js';
+
+// A fingerprint is a bottom-k MinHash of a track's counted positions. It ignores times and order,
+// and survives trimming and thinning. Receiver noise makes two walks of one route share almost none.
+
+const HASH_COUNT = 128;
+const HASH_MULTIPLIER = 0x9e3779b1;
+const QUERIED_HASH_COUNT = 10;
+const MAX_CANDIDATES = 20;
+const MATCH = { minCount: 8, minShare: 0.8 };
+// Twice the error of a coordinate that is rounded to six decimals.
+const ROUNDING_M = 0.16;
+const MIN_NOISY_SHARE = 0.02;
+
+const mixBits = (value) => Math.imul(value ^ (value >>> 16), HASH_MULTIPLIER) >>> 0;
+
+const hashPosition = ({ lat, lon }) =>
+  mixBits(mixBits(mixBits(Math.round(lat * 1e6)) + Math.round(lon * 1e6)));
+
+function isOffSteadyCourse(before, fix, after) {
+  const fraction = (fix.t - before.t) / (after.t - before.t || 1);
+  const interpolate = (field) => before[field] + fraction * (after[field] - before[field]);
+  return distanceM(fix, { lat: interpolate('lat'), lon: interpolate('lon') }) > ROUNDING_M;
+}
+
+/** A corner displaces two fixes in a row. Only noise displaces three. */
+function hasNoise(fixes) {
+  let [noisyCount, runLength] = [0, 0];
+  for (let i = 2; i < fixes.length; i++) {
+    runLength = isOffSteadyCourse(fixes[i - 2], fixes[i - 1], fixes[i]) ? runLength + 1 : 0;
+    if (runLength >= 3) noisyCount += runLength === 3 ? 3 : 1;
+    if (noisyCount > MIN_NOISY_SHARE * fixes.length) return true;
+  }
+  return false;
+}
+
+/** Returns ascending hashes. A track without noise has none: its copy looks like a second walk. */
+export function createFingerprint(judgedFixes) {
+  const fixes = judgedFixes.filter(({ countedM }) => countedM > 0);
+  if (!hasNoise(fixes)) return [];
+  return [
+    ...Uint32Array.from(new Set(fixes.map(hashPosition)))
+      .sort()
+      .subarray(0, HASH_COUNT),
+  ];
+}
+
+/** Whether most positions of one track are also in the other. */
+export function isSameRecording(hashes, otherHashes) {
+  // A full fingerprint says nothing about the hashes above its last one.
+  const maxHash = Math.min(
+    ...[hashes, otherHashes].map((list) => list[HASH_COUNT - 1] ?? Infinity),
+  );
+  const [ours, theirs] = [hashes, otherHashes].map((list) =>
+    list.filter((hash) => hash <= maxHash),
+  );
+  const sharedCount = ours.filter((hash) => theirs.includes(hash)).length;
+  return (
+    sharedCount >= Math.max(MATCH.minCount, MATCH.minShare * Math.min(ours.length, theirs.length))
+  );
+}
+
+/** Whether the caller has been paid for the same positions at another time. */
+export async function isReplayed({ db, uid }, tx, { hashes, startedAt, endedAt }) {
+  if (hashes.length === 0) return false;
+  const candidates = await tx.query(
+    profileRef(db, uid)
+      .collection('trackFingerprints')
+      .where('hashes', 'array-contains-any', hashes.slice(0, QUERIED_HASH_COUNT))
+      .limit(MAX_CANDIDATES),
+  );
+  return candidates
+    .map((candidate) => candidate.data())
+    .filter((other) => other.endedAt <= startedAt || other.startedAt >= endedAt)
+    .some((other) => isSameRecording(hashes, other.hashes));
+}
