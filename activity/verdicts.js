@@ -1,3 +1,4 @@
+import { SHORTEST_REST_MS } from '../functions/game/movement/stretches.js';
 import { t } from '../i18n/index.js';
 import { colors } from '../ui/theme.js';
 
@@ -20,6 +21,7 @@ const getVerdictStyles = () => ({
     title: t('Standing still'),
     explanation: t('GPS wanders a little while you rest, and that isn’t counted as distance.'),
     icon: 'chair',
+    isTimed: true,
     color: colors.muted,
   },
   'weak-signal': {
@@ -45,12 +47,61 @@ const getVerdictStyles = () => ({
   },
 });
 
-/** Groups `stretches` as `{ verdict, stretches, ...style }`, omitting verdicts that do not occur. */
-export const groupByVerdict = (stretches) =>
-  Object.entries(getVerdictStyles())
+/** How the summary presents each reason of functions/game/gaps.js. */
+function getGapStyles() {
+  const style = { color: colors.muted, isTimed: true, isGap: true };
+  return {
+    paused: {
+      ...style,
+      title: t('Paused'),
+      explanation: t('Nothing is recorded between Pause and Resume.'),
+      icon: 'pause',
+    },
+    'app-closed': {
+      ...style,
+      title: t('Cobblehop was closed'),
+      explanation: t('Nothing was recorded while the app wasn’t running.'),
+      icon: 'phonelink-erase',
+    },
+    'off-screen': {
+      ...style,
+      title: t('Cobblehop was off screen'),
+      explanation: t(
+        'To record from your pocket, allow location “Always” or “All the time” in your phone’s settings.',
+      ),
+      icon: 'screen-lock-portrait',
+    },
+    'tracking-stopped': {
+      ...style,
+      title: t('Location updates stopped'),
+      explanation: t(
+        'Your phone stopped sending your position. Check its location and battery settings.',
+      ),
+      icon: 'location-disabled',
+    },
+    unknown: {
+      ...style,
+      title: t('Not recorded'),
+      explanation: t('The recording was paused or interrupted.'),
+      icon: 'pause',
+    },
+  };
+}
+
+const groupByStyle = (styles, items, field) =>
+  Object.entries(styles)
     .map(([verdict, style]) => ({
       ...style,
       verdict,
-      stretches: stretches.filter((stretch) => stretch.verdict === verdict),
+      stretches: items.filter((item) => item[field] === verdict),
     }))
     .filter((group) => group.stretches.length > 0);
+
+const isNoticeable = ({ metres, startT, endT }) => metres > 0 || endT - startT >= SHORTEST_REST_MS;
+
+/** Groups `stretches` as `{ verdict, stretches, ...style }`, without short stops and empty groups. */
+export const groupByVerdict = (stretches) =>
+  groupByStyle(getVerdictStyles(), stretches.filter(isNoticeable), 'verdict');
+
+/** Groups an activity's `gaps` by reason, in the shape of groupByVerdict. */
+export const groupGaps = (gaps = []) => groupByStyle(getGapStyles(), gaps, 'reason');

@@ -11,7 +11,7 @@ import { RouteLegend } from './RouteLegend.js';
 /** A static preview of an activity's route. Renders nothing when the activity has no track. */
 export function RouteMap({ activity, onExpand }) {
   const decodedRoute = useDecodedRoute(activity);
-  const { groups, positions } = decodedRoute;
+  const { positions } = decodedRoute;
   if (positions.length === 0) return null;
 
   return (
@@ -26,7 +26,7 @@ export function RouteMap({ activity, onExpand }) {
         onPress={onExpand}
         style={styles.expandButton}
       />
-      {groups.length > 1 && <RouteLegend groups={groups} />}
+      <RouteLegend decodedRoute={decodedRoute} />
     </View>
   );
 }

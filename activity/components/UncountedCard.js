@@ -13,7 +13,7 @@ import { ListRow } from '../../ui/ListRow.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
-import { groupByVerdict } from '../verdicts.js';
+import { groupByVerdict, groupGaps } from '../verdicts.js';
 
 const COLLAPSED_STRETCH_COUNT = 3;
 
@@ -25,7 +25,11 @@ function formatTimeRange(startMs, endMs) {
     : t('{start} to {end}', { start: startText, end: endText });
 }
 
-function VerdictGroup({ group: { verdict, title, explanation, icon, color, stretches } }) {
+// Only a gap that the recording never resumed from has no duration.
+const formatLength = (durationMs) =>
+  durationMs > 0 ? formatStopwatch(durationMs) : t('Until the end');
+
+function VerdictGroup({ group: { title, explanation, icon, color, isTimed, stretches } }) {
   const units = useUnits();
   const [isExpanded, setIsExpanded] = useState(false);
   const visibleStretches = isExpanded ? stretches : stretches.slice(0, COLLAPSED_STRETCH_COUNT);
@@ -40,7 +44,7 @@ function VerdictGroup({ group: { verdict, title, explanation, icon, color, stret
               {formatTimeRange(startT, endT)}
             </Text>
             <Text variant="label">
-              {verdict === 'still' ? formatStopwatch(endT - startT) : units.formatDistance(metres)}
+              {isTimed ? formatLength(endT - startT) : units.formatDistance(metres)}
             </Text>
           </Row>
         ))}
@@ -61,7 +65,10 @@ function VerdictGroup({ group: { verdict, title, explanation, icon, color, stret
 export function UncountedCard({ activity }) {
   const units = useUnits();
   const { mode, overlapM, cappedM, takenBack } = activity;
-  const groups = groupByVerdict(activity.stretches).filter(({ verdict }) => verdict !== 'counted');
+  const groups = [
+    ...groupByVerdict(activity.stretches).filter(({ verdict }) => verdict !== 'counted'),
+    ...groupGaps(activity.gaps),
+  ];
   if (groups.length === 0 && takenBack.length === 0 && !overlapM && !cappedM) return null;
 
   return (

@@ -2,19 +2,19 @@ import { useMemo } from 'react';
 
 import { decodeLine } from '../../functions/game/lines.js';
 import { MAX_PLACE_MARKERS } from '../../ui/map/clusters.js';
-import { groupByVerdict } from '../verdicts.js';
+import { groupByVerdict, groupGaps } from '../verdicts.js';
+
+const addVertices = (stretch) => ({ ...stretch, vertices: decodeLine(stretch.line) });
 
 /** The drawable parts of an activity. `positions` is empty when it has no track. */
-export function useDecodedRoute({ stretches, lines }) {
+export function useDecodedRoute({ stretches, gaps, lines }) {
   return useMemo(() => {
-    const decodedStretches = stretches.map((stretch) => ({
-      ...stretch,
-      vertices: decodeLine(stretch.line),
-    }));
+    const decodedStretches = stretches.map(addVertices);
     return {
       groups: groupByVerdict(decodedStretches),
+      gapGroups: groupGaps(gaps?.map(addVertices)),
       positions: decodedStretches.flatMap(({ vertices }) => vertices),
       discoveries: lines.filter(({ kind }) => kind === 'discovery').slice(0, MAX_PLACE_MARKERS),
     };
-  }, [stretches, lines]);
+  }, [stretches, gaps, lines]);
 }

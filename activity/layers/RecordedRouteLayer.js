@@ -4,6 +4,7 @@ import { useViewport } from '../../ui/map/BaseMap.js';
 import { pins } from '../../ui/map/markerImages.js';
 import { selectSpacedPlaces } from '../../ui/map/overlap.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
+import { GapMarkers } from './GapMarkers.js';
 
 // Leaves more of the route between two markers than a marker covers.
 const MARKER_GAP_PT = 80;
@@ -13,7 +14,7 @@ const MARKER_GAP_PT = 80;
  * They are all dots without `onPlacePress`, and otherwise markers where there is room.
  */
 export function RecordedRouteLayer({
-  decodedRoute: { groups, positions, discoveries },
+  decodedRoute: { groups, gapGroups, positions, discoveries },
   onPlacePress,
 }) {
   const { Marker, Polylines } = useDrivers().map;
@@ -31,6 +32,7 @@ export function RecordedRouteLayer({
           isDashed={isDashed}
         />
       ))}
+      <GapMarkers gapGroups={gapGroups} />
       {discoveries.map((discovery) => (
         <PlaceMarker
           key={discovery.placeId}

@@ -68,7 +68,7 @@ function InteractiveRouteMap({ activity }) {
                 duration: formatDuration(activity.durationMs),
               })}
             />
-            {decodedRoute.groups.length > 1 && <RouteLegend groups={decodedRoute.groups} />}
+            <RouteLegend decodedRoute={decodedRoute} />
           </Card>
         </View>
       }

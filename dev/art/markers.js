@@ -92,6 +92,7 @@ const halo = `<radialGradient id="halo">
 const pins = [
   marker('position', 36, halo, disc(21, colors.text), disc(15, colors.action)),
   rimmed('start', 20, disc(18, colors.text), disc(13, colors.go)),
+  rimmed('gap', 20, disc(18, colors.muted), icon('pause', 14, colors.ink)),
   rimmed('finish', 20, disc(18, colors.text), icon('sports-score', 14, colors.ink)),
 ];
 

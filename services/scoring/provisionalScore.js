@@ -1,4 +1,5 @@
 import { partsOf, priceDistance } from '../../functions/game/distanceScore.js';
+import { listGaps } from '../../functions/game/gaps.js';
 import { judgeTrack } from '../../functions/game/movement.js';
 import { buildPointLines } from '../../functions/game/pointLines.js';
 import { drawnStretches } from '../../functions/game/stretches.js';
@@ -44,6 +45,7 @@ export async function buildProvisionalActivity(
     validKm: judgedTrack.validM / 1000,
     ...computeScore(discoveries, { id, mode, parts }),
     stretches: drawnStretches(judgedTrack),
+    gaps: listGaps(judgedTrack.fixes, payload.segmentEnds),
     takenBack: [],
     newBadges: [],
   };
