@@ -21,6 +21,7 @@ const listPlugins = (mapsApiKey) => [
       isIosBackgroundLocationEnabled: true,
       isAndroidBackgroundLocationEnabled: true,
       isAndroidForegroundServiceEnabled: true,
+      isAndroidMotionActivityEnabled: true,
       androidForegroundServiceIcon: NOTIFICATION_ICON,
     },
   ],

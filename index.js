@@ -17,6 +17,7 @@ import { images } from './drivers/images.js';
 import { locale } from './drivers/locale.js';
 import { location } from './drivers/location.js';
 import { map } from './drivers/map/index.js';
+import { motion } from './drivers/motion.js';
 import { network } from './drivers/network.js';
 import { notifications } from './drivers/notifications.js';
 import { sharing } from './drivers/sharing.js';
@@ -43,6 +44,7 @@ const drivers = {
   locale,
   location,
   map,
+  motion,
   network,
   notifications,
   sharing,

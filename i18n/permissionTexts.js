@@ -17,8 +17,9 @@ export function getPermissionTexts(language) {
       'Cobblehop uses the camera for your album photos and to scan friend and voucher codes.',
     ),
     NSPhotoLibraryUsageDescription: t('Cobblehop adds the photo you choose to your album.'),
-    // Never shown. The App Store rejects a build without it, because expo-location links CoreMotion.
-    NSMotionUsageDescription: t('Cobblehop does not read your motion or fitness data.'),
+    NSMotionUsageDescription: t(
+      'Cobblehop reads your motion activity during a walk or ride, to tell cycling from a bus, tram or car.',
+    ),
   };
   setLanguage(previousLanguage);
   return texts;

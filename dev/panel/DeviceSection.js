@@ -36,6 +36,20 @@ const DEVICE_FIELDS = [
     label: 'Speech engine',
     options: { Working: true, 'Shut down': false },
   },
+  { field: 'motionPermission', label: 'Motion permission', options: PERMISSION_OPTIONS },
+  {
+    field: 'motionType',
+    label: 'Motion readings',
+    options: {
+      None: null,
+      Walking: 'walking',
+      Running: 'running',
+      Cycling: 'cycling',
+      'In a vehicle': 'automotive',
+      Stationary: 'stationary',
+      Unknown: 'unknown',
+    },
+  },
   { field: 'cameraPermission', label: 'Camera permission', options: PERMISSION_OPTIONS },
   {
     field: 'promptResponse',

@@ -14,6 +14,8 @@ export const createDeviceStore = () =>
     backgroundPermission: 'granted',
     notificationPermission: 'granted',
     cameraPermission: 'granted',
+    motionPermission: 'granted',
+    motionType: null,
     promptResponse: 'granted',
     isPrecise: true,
     hasGpsFixes: true,

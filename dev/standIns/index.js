@@ -8,6 +8,7 @@ import { createEmulatorDrivers } from './firebase.js';
 import { createImagesStandIn } from './images.js';
 import { createCompassStandIn, createLocationStandIn } from './location.js';
 import { createMapStandIn } from './map/index.js';
+import { createMotionStandIn } from './motion.js';
 import { createNotificationsStandIn } from './notifications.js';
 import { createHapticsStandIn, createSharingStandIn, createSpeechStandIn } from './outputs.js';
 import { createSocialAuthStandIn } from './socialAuth.js';
@@ -38,6 +39,7 @@ export const createStandInDrivers = (simulator) => ({
   locale: createLocaleStandIn(simulator),
   location: createLocationStandIn(simulator),
   map: createMapStandIn(simulator),
+  motion: createMotionStandIn(simulator),
   network: createNetworkStandIn(simulator),
   notifications: createNotificationsStandIn(simulator),
   sharing: createSharingStandIn(simulator),

@@ -41,6 +41,14 @@ const getPrompts = () => ({
     ),
     actionTitle: t('Continue'),
   },
+  'motion-permission': {
+    icon: 'directions-bike',
+    title: t('Bike or bus?'),
+    text: t(
+      'By GPS alone, a slow bus looks like a bike. Your phone’s motion sensing tells them apart, which keeps points fair. Cobblehop reads it only while you record, and saves it with your route.',
+    ),
+    actionTitle: t('Continue'),
+  },
   'storage-full': {
     icon: 'sd-storage',
     title: t('Your phone’s storage is full'),

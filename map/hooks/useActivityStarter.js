@@ -8,7 +8,7 @@ import { getRecordingBlocker } from '../../services/platform/locationTracker.js'
  * StartPromptDialog. `onStarted` is called once the recorder is running.
  */
 export function useActivityStarter() {
-  const { recorder, locationTracker, notificationPermission, settings } = useAccount();
+  const { drivers, recorder, locationTracker, notificationPermission, settings } = useAccount();
   const [prompt, setPrompt] = useState(null);
 
   function shouldOfferBackgroundPermissions(permissions) {
@@ -18,13 +18,21 @@ export function useActivityStarter() {
     return canPrompt && !settings.getState().hasSeenBackgroundPrompt;
   }
 
-  async function startActivity(mode, onStarted) {
+  const shouldOfferMotionPermission = async (mode) =>
+    mode === 'bike' &&
+    !settings.getState().hasSeenMotionPrompt &&
+    (await drivers.motion.getPermission()) === 'denied';
+
+  async function findPermissionPrompt(mode) {
     const permissions = await locationTracker.refreshPermissions();
-    let reason = getRecordingBlocker(permissions);
-    if (!reason)
-      reason = shouldOfferBackgroundPermissions(permissions)
-        ? 'background-permissions'
-        : await recorder.startActivity(mode);
+    const blocker = getRecordingBlocker(permissions);
+    if (blocker) return blocker;
+    if (shouldOfferBackgroundPermissions(permissions)) return 'background-permissions';
+    return (await shouldOfferMotionPermission(mode)) ? 'motion-permission' : null;
+  }
+
+  async function startActivity(mode, onStarted) {
+    const reason = (await findPermissionPrompt(mode)) ?? (await recorder.startActivity(mode));
     setPrompt(reason && { reason, mode, onStarted });
     if (!reason) onStarted?.();
   }
@@ -42,6 +50,10 @@ export function useActivityStarter() {
     if (reason === 'background-permissions') {
       settings.setState({ hasSeenBackgroundPrompt: true });
       if (isAccepted) await requestBackgroundPermissions();
+      await startActivity(mode, onStarted);
+    } else if (reason === 'motion-permission') {
+      settings.setState({ hasSeenMotionPrompt: true });
+      if (isAccepted) await drivers.motion.requestPermission();
       await startActivity(mode, onStarted);
     } else if (isAccepted) {
       const permissions = await locationTracker.requestPermission('foreground');

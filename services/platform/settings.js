@@ -6,6 +6,7 @@ const DEFAULT_SETTINGS = {
   voice: false,
   showAllRoutes: false,
   hasSeenBackgroundPrompt: false,
+  hasSeenMotionPrompt: false,
   hasSeenAlertsPrompt: false,
   isExactAlarmPromptDue: false,
 };

@@ -9,6 +9,7 @@ const settings = z.object({
   voice: z.boolean(),
   showAllRoutes: z.boolean(),
   hasSeenBackgroundPrompt: z.boolean(),
+  hasSeenMotionPrompt: z.boolean(),
   hasSeenAlertsPrompt: z.boolean(),
   isExactAlarmPromptDue: z.boolean(),
 });

@@ -7,6 +7,7 @@ import { createFakeClock, createFakeUptime } from './device/clock.js';
 import { createFakeFiles, createFakeStorage } from './device/disk.js';
 import { createEmulatorBackend } from './device/emulatorBackend.js';
 import { createMemoryBackend } from './device/memoryBackend.js';
+import { createFakeMotion } from './device/motion.js';
 import {
   createFakeHaptics,
   createFakeNotifications,
@@ -51,6 +52,7 @@ function createFakes(options, { clock, appState, backend }) {
     files: createFakeFiles(),
     locale: createFakeLocale(options),
     location: createFakeLocation(options, appState),
+    motion: createFakeMotion(),
     notifications: createFakeNotifications(options, clock),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),

@@ -89,6 +89,7 @@ describe('Android', () => {
       'ACCESS_BACKGROUND_LOCATION',
       'ACCESS_COARSE_LOCATION',
       'ACCESS_FINE_LOCATION',
+      'ACTIVITY_RECOGNITION',
       'CAMERA',
       'FOREGROUND_SERVICE',
       'FOREGROUND_SERVICE_LOCATION',
@@ -98,6 +99,7 @@ describe('Android', () => {
       'SCHEDULE_EXACT_ALARM',
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
+      'com.google.android.gms.permission.ACTIVITY_RECOGNITION',
     ]);
   });
 
