@@ -25,11 +25,11 @@ export function LiveControls({ activityId, mode }) {
     uiEvents.showToast(text, 'danger');
   }
 
-  /** Without a `confirmedMode`, a walk at cycling speed opens the dialog that asks for one. */
+  /** Without a `confirmedMode`, a walk that was cycled or run opens the dialog that asks for one. */
   async function finishActivity(confirmedMode) {
-    const needsConfirmation = !confirmedMode && (await recorder.isWalkAtCyclingSpeed());
-    if (needsConfirmation) {
-      setOpenDialog('score-as-ride');
+    const rideOfferReason = !confirmedMode && (await recorder.findRideOfferReason());
+    if (rideOfferReason) {
+      setOpenDialog(rideOfferReason);
       return;
     }
     closeDialog();
@@ -98,11 +98,17 @@ export function LiveControls({ activityId, mode }) {
           onDismiss={closeDialog}
         />
       )}
-      {openDialog === 'score-as-ride' && (
+      {['cycled', 'ran'].includes(openDialog) && (
         <Dialog
           icon={modes.bike.icon}
-          title={t('Were you cycling?')}
-          text={t('This was recorded as a walk, but most of it is too fast to count as one.')}
+          title={openDialog === 'ran' ? t('Were you running?') : t('Were you cycling?')}
+          text={
+            openDialog === 'ran'
+              ? t(
+                  'Much of this is too fast for a walk. It can count as a ride, which earns half as much for the distance.',
+                )
+              : t('This was recorded as a walk, but most of it is too fast to count as one.')
+          }
           actions={[
             {
               title: t('Score it as a ride'),

@@ -1,11 +1,13 @@
 import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
+import { REQUIRED_DISTANCE_M } from '../../functions/game/movement/arrivalGate.js';
 import { MINUTE_MS } from '../../functions/game/rules.js';
 import { t } from '../../i18n/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
 import { getOutingCompleteText } from '../../services/guide/cueTexts.js';
 import { isOutingComplete } from '../../services/guide/outing.js';
-import { useAccount, useRecorder } from '../../services/hooks/context.js';
+import { useAccount, useRecorder, useUnits } from '../../services/hooks/context.js';
 import { useOuting } from '../../services/hooks/guide.js';
 import { useClock } from '../../services/hooks/time.js';
 import { getMainProblem } from '../../services/recorder/problems.js';
@@ -51,9 +53,19 @@ function getProblemNotices(mode, locationTracker) {
   };
 }
 
+const getWaitText = (waitReason, units) =>
+  waitReason === 'distance'
+    ? t(
+        'A place is waiting. After a vehicle or an unrecorded trip, cover {distance} to reveal it.',
+        { distance: units.formatDistance(REQUIRED_DISTANCE_M) },
+      )
+    : t('A place is waiting. It’s revealed once it’s clear that you aren’t in a vehicle.');
+
 /** Shows the one notice that matters most. The cases are in order of priority. */
 export function LiveNotice({ mode }) {
-  const { locationTracker, recorder } = useAccount();
+  const { discoveries, locationTracker, recorder } = useAccount();
+  const units = useUnits();
+  const waitReason = useStore(discoveries.store, (state) => state.waitReason);
   const outing = useOuting();
   const problem = useRecorder(getMainProblem);
   const source = useRecorder((state) => state.source);
@@ -66,6 +78,7 @@ export function LiveNotice({ mode }) {
   );
 
   if (problem) return <Notice {...getProblemNotices(mode, locationTracker)[problem]} />;
+  if (waitReason) return <Notice icon="hourglass-top" text={getWaitText(waitReason, units)} />;
   if (wasJustRestarted && source === 'background')
     return (
       <Notice

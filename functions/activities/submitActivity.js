@@ -44,7 +44,7 @@ export const submitActivity = {
   options: { memory: '1GiB', concurrency: 20 },
   input: finishedActivity,
   async run(call) {
-    const { db, uid, now } = call;
+    const { db, uid } = call;
     const { requestId: id, mode, goalKm, startedAt, track, segmentEnds } = call.input;
     const points = track ?? [];
     const span = timeSpanOf(points.length ? points : [{ t: startedAt }]);

@@ -18,17 +18,19 @@ const RECHECKED_FIX_COUNT = 120;
 
 /**
  * Detects arrivals at places without a network. `store.unseenEntries` lists the album entries whose
- * reveal has not been displayed yet.
+ * reveal has not been displayed yet. While a reached place is not revealed, `store.waitReason` is
+ * 'distance' (the arrival gate is closed) or 'suspected-vehicle'.
  */
 export function createDiscoveryService(
   platform,
   { places, album, pendingDiscoveries, multipliers, recorder },
 ) {
   const { drivers, settings, addCleanup } = platform;
-  const store = createStore(() => ({ unseenEntries: [] }));
+  const store = createStore(() => ({ unseenEntries: [], waitReason: null }));
   const loadStory = createStoryLoader(platform, { places });
   const discoveryEvents = createEventEmitter();
   let recentFixes = [];
+  let lastWaitingArrivalT = -Infinity;
 
   function publishUnseenEntries({ records }) {
     const unseenEntries = records.filter(({ isSeen }) => !isSeen).map(({ entry }) => entry);
@@ -58,7 +60,7 @@ export function createDiscoveryService(
     const { id: activityId, mode, clockAnchor } = recorder.store.getState();
     const points = discoveryPoints(multipliers.getFactor(fix));
     const entry = { placeId, ...pickNames(place), category, lat, lon, discoveredAt: fix.t, points };
-    const track = encodeTrack(recorder.getFixesAround(fix.t));
+    const track = encodeTrack(recorder.getRecentFixes());
 
     const savePromise = pendingDiscoveries.addDiscovery({
       activityId,
@@ -83,15 +85,28 @@ export function createDiscoveryService(
       .spatialIndex.reachedFrom(fix, (place) => !album.isDiscovered(place) && !isInCooldown(place));
   }
 
-  function detectArrivals(judgedFixes) {
+  function detectArrivals(fixes) {
     const recordArrivals = (fix) =>
       findReachedPlaces(fix).map((place) => recordDiscovery(place, fix));
-    return Promise.all(judgedFixes.filter(({ present }) => present).flatMap(recordArrivals));
+    return Promise.all(fixes.flatMap(recordArrivals));
   }
 
-  function handleJudgedFixes(judgedFixes) {
-    recentFixes = [...recentFixes.slice(-RECHECKED_FIX_COUNT), ...judgedFixes];
-    return detectArrivals(judgedFixes);
+  function setWaitReason(waitReason) {
+    if (waitReason !== store.getState().waitReason) store.setState({ waitReason });
+  }
+
+  function updateWaitReason(judgedFixes, wait) {
+    for (const fix of judgedFixes) {
+      if (fix.isWaiting && findReachedPlaces(fix).length > 0) lastWaitingArrivalT = fix.t;
+    }
+    if (!wait || lastWaitingArrivalT < wait.sinceT) setWaitReason(null);
+    else setWaitReason(wait.isGated ? 'distance' : 'suspected-vehicle');
+  }
+
+  function handleJudgedFixes(judgedFixes, { arrivals, wait }) {
+    updateWaitReason(judgedFixes, wait);
+    recentFixes = [...recentFixes.slice(-RECHECKED_FIX_COUNT), ...arrivals];
+    return detectArrivals(arrivals);
   }
 
   // Markers can load after the fixes that reach them, as they do on every background launch.
@@ -114,6 +129,7 @@ export function createDiscoveryService(
   publishUnseenEntries(pendingDiscoveries.store.getState());
   addCleanup(pendingDiscoveries.store.subscribe(publishUnseenEntries));
   addCleanup(recorder.onFixesJudged(handleJudgedFixes));
+  addCleanup(recorder.store.subscribe(({ status }) => status === 'idle' && setWaitReason(null)));
   addCleanup(places.store.subscribe(recheckRecentFixes));
 
   return {

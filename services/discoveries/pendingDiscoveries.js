@@ -95,8 +95,21 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
   const listUnconfirmedIds = (activityId) =>
     listUnconfirmedEntries(activityId).map(({ placeId }) => placeId);
 
+  /** Queues a reveal for each discovery that only the server found. */
+  function addMissedDiscoveries({ id: activityId, endedAt, lines }) {
+    const isKnown = ({ placeId }) => getRecords().some(({ entry }) => entry.placeId === placeId);
+    const missedRecords = lines
+      .filter((line) => line.kind === 'discovery' && !isKnown(line))
+      // The album page brings the exact `discoveredAt`.
+      .map(({ kind, factor, ...line }) => ({ ...line, discoveredAt: endedAt }))
+      .map((entry) => ({ activityId, entry, status: 'pending', isSeen: false }));
+    if (missedRecords.length > 0) store.setState({ records: [...getRecords(), ...missedRecords] });
+  }
+
   /** Applies the submitActivity response, which is final for every discovery of that activity. */
-  async function settleActivity({ id: activityId, lines }) {
+  async function settleActivity(activity) {
+    const { id: activityId, lines } = activity;
+    addMissedDiscoveries(activity);
     const creditedIds = lines.map(({ placeId }) => placeId);
     for (const entry of listUnconfirmedEntries(activityId)) {
       if (creditedIds.includes(entry.placeId)) albumPages.addEntry(entry);

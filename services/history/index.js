@@ -2,6 +2,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { decodeTrack } from '../../functions/game/trackCodec.js';
 import { getPagesQueryKey } from '../platform/queryCache.js';
+import { deleteLastActivityEnd } from '../recorder/lastActivityEnd.js';
 import { createRouteLineCache } from './routeLines.js';
 
 const HISTORY_PAGE_SIZE = 20;
@@ -86,6 +87,7 @@ export function createHistoryService(platform, { profile }) {
       const requestId = drivers.ids.createUuid();
       cacheActivity(await callFunction('deleteTrack', { requestId, activityId }));
       await routeLineCache.removeActivity(activityId);
+      await deleteLastActivityEnd(platform);
     },
   };
 }

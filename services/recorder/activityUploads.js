@@ -45,6 +45,7 @@ export function registerActivityUploads(platform, { trackStore, pendingDiscoveri
       timeZone: payload.timeZone,
       goalKm: payload.goalKm,
       track: await getEncodedTrack(id),
+      segmentEnds: payload.segmentEnds ?? [],
       sentAt: readActivityClock(drivers, payload.clockAnchor),
       revealed: pendingDiscoveries.listRevealedIds(id),
     });

@@ -77,6 +77,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
       throw new Refusal('storage-full');
     }
     await enqueueActivity(uploadQueue, metadata);
+    recording.saveTrackEnd();
     logEvent('recording-finished', { fixCount: getState().fixCount });
     recording.dispatch({ type: 'ended' });
     await Promise.all([onFinished(id), locationTracker.stopTracking()]);

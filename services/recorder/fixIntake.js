@@ -4,7 +4,7 @@ import { hasRelaunchGap } from './reducer.js';
 
 const AUTO_FINISH_MS = MAX_ACTIVITY_MS - MINUTE_MS;
 
-/** Takes delivered fixes into `recording`. `onJudged` receives those that were classified. */
+/** Takes delivered fixes into `recording`. `onJudged` receives them judged, and `{ arrivals, wait }`. */
 export function createFixIntake({ drivers, locationTracker }, { recording, watchdog, onJudged }) {
   const { getState } = recording.store;
 
@@ -38,8 +38,8 @@ export function createFixIntake({ drivers, locationTracker }, { recording, watch
       .filter(({ t }) => t - startedAt <= AUTO_FINISH_MS)
       .slice(0, MAX_FIXES - fixCount);
     if (fixes.length === 0) return;
-    const judgedFixes = await recording.appendFixes(fixes);
-    await onJudged(judgedFixes).catch(logErrorAs('fix-listener-failed'));
+    const { judgedFixes, ...arrivalState } = await recording.appendFixes(fixes);
+    await onJudged(judgedFixes, arrivalState).catch(logErrorAs('fix-listener-failed'));
   }
 
   /** `receivedAt` is the activity's time at the delivery of `batch`. */

@@ -1,10 +1,11 @@
 import pLimit from 'p-limit';
 
-import { looksLikeRide } from '../../functions/game/movement.js';
+import { getRideOfferReason } from '../../functions/game/movement.js';
 import { logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { enqueueRecoveredActivities, registerActivityUploads } from './activityUploads.js';
 import { createCommands } from './commands.js';
+import { createLastActivityEndStore } from './lastActivityEnd.js';
 import { createMetadataRebuilder } from './metadataRecovery.js';
 import { createRecording } from './recording.js';
 import { createStopAlert } from './stopAlert.js';
@@ -19,7 +20,8 @@ export async function createRecorder(platform, { profile, multipliers, pendingDi
   const finishedEvents = createEventEmitter();
   const scoredEvents = createEventEmitter();
   const trackStore = createTrackStore(storage);
-  const recording = createRecording(platform, { multipliers, trackStore });
+  const lastActivityEnd = await createLastActivityEndStore(platform);
+  const recording = createRecording(platform, { multipliers, trackStore, lastActivityEnd });
   const { getState } = recording.store;
   const commands = createCommands(platform, {
     profile,
@@ -37,10 +39,10 @@ export async function createRecorder(platform, { profile, multipliers, pendingDi
   const wrapCommand = (command) => (argument) =>
     runCommand(async () => (getState().status === 'idle' ? undefined : command(argument)));
 
-  /** Such an activity earns almost nothing unless it is finished with the mode 'bike'. */
-  async function isWalkAtCyclingSpeed() {
+  /** 'cycled' or 'ran' for a walk that earns more if it is finished with the mode 'bike', or null. */
+  async function findRideOfferReason() {
     const { id, mode } = getState();
-    return mode === 'walk' && looksLikeRide(await trackStore.readTrack(id));
+    return mode === 'walk' ? getRideOfferReason(await trackStore.readTrack(id)) : null;
   }
 
   registerActivityUploads(platform, {
@@ -72,9 +74,9 @@ export async function createRecorder(platform, { profile, multipliers, pendingDi
     checkRecording: wrapCommand(commands.checkRecording),
     /** The activity's own clock, which dates its fixes and intervals. */
     getTimeMs: recording.getTimeMs,
-    isWalkAtCyclingSpeed,
+    findRideOfferReason,
     readTrack: trackStore.readTrack,
-    getFixesAround: recording.getFixesAround,
+    getRecentFixes: recording.getRecentFixes,
     /** A listener of these two events must not await a recorder command: that would deadlock. */
     onFixesJudged: judgedEvents.subscribe,
     onActivityFinished: finishedEvents.subscribe,

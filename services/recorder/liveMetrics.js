@@ -28,15 +28,22 @@ function appendToRoute(route, fix) {
 export function createMetricsCalculator(
   mode,
   getMultiplierFactor,
-  { initialTotals = EMPTY_TOTALS, initialFixes = [] } = {},
+  { initialTotals = EMPTY_TOTALS, initialFixes = [], previousEnd } = {},
 ) {
-  const liveJudge = createLiveJudge(mode);
+  const isStartInContext = initialFixes.length <= CONTEXT_FIX_COUNT;
+  const liveJudge = createLiveJudge(mode, { previousEnd: isStartInContext ? previousEnd : null });
   const contextTotals = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
   let route = selectReliablePoints(initialFixes, mode).reduce(appendToRoute, []);
   let { multiplierBonusM } = initialTotals;
 
   return function calculateMetrics(fixes) {
-    const { warning, latest: judgedFixes, ...liveTotals } = liveJudge.add(fixes);
+    const {
+      warning,
+      latest: judgedFixes,
+      arrivals = [],
+      wait,
+      ...liveTotals
+    } = liveJudge.add(fixes);
     const validM = Math.max(0, initialTotals.validM + liveTotals.validM - contextTotals.validM);
     const totalM = Math.max(0, initialTotals.totalM + liveTotals.totalM - contextTotals.totalM);
     for (const fix of judgedFixes) {
@@ -46,6 +53,11 @@ export function createMetricsCalculator(
     // Distance that is reclassified as vehicle travel also loses its multiplier bonus.
     multiplierBonusM = Math.min(multiplierBonusM, validM);
     const totals = { validM, totalM, multiplierBonusM };
-    return { judgedFixes, totals, metrics: { ...totals, warning, route } };
+    return {
+      judgement: { judgedFixes, arrivals, wait },
+      end: liveJudge.getEnd(),
+      totals,
+      metrics: { ...totals, warning, route },
+    };
   };
 }

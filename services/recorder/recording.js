@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { MINUTE_MS } from '../../functions/game/rules.js';
+import { MAX_RECENT_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
 import { logEvent } from '../diagnostics/log.js';
 import {
@@ -10,10 +10,9 @@ import {
 } from '../platform/activityClock.js';
 import { createFixRetimer } from './fixRetimer.js';
 import { createMetricsCalculator, EMPTY_METRICS } from './liveMetrics.js';
+import { createMotionCapture } from './motionCapture.js';
 import { findSegmentIndex, IDLE_STATE, reduceRecorderState } from './reducer.js';
 
-const RECENT_FIX_COUNT = 300;
-const LOOKAHEAD_MS = 30_000;
 const CHECKPOINT_INTERVAL_MS = 5 * MINUTE_MS;
 
 const logClockStep = (stepMs) =>
@@ -30,10 +29,14 @@ function getClockAnchor(drivers, { metadata, intervals, savedFixes = [] }) {
 }
 
 /** The in-memory state of the current recording, kept in sync with `trackStore`. */
-export function createRecording({ drivers }, { multipliers, trackStore }) {
+export function createRecording(platform, { multipliers, trackStore, lastActivityEnd }) {
+  const { drivers } = platform;
   const store = createStore(() => IDLE_STATE);
   const dispatch = (event) => store.setState((state) => reduceRecorderState(state, event), true);
+  const getTimeMs = () => readActivityClock(drivers, store.getState().clockAnchor);
+  const motionCapture = createMotionCapture(platform, { recorderStore: store, getTimeMs });
   let calculateMetrics;
+  let trackEnd;
   let retimer;
   let seenTimestamps;
   let recentFixes;
@@ -47,23 +50,26 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
   function applyFixes(fixes) {
     const { lastFixAt } = store.getState();
     const newerFixes = fixes.filter(({ t }) => t > lastFixAt);
-    recentFixes = [...recentFixes.slice(-RECENT_FIX_COUNT), ...newerFixes];
-    const { judgedFixes, totals, metrics } = calculateMetrics(
+    recentFixes = [...recentFixes, ...newerFixes].slice(-MAX_RECENT_FIXES);
+    const { judgement, end, totals, metrics } = calculateMetrics(
       newerFixes.filter(({ t }) => t > lastCheckpointAt),
     );
     dispatch({ type: 'fixes-added', fixes, metrics });
-    return { judgedFixes, totals };
+    trackEnd = end;
+    return { judgement, totals };
   }
 
   /** `savedFixes` and `checkpoint` belong to a recording recovered after the process was killed. */
   function loadRecording({ metadata, intervals, source, savedFixes, checkpoint }) {
     lastCheckpointAt = checkpoint?.lastFixAt ?? 0;
     calculateMetrics = createMetricsCalculator(metadata.mode, multipliers.getFactor, {
+      previousEnd: lastActivityEnd.getState().end,
       initialTotals: checkpoint?.totals,
       initialFixes: savedFixes?.filter(({ t }) => t <= lastCheckpointAt),
     });
     seenTimestamps = new Set(savedFixes?.map(({ t }) => t));
     recentFixes = [];
+    trackEnd = null;
     retimer = createFixRetimer(logClockStep);
     const clockAnchor = getClockAnchor(drivers, { metadata, intervals, savedFixes });
     const isInterrupted = savedFixes !== undefined;
@@ -91,17 +97,20 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
     return newFixes;
   }
 
-  /** Persists `fixes` and returns the fixes that the movement rules have now classified. */
-  async function appendFixes(fixes) {
+  /** Persists fixes with the pending motion readings. Returns `{ judgedFixes, arrivals, wait }`. */
+  async function appendFixes(newFixes) {
+    const lastFix = newFixes.at(-1);
+    const motion = motionCapture.takeReadings(lastFix.t);
+    const fixes = [...newFixes.slice(0, -1), storedFix({ ...lastFix, motion })];
     await reportWriteResult(trackStore.appendFixes(fixes));
-    const { judgedFixes, totals } = applyFixes(fixes);
+    const { judgement, totals } = applyFixes(fixes);
 
     const { lastFixAt, isStorageFull } = store.getState();
     if (!isStorageFull && lastFixAt - lastCheckpointAt >= CHECKPOINT_INTERVAL_MS) {
       lastCheckpointAt = lastFixAt;
       await reportWriteResult(trackStore.saveCheckpoint({ lastFixAt, totals }));
     }
-    return judgedFixes;
+    return judgement;
   }
 
   function updateIntervals(event) {
@@ -110,8 +119,9 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
     return reportWriteResult(trackStore.saveIntervals(store.getState().intervals));
   }
 
-  const getFixesAround = (timeMs) =>
-    recentFixes.filter(({ t }) => t <= timeMs + LOOKAHEAD_MS).slice(-RECENT_FIX_COUNT);
+  function saveTrackEnd() {
+    if (trackEnd) lastActivityEnd.setState({ end: trackEnd });
+  }
 
   return {
     store,
@@ -120,8 +130,9 @@ export function createRecording({ drivers }, { multipliers, trackStore }) {
     filterNewFixes,
     appendFixes,
     updateIntervals,
-    getFixesAround,
+    saveTrackEnd,
+    getRecentFixes: () => recentFixes,
     getRetimer: () => retimer,
-    getTimeMs: () => readActivityClock(drivers, store.getState().clockAnchor),
+    getTimeMs,
   };
 }

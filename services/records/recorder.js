@@ -1,12 +1,13 @@
 import { z } from 'zod';
 
-import { timeMs } from '../../functions/game/records.js';
+import { SEGMENT_END_REASONS } from '../../functions/game/gaps.js';
+import { position, timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 
 /** See services/platform/activityClock.js. Absent in what release 1.0.0 recorded. */
 export const clockAnchor = z.object({ bootId: z.string(), bootedAt: z.number() }).optional();
 
-const endReason = z.enum(['paused', 'app-closed', 'off-screen', 'tracking-stopped']);
+const endReason = z.enum(SEGMENT_END_REASONS);
 
 export const activityMetadata = z.object({
   id: z.string(),
@@ -38,6 +39,9 @@ const currentRecording = z.object({
 
 export const recorderRecords = {
   'accounts/*/recording': currentRecording,
+  'accounts/*/last-activity-end': z.object({
+    end: position.extend({ t: timeMs, remainingM: z.int(), unrecordedM: z.int() }),
+  }),
   'accounts/*/activities/*': activityMetadata,
   // `tracks/<activity id>/<chunk index>`, encoded by functions/game/trackCodec.js.
   'accounts/*/tracks/*/*': z.string(),

@@ -147,3 +147,53 @@ for (const seed of SAMPLED_SEEDS) {
     await assertLedgerBalances(explorer);
   });
 }
+
+test('a place that only the server found gets its reveal', async () => {
+  const { emulator, device } = await launchOnEmulator();
+  const newPlace = placeAt(moveBy(TOWN_SQUARE, 320, 90));
+  await device.setOnline(false);
+  await emulator.addCity([...PLACES, newPlace]);
+  await recordActivity(device, createWalk(device, 400));
+
+  await device.setOnline(true);
+
+  const { unseenEntries } = device.account.discoveries.store.getState();
+  assert.deepEqual(
+    unseenEntries.map(({ placeId }) => placeId),
+    [...PLACES, newPlace].map(({ id }) => id),
+  );
+});
+
+test('the server confirms a place that waited for 100 m after a pause', async () => {
+  const { explorer, device } = await launchOnEmulator();
+  await startRecording(device, createWalk(device, 100, moveBy(TOWN_SQUARE, 1000, 0)));
+  await device.account.recorder.pauseActivity();
+  await device.advanceTime(5 * MINUTE_MS);
+  await device.account.recorder.resumeActivity();
+
+  await device.deliverFixes(createWalk(device, 115, PLACES[1]), { batchSize: 5 });
+
+  assert.equal((await explorer.profile()).totalPoints, 50);
+});
+
+test('time off screen without background permission is a gap with that reason', async () => {
+  const { device } = await launchOnEmulator();
+  device.location.permissions.background = 'blocked';
+  const fixes = createWalk(device, WALK_DISTANCE_M);
+  await startRecording(device, fixes.slice(0, 200));
+  await device.setActive(false);
+  await device.deliverFixes(fixes.slice(200, 700), { batchSize: 100 });
+  await device.setActive(true);
+  await device.deliverFixes(fixes.slice(700), { batchSize: 10 });
+  await finishRecording(device);
+
+  const [{ gaps, stretches }] = await listServerActivities(device);
+  assert.deepEqual(
+    gaps.map(({ reason }) => reason),
+    ['off-screen'],
+  );
+  assert.deepEqual(
+    stretches.map(({ verdict }) => verdict),
+    ['counted', 'counted'],
+  );
+});

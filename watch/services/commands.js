@@ -21,7 +21,7 @@ async function resumeActivity({ recorder, locationTracker }) {
 
 async function finishActivity({ recorder }) {
   // Only the phone can offer to score the walk as a ride.
-  if (await recorder.isWalkAtCyclingSpeed()) return 'looks-like-ride';
+  if (await recorder.findRideOfferReason()) return 'looks-like-ride';
   await recorder.finishActivity();
   return null;
 }

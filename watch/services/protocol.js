@@ -13,7 +13,9 @@ export const getRefusalTexts = () => ({
   approximate: t('Turn on precise location for Cobblehop on your phone.'),
   'open-app': t('Open Cobblehop on your phone to set off.'),
   'storage-full': t('Your phone’s storage is full. Free some space.'),
-  'looks-like-ride': t('Were you cycling? Finish on your phone to choose how this is scored.'),
+  'looks-like-ride': t(
+    'Were you cycling or running? Finish on your phone to choose how this is scored.',
+  ),
   stale: t('That didn’t reach your phone in time. Try again.'),
   'unsupported-version': t('Update Cobblehop on your phone and your watch.'),
   malformed: t('Your phone didn’t understand that. Try again.'),

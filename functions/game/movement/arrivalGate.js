@@ -93,17 +93,17 @@ export function advanceGate(gate, fixes, mode) {
   return { gate: { lastFix, remainingM, unrecordedM, waitingFixes }, acceptedFixes };
 }
 
-/** The first and last position of judged `fixes`, with the state that the next activity inherits. */
-export function getEndpoints(fixes, { lastFix, remainingM, unrecordedM }) {
-  const firstFix = fixes.find(hasPosition);
-  if (!firstFix) return null;
-  const pickPosition = ({ t, lat, lon }) => ({ t, lat, lon });
-  return {
-    start: pickPosition(firstFix),
-    end: {
-      ...pickPosition(lastFix),
-      remainingM: Math.round(remainingM),
-      unrecordedM: Math.round(unrecordedM),
-    },
+const pickPosition = ({ t, lat, lon }) => ({ t, lat, lon });
+
+/** The last position of a track, with the state that the next activity inherits, or null. */
+export const getTrackEnd = ({ lastFix, remainingM, unrecordedM }) =>
+  lastFix && {
+    ...pickPosition(lastFix),
+    remainingM: Math.round(remainingM),
+    unrecordedM: Math.round(unrecordedM),
   };
+
+export function getEndpoints(fixes, gate) {
+  const firstFix = fixes.find(hasPosition);
+  return firstFix && { start: pickPosition(firstFix), end: getTrackEnd(gate) };
 }

@@ -43,12 +43,12 @@ function carried(totals, fixes, t) {
   };
 }
 
-function warningOf(points, fixes, wasAboard) {
+function warningOf(points, fixes, { isAboard, wasAboard }) {
   const newest = points[points.length - 1];
   if (newest.mocked) return 'mocked';
   if (!after(newest.t - WEAK_FOR_MS, points).some(isTrusted)) return 'weak-signal';
   const verdicts = after(newest.t - FAST_WITHIN_MS, fixes).map(({ verdict }) => verdict);
-  if (verdicts.includes('vehicle')) return 'vehicle';
+  if (isAboard || verdicts.includes('vehicle')) return 'vehicle';
   if (verdicts.includes('too-fast')) return wasAboard ? 'vehicle' : 'too-fast';
   return null;
 }
@@ -57,7 +57,7 @@ function warningOf(points, fixes, wasAboard) {
  * Provisional figures for a track that is still being recorded, at a cost per point that doesn't
  * grow. `add(points)` returns the totals, a `warning` or null, the `latest` fixes judged, and the
  * `arrivals`: fixes, possibly older ones, that may now reveal a place. While fixes are kept back,
- * `wait` is `{ sinceT, isGated }`. `previousEnd` is as for judgeTrack.
+ * `wait` is `{ sinceT, isGated }`. `getEnd()` gives the next activity's `previousEnd`.
  */
 export function createLiveJudge(mode, { previousEnd } = {}) {
   const liveArrivals = createLiveArrivals(mode, previousEnd);
@@ -146,10 +146,13 @@ export function createLiveJudge(mode, { previousEnd } = {}) {
     status = {
       validM: Math.round(totals.validM),
       totalM: Math.round(totals.totalM),
-      warning: warningOf(recent, fixes, nowT - aboardT < VEHICLE_WITHIN_MS),
+      warning: warningOf(recent, fixes, {
+        isAboard: reviewedVerdict === 'vehicle',
+        wasAboard: nowT - aboardT < VEHICLE_WITHIN_MS,
+      }),
     };
     return { ...status, latest, arrivals, wait };
   }
 
-  return { add };
+  return { add, getEnd: liveArrivals.getEnd };
 }

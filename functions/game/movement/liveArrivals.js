@@ -1,4 +1,4 @@
-import { advanceGate, createGate } from './arrivalGate.js';
+import { advanceGate, createGate, getTrackEnd, OPEN_GATE } from './arrivalGate.js';
 import { sumOf } from './judge.js';
 import { exceeds, kmhOf, TOP_KMH } from './limits.js';
 import { isAutomotive, isSelfPowered, listMotionReadings } from './motion.js';
@@ -39,6 +39,7 @@ export function createLiveArrivals(mode, previousEnd) {
   let startT;
   let settledGate;
   let reviewedGate;
+  let latestGate = OPEN_GATE;
   let reviewedHoldT = Infinity;
   // Fixes that the last review accepted but a hold kept back.
   let heldFixes = [];
@@ -64,6 +65,7 @@ export function createLiveArrivals(mode, previousEnd) {
   }
 
   function releaseFixes(acceptedFixes, gate, burstHoldT) {
+    latestGate = gate;
     const holdT = Math.min(burstHoldT, getReadingHoldT());
     const firstWaitingFix = gate.waitingFixes[0] ?? acceptedFixes.find(({ t }) => t >= holdT);
     wait = firstWaitingFix ? { sinceT: firstWaitingFix.t, isGated: gate.remainingM > 0 } : null;
@@ -97,5 +99,12 @@ export function createLiveArrivals(mode, previousEnd) {
     settledGate = advanceGate(settledGate, fixes, mode).gate;
   }
 
-  return { addPoints, applyReview, applyGlance, settleFixes, getWait: () => wait };
+  return {
+    addPoints,
+    applyReview,
+    applyGlance,
+    settleFixes,
+    getWait: () => wait,
+    getEnd: () => getTrackEnd(latestGate),
+  };
 }
