@@ -5,11 +5,11 @@ import { Text } from '../../ui/Text.js';
 import { TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 
-export function SkipButton({ label, onPress }) {
+export function SkipButton({ title = t('Skip'), label, onPress }) {
   return (
     <Touchable label={label} onPress={() => onPress()} style={styles.button}>
       <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
-        {t('Skip')}
+        {title}
       </Text>
     </Touchable>
   );

@@ -32,7 +32,11 @@ function Direction({ leg, title, color, skipLabel, onSkip }) {
           {formatLegDirection(leg, units.formatDistance)}
         </Text>
       </View>
-      <SkipButton label={skipLabel} onPress={onSkip} />
+      <SkipButton
+        title={t('Skip', { context: 'the target, in 6 letters' })}
+        label={skipLabel}
+        onPress={onSkip}
+      />
     </>
   );
 }

@@ -8,13 +8,15 @@ const addVertices = (stretch) => ({ ...stretch, vertices: decodeLine(stretch.lin
 
 /** The drawable parts of an activity. `positions` is empty when it has no track. */
 export function useDecodedRoute({ stretches, gaps, lines }) {
-  return useMemo(() => {
-    const decodedStretches = stretches.map(addVertices);
+  const { decodedStretches, decodedGaps, ...parts } = useMemo(() => {
+    const decoded = stretches.map(addVertices);
     return {
-      groups: groupByVerdict(decodedStretches),
-      gapGroups: groupGaps(gaps?.map(addVertices)),
-      positions: decodedStretches.flatMap(({ vertices }) => vertices),
+      decodedStretches: decoded,
+      decodedGaps: gaps?.map(addVertices),
+      positions: decoded.flatMap(({ vertices }) => vertices),
       discoveries: lines.filter(({ kind }) => kind === 'discovery').slice(0, MAX_PLACE_MARKERS),
     };
   }, [stretches, gaps, lines]);
+  // Not memoized, because the groups hold translated text.
+  return { ...parts, groups: groupByVerdict(decodedStretches), gapGroups: groupGaps(decodedGaps) };
 }

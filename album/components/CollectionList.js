@@ -5,6 +5,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { holds } from '../../functions/game/geo.js';
 import { formatCollectionProgress, formatCollectionTitle } from '../../i18n/collections.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { useCollections } from '../../services/hooks/album.js';
 import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
 import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
@@ -82,7 +83,8 @@ export function CollectionList({ header }) {
   const query = useCollections(cities);
   useScrollToTop(listRef);
 
-  const getCityName = (cityId) => cities.length > 1 && cities.find(({ id }) => id === cityId).name;
+  const getCityName = (cityId) =>
+    cities.length > 1 && getPlaceName(cities.find(({ id }) => id === cityId));
   return (
     <FlatList
       ref={listRef}

@@ -1,6 +1,9 @@
+import { findByName } from '../../functions/game/text.js';
 import { formatCollectionTitle } from '../../i18n/collections.js';
 import { formatDate, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
+import { usePlaces } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
@@ -8,6 +11,8 @@ import { SectionHeader } from './SectionHeader.js';
 
 /** A profile's `collectionBadges`, newest first. */
 export function CollectionBadges({ collectionBadges = {} }) {
+  const cities = usePlaces((state) => state.cities) ?? [];
+  const localizeCityName = (name) => getPlaceName(findByName(cities, name) ?? { name });
   const badges = Object.entries(collectionBadges).sort(([, a], [, b]) => b.earnedAt - a.earnedAt);
   if (badges.length === 0) return null;
   return (
@@ -20,7 +25,7 @@ export function CollectionBadges({ collectionBadges = {} }) {
             icon="workspace-premium"
             iconColor={colors.goText}
             title={formatCollectionTitle(theme)}
-            subtitle={`${cityName} · ${formatDate(earnedAt)}`}
+            subtitle={`${localizeCityName(cityName)} · ${formatDate(earnedAt)}`}
           />
         ))}
       </Card>
