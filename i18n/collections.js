@@ -1,5 +1,6 @@
 import { t } from './index.js';
 import { formatCenturyNumber, translateStyles } from './facts/vocabulary.js';
+import { formatCompassPoint } from './units.js';
 
 const FAMILY_TITLES = {
   bridge: () => t('Bridges'),
@@ -38,8 +39,10 @@ const THEME_TITLES = {
 };
 
 /** A theme from a newer importer gets a generic title. */
-export function formatCollectionTitle({ type, value, district, part }) {
+export function formatCollectionTitle({ type, value, district, sideDeg, part }) {
   const title = THEME_TITLES[type]?.(value) ?? t('Collection');
+  if (sideDeg !== undefined)
+    return t('{title} in the {side}', { title, side: formatCompassPoint(sideDeg) });
   if (part) return t('{title}, part {part}', { title, part });
   return district ? t('{title} around {district}', { title, district }) : title;
 }

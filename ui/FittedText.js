@@ -12,7 +12,8 @@ export function FittedText({ variant, style, children, ...props }) {
   const [width, setWidth] = useState(0);
   const fontScale = Math.min(useWindowDimensions().fontScale, useMaxFontScale(variant));
   const { fontSize, lineHeight } = type[variant];
-  const fittingSize = width > 0 ? getFittingFontSize(children, width) : Infinity;
+  const fittingSize =
+    width > 0 && typeof children === 'string' ? getFittingFontSize(children, width) : Infinity;
   const scale = Math.min(1, Math.max(MIN_FONT_SIZE, fittingSize) / (fontSize * fontScale));
 
   return (

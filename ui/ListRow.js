@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { FittedText } from './FittedText.js';
 import { Icon } from './Icon.js';
 import { IconTile } from './IconTile.js';
 import { Text } from './Text.js';
@@ -23,7 +24,7 @@ export function ListRow({
     <Container onPress={onPress} style={styles.row} {...props}>
       {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        <FittedText variant="strong">{title}</FittedText>
         {subtitle ? (
           <Text variant="caption" color="muted">
             {subtitle}

@@ -82,7 +82,7 @@ function StoryCards({ story, category }) {
     <>
       {history ? <HistoryCard story={story} /> : null}
       <FactCard
-        title={history && !isQuiet ? t('Curious facts') : t('About this place')}
+        title={story.facts.length > 0 && !isQuiet ? t('Curious facts') : t('About this place')}
         facts={facts}
         iconColor={isQuiet ? colors.muted : categories[category].color}
         defaultIcon={isQuiet ? 'info-outline' : 'lightbulb-outline'}

@@ -1,7 +1,7 @@
-// A collection is `{ id, theme, members }`. A theme is `{ type, value, district?, part? }`, and a member is
-// `{ id, category, lat, lon, formerIds }`. Collections derive from the `themes` of a city's places.
+// Collections derive from the `themes` of a city's places. A collection tile lists them as
+// `{ id, theme, members }`, where a member is `{ id, category, lat, lon, formerIds }`.
 
-import { splitAcrossLongerSide } from './geo.js';
+import { bearingDeg, boundsOf, centreOf, getDiagonalM, splitAcrossLongerSide } from './geo.js';
 import { groupBy } from './groupBy.js';
 import { getNameKey } from './text.js';
 
@@ -10,8 +10,10 @@ export const COLLECTION_SIZE = { min: 4, max: 12 };
 // Of two collections with the same members, the one with the earlier type is kept.
 const THEME_TYPES = ['custom', 'artist', 'architect', 'style', 'century', 'kind'];
 
-export const getThemeKey = ({ type, value, district = '', part = '' }) =>
-  `${THEME_TYPES.indexOf(type)}/${getNameKey(String(value))}/${district}${part}`;
+const MAX_DISTRICT_DIAGONAL_M = 1800;
+
+export const getThemeKey = ({ type, value, district, sideDeg, part }) =>
+  [THEME_TYPES.indexOf(type), getNameKey(String(value)), district, sideDeg, part].join('/');
 
 const compareBy = (getKey) => (a, b) => (getKey(a) < getKey(b) ? -1 : 1);
 
@@ -21,21 +23,33 @@ function splitByArea(places) {
   return splitAcrossLongerSide(places, (place) => place).flatMap(splitByArea);
 }
 
-/** Each part is named after its most common district that is still free, or else numbered. */
+/** Returns the possible labels of `part`, best first. A district describes only a compact part. */
+function listPartLabels(part, groupCentre) {
+  const bounds = boundsOf(part);
+  const sideLabel = {
+    sideDeg: (Math.round(bearingDeg(groupCentre, centreOf(bounds)) / 45) * 45) % 360,
+  };
+  const districtLabels = [...groupBy(part, (place) => place.district)]
+    .filter(([district]) => district)
+    .sort(([, a], [, b]) => b.length - a.length)
+    .map(([district]) => ({ district }));
+  return getDiagonalM(bounds) <= MAX_DISTRICT_DIAGONAL_M
+    ? [...districtLabels, sideLabel]
+    : [sideLabel, ...districtLabels];
+}
+
+/** Each part takes its best label that is still free, or else a number. */
 function splitGroup({ theme, places }) {
   const parts = splitByArea(places);
   if (parts.length === 1) return [{ theme, places }];
-  const usedDistricts = new Set();
+  const groupCentre = centreOf(boundsOf(places));
+  const usedKeys = new Set();
   return parts.map((part, index) => {
-    const [district] =
-      [...groupBy(part, (place) => place.district)]
-        .sort(([, a], [, b]) => b.length - a.length)
-        .find(([name]) => name && !usedDistricts.has(name)) ?? [];
-    usedDistricts.add(district);
-    return {
-      theme: { ...theme, ...(district ? { district } : { part: index + 1 }) },
-      places: part.sort(compareBy(({ id }) => id)),
-    };
+    const partTheme = [...listPartLabels(part, groupCentre), { part: index + 1 }]
+      .map((label) => ({ ...theme, ...label }))
+      .find((candidate) => !usedKeys.has(getThemeKey(candidate)));
+    usedKeys.add(getThemeKey(partTheme));
+    return { theme: partTheme, places: part.sort(compareBy(({ id }) => id)) };
   });
 }
 

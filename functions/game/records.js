@@ -43,11 +43,13 @@ export const story = storyText.extend({
   isQuiet: z.boolean().optional(),
 });
 
-/** What the places of a collection share. `district` or `part` names one part of a large theme. */
+/** What the places of a collection share. An optional field names one part of a large theme. */
 export const theme = z.object({
   type: z.string(),
   value: z.union([z.string(), z.int()]),
   district: z.string().optional(),
+  // The bearing of this part from the centre of all parts.
+  sideDeg: z.int().optional(),
   part: z.int().optional(),
 });
 

@@ -9,7 +9,8 @@ import { formatCenturyNumber, translateMaterials, translateStyles } from './voca
 
 const FOOTBALL_PITCH_M2 = 105 * 68;
 const MIN_PITCH_COUNT = 2;
-const RANK_TYPES = ['oldest', 'largest'];
+// These would turn a memorial into a contest or a hunt.
+const PLAYFUL_TYPES = ['oldest', 'largest', 'contains'];
 
 function formatDateFact({ precision, value }) {
   const isBc = value < 0;
@@ -129,6 +130,16 @@ const FORMATTERS = {
       'Shares its building with {count, plural, one {another place} other {# other places}} on our map.',
       { count },
     ),
+  contains: ({ count }) =>
+    t(
+      '{count, plural, one {One more place on our map lies} other {# more places on our map lie}} within it.',
+      { count },
+    ),
+  isolated: ({ category, metres }, { units }) =>
+    t(
+      'Our map has no other {category, select, castle {castle} palace {palace} museum {museum} other {viewpoint}} within {distance} of here.',
+      { category, distance: units.formatDistance(metres) },
+    ),
   museumCluster: ({ count, metres }, { units }) =>
     t('Our map has {count} more museums or galleries within {distance} of here.', {
       count: formatNumber(count),
@@ -144,7 +155,7 @@ export function listFacts({ facts = [], composedFacts = [], isQuiet }, units = U
   if (facts.length > 0) return facts.map((text) => ({ type: 'written', text }));
   return (
     composedFacts
-      .filter(({ type }) => !(isQuiet && RANK_TYPES.includes(type)))
+      .filter(({ type }) => !(isQuiet && PLAYFUL_TYPES.includes(type)))
       .map((fact) => ({ type: fact.type, text: FORMATTERS[fact.type]?.(fact, { units, isQuiet }) }))
       .filter(({ text }) => text)
       // A sentence can end in an abbreviation.

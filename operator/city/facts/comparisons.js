@@ -4,7 +4,7 @@ import { boundsOf, distanceM } from '../../../functions/game/geo.js';
 import { groupBy } from '../../../functions/game/groupBy.js';
 import { refsOf } from '../osm/reference.js';
 import { fitsAny } from '../places/categories.js';
-import { indexByBounds } from '../places/geometry.js';
+import { encloses, indexByBounds } from '../places/geometry.js';
 import { nameKey } from '../places/names.js';
 import { getYearRange } from './dates.js';
 import { findFact, listCreators } from './factLookup.js';
@@ -37,6 +37,7 @@ const COUNTED_KINDS = [
   'cave',
 ];
 const MUSEUM_CLUSTER_RADIUS_M = 300;
+const ISOLATION_RADIUS_M = 1000;
 const MIN_MUSEUM_NEIGHBOUR_COUNT = 2;
 
 /** `getRange` returns the interval that holds a profile's value, where lower ranks first. */
@@ -113,19 +114,48 @@ function listSharedBuildings(profiles) {
     );
 }
 
-function listMuseumClusters(profiles) {
-  const museums = profiles.filter(({ place }) => place.category === 'museum');
-  const findMuseums = indexByBounds(museums, ({ place }) => boundsOf([place.marker]));
-  const metres = MUSEUM_CLUSTER_RADIUS_M;
-  return museums.flatMap((profile) => {
+function listContainedCounts(profiles) {
+  const findProfiles = indexByBounds(profiles, ({ place }) => boundsOf([place.marker]));
+  return profiles
+    .filter(({ place }) => place.shape.isArea && !place.shape.isPartial && !place.tags.building)
+    .flatMap((profile) => {
+      const { bounds, shape } = profile.place;
+      const count = findProfiles(bounds).filter(
+        (other) =>
+          other !== profile && other.areaM2 < profile.areaM2 && encloses(shape, other.place.marker),
+      ).length;
+      return count > 0 ? [[profile, { type: 'contains', count }]] : [];
+    });
+}
+
+/** Returns `[profile, count]` for each place of `category`, counting the others within `metres`. */
+function countNeighbours(profiles, category, metres) {
+  const group = profiles.filter(({ place }) => place.category === category);
+  const findInGroup = indexByBounds(group, ({ place }) => boundsOf([place.marker]));
+  return group.map((profile) => {
     const { marker } = profile.place;
-    const count = findMuseums(boundsOf([marker], metres)).filter(
+    const neighbours = findInGroup(boundsOf([marker], metres)).filter(
       (other) => other !== profile && distanceM(marker, other.place.marker) <= metres,
-    ).length;
-    return count >= MIN_MUSEUM_NEIGHBOUR_COUNT
-      ? [[profile, { type: 'museumCluster', count, metres }]]
-      : [];
+    );
+    return [profile, neighbours.length];
   });
+}
+
+function listMuseumClusters(profiles) {
+  const metres = MUSEUM_CLUSTER_RADIUS_M;
+  return countNeighbours(profiles, 'museum', metres)
+    .filter(([, count]) => count >= MIN_MUSEUM_NEIGHBOUR_COUNT)
+    .map(([profile, count]) => [profile, { type: 'museumCluster', count, metres }]);
+}
+
+function listIsolatedPlaces(profiles) {
+  if (profiles.length < MIN_CITY_SIZE_FOR_RARITY) return [];
+  const metres = ISOLATION_RADIUS_M;
+  return ['castle', 'palace', 'museum', 'viewpoint'].flatMap((category) =>
+    countNeighbours(profiles, category, metres)
+      .filter(([, count]) => count === 0)
+      .map(([profile]) => [profile, { type: 'isolated', category, metres }]),
+  );
 }
 
 export const listComparisons = (profiles) => [
@@ -136,5 +166,7 @@ export const listComparisons = (profiles) => [
   ...listCreatorCounts(profiles, 'artist'),
   ...listRareKinds(profiles),
   ...listSharedBuildings(profiles),
+  ...listContainedCounts(profiles),
   ...listMuseumClusters(profiles),
+  ...listIsolatedPlaces(profiles),
 ];

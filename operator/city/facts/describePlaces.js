@@ -21,12 +21,12 @@ const FACT_ORDER = [
   ...['landmark', 'date', 'oldest', 'architect', 'artist', 'works', 'style', 'material', 'facade'],
   ...['height', 'storeys', 'area', 'footprint', 'largest', 'capacity', 'spans', 'waterway'],
   ...['cobbled', 'drinkingWater', 'worldHeritage', 'heritage', 'oldName', 'localName', 'otherName'],
-  ...['operator', 'sharedBuilding', 'museumCluster', 'inscription'],
+  ...['operator', 'contains', 'sharedBuilding', 'museumCluster', 'isolated', 'inscription'],
 ];
 // These name a person or quote the place itself, so a name in them is not that of another place.
 const SPOILER_FREE_TYPES = ['architect', 'artist', 'works', 'style', 'material', 'facade'];
-// Stated only for a place with fewer than MIN_FACT_COUNT other facts.
-const MINOR_TYPES = ['footprint', 'museumCluster', 'sharedBuilding'];
+// Stated only for a place with no history and fewer than MIN_FACT_COUNT other facts.
+const MINOR_TYPES = ['footprint', 'museumCluster', 'isolated', 'sharedBuilding'];
 const OBVIOUS_KINDS = [
   'artwork',
   'memorial',
@@ -37,19 +37,21 @@ const OBVIOUS_KINDS = [
   'bridge',
   'church',
 ];
+// Families, or kinds that have none.
+const OPEN_AIR_GROUPS = ['square', 'castle', 'palace', 'market', 'courtyard'];
 const MIN_FACT_COUNT = 2;
 
 function listGeometryFacts({ place, kind, family, areaM2 }, landscape) {
   if (place.category === 'viewpoint') return listLandmarkFacts(place, landscape);
   if (family === 'bridge') return [findWaterwayFact('spans', place, landscape)];
   if (place.tags.building) return kind === 'ship' ? [] : [createAreaFact('footprint', areaM2)];
-  if (family === 'square' || kind === 'market') return [createAreaFact('area', areaM2)];
+  if (OPEN_AIR_GROUPS.includes(family ?? kind)) return [createAreaFact('area', areaM2)];
   if (family !== 'park' && kind !== 'cemetery') return [];
   return [createAreaFact('area', areaM2), findWaterwayFact('waterway', place, landscape)];
 }
 
 /** What is known of one place before it is compared with the others. */
-function createProfile(place, { itemFacts }, landscape) {
+function createProfile(place, { story, itemFacts }, landscape) {
   const profile = { place, ...findKind(place), areaM2: measureAreaM2(place.shape) };
   const tagFacts = listTagFacts(place);
   const facts = [
@@ -58,13 +60,13 @@ function createProfile(place, { itemFacts }, landscape) {
     ...itemFacts.filter(({ type }) => !findFact(tagFacts, type)),
     ...listGeometryFacts(profile, landscape),
   ];
-  return { ...profile, facts: facts.filter(Boolean) };
+  return { ...profile, hasHistory: Boolean(story.history), facts: facts.filter(Boolean) };
 }
 
 const isMinorFact = ({ type, kind, count }) =>
   MINOR_TYPES.includes(type) || (OBVIOUS_KINDS.includes(kind) && !count);
 
-function selectFacts({ place, facts }, comparisons, isSpoiler) {
+function selectFacts({ place, facts, hasHistory }, comparisons, isSpoiler) {
   // A comparison replaces the plain fact of its type.
   const comparisonsByType = new Map(comparisons.map((fact) => [fact.type, fact]));
   const hasSpoiler = ({ type, name, names = [name] }) =>
@@ -76,7 +78,7 @@ function selectFacts({ place, facts }, comparisons, isSpoiler) {
     .filter((fact) => !hasSpoiler(fact))
     .sort((a, b) => FACT_ORDER.indexOf(a.type) - FACT_ORDER.indexOf(b.type));
   const majorFacts = allFacts.filter((fact) => !isMinorFact(fact));
-  return majorFacts.length >= MIN_FACT_COUNT ? majorFacts : allFacts;
+  return hasHistory || majorFacts.length >= MIN_FACT_COUNT ? majorFacts : allFacts;
 }
 
 function listThemes({ place, family, facts }) {

@@ -41,11 +41,11 @@ test('quiet places make no collection', async () => {
   assert.deepEqual(await importTitles(town), []);
 });
 
-test('a theme with more than twelve places is split and named after districts', async () => {
+test('a theme with more than twelve places is split and named by district or side', async () => {
   const district = node(99, [-700, 0], { place: 'suburb', name: 'Westend' });
   assert.deepEqual(
     await importTitles([...createStatues(14, { artwork_type: 'statue' }), district]),
-    ['Statues around Westend', 'Statues, part 2'],
+    ['Statues around Westend', 'Statues in the east'],
   );
 });
 

@@ -159,6 +159,23 @@ describe('comparisons', () => {
     );
   });
 
+  test('only a museum with no other within a kilometre says so', async () => {
+    const statues = Array.from({ length: 30 }, (_, index) =>
+      statue(index + 10, [index * 100, 500]),
+    );
+    const town = [museum(1, [0, 0]), museum(2, [1100, 0]), museum(3, [2000, 0]), ...statues];
+    assert.deepEqual(await importFacts(town), ['Our map has no other museum within 1 km of here.']);
+    assert.deepEqual(await importFacts(town, 'node/2'), []);
+  });
+
+  test('a park counts the places within it', async () => {
+    const town = [createPark(1, 300), statue(1, [900, 0]), statue(2, [1100, 0]), statue(3, [0, 0])];
+    assert.equal(
+      (await importFacts(town, 'way/1')).at(-1),
+      '2 more places on our map lie within it.',
+    );
+  });
+
   test('works by one artist are counted across spellings', async () => {
     const town = ['Atelier Süd', 'ATELIER SÜD', 'Atelier Sud'].map((name, index) =>
       statue(index + 1, [index * 200, 0], { artist_name: name }),
