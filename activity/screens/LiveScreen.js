@@ -29,8 +29,8 @@ const CAMERA_RADIUS_M = { walk: 220, bike: 450 };
 
 function LiveActivity({ activityId, mode, onMinimize }) {
   const safeArea = useSafeAreaInsets();
-  // Without fixes, a direction would be out of date.
-  const hasDirection = !useRecorder(isStalled);
+  // The banner would contradict a notice that nothing is being recorded.
+  const hasDirection = useRecorder((state) => !isStalled(state) && !state.isInterrupted);
   const camera = useFollowCamera(CAMERA_RADIUS_M[mode]);
   const { mapRef, initialBounds, showBounds, stopFollowing } = camera;
   const [selectedPlace, openPlaceSheet, closePlaceSheet] = useSheet();

@@ -1,6 +1,7 @@
 import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
+import { formatDestination, formatLegDistance } from '../../i18n/legs.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
@@ -35,18 +36,18 @@ function getNotice(recording) {
 }
 
 /** The phone's own destination comes first, then the nearest other places. */
-function listTargets({ target, returnLeg, nearestTargets }) {
+function listTargets({ target, destinationLeg, nearestTargets }) {
   const otherTargets = nearestTargets.filter(({ place }) => place.id !== target?.place.id);
-  return [target ?? returnLeg, ...otherTargets].filter(Boolean).slice(0, TARGET_COUNT);
+  return [target ?? destinationLeg, ...otherTargets].filter(Boolean).slice(0, TARGET_COUNT);
 }
 
 // Only the category of `place` is sent, because its name stays hidden until arrival.
-const formatTarget = ({ place, distanceM, bearingDeg }, units) => ({
-  category: place?.category ?? 'start',
-  label: place ? formatCategory(place.category) : t('Your start'),
-  distance: units.formatDistance(distanceM),
-  bearingDeg: Math.round(bearingDeg) % 360,
-  direction: formatCompassPoint(bearingDeg),
+const formatTarget = (leg, units) => ({
+  category: leg.place?.category ?? 'destination',
+  label: leg.place ? formatCategory(leg.place.category) : formatDestination(leg.destination),
+  distance: formatLegDistance(leg, units.formatDistance),
+  bearingDeg: Math.round(leg.bearingDeg) % 360,
+  direction: formatCompassPoint(leg.bearingDeg),
 });
 
 const formatDiscovery = ({ placeId, name, names, category, points }) => ({
