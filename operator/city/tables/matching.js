@@ -63,29 +63,44 @@ function collectEvidence(
         key.length >= MIN_MENTION_LENGTH &&
         clauseKeys.some((clause) => clause.includes(key)),
     ),
-    // A register gives other names as whole clauses: "former Old Mint, built in 1563".
-    isAliasInText: names.some(({ key, terms }) => terms.length > 0 && clauseKeys.includes(key)),
+    // A register gives a building's other names as whole clauses: "former Old Mint, built in 1563".
+    isAliasInText:
+      row.kind !== 'dwelling' &&
+      getFamily(kinds[0]) === 'building' &&
+      names.some(({ key, terms }) => terms.length > 0 && clauseKeys.includes(key)),
+    namesOtherObject: rowNames.some(({ namesOtherObject }) => namesOtherObject),
     isGenericName: rowNames.every(({ terms }) => terms.length === 0),
   };
+}
+
+/** Whether a row of the same kind as a candidate, but with another name, is certainly that one. */
+function isCertainByKind(row, { distanceM, nameSimilarity, isGenericName }) {
+  // "Rectory of St Anne" and "School of St Anne" are both plain buildings.
+  const isPlainBuilding = ['building', 'dwelling'].includes(row.kind);
+  if (nameSimilarity >= contained) {
+    return distanceM <= (isPlainBuilding ? 0 : MAX_DISTANCE_M.similarName);
+  }
+  const isNameCompatible = isGenericName || nameSimilarity === overlapping;
+  return (
+    isNameCompatible && SOLITARY_KINDS.includes(row.kind) && distanceM <= MAX_DISTANCE_M.sameKind
+  );
 }
 
 function isCertain(row, evidence) {
   const { distanceM, kindRelation, nameSimilarity, isLinked, isGenericName } = evidence;
   if (kindRelation === 'different') return false;
-  if (isLinked) return distanceM <= MAX_DISTANCE_M.sameName || nameSimilarity === equal;
   if (nameSimilarity === equal) {
-    return distanceM <= (isGenericName ? MAX_DISTANCE_M.similarName : MAX_DISTANCE_M.sameName);
+    return (
+      isLinked ||
+      distanceM <= (isGenericName ? MAX_DISTANCE_M.similarName : MAX_DISTANCE_M.sameName)
+    );
   }
-  if (evidence.isAliasInText && distanceM === 0) return true;
-  if (kindRelation !== 'same') return false;
-  // "Rectory of St Anne" and "School of St Anne" are both plain buildings.
-  const isPlainBuilding = ['building', 'dwelling'].includes(row.kind);
-  if (nameSimilarity >= contained)
-    return distanceM <= (isPlainBuilding ? 0 : MAX_DISTANCE_M.similarName);
-  const isNameCompatible = isGenericName || nameSimilarity === overlapping;
-  return (
-    isNameCompatible && SOLITARY_KINDS.includes(row.kind) && distanceM <= MAX_DISTANCE_M.sameKind
-  );
+  // The row of an outbuilding often links to the article of the main building.
+  const hasOtherEvidence = kindRelation === 'same' || nameSimilarity >= overlapping;
+  if (isLinked)
+    return distanceM <= (hasOtherEvidence ? MAX_DISTANCE_M.sameName : MAX_DISTANCE_M.sameKind);
+  if (evidence.isAliasInText && distanceM <= MAX_DISTANCE_M.similarName) return true;
+  return kindRelation === 'same' && !evidence.namesOtherObject && isCertainByKind(row, evidence);
 }
 
 function findWeakEvidence(row, { distanceM, kindRelation, nameSimilarity, isNamedInText }) {

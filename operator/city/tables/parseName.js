@@ -33,17 +33,16 @@ function tokenizeWord(word) {
   ];
 }
 
-/** Returns the last kind word before the first preposition that follows a content word. */
-function findHeadKind(tokens) {
+/** Returns the kinds before and after the first preposition that follows a content word. */
+function splitKinds(tokens) {
   const startIndex = tokens.findIndex(({ isStopWord }) => !isStopWord);
-  const endIndex = tokens.findIndex(
-    ({ isPreposition }, index) => isPreposition && index > startIndex,
-  );
-  const kinds = (endIndex < 0 ? tokens : tokens.slice(0, endIndex)).flatMap(
-    ({ kind }) => kind ?? [],
-  );
-  return kinds.includes('dwelling') && kinds.at(-1) === 'building' ? 'dwelling' : kinds.at(-1);
+  const index = tokens.findIndex(({ isPreposition }, at) => isPreposition && at > startIndex);
+  const parts = index < 0 ? [tokens, []] : [tokens.slice(0, index), tokens.slice(index)];
+  return parts.map((part) => part.flatMap(({ kind }) => kind ?? []));
 }
+
+const selectHeadKind = (kinds) =>
+  kinds.includes('dwelling') && kinds.at(-1) === 'building' ? 'dwelling' : kinds.at(-1);
 
 const tokenize = (text) => (text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).flatMap(tokenizeWord);
 
@@ -51,14 +50,17 @@ const tokenize = (text) => (text.match(/[\p{L}\p{M}\p{N}]+/gu) ?? []).flatMap(to
 export const removeRemarks = (name) => name.replace(/\s*\([^()]*\)$|,\s.*/g, '') || name;
 
 /**
- * Returns `{ key, kind, wordCount, terms }`. `key` is equal for names that differ only in spelling or stop
- * words. `terms` are the words that are neither stop words nor kind words.
+ * `key` is equal for names that differ only in spelling or stop words. `terms` are the words that
+ * are neither stop words nor kind words. In "Chapel of the cathedral", `kind` is that of the chapel
+ * and `namesOtherObject` is true.
  */
 export function parseName(name) {
   const tokens = tokenize(name).filter(({ isStopWord }) => !isStopWord);
+  const [headKinds, otherKinds] = splitKinds(tokenize(removeRemarks(name)));
   return {
     key: tokens.map(({ key }) => key).join('') || nameKey(name),
-    kind: findHeadKind(tokenize(removeRemarks(name))),
+    kind: selectHeadKind(headKinds),
+    namesOtherObject: otherKinds.length > 0,
     wordCount: tokens.filter(({ isSuffix }) => !isSuffix).length,
     terms: tokens.filter(({ kind }) => !kind).map(({ key }) => key),
   };

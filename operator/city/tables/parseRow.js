@@ -45,7 +45,10 @@ export function parseRow({ fields, position }, table) {
   const { text, artist: labelledArtist } = parseText(fields.text);
   const link = oneLine(fields.link ?? '');
   const [article] = articlesInTags({ wikipedia: link });
-  const listedKind = parseName(parseCell(fields.kind)).kind;
+  // A register without a type column starts the text of a house with its type.
+  const startsWithDwelling = parseName(text.split(/\s/, 1)[0]).kind === 'dwelling';
+  const listedKind =
+    parseName(parseCell(fields.kind)).kind ?? (startsWithDwelling ? 'dwelling' : undefined);
   const nameKind = parseName(name).kind;
   // An artwork can have any title, such as "Tower". Otherwise a name is more precise than a type.
   const isTitle = listedKind === 'sculpture' && getFamily(nameKind) !== 'monument';

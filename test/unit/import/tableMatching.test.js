@@ -78,6 +78,18 @@ describe('matching', () => {
       statue(1, [0, 0], { name: 'The Kiss', wikipedia: 'en:Auguste Rodin' }),
       createRow('The Thinker', [15, 0], createLink('Auguste_Rodin')),
     ],
+    'a garden inside a park': [
+      square(1, [0, 0], 60, { leisure: 'park', name: 'West Park' }),
+      createRow('Rose Garden in West Park', [10, 0]),
+    ],
+    'an outbuilding with the article of its church': [
+      createChurch('Minster', { wikipedia: 'en:Testwick Minster' }),
+      createRow('Rectory', [45, 0], createLink('Testwick_Minster')),
+    ],
+    'a house that only its text identifies': [
+      createFountain('Neptune'),
+      createRow('Neptune', [3, 0], { description: 'Tenement of four storeys, built in 1890.' }),
+    ],
     'a distant namesake': [createFountain('Neptunbrunnen'), createRow('Neptunbrunnen', [200, 0])],
     'only measurements': [
       createFountain('Neptune'),

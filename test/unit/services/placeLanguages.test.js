@@ -16,8 +16,10 @@ const PLACE = {
 };
 
 async function discoverInLanguage(language) {
-  const device = await startWalk([PLACE], { settings: { voice: true } });
-  setLanguage(language);
+  const device = await startWalk([PLACE], {
+    settings: { voice: true },
+    locales: [{ language, region: 'DE' }],
+  });
   await device.setActive(false);
   await walkTo(device, PLACE);
   return device;
