@@ -61,8 +61,11 @@ function geometriesOf({ kind, parts, isArea }) {
 
 /** An extract's streets, water, parks and buildings as GeoJSON. It has no names, which are spoilers. */
 export async function backdropFromOsm(file) {
-  const { features, shapeOf, declaredBounds } = await readOsm(file, kindOf);
-  const all = features.map((feature) => ({ kind: feature.picked, ...shapeOf(feature) }));
+  const { iterateFeatures, shapeOf, declaredBounds } = await readOsm(file, kindOf);
+  const all = [...iterateFeatures(Boolean)].map((feature) => ({
+    kind: feature.picked,
+    ...shapeOf(feature),
+  }));
   const partsOf = (wanted) =>
     all.filter(({ kind }) => kind === wanted).flatMap(({ parts }) => parts);
   const drawn = all.filter(({ kind }) => kind !== 'coast');

@@ -58,8 +58,7 @@ function createFeature(osm, osmFeature) {
 
 /** Indexes the landscape of an `osm` that was read `withLandscape`. */
 export function indexLandscape(osm) {
-  const features = osm.features
-    .filter(({ picked }) => picked.landscape)
+  const features = [...osm.iterateFeatures((picked) => picked.landscape)]
     .map((osmFeature) => createFeature(osm, osmFeature))
     .filter(
       ({ layer, bounds }) =>

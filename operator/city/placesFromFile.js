@@ -4,7 +4,7 @@ import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 import { describePlaces } from './facts/describePlaces.js';
 import { indexLandscape, withLandscape } from './landscape.js';
-import { buildNetwork } from './network/index.js';
+import { startNetworkBuild } from './network/background.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
 import { listCandidates, pickForPlaces, selectPlaces } from './places/select.js';
@@ -66,6 +66,7 @@ export async function placesFromFile(file, { stories = [], tables, recall, onPro
   const given = await readStoryFiles(stories);
   const applyTables = await prepareTables(tables);
   const osm = await readOsm(file, withLandscape(pickForPlaces), onProgress);
+  const finishNetwork = startNetworkBuild(osm.streets);
   const library = await openLibrary(given, recall);
 
   const listed = await applyTables(listCandidates(osm), osm.declaredBounds, library);
@@ -78,6 +79,7 @@ export async function placesFromFile(file, { stories = [], tables, recall, onPro
     osm,
     (osmRef) => edits.get(osmRef) ?? {},
   );
+  const networkPromise = finishNetwork(chosen.map(({ marker }) => marker));
 
   const localLanguage = detectLocalLanguage(chosen);
   const languages = { wikis: preferredWikis(chosen), localLanguage };
@@ -101,10 +103,11 @@ export async function placesFromFile(file, { stories = [], tables, recall, onPro
     outline,
   }));
 
+  const network = await networkPromise;
   return {
     bounds: places.length > 0 ? boundsOf(places, CITY_MARGIN_M) : null,
     places: places.sort(listOrder),
-    network: hasStreetCoverage(chosen) ? buildNetwork(osm.streets, places) : NO_NETWORK,
+    network: hasStreetCoverage(chosen) ? network : NO_NETWORK,
     skipped: skipped.sort((a, b) => compare(a.reason, b.reason) || compare(a.osmRef, b.osmRef)),
     downloads: downloadAddresses(told.map(({ wanted }) => wanted)),
     warnings: [

@@ -10,6 +10,7 @@ export const ACCESS = {
 };
 export const RIDE_ACCESS = ACCESS.rideForward | ACCESS.rideBackward;
 export const MODE_ACCESS = { walk: ACCESS.walk, bike: RIDE_ACCESS | ACCESS.push };
+export const ANY_MODE_ACCESS = MODE_ACCESS.walk | MODE_ACCESS.bike;
 
 // Pushing a bike takes about three times as long as riding it.
 const PUSH_COST_FACTOR = 3;

@@ -1,28 +1,31 @@
 import { MODES } from '../../../functions/game/rules.js';
 import { closeFragments } from './fragments.js';
 import { mergeJunctions } from './junctions.js';
-import { packNetwork } from './packNetwork.js';
+import { prepareTiles } from './packNetwork.js';
 import { buildPathGraph, listOpenEdges } from './pathGraph.js';
+import { createPathVisitor } from './paths.js';
 
 /**
- * Derives the network for walking and cycling from a StreetStore, exact around `markers`. Returns
- * its `tiles`, each `{ bounds, text }`, and `forEachPath(visit)`, which passes every path in full
- * as `{ positions, access, fromNode, toNode }`.
+ * Does all the work on a StreetStore that needs no places. Returns the `edges` of the full graph,
+ * and `packTiles(markers)`.
  */
-export function buildNetwork(streets, markers) {
+export function prepareNetwork(streets) {
   const graph = buildPathGraph(streets);
   const allEdges = listOpenEdges(graph);
   for (const mode of MODES) closeFragments(graph, allEdges, mode);
   const openEdges = listOpenEdges(graph);
-  const getPath = (edge) => ({
-    positions: graph.getEdgeLine(edge),
-    access: graph.edges.accessFlags.get(edge),
-    fromNode: graph.edges.fromNodes.get(edge),
-    toNode: graph.edges.toNodes.get(edge),
-  });
   return {
-    tiles:
-      openEdges.length > 0 ? packNetwork(mergeJunctions(graph, openEdges), openEdges, markers) : [],
-    forEachPath: (visit) => openEdges.forEach((edge) => visit(getPath(edge))),
+    edges: graph.edges,
+    packTiles:
+      openEdges.length > 0 ? prepareTiles(mergeJunctions(graph, openEdges), openEdges) : () => [],
   };
+}
+
+/**
+ * Derives the network for walking and cycling from a StreetStore, exact around `markers`. Returns
+ * its `tiles`, each `{ bounds, text }`, and `forEachPath` (see paths.js).
+ */
+export function buildNetwork(streets, markers) {
+  const { edges, packTiles } = prepareNetwork(streets);
+  return { tiles: packTiles(markers), forEachPath: createPathVisitor(edges, streets.geometry) };
 }

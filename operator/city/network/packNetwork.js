@@ -70,8 +70,11 @@ function partitionNodes(graph, nodes, pathLengthsM) {
   return tiles;
 }
 
-/** Packs the edges in `edgeList`, of which there is at least one, into tiles of `{ bounds, text }`. */
-export function packNetwork(graph, edgeList, markers) {
+/**
+ * Partitions and contracts the edges in `edgeList`, of which there is at least one. Returns
+ * `packTiles(markers)`, which encodes them into tiles of `{ bounds, text }`.
+ */
+export function prepareTiles(graph, edgeList) {
   const { fromNodes, toNodes, accessFlags, lengthsM } = graph.edges;
   const isConnected = new Uint8Array(graph.nodeCount);
   const pathLengthsM = new Int32Array(graph.nodeCount);
@@ -86,9 +89,6 @@ export function packNetwork(graph, edgeList, markers) {
   tileNodes.forEach((part, tileIndex) =>
     part.forEach((node, index) => (nodeIds[node] = (tileIndex << NODE_INDEX_BITS) + index)),
   );
-  const tileEdges = tileNodes.map(() => []);
-  for (const edge of selectSnapEdges(graph, edgeList, markers))
-    tileEdges[nodeIds[fromNodes.get(edge)] >> NODE_INDEX_BITS].push(edge);
 
   function describeEdge(edge) {
     const line = graph.getEdgeLine(edge);
@@ -107,8 +107,10 @@ export function packNetwork(graph, edgeList, markers) {
     outward,
     inward,
   });
-  return tileNodes.map((part, tileIndex) => {
-    const edges = tileEdges[tileIndex].map(describeEdge).sort((a, b) => a.from - b.from);
+
+  function packTile(snapEdges, tileIndex) {
+    const part = tileNodes[tileIndex];
+    const edges = snapEdges.map(describeEdge).sort((a, b) => a.from - b.from);
     const arcs = Object.fromEntries(
       hierarchies.map(({ mode, listUpwardArcs }) => [
         mode,
@@ -121,5 +123,12 @@ export function packNetwork(graph, edgeList, markers) {
       bounds: boundsOf(positions),
       text: encodeNetworkTile({ tileIndex, tileCount: tileNodes.length, edges, arcs }),
     };
-  });
+  }
+
+  return function packTiles(markers) {
+    const edgesByTile = tileNodes.map(() => []);
+    for (const edge of selectSnapEdges(graph, edgeList, markers))
+      edgesByTile[nodeIds[fromNodes.get(edge)] >> NODE_INDEX_BITS].push(edge);
+    return edgesByTile.map(packTile);
+  };
 }

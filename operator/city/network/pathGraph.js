@@ -1,11 +1,12 @@
 import { distanceM } from '../../../functions/game/geo.js';
-import { ACCESS, MODE_ACCESS, RIDE_ACCESS } from '../../../planner/network/access.js';
+import { ACCESS, ANY_MODE_ACCESS, RIDE_ACCESS } from '../../../planner/network/access.js';
 import { Column } from '../osm/columns.js';
 import { MISSING_ROW } from '../osm/store.js';
+import { getEdgeLine } from './paths.js';
 import { listSquareCrossings } from './squares.js';
 
-const ANY_MODE_ACCESS = MODE_ACCESS.walk | MODE_ACCESS.bike;
 const JUNCTION_DEGREE = 3;
+const EDGE_COLUMNS = ['fromNodes', 'toNodes', 'accessFlags', 'lengthsM', 'lineRows', 'lineEnds'];
 
 function reverseAccess(access) {
   const rideAccess = access & RIDE_ACCESS;
@@ -65,28 +66,31 @@ function pairSegmentEnds({ endRows, degrees, getAccessFrom }) {
   return pairedEnds;
 }
 
-/**
- * Builds the graph of a StreetStore's open ways. A node is a junction, a dead end or a change of
- * access. `edges` has a Column each for `fromNodes`, `toNodes`, `accessFlags` and `lengthsM`.
- */
-export function buildPathGraph(streets) {
-  const { geometry } = streets;
-  const segments = collectSegments(streets);
+/** Joins segments into edges. Returns them with `nodeRows`, the row of each node in `geometry`. */
+function collectEdges(segments, geometry) {
   const { endRows } = segments;
   const pairedEnds = pairSegmentEnds(segments);
-
   const nodeByRow = new Map();
   const getNode = (row) => nodeByRow.get(row) ?? nodeByRow.set(row, nodeByRow.size).size - 1;
-  const [fromNodes, toNodes, accessFlags, lengthsM, firstEnds] = Array.from(
-    { length: 5 },
-    () => new Column(Int32Array),
-  );
+  const edges = Object.fromEntries(EDGE_COLUMNS.map((name) => [name, new Column(Int32Array)]));
 
-  function traceLine(firstEnd) {
-    const line = [geometry.getPosition(endRows.get(firstEnd))];
-    for (let end = firstEnd; end >= 0; end = pairedEnds[end ^ 1])
-      line.push(geometry.getPosition(endRows.get(end ^ 1)));
-    return line;
+  function addEdge(firstEnd) {
+    let row = endRows.get(firstEnd);
+    let position = geometry.getPosition(row);
+    let lengthM = 0;
+    edges.fromNodes.push(getNode(row));
+    edges.lineRows.push(row);
+    for (let end = firstEnd; end >= 0; end = pairedEnds[end ^ 1]) {
+      row = endRows.get(end ^ 1);
+      const nextPosition = geometry.getPosition(row);
+      lengthM += distanceM(position, nextPosition);
+      position = nextPosition;
+      edges.lineRows.push(row);
+    }
+    edges.toNodes.push(getNode(row));
+    edges.lineEnds.push(edges.lineRows.length);
+    edges.accessFlags.push(segments.getAccessFrom(firstEnd));
+    edges.lengthsM.push(Math.max(1, Math.round(lengthM)));
   }
 
   for (let firstEnd = 0; firstEnd < endRows.length; firstEnd++) {
@@ -94,27 +98,24 @@ export function buildPathGraph(streets) {
     let lastEnd = firstEnd ^ 1;
     while (pairedEnds[lastEnd] >= 0) lastEnd = pairedEnds[lastEnd] ^ 1;
     // Each chain of segments is found from both of its ends.
-    if (lastEnd < firstEnd) continue;
-
-    const line = traceLine(firstEnd);
-    let lengthM = 0;
-    for (let index = 1; index < line.length; index++)
-      lengthM += distanceM(line[index - 1], line[index]);
-    fromNodes.push(getNode(endRows.get(firstEnd)));
-    toNodes.push(getNode(endRows.get(lastEnd)));
-    accessFlags.push(segments.getAccessFrom(firstEnd));
-    lengthsM.push(Math.max(1, Math.round(lengthM)));
-    firstEnds.push(firstEnd);
+    if (firstEnd < lastEnd) addEdge(firstEnd);
   }
+  return { edges, nodeRows: Int32Array.from(nodeByRow.keys()) };
+}
 
-  const nodeRows = Int32Array.from(nodeByRow.keys());
-  nodeByRow.clear();
+/**
+ * Builds the graph of a StreetStore's open ways. A node is a junction, a dead end or a change of
+ * access. `edges` has a Column for each of EDGE_COLUMNS.
+ */
+export function buildPathGraph(streets) {
+  const { geometry } = streets;
+  const { edges, nodeRows } = collectEdges(collectSegments(streets), geometry);
   return {
     nodeCount: nodeRows.length,
-    edgeCount: firstEnds.length,
-    edges: { fromNodes, toNodes, accessFlags, lengthsM },
+    edgeCount: edges.fromNodes.length,
+    edges,
     getNodePosition: (node) => geometry.getPosition(nodeRows[node]),
-    getEdgeLine: (edge) => traceLine(firstEnds.get(edge)),
+    getEdgeLine: (edge) => getEdgeLine(edges, geometry, edge),
   };
 }
 

@@ -3,10 +3,14 @@
 const CHUNK_BITS = 16;
 const CHUNK_MASK = 2 ** CHUNK_BITS - 1;
 
-/** An append-only list of numbers. It grows by chunks, so that growing never copies it. */
+/**
+ * An append-only list of numbers. It grows by chunks, so that growing never copies it.
+ * The chunks are shared memory, so that another thread gets it
+ * without a copy too (see `restoreColumns`).
+ */
 export class Column {
   length = 0;
-  #chunks = [];
+  chunks = [];
   #ArrayType;
 
   constructor(ArrayType) {
@@ -14,28 +18,48 @@ export class Column {
   }
 
   get(row) {
-    return this.#chunks[row >>> CHUNK_BITS][row & CHUNK_MASK];
+    return this.chunks[row >>> CHUNK_BITS][row & CHUNK_MASK];
+  }
+
+  /** The values of one group, where the Column `ends` holds the row at which each group ends. */
+  getGroup(ends, group) {
+    const start = group === 0 ? 0 : ends.get(group - 1);
+    const values = new Array(ends.get(group) - start);
+    for (let index = 0; index < values.length; index++) values[index] = this.get(start + index);
+    return values;
   }
 
   set(row, value) {
-    this.#chunks[row >>> CHUNK_BITS][row & CHUNK_MASK] = value;
+    this.chunks[row >>> CHUNK_BITS][row & CHUNK_MASK] = value;
   }
 
   push(value) {
-    if ((this.length & CHUNK_MASK) === 0) this.#chunks.push(new this.#ArrayType(CHUNK_MASK + 1));
+    if ((this.length & CHUNK_MASK) === 0) {
+      const byteCount = (CHUNK_MASK + 1) * this.#ArrayType.BYTES_PER_ELEMENT;
+      this.chunks.push(new this.#ArrayType(new SharedArrayBuffer(byteCount)));
+    }
     this.set(this.length++, value);
   }
 }
 
+/** Makes an object of Columns readable again after `postMessage`, which drops their methods. */
+export const restoreColumns = (columns) =>
+  Object.fromEntries(
+    Object.entries(columns).map(([name, fields]) => [name, Object.assign(new Column(), fields)]),
+  );
+
 /** A list of OpenStreetMap ids that can be searched. */
 export class IdIndex {
   isSorted = true;
+  #isStrictlyAscending = true;
   #ids = new Column(Float64Array);
   #lastId = -Infinity;
   #sortedRows;
+  #lastFoundRow = 0;
 
   push(id) {
     if (id < this.#lastId) this.isSorted = false;
+    if (id <= this.#lastId) this.#isStrictlyAscending = false;
     this.#lastId = id;
     this.#ids.push(id);
   }
@@ -52,6 +76,13 @@ export class IdIndex {
     let foundRow = -1;
     let low = 0;
     let high = ids.length - 1;
+    // Consecutive lookups are mostly for near ids, and distinct sorted ids are at most as many rows
+    // apart as they differ.
+    if (this.#isStrictlyAscending && high >= 0) {
+      const difference = id - ids.get(this.#lastFoundRow);
+      low = Math.max(low, this.#lastFoundRow + Math.min(difference, 0)) | 0;
+      high = Math.min(high, this.#lastFoundRow + Math.max(difference, 0)) | 0;
+    }
     while (low <= high) {
       const middle = (low + high) >>> 1;
       const row = sortedRows ? sortedRows[middle] : middle;
@@ -60,6 +91,7 @@ export class IdIndex {
       if (middleId < id) low = middle + 1;
       else high = middle - 1;
     }
+    if (foundRow >= 0) this.#lastFoundRow = foundRow;
     return foundRow;
   }
 }

@@ -3,6 +3,7 @@ import { buffer } from 'node:stream/consumers';
 import { boundsOf } from '../../../functions/game/geo.js';
 import { InputError } from '../../InputError.js';
 import { sizeOfInput } from '../../textFile.js';
+import { FeatureStore } from './features.js';
 import { readPbf } from './pbf.js';
 import { assembleShape, isLoop } from './shape.js';
 import { GeometryStore, MISSING_ROW } from './store.js';
@@ -27,21 +28,6 @@ async function readElements(path, handlers, onProgress) {
     else if (type === 'way') handlers.onWay(element);
     else if (type === 'relation') handlers.onRelation(element);
   });
-}
-
-/** A picked element. It holds little, because every building of a city can be one. */
-class Feature {
-  constructor(type, id, picked, details) {
-    this.type = type;
-    this.id = id;
-    this.picked = picked;
-    /** `{ members, relationType, centre }`, where the element has any of them. */
-    this.details = details;
-  }
-
-  get osmRef() {
-    return `${this.type}/${this.id}`;
-  }
 }
 
 /** Builds shapes on demand. `inlineLines` maps a way's id to the geometry that Overpass gave it. */
@@ -94,7 +80,7 @@ function createShapeReader(store, inlineLines) {
 /**
  * Reads an .osm.pbf or Overpass JSON file in one pass. `pick(tags, type)` returns what to keep of
  * an element, or nothing. Returns:
- * - `features`, each `{ osmRef, picked }`, and the file's `declaredBounds`;
+ * - `iterateFeatures(predicate)` (see FeatureStore), and the file's `declaredBounds`;
  * - `shapeOf(feature)`, which builds `{ parts, isArea, isPartial }` on demand, so that a city's
  *   buildings are never in memory all at once, and `getBounds(feature)`, which is cheaper;
  * - `streets`, the StreetStore of the file, and its `findStreets(bounds)`.
@@ -103,16 +89,11 @@ export async function readOsm(path, pick, onProgress) {
   const store = new GeometryStore();
   const streets = new StreetStore(store);
   const inlineLines = new Map();
-  const features = [];
-  const lastIds = { node: -Infinity, way: -Infinity, relation: -Infinity };
-  let mayHaveDuplicates = false;
+  const features = new FeatureStore();
 
   function pickFeature(type, id, tags, details) {
     const picked = pick(tags, type);
-    if (!picked) return;
-    mayHaveDuplicates ||= id <= lastIds[type];
-    lastIds[type] = id;
-    features.push(new Feature(type, id, picked, details));
+    if (picked) features.addFeature(type, id, picked, details);
   }
 
   function onNode(id, lat, lon, tags) {
@@ -147,11 +128,10 @@ export async function readOsm(path, pick, onProgress) {
   }
 
   const declaredBounds = await readElements(path, { onNode, onWay, onRelation }, onProgress);
-  store.resolveWayNodes();
+  store.finishReading(features.nodeIds);
+  features.removeDuplicates();
   return {
-    features: mayHaveDuplicates
-      ? [...new Map(features.map((feature) => [feature.osmRef, feature])).values()]
-      : features,
+    iterateFeatures: (predicate) => features.iterateFeatures(predicate),
     declaredBounds,
     ...createShapeReader(store, inlineLines),
     streets,

@@ -1,7 +1,7 @@
 import Flatbush from 'flatbush';
 import { getBlockedAccess, getHighwayAccess } from './access.js';
-import { Column } from './columns.js';
-import { MISSING_ROW } from './store.js';
+import { Column, restoreColumns } from './columns.js';
+import { Geometry, MISSING_ROW } from './store.js';
 
 const KINDS = [undefined, 'main', 'street', 'service', 'path', 'sidewalk', 'square'];
 
@@ -24,10 +24,36 @@ export class StreetStore {
   #accessFlags = new Column(Int32Array);
   #kinds = new Column(Int32Array);
   #areas = [];
+  #resolvedAreas;
   #index;
 
   constructor(geometry) {
     this.geometry = geometry;
+  }
+
+  get wayCount() {
+    return this.#wayRows.length;
+  }
+
+  /** What another thread needs for `fromMessage`. */
+  toMessage() {
+    return {
+      geometryColumns: this.geometry.columns,
+      wayColumns: { wayRows: this.#wayRows, accessFlags: this.#accessFlags },
+      barriers: this.barriers,
+      areas: this.listOpenAreas(),
+    };
+  }
+
+  /** Returns a read-only store of the open ways and areas. */
+  static fromMessage({ geometryColumns, wayColumns, barriers, areas }) {
+    const streets = new StreetStore(new Geometry(restoreColumns(geometryColumns)));
+    const { wayRows, accessFlags } = restoreColumns(wayColumns);
+    streets.#wayRows = wayRows;
+    streets.#accessFlags = accessFlags;
+    streets.#resolvedAreas = areas;
+    streets.barriers = barriers;
+    return streets;
   }
 
   addBarrier(nodeRow, tags) {
@@ -61,12 +87,13 @@ export class StreetStore {
 
   /** Returns `{ lines, access, isComplete }` for each open area. A line is a list of node rows. */
   listOpenAreas() {
-    return this.#areas.map(({ wayIds, ...area }) => {
+    this.#resolvedAreas ??= this.#areas.map(({ wayIds, ...area }) => {
       const lines = wayIds
         .map((id) => this.geometry.findWayRow(id))
         .map((row) => (row === MISSING_ROW ? [MISSING_ROW] : this.geometry.listNodeRows(row)));
       return { ...area, lines, isComplete: !lines.some((line) => line.includes(MISSING_ROW)) };
     });
+    return this.#resolvedAreas;
   }
 
   #buildIndex() {

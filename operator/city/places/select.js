@@ -23,6 +23,15 @@ function findRemainingSight(allTags) {
   return row ? { tags, row } : undefined;
 }
 
+const picksByRole = new Map();
+
+/** Unnamed buildings and paths are most of a city, so those of one role share an object. */
+function getSharedPick(setting) {
+  if (setting.name) return { setting };
+  if (!picksByRole.has(setting.role)) picksByRole.set(setting.role, { setting });
+  return picksByRole.get(setting.role);
+}
+
 /** For `readOsm`: keeps the tags of what may be a place, and the role of what may surround one. */
 export function pickForPlaces(tags, type) {
   const setting = settingOf(tags, type);
@@ -31,7 +40,7 @@ export function pickForPlaces(tags, type) {
   if (remainingSight) return { setting, ...remainingSight };
   // A known building that no row takes is listed as left out, so the operator can bring it in.
   const mayBePlace = row || (tags.building && tags.name && isKnown(tags));
-  return mayBePlace ? { setting, tags, row } : setting && { setting };
+  return mayBePlace ? { setting, tags, row } : setting && getSharedPick(setting);
 }
 
 const worthOf = (tags, row, shape) =>
@@ -44,21 +53,19 @@ const worthOf = (tags, row, shape) =>
 
 /** Returns the objects that may be places in a file that was read with `pickForPlaces`. */
 export const listCandidates = (osm) =>
-  osm.features
-    .filter(({ picked }) => picked.tags)
-    .map((feature) => {
-      const { tags, row } = feature.picked;
-      const shape = osm.shapeOf(feature);
-      return {
-        osmRef: feature.osmRef,
-        tags,
-        name: nameIn(tags),
-        category: row?.category,
-        worth: worthOf(tags, row, shape),
-        shape,
-        bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
-      };
-    });
+  [...osm.iterateFeatures((picked) => picked.tags)].map((feature) => {
+    const { tags, row } = feature.picked;
+    const shape = osm.shapeOf(feature);
+    return {
+      osmRef: feature.osmRef,
+      tags,
+      name: nameIn(tags),
+      category: row?.category,
+      worth: worthOf(tags, row, shape),
+      shape,
+      bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
+    };
+  });
 
 /** Bounds, tiles and the map all assume `west <= east`. */
 function checkLongitudeSpan(sights) {

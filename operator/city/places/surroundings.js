@@ -80,7 +80,7 @@ const ROLES = {
 };
 
 /** Gives the candidates again, each with `around`: the land, buildings, water and names near it. */
-export function withSurroundings(candidates, { features, shapeOf }) {
+export function withSurroundings(candidates, { iterateFeatures, getBounds, shapeOf }) {
   const surveyed = candidates.map((candidate) => ({
     ...candidate,
     around: { buildings: [], coast: [], names: [] },
@@ -92,16 +92,17 @@ export function withSurroundings(candidates, { features, shapeOf }) {
     atMarker,
   );
 
-  for (const feature of features) {
-    if (!feature.picked.setting) continue;
+  for (const feature of iterateFeatures((picked) => picked.setting)) {
     const { role, name } = feature.picked.setting;
-    const shape = shapeOf(feature);
-    if (shape.parts.length === 0) continue;
-    const bounds = boundsOf([].concat(...shape.parts));
+    const bounds = getBounds(feature);
+    if (!bounds) continue;
+    let shape;
     for (const near of role ? markersIn(widen(bounds, ROLES[role].withinM)) : []) {
+      shape ??= shapeOf(feature);
       ROLES[role].note(near.around, shape, near.marker, feature.osmRef);
     }
     for (const { around, marker } of name ? unnamedIn(widen(bounds, NAMED_AFTER_WITHIN_M)) : []) {
+      shape ??= shapeOf(feature);
       around.names.push({ name, metres: gapM(shape, marker) });
     }
   }

@@ -20,7 +20,7 @@ export function createLayerFinder(osm, landscape) {
       .flatMap(({ parts, isArea }) => (isArea ? parts : []));
 
   const findBuildings = indexByBounds(
-    osm.features.filter(({ picked }) => picked.setting?.role === 'building'),
+    [...osm.iterateFeatures((picked) => picked.setting?.role === 'building')],
     (feature) => osm.getBounds(feature) ?? NO_BOUNDS,
   );
   const findBuildingRings = (bounds) =>

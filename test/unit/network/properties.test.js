@@ -10,6 +10,9 @@ import { buildMunichNetwork } from '../../../dev/munich/network.js';
 import { home } from '../../../dev/munich/routes.js';
 import { holds } from '../../../functions/game/geo.js';
 import { MODES } from '../../../functions/game/rules.js';
+import { startNetworkBuild } from '../../../operator/city/network/background.js';
+import { buildNetwork } from '../../../operator/city/network/index.js';
+import { readOsm } from '../../../operator/city/osm/read.js';
 import { readNetworkTile } from '../../../planner/network/index.js';
 import { planOuting } from '../../../planner/plan.js';
 import { pickOne, seededRandom } from '../../../planner/random.js';
@@ -139,5 +142,27 @@ test('every place of the demo city can be reached from its start', () => {
   assert.deepEqual(
     munich.places.filter((place) => !isReachable(place)),
     [],
+  );
+});
+
+test('a network built on another thread equals one built on this thread', async () => {
+  const elements = Array.from({ length: 600 }, (_, index) =>
+    createStreet(
+      index,
+      [index, index + 1].map((step) => [step * 30, (step % 2) * 30]),
+    ),
+  );
+  const { streets } = await readOsm(extract(elements), () => undefined);
+  const describeNetwork = ({ tiles, forEachPath }) => {
+    const paths = [];
+    forEachPath((path) => paths.push(path));
+    return { tiles, paths };
+  };
+  const threadedNetwork = await startNetworkBuild(streets)([at([0, 0])]);
+
+  assert.equal(threadedNetwork.tiles.length, 1);
+  assert.deepEqual(
+    describeNetwork(threadedNetwork),
+    describeNetwork(buildNetwork(streets, [at([0, 0])])),
   );
 });
