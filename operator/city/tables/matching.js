@@ -37,15 +37,12 @@ function describeCandidate(candidate) {
   };
 }
 
-function collectEvidence(
-  { rowNames, titles, clauseKeys, ...row },
-  candidate,
-  { names, kinds, articleKeys },
-) {
+function collectEvidence(row, candidate, { names, kinds, articleKeys }) {
+  const { rowNames, titles, clauseKeys } = row;
   const titleSimilarity = getSimilarity(titles, names);
   const nameSimilarity = getSimilarity(rowNames, names);
   const hasSameLink =
-    (row.article && articleKeys.includes(articleKey(row.article))) ||
+    articleKeys.includes(row.articleKey) ||
     (row.wikidata && row.wikidata === candidate.tags.wikidata);
   const isListedAsBuilding = isMonument(candidate.tags) && getFamily(row.listedKind) === 'building';
   const distanceM = gapM(candidate.shape, row.position);
@@ -157,6 +154,7 @@ export function createMatcher(candidates) {
   return function listMatches(row) {
     const parsedRow = {
       ...row,
+      articleKey: row.article && articleKey(row.article),
       rowNames: parseNames([row.name]),
       titles: parseNames([row.article?.title]),
       clauseKeys: row.text

@@ -74,13 +74,17 @@ function listStems(term) {
 }
 
 const isSameTerm = (a, b) =>
-  a === b || (a[0] === b[0] && listStems(a).some((stem) => listStems(b).includes(stem)));
+  a === b ||
+  (a[0] === b[0] && a[1] === b[1] && listStems(a).some((stem) => listStems(b).includes(stem)));
 
 export const NAME_SIMILARITY = { none: 0, overlapping: 1, contained: 2, sameTerms: 3, equal: 4 };
 
 /** Returns the NAME_SIMILARITY of two parsed names. */
 export function compareNames(a, b) {
   if (a.key && a.key === b.key) return NAME_SIMILARITY.equal;
+  if (!a.terms.some((term) => b.terms.some((other) => isSameTerm(term, other)))) {
+    return NAME_SIMILARITY.none;
+  }
   const listMissing = (name, other) =>
     name.terms.filter((term) => !other.terms.some((otherTerm) => isSameTerm(term, otherTerm)));
   const missingTerms = [listMissing(a, b), listMissing(b, a)];
