@@ -28,7 +28,10 @@ const createZones = (layers, basePaths) =>
 
 const zones = [
   ...createZones([['index.js']], ['drivers', ...app, ...belowApp]),
-  ...createZones([['drivers']], ['ui/theme.js', 'services/platform/eventEmitter.js', ...belowApp]),
+  ...createZones(
+    [['drivers']],
+    ['ui/theme.js', 'services/diagnostics', 'services/platform/eventEmitter.js', ...belowApp],
+  ),
   ...createZones(APP_LAYERS, belowApp),
   ...createZones(LIBRARY_LAYERS, ['functions/game', 'node_modules']),
   ...createZones([['operator']], [...libraries, ...server, 'node_modules']),

@@ -2,6 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
+import { logErrorAs } from '../services/diagnostics/log.js';
 import { systemModule } from './systemModule.js';
 
 const TEMPORARY_FILE_NAME = 'pending-write.tmp';
@@ -11,7 +12,8 @@ const TEMPORARY_FILE_NAME = 'pending-write.tmp';
 const runExclusive = pLimit(1);
 
 // The files hold routes. The cache directory is not backed up either, but iOS may empty it.
-if (Platform.OS === 'ios') systemModule.excludeFromBackup(Paths.document.uri).catch(console.error);
+if (Platform.OS === 'ios')
+  systemModule.excludeFromBackup(Paths.document.uri).catch(logErrorAs('backup-exclusion-failed'));
 
 function readText(path) {
   const file = new File(Paths.document, path);

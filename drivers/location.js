@@ -4,6 +4,7 @@ import { defineTask } from 'expo-task-manager';
 import { Linking, Platform } from 'react-native';
 
 import { t } from '../i18n/index.js';
+import { logError } from '../services/diagnostics/log.js';
 import { createEventEmitter } from '../services/platform/eventEmitter.js';
 import { colors } from '../ui/theme.js';
 import { toPermissionStatus } from './permissionStatus.js';
@@ -61,7 +62,7 @@ const backgroundFixEvents = createEventEmitter();
 // Defined at module load: a background launch mounts no component, and Expo unregisters a task
 // that fires while undefined.
 defineTask(TASK_NAME, async ({ data, error }) => {
-  if (error) console.warn(`Location task error ${error.code}: ${error.message}`);
+  if (error) await logError('location-task-failed', error);
   else await backgroundFixEvents.emit(toFixes(data.locations));
 });
 

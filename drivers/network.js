@@ -1,5 +1,7 @@
 import { addNetworkStateListener, getNetworkStateAsync } from 'expo-network';
 
+import { logErrorAs } from '../services/diagnostics/log.js';
+
 export const network = {
   onOnlineChange(listener) {
     let isInitialStateStale = false;
@@ -14,7 +16,7 @@ export const network = {
       .then((state) => {
         if (!isInitialStateStale) reportState(state);
       })
-      .catch(console.warn);
+      .catch(logErrorAs('network-state-failed'));
 
     return () => {
       isInitialStateStale = true;

@@ -2,6 +2,7 @@ import * as Speech from 'expo-speech';
 import pLimit from 'p-limit';
 import { Platform } from 'react-native';
 
+import { logErrorAs } from '../services/diagnostics/log.js';
 import { systemModule } from './systemModule.js';
 
 // Android rejects an utterance of 4,000 characters or more. Splits at whitespace where possible.
@@ -32,7 +33,7 @@ async function requireEngine() {
 // Other audio stays lowered for as long as the iOS audio session is active.
 async function releaseAudioSession(utteranceNumber) {
   if (!isAndroid && utteranceNumber === lastUtteranceNumber)
-    await systemModule.setSpeechSessionActive(false).catch(console.warn);
+    await systemModule.setSpeechSessionActive(false).catch(logErrorAs('speech-session-failed'));
 }
 
 async function speakText(text, { language } = {}) {

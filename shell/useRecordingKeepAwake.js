@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
 
+import { logErrorAs } from '../services/diagnostics/log.js';
 import { useDrivers, useRecorder } from '../services/hooks/context.js';
 
 const isForegroundRecording = ({ status, source }) =>
@@ -12,9 +13,9 @@ export function useRecordingKeepAwake() {
 
   useEffect(() => {
     if (!isRequired) return undefined;
-    appState.setKeepAwake(true).catch(console.warn);
+    appState.setKeepAwake(true).catch(logErrorAs('keep-awake-failed'));
     return () => {
-      appState.setKeepAwake(false).catch(console.warn);
+      appState.setKeepAwake(false).catch(logErrorAs('keep-awake-failed'));
     };
   }, [appState, isRequired]);
 }

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
+import { logErrorAs } from '../../services/diagnostics/log.js';
 import { useDrivers, useIsAppActive } from '../../services/hooks/context.js';
 
 // Rounding limits re-renders, because the sensor reports many small changes per second.
@@ -19,7 +20,7 @@ export function useCompassHeading() {
       .watchHeading((degrees) =>
         setHeadingDeg(Math.round(degrees / HEADING_STEP_DEG) * HEADING_STEP_DEG),
       )
-      .catch(console.warn);
+      .catch(logErrorAs('compass-failed'));
     return () => {
       subscription.then((stopWatching) => stopWatching?.());
     };

@@ -1,4 +1,5 @@
 import { t } from '../../i18n/index.js';
+import { logErrorAs } from '../../services/diagnostics/log.js';
 import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 
@@ -54,7 +55,8 @@ export function SummaryScreen({ navigation, route }) {
   // The server has stored a rejected activity, so its queue item is obsolete once it was displayed.
   const hasShownRejection = activity?.state === 'rejected' && Boolean(queueItem?.refusalReason);
   useEffect(() => {
-    if (hasShownRejection) uploadQueue.removeItem(activityId).catch(console.warn);
+    if (hasShownRejection)
+      uploadQueue.removeItem(activityId).catch(logErrorAs('upload-removal-failed'));
   }, [hasShownRejection, uploadQueue, activityId]);
 
   return (

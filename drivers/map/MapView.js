@@ -2,6 +2,7 @@ import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import NativeMapView from 'react-native-maps';
 
+import { logErrorAs } from '../../services/diagnostics/log.js';
 import { mapColors } from '../../ui/theme.js';
 import { getCornerBounds, getRegionBounds, toCoordinate, toRegion } from './coordinates.js';
 import { GOOGLE_MAP_STYLE } from './googleMapStyle.js';
@@ -64,7 +65,11 @@ export function MapView({
     // Also needed with no camera command: Android applies `initialRegion` before `mapPadding`.
     nativeMap.animateToRegion(targetRegionRef.current, 0);
     if (onBoundsChange)
-      nativeMap.getMapBoundaries().then(getCornerBounds).then(onBoundsChange).catch(console.warn);
+      nativeMap
+        .getMapBoundaries()
+        .then(getCornerBounds)
+        .then(onBoundsChange)
+        .catch(logErrorAs('map-bounds-failed'));
   }
 
   function handleRegionChangeComplete(region) {

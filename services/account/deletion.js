@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { formatError } from '../../i18n/format.js';
+import { logError, logErrorAs } from '../diagnostics/log.js';
 import { createAccountStorage, createDeviceStorage } from '../platform/scopedStorage.js';
 
 const PENDING_REQUEST_KEY = 'pending-deletion';
@@ -73,8 +74,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       try {
         await processRequest(pendingRequest);
       } catch (error) {
-        if (!(error instanceof Refusal))
-          console.warn('Account deletion failed on the device.', error);
+        if (!(error instanceof Refusal)) logError('account-deletion-failed', error);
         store.setState({ hasFailed: true });
       }
     });
@@ -108,7 +108,9 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       previousProfile = currentProfile;
       if (!wasRemoved) return;
       if (await isProfileDeleted(callFunction))
-        await startDeletion({ uid, isDeletedRemotely: true }).catch(console.warn);
+        await startDeletion({ uid, isDeletedRemotely: true }).catch(
+          logErrorAs('account-deletion-failed'),
+        );
     }
 
     addCleanup(profile.subscribe(handleProfileChange));

@@ -1,8 +1,10 @@
+import { toKnownCategory } from '../../functions/game/categories.js';
 import { findAlbumEntry } from './album.js';
 
 function addProgress(collection, albumEntries) {
   const slots = collection.members.map((member) => ({
     ...member,
+    category: toKnownCategory(member.category),
     entry: findAlbumEntry(albumEntries, member),
   }));
   const filledSlots = slots

@@ -2,6 +2,7 @@ import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { storyOf } from '../../functions/game/tiles.js';
+import { logErrorAs } from '../diagnostics/log.js';
 
 async function fetchStoryFromServer(database, placeId) {
   const place = await database.getDocument(`places/${placeId}`);
@@ -33,7 +34,7 @@ export function createStoryLoader({ drivers, files, uiEvents, connectivity }, { 
     if (savedStory) {
       // Stale-while-revalidate: an edited story appears on the next load.
       if (connectivity.store.getState().isOnline)
-        refreshStory(places.findStory).catch(console.warn);
+        refreshStory(places.findStory).catch(logErrorAs('story-refresh-failed'));
       return savedStory;
     }
     const story = await refreshStory(places.findStory);

@@ -45,8 +45,8 @@ export function createCuePlayer({ drivers, settings }) {
 
   return {
     playCues,
-    stopSpeech: () => speech.stopSpeech().catch(console.warn),
+    stopSpeech: () => speech.stopSpeech().catch(logErrorAs('cue-failed')),
     dismissNotification: () =>
-      notifications.dismissNotification(NOTIFICATION_ID).catch(console.warn),
+      notifications.dismissNotification(NOTIFICATION_ID).catch(logErrorAs('cue-failed')),
   };
 }

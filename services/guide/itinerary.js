@@ -1,6 +1,7 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
 import { isWaypoint } from '../../planner/estimate.js';
+import { logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 import { applyArrivals, createDestination, createOuting, removeStop } from './outing.js';
@@ -56,7 +57,7 @@ export async function createItinerary(platform, { places, album, recorder }) {
     const activityId = recorder.store.getState().id;
     if (!activityId) return;
     store.setState({ ...changes, activityId });
-    commandEvents.emit().catch(console.warn);
+    commandEvents.emit().catch(logErrorAs('cue-failed'));
   }
 
   function skipPlace(placeId) {

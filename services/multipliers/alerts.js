@@ -3,6 +3,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 
 import { formatTimeOfDay } from '../../i18n/format.js';
 import { getLocale, localeStore, t } from '../../i18n/index.js';
+import { logErrorAs } from '../diagnostics/log.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 // iOS keeps at most 64 pending notifications per app.
@@ -84,7 +85,10 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
   const areAlertsEnabled = () =>
     settings.getState().multiplierAlerts &&
     notificationPermission.store.getState().status === 'granted';
-  const requestSync = () => runExclusive(() => syncAlerts(areAlertsEnabled())).catch(console.warn);
+  const requestSync = () =>
+    runExclusive(() => syncAlerts(areAlertsEnabled())).catch(
+      logErrorAs('multiplier-alerts-failed'),
+    );
 
   // Android 14 denies exact alarms by default.
   function handlePermissionChange({ status }, previousState) {

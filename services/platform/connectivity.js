@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from './eventEmitter.js';
 
 /** Tracks `isOnline`, and emits `onRetryTrigger` on reconnect and on return to the foreground. */
@@ -12,11 +13,15 @@ export function createConnectivity({ network, appState, database }) {
     store.setState({ isOnline });
     if (!isOnline) return;
     // Firestore detects a reconnect only through browser events, and would wait out its backoff.
-    database.restartConnection().catch(console.warn).then(retryTrigger.emit).catch(console.warn);
+    database
+      .restartConnection()
+      .catch(logErrorAs('reconnect-failed'))
+      .then(retryTrigger.emit)
+      .catch(logErrorAs('retry-failed'));
   });
 
   appState.onActiveChange((isActive) => {
-    if (isActive) retryTrigger.emit().catch(console.warn);
+    if (isActive) retryTrigger.emit().catch(logErrorAs('retry-failed'));
   });
 
   return { store, onRetryTrigger: retryTrigger.subscribe };

@@ -1,12 +1,14 @@
 import { createStore } from 'zustand/vanilla';
 
+import { logErrorAs } from '../diagnostics/log.js';
+
 /** Tracks the notification permission `status`: 'granted', 'denied' or 'blocked'. */
 export async function createNotificationPermission({ notifications, appState }) {
   const store = createStore(() => ({ status: null }));
   const refreshStatus = async () => store.setState({ status: await notifications.getPermission() });
 
   appState.onActiveChange((isActive) => {
-    if (isActive) refreshStatus().catch(console.warn);
+    if (isActive) refreshStatus().catch(logErrorAs('notification-permission-failed'));
   });
   await refreshStatus();
 

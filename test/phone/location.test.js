@@ -3,6 +3,7 @@ import { isTaskDefined } from 'expo-task-manager';
 import { Platform } from 'react-native';
 
 import { location } from '../../drivers/location.js';
+import { setLogWriter } from '../../services/diagnostics/log.js';
 import {
   createNativeLocation,
   executeTask,
@@ -102,12 +103,14 @@ describe('background task', () => {
     expect(isSaved).toBe(true);
   });
 
-  test('logs a native error as a warning', async () => {
-    const warnSpy = jest.spyOn(console, 'warn').mockReturnValueOnce();
+  test('writes the code of a native error to the diagnostics log', async () => {
+    jest.spyOn(console, 'warn').mockReturnValueOnce();
+    const writeEntry = jest.fn();
+    setLogWriter(writeEntry);
 
     await executeTask(TASK_NAME, { error: { code: 0, message: 'Location unknown' } });
 
-    expect(warnSpy).toHaveBeenCalledWith('Location task error 0: Location unknown');
+    expect(writeEntry).toHaveBeenCalledWith('location-task-failed code=0');
   });
 });
 

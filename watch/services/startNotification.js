@@ -1,4 +1,5 @@
 import { t } from '../../i18n/index.js';
+import { logErrorAs } from '../../services/diagnostics/log.js';
 import { getRefusalTexts } from './protocol.js';
 
 export const showStartNotification = ({ notifications }, mode) =>
@@ -25,11 +26,11 @@ export function subscribeToStartNotifications({ drivers: { appState }, session, 
   function handleRoute({ pendingRoute }, previousState) {
     if (!pendingRoute?.startMode || pendingRoute === previousState?.pendingRoute) return;
     pendingMode = pendingRoute.startMode;
-    startPendingActivity().catch(console.error);
+    startPendingActivity().catch(logErrorAs('watch-start-failed'));
   }
 
   // A tap that launches the app is reported before this call, and `uiEvents` retains its route.
   handleRoute(uiEvents.store.getState());
   uiEvents.store.subscribe(handleRoute);
-  appState.onActiveChange(() => startPendingActivity().catch(console.error));
+  appState.onActiveChange(() => startPendingActivity().catch(logErrorAs('watch-start-failed')));
 }
