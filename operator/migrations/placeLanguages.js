@@ -3,9 +3,9 @@ import { applyChanges, TEXT_FIELDS } from '../city/stories/editRecord.js';
 
 const GENERATED_NAME = /^Viewpoint(?: (at|near) (.+))?$/;
 
-/** Returns the viewpoints in `collection` that format 1 named in English, with their `names`. */
-async function listUntranslatedViewpoints(collection) {
-  const { docs } = await collection.where('category', '==', 'viewpoint').get();
+/** Returns the viewpoints from `query` that format 1 named in English, with their `names`. */
+async function listUntranslatedViewpoints(query) {
+  const { docs } = await query.get();
   return docs.flatMap((doc) => {
     const [name, preposition, landmark = ''] = GENERATED_NAME.exec(doc.get('name')) ?? [];
     const names = preposition === 'at' ? { viewpointAt: landmark } : { viewpointNear: landmark };
@@ -20,13 +20,15 @@ async function migrateShared({ db, writer }) {
       writer.update(doc.ref, { record: applyChanges({}, record) });
     }
   }
-  for (const { doc, names } of await listUntranslatedViewpoints(db.collection('places'))) {
+  const viewpoints = db.collection('places').where('category', '==', 'viewpoint');
+  for (const { doc, names } of await listUntranslatedViewpoints(viewpoints)) {
     writer.update(doc.ref, { names });
   }
 }
 
 async function migrateAccount({ writer, ref }) {
-  for (const { doc, names } of await listUntranslatedViewpoints(ref.collection('discoveries'))) {
+  const viewpoints = ref.collection('discoveries').where('category', '==', 'viewpoint');
+  for (const { doc, names } of await listUntranslatedViewpoints(viewpoints)) {
     const { placeId, activityId } = doc.data();
     const entries = { [placeId]: packEntry({ ...doc.data(), names }) };
     writer.set(ref.collection('album').doc(albumPageOf(placeId)), { entries }, { merge: true });
