@@ -7,6 +7,7 @@ import { MINUTE_MS } from '../../functions/game/rules.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName, localizeStory } from '../../i18n/places.js';
+import { logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { getStoryAnnouncement } from './arrivalTexts.js';
 import { createStoryLoader } from './stories.js';
@@ -41,7 +42,7 @@ export function createDiscoveryService(
     const cachedStory = await loadStory(entry, { isCacheOnly: true }).catch(() => null);
     const story = cachedStory && localizeStory(cachedStory);
     // Not awaited, because the recorder is locked and a listener may await a recorder command.
-    discoveryEvents.emit(entry, story).catch(console.warn);
+    discoveryEvents.emit(entry, story).catch(logErrorAs('discovery-failed'));
     if (drivers.appState.isActive() || !settings.getState().arrivalAlerts) return;
     const name = getPlaceName(entry);
     await drivers.notifications.showNotification({
@@ -70,7 +71,10 @@ export function createDiscoveryService(
       entry,
     });
     // Awaited, because the OS may suspend the app as soon as the location task resolves.
-    await Promise.all([savePromise, announceDiscovery(entry).catch(console.warn)]);
+    await Promise.all([
+      savePromise,
+      announceDiscovery(entry).catch(logErrorAs('discovery-failed')),
+    ]);
   }
 
   function findReachedPlaces(fix) {
@@ -113,7 +117,9 @@ export function createDiscoveryService(
   function recheckRecentFixes({ spatialIndex }, previousState) {
     const { status, startedAt } = recorder.store.getState();
     if (status === 'idle' || spatialIndex === previousState.spatialIndex) return;
-    detectArrivals(recentFixes.filter((fix) => fix.t > startedAt)).catch(console.warn);
+    detectArrivals(recentFixes.filter((fix) => fix.t > startedAt)).catch(
+      logErrorAs('discovery-failed'),
+    );
   }
 
   /** Returns the album entries discovered on an activity that is being recorded or is queued. */

@@ -2,7 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { boundsOf, centreOf, distanceM } from '../../functions/game/geo.js';
 import { indexPlaces } from '../../functions/game/reach.js';
-import { createScopedStorage, STORAGE_FORMAT_VERSION } from '../platform/scopedStorage.js';
+import { createScopedStorage, STORAGE_ROOT } from '../platform/scopedStorage.js';
 import { createMarkerLoader } from './markerLoader.js';
 import { createNetworkLoader } from './networkLoader.js';
 import { createTileCache } from './tileCache.js';
@@ -21,7 +21,7 @@ const RETRY_DELAY_MS = 20_000;
 /** Loads the markers of two regions, 'viewport' and 'nearby', from files first and then the server. */
 export async function createPlaceService({ drivers, connectivity, locationTracker, uiEvents }) {
   const { database, clock } = drivers;
-  const { files } = createScopedStorage(drivers, `${STORAGE_FORMAT_VERSION}/places`);
+  const { files } = createScopedStorage(drivers, `${STORAGE_ROOT}/places`);
   const tileCache = await createTileCache({ database, files, uiEvents });
   const store = createStore(() => ({
     cities: tileCache.getCities(),

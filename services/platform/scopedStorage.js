@@ -1,7 +1,7 @@
 import { createRecordReader } from './storedRecords.js';
 
 /** Prefix of every storage key and file path. Migrations convert the values under it in place. */
-export const STORAGE_FORMAT_VERSION = 'v1';
+export const STORAGE_ROOT = 'v1';
 
 /**
  * Restricts the storage and files drivers to keys and paths under `prefix`. Writes are ignored after
@@ -10,7 +10,7 @@ export const STORAGE_FORMAT_VERSION = 'v1';
 export function createScopedStorage({ storage, files }, prefix) {
   const keyPrefix = `${prefix}/`;
   const addPrefix = (key) => keyPrefix + key;
-  const recordPrefix = keyPrefix.slice(STORAGE_FORMAT_VERSION.length + 1);
+  const recordPrefix = keyPrefix.slice(STORAGE_ROOT.length + 1);
   const getItem = (key) => storage.getItem(addPrefix(key));
   const readText = (path) => files.readText(addPrefix(path));
   let isWritable = true;
@@ -59,8 +59,7 @@ export function createScopedStorage({ storage, files }, prefix) {
   };
 }
 
-export const createDeviceStorage = (drivers) =>
-  createScopedStorage(drivers, STORAGE_FORMAT_VERSION);
+export const createDeviceStorage = (drivers) => createScopedStorage(drivers, STORAGE_ROOT);
 
 export const createAccountStorage = (drivers, uid) =>
-  createScopedStorage(drivers, `${STORAGE_FORMAT_VERSION}/accounts/${uid}`);
+  createScopedStorage(drivers, `${STORAGE_ROOT}/accounts/${uid}`);

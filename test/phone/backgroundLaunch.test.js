@@ -1,8 +1,5 @@
 import { storage } from '../../drivers/storage.js';
-import {
-  createAccountStorage,
-  STORAGE_FORMAT_VERSION,
-} from '../../services/platform/scopedStorage.js';
+import { createAccountStorage, STORAGE_ROOT } from '../../services/platform/scopedStorage.js';
 import { createTrackStore } from '../../services/recorder/trackStore.js';
 import { REQUIRED_SETTINGS } from '../support/phoneSettings.js';
 import { launchApp } from './support/launchApp.js';
@@ -27,7 +24,7 @@ async function storeInterruptedRecording(activityId) {
   };
   const apiKey = REQUIRED_SETTINGS.EXPO_PUBLIC_FIREBASE_API_KEY;
   await storage.setItem(`firebase:authUser:${apiKey}:[DEFAULT]`, JSON.stringify(firebaseUser));
-  await storage.setItem(`${STORAGE_FORMAT_VERSION}/last-uid`, UID);
+  await storage.setItem(`${STORAGE_ROOT}/last-uid`, UID);
   await trackStore.beginRecording(
     { id: activityId, mode: 'walk', startedAt: STARTED_AT, timeZone: 'Europe/Berlin', goalKm: 3 },
     [{ from: STARTED_AT }],

@@ -1,8 +1,10 @@
+import { logErrorAs } from '../../services/diagnostics/log.js';
 import { showStartNotification } from './startNotification.js';
 
 async function startActivity({ recorder, drivers }, mode) {
   const reason = await recorder.startActivity(mode);
-  if (reason === 'open-app') await showStartNotification(drivers, mode).catch(console.warn);
+  if (reason === 'open-app')
+    await showStartNotification(drivers, mode).catch(logErrorAs('watch-start-failed'));
   return reason;
 }
 

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { formatRefusal } from '../../../i18n/refusals.js';
-import { STORAGE_FORMAT_VERSION } from '../../../services/platform/scopedStorage.js';
+import { STORAGE_ROOT } from '../../../services/platform/scopedStorage.js';
 import { CITY_CENTER, createPlace, createWalk } from '../../support/device.js';
 import {
   finishRecording,
@@ -58,7 +58,7 @@ test('every key and file path starts with the format version', async () => {
 
   const paths = [...device.storage.items.keys(), ...device.files.contents.keys()];
 
-  assert.deepEqual([...new Set(paths.map((path) => path.split('/')[0]))], [STORAGE_FORMAT_VERSION]);
+  assert.deepEqual([...new Set(paths.map((path) => path.split('/')[0]))], [STORAGE_ROOT]);
 });
 
 test('startActivity returns "storage-full" on a full disk', async () => {
