@@ -1,6 +1,14 @@
 import { indexPlaces } from '../../functions/game/reach.js';
 import { readMarkerTile } from '../../functions/game/tiles.js';
 
+/** Throws on a damaged position, which would otherwise break the index of every tile. */
+function parseMarkers(text) {
+  const markers = readMarkerTile(text);
+  if (!markers.every(({ lat, lon }) => Number.isFinite(lat) && Number.isFinite(lon)))
+    throw new TypeError('A marker has no numeric `lat` and `lon`.');
+  return markers;
+}
+
 /** Publishes the `markers` and `spatialIndex` of the tiles that `listRequiredTiles` returns. */
 export function createMarkerLoader(tileCache, store, listRequiredTiles) {
   const markersByTileId = new Map();
@@ -21,7 +29,7 @@ export function createMarkerLoader(tileCache, store, listRequiredTiles) {
   }
 
   async function loadTile(tile) {
-    const markers = await tileCache.readTile(tile.cityId, tile, readMarkerTile);
+    const markers = await tileCache.readTile(tile.cityId, tile, parseMarkers);
     // A concurrent load of another region may have published the same tile.
     if (markersByTileId.has(tile.id)) return;
     markersByTileId.set(tile.id, markers);

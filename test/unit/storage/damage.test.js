@@ -128,3 +128,11 @@ for (const [stage, source] of Object.entries(SOURCES)) {
     });
   }
 }
+
+test('a tile that parses but has a damaged position is downloaded again', async () => {
+  const device = copyDevice(migratedDevice);
+  const { tiles } = FORMAT_1.phone.files['v1/places/index.json'].manifests[FORMAT_1.cityId];
+  const path = `v1/places/tiles/${tiles.find(({ kind }) => kind === 'markers').id}`;
+  damageValue(device, path, (text) => text.replace(',50,', ',"text",'));
+  await assertUploadsArrive(device, path);
+});
