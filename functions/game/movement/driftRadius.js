@@ -3,7 +3,7 @@ import { jitterOf } from './smoothing.js';
 
 const RADIUS = { minM: 70, maxM: 140, perJitterM: 300, perWanderM: 30 };
 const WANDER_STEP_S = 40;
-const MIN_WANDER_SAMPLES = 10;
+const MIN_WANDER_PATH_S = 10 * WANDER_STEP_S;
 
 /**
  * For each node, how far apart two positions of a stationary receiver can be. The radius grows only
@@ -12,12 +12,12 @@ const MIN_WANDER_SAMPLES = 10;
  */
 export function getDriftRadiiM(smoothedPath, jitterM) {
   const { s, x, y } = smoothedPath;
+  if (!(s.at(-1) >= MIN_WANDER_PATH_S)) return new Float64Array(s.length).fill(RADIUS.minM);
   const sampleNodes = [];
   const sampleIndexes = s.map((seconds, i) => {
     if (i === 0 || seconds - s[sampleNodes.at(-1)] >= WANDER_STEP_S) sampleNodes.push(i);
     return sampleNodes.length - 1;
   });
-  if (sampleNodes.length < MIN_WANDER_SAMPLES) return s.map(() => RADIUS.minM);
   const columns = [s, x, y].map((column) => sampleNodes.map((i) => column[i]));
   const wanderM = jitterOf(pathThrough(...columns));
 

@@ -8,7 +8,8 @@ import { stretchesOf } from './stretches.js';
 // held for longer than a red light lasts, or until the explorer has plainly carried on.
 const SUSPECT_BURST = { minM: 100, minKmh: { walk: 15, bike: 40 } };
 const HOLD = { ms: 150_000, countedM: 400 };
-const SINGLE_READING_HOLD_MS = 15_000;
+// `automotive` readings also hold fixes, until a reading says otherwise or they stop recurring.
+const READING_HOLD = { singleMs: 45_000, maxMs: 300_000 };
 // The first fixes may be a cached position, which only later ones expose.
 const WARM_UP_MS = 3000;
 
@@ -56,12 +57,12 @@ export function createLiveArrivals(mode, previousEnd) {
       if (isSelfPowered(reading)) automotiveTimes = [];
       else if (isAutomotive(reading)) automotiveTimes.push(reading.t);
     }
-    automotiveTimes = automotiveTimes.filter((t) => nowT - t < HOLD.ms);
+    automotiveTimes = automotiveTimes.filter((t) => nowT - t < READING_HOLD.maxMs);
   }
 
   function getReadingHoldT() {
-    const [firstT] = automotiveTimes;
-    return automotiveTimes.length > 1 || nowT - firstT < SINGLE_READING_HOLD_MS ? firstT : Infinity;
+    const holdMs = automotiveTimes.length > 1 ? HOLD.ms : READING_HOLD.singleMs;
+    return nowT - automotiveTimes.at(-1) < holdMs ? automotiveTimes[0] : Infinity;
   }
 
   function releaseFixes(acceptedFixes, gate, burstHoldT) {

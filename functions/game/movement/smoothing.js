@@ -56,6 +56,7 @@ function getMovingAverages(s, values) {
  */
 export function getMultipathReachS({ s, along }, points) {
   const { minErrorM, reachSPerErrorM, maxReachS, fullFastShare } = MULTIPATH;
+  if (points.every((point) => errorOf(point) <= minErrorM)) return [];
   const isFastStep = (i) => kmhOf(along[i] - along[i - 1], s[i] - s[i - 1]) > TOP_KMH.walk;
   const fastShares = getMovingAverages(
     s,
