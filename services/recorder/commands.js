@@ -4,7 +4,7 @@ import { logError, logEvent } from '../diagnostics/log.js';
 import { createClockAnchor } from '../platform/activityClock.js';
 import { enqueueActivity } from './activityUploads.js';
 import { createFixIntake } from './fixIntake.js';
-import { getElapsedMs } from './reducer.js';
+import { getElapsedMs, listSegmentEnds } from './reducer.js';
 import { createWatchdog } from './watchdog.js';
 
 /** The operations that change `recording`. All but `startActivity` need an activity in progress. */
@@ -55,9 +55,9 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
   /** `mode` overrides the mode that the activity was started with. */
   async function finishActivity({ mode = getState().mode } = {}) {
     await intake.flushFixes();
-    const { id, startedAt, clockAnchor, timeZone, goalKm, intervals } = getState();
+    const { id, startedAt, clockAnchor, timeZone, goalKm } = getState();
     const durationMs = getElapsedMs(getState(), recording.getTimeMs());
-    const segmentEnds = intervals.map(({ endReason }) => endReason ?? null);
+    const segmentEnds = listSegmentEnds(getState());
     const metadata = {
       id,
       mode,

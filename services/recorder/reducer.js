@@ -95,6 +95,13 @@ export function reduceRecorderState(state, event) {
   }
 }
 
+/** The `endReason` of each interval, or null for one that is still being recorded. */
+export function listSegmentEnds(state) {
+  const hasStopped = state.isInterrupted || state.stopReason;
+  const intervals = hasStopped ? closeLastInterval(state) : state.intervals;
+  return intervals.map(({ endReason }) => endReason ?? null);
+}
+
 /** Returns -1 when `timeMs` is before the start or inside a pause. */
 export const findSegmentIndex = ({ intervals }, timeMs) =>
   intervals.findIndex(({ from, to = Infinity }) => timeMs >= from && timeMs <= to);

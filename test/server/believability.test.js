@@ -6,6 +6,7 @@ import fc from 'fast-check';
 
 import { moveBy } from '../../functions/game/geo.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/game/rules.js';
+import { listDatabaseViolations } from '../support/databaseDump.js';
 import { createPartner, grantPoints, redeemOffer } from '../support/rewards.js';
 import { assertRefused, MORNING, openServer, placeAt, TOWN_SQUARE } from '../support/server.js';
 import { addMotionReadings, trackOf, withDrift } from '../support/tracks.js';
@@ -220,4 +221,21 @@ describe('claimed time zones', () => {
     const late = await submitRide(START_T + 7 * HOUR_MS, 'America/New_York');
     assert.deepEqual([early.timeZone, late.timeZone], ['Europe/Berlin', 'America/New_York']);
   });
+});
+
+test('a held discovery, a gap and a fingerprint fit the record schemas', async () => {
+  const ownServer = openServer();
+  await ownServer.addCity(PLACES.slice(0, 1));
+  const owner = await ownServer.addExplorer();
+  const walk = createTrack(
+    OUTSKIRTS,
+    MORNING,
+    createWalkLeg(300),
+    createWalkLeg(300, { segment: 1 }),
+  );
+  await owner.submit(withDrift(walk, { sigmaM: 3 }));
+  await owner.confirm(randomUUID(), PLACES[0], createTrack(PLACES[0], MORNING + HOUR_MS));
+
+  assert.equal((await owner.list('trackFingerprints')).length, 1);
+  assert.deepEqual(await listDatabaseViolations(ownServer.db), []);
 });

@@ -5,7 +5,7 @@ import { isAutomotive, isSelfPowered, listMotionReadings } from './motion.js';
 import { stretchesOf } from './stretches.js';
 
 // A reveal cannot be undone, and most vehicle rules need a second burst. After one burst, fixes are
-// held for longer than a red light lasts, or until the explorer has plainly carried on.
+// held for longer than a red light lasts, or until HOLD.countedM has been counted.
 const SUSPECT_BURST = { minM: 100, minKmh: { walk: 15, bike: 40 } };
 const HOLD = { ms: 150_000, countedM: 400 };
 // `automotive` readings also hold fixes, until a reading says otherwise or they stop recurring.

@@ -10,7 +10,7 @@ const SHORT_TRIP = { minAutomotiveS: 45, minAutomotiveShare: 0.2 };
 const FAST_HOP = { minPeakKmh: 33, peakWindowS: 8, maxM: 1000 };
 // iOS delivers few fixes while stopped, so a long slow step is mostly a stop.
 const STOP = { maxKmh: 5, sparseStepS: 20, sparseMaxKmh: 15 };
-// The less the readings say, the more the positions must. One reading is worth at most 20 s.
+// Less `automotive` time needs more evidence from the positions. One reading gives at most 20 s.
 const TRANSIT_RULES = [
   { minAutomotiveS: 21, hopCount: 2, minStoppedShare: 0.35 },
   { minAutomotiveS: 0, hopCount: 3, minStoppedShare: 0.45 },
