@@ -22,6 +22,13 @@ describe('the format 1 phone, launched offline', () => {
     assert.deepEqual(listPhoneViolations(device), []);
   });
 
+  test('a queued discovery or photo holds its place’s name, and no English title', () => {
+    const placeItems = getQueueItems(device).filter(({ kind }) => kind !== 'activity');
+    assert.deepEqual(new Set(placeItems.map(({ kind }) => kind)), new Set(['discovery', 'photo']));
+    for (const { title, place, payload } of placeItems)
+      assert.deepEqual([title, place.name], [undefined, getAlbumEntries()[payload.placeId].name]);
+  });
+
   test('the recording has its fixes, its pause and its distance', () => {
     const { id, fixCount, intervals, validM } = getRecorderState(device);
     assert.deepEqual([id, fixCount, intervals.length], [activityIds.recording, 85, 2]);
