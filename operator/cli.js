@@ -5,22 +5,14 @@ import { Command } from 'commander';
 import { addCityCommands } from './city/commands.js';
 import { InputError } from './InputError.js';
 import { addMigrateCommand } from './migrations/command.js';
+import { connectToProject, describeProjectError, PROJECT_ID_VARIABLE } from './project.js';
 import { addRewardCommands } from './rewards/commands.js';
 
-const PROJECT_ID_VARIABLE = 'EXPO_PUBLIC_FIREBASE_PROJECT_ID';
 const envFile = new URL('../.env', import.meta.url);
 if (existsSync(envFile)) process.loadEnvFile(envFile);
 
-// Loaded on demand, so that a dry run needs no settings and starts at once.
-async function openDatabase() {
-  if (!process.env[PROJECT_ID_VARIABLE]) {
-    throw new InputError(
-      `The setting ${PROJECT_ID_VARIABLE} is missing. Name the Firebase project in .env.`,
-    );
-  }
-  const { openProject } = await import('../functions/platform/admin.js');
-  return openProject(process.env[PROJECT_ID_VARIABLE]).db;
-}
+// npm runs a script in the package's root. INIT_CWD is where the command was typed.
+if (process.env.npm_lifecycle_event === 'operator') process.chdir(process.env.INIT_CWD);
 
 const program = new Command('npm run operator --')
   .description(
@@ -28,7 +20,8 @@ const program = new Command('npm run operator --')
   )
   .showHelpAfterError('Add --help to see how the command is used.');
 
-const dependencies = { openDatabase, now: Date.now };
+const openDatabase = async () => (await connectToProject()).db;
+const dependencies = { connectToProject, openDatabase, now: Date.now };
 addCityCommands(program, dependencies);
 addRewardCommands(program, dependencies);
 addMigrateCommand(program, dependencies);
@@ -36,7 +29,8 @@ addMigrateCommand(program, dependencies);
 try {
   await program.parseAsync();
 } catch (error) {
-  if (!(error instanceof InputError)) throw error;
-  console.error(error.message);
-  process.exitCode = 1;
+  const message = error instanceof InputError ? error.message : describeProjectError(error);
+  if (!message) throw error;
+  // The Firestore client would keep the process alive while it retries.
+  process.stderr.write(`${message}\n`, () => process.exit(1));
 }

@@ -1,10 +1,12 @@
-import { isUtf8 } from 'node:buffer';
 import { access, constants, readFile, stat } from 'node:fs/promises';
 import { stripVTControlCharacters } from 'node:util';
-import iconv from 'iconv-lite';
+import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
+import { InvalidArgumentError, Option } from 'commander';
 import { InputError } from './InputError.js';
 
 const MB = 1_000_000;
+// JSON is Unicode by definition, so --encoding does not apply to it.
+const JSON_PATH = /\.(geo)?json$|api\.php[^/\\]*$/i;
 
 /** The `fs.Stats` of a path that the operator named. */
 export async function statInput(path) {
@@ -26,18 +28,34 @@ export async function sizeOfInput(path) {
   return stats.size;
 }
 
-function encodingOf(bytes) {
-  if (bytes[0] === 0xff || bytes[0] === 0xfe || bytes.subarray(0, 2).includes(0)) return 'utf16';
-  return isUtf8(bytes) ? 'utf8' : 'windows-1252';
+function parseEncoding(label) {
+  const encoding = normalizeEncoding(label);
+  if (encoding && encoding !== 'replacement') return encoding;
+  throw new InvalidArgumentError('Use a name such as windows-1252, windows-1250 or shift_jis.');
 }
 
-/** A file's text, in any of the encodings that spreadsheets and Windows tools save. */
-export async function readText(path, limitMb) {
+export const createEncodingOption = () =>
+  new Option(
+    '--encoding <name>',
+    'of CSV files with no byte-order mark, such as windows-1252 (default: utf-8)',
+  ).argParser(parseEncoding);
+
+/** Returns a file's text. A byte-order mark overrides `csvEncoding`. */
+export async function readText(path, limitMb, csvEncoding = 'utf-8') {
   if ((await sizeOfInput(path)) > limitMb * MB) {
     throw new InputError(`${path} is larger than the limit of ${limitMb} MB.`);
   }
   const bytes = await readFile(path);
-  return iconv.decode(bytes, encodingOf(bytes));
+  const isJson = JSON_PATH.test(path);
+  const encoding = getBOMEncoding(bytes) ?? (isJson ? 'utf-8' : csvEncoding);
+  try {
+    return new TextDecoder(encoding, { fatal: true }).decode(bytes);
+  } catch {
+    const remedy = isJson
+      ? 'Save it as UTF-8.'
+      : 'In the spreadsheet, save it as CSV UTF-8, or name its encoding, such as --encoding windows-1252.';
+    throw new InputError(`${path} is not ${encoding.toUpperCase()} text. ${remedy}`);
+  }
 }
 
 /** Text as one line that is safe to print: no control characters and no direction overrides. */

@@ -1,5 +1,6 @@
 import { basename, join } from 'node:path';
 import { printJson } from '../printJson.js';
+import { createEncodingOption } from '../textFile.js';
 import { parseCityOptions, parseTableOptions } from './cityOptions.js';
 import { formatPlacesForJson } from './importJson.js';
 import { placesFromFile } from './placesFromFile.js';
@@ -44,6 +45,7 @@ export function addCityCommands(program, { openDatabase, now }) {
     .option('--table-language <code>', 'their language, such as de')
     .option('--table-columns <field=heading...>', 'unusual headings, such as text=Notes')
     .option('--table-matches <file...>', 'sheets of doubtful matches with your decisions')
+    .addOption(createEncodingOption())
     .option('--out <folder>', 'where the story table and addresses go (default: imports/<file>)')
     .option('--retire-missing', "go on even if the file lacks many of the city's places")
     .option('--dry-run', 'show the result without a database')
@@ -53,6 +55,7 @@ export function addCityCommands(program, { openDatabase, now }) {
       const reading = {
         stories,
         tables: parseTableOptions(options),
+        encoding: options.encoding,
         onProgress: progressPrinter(file),
       };
       const result = dryRun

@@ -29,11 +29,11 @@ async function refuseGreatLoss(db, { file, name, cityId }, places) {
  */
 export async function importCity(
   db,
-  { file, name, names, timeZone, stories, tables, retireMissing, onProgress },
+  { file, name, names, timeZone, stories, tables, encoding, retireMissing, onProgress },
   now,
 ) {
   const recall = (keys) => recallRecords(db, keys);
-  const found = await placesFromFile(file, { stories, tables, recall, onProgress });
+  const found = await placesFromFile(file, { stories, tables, encoding, recall, onProgress });
   const { bounds, places, records } = found;
   if (places.length === 0) {
     throw new InputError(`${file} holds no places, so nothing was changed. --dry-run shows why.`);

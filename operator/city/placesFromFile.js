@@ -62,9 +62,12 @@ const listSmallCollectionWarnings = (places) =>
  * Also gives the `downloads` that would add stories, `warnings`, and the
  * `records` read from the story files, which a later run's `recall(keys)` may hand back.
  */
-export async function placesFromFile(file, { stories = [], tables, recall, onProgress } = {}) {
-  const given = await readStoryFiles(stories);
-  const applyTables = await prepareTables(tables);
+export async function placesFromFile(
+  file,
+  { stories = [], tables, encoding, recall, onProgress } = {},
+) {
+  const given = await readStoryFiles(stories, encoding);
+  const applyTables = await prepareTables(tables && { ...tables, encoding });
   const osm = await readOsm(file, withLandscape(pickForPlaces), onProgress);
   const finishNetwork = startNetworkBuild(osm.streets);
   const library = await openLibrary(given, recall);

@@ -1,4 +1,5 @@
 import { printJson } from '../printJson.js';
+import { createEncodingOption } from '../textFile.js';
 
 // Each action imports its modules on demand, so that --help and a dry run start at once.
 
@@ -66,11 +67,12 @@ function addOfferCommands(program, { openDatabase }) {
     .command('import-offers')
     .description('add or update offers from a CSV file, all or nothing')
     .argument('<file>', 'columns: partner, title, cost, stock, and optionally terms and limit')
+    .addOption(createEncodingOption())
     .option('--dry-run', 'validate the file without a database')
     .option('--json', 'print the parsed offers as an array')
-    .action(async (path, { dryRun, json }) => {
+    .action(async (path, { dryRun, json, encoding }) => {
       const { assertNoRowErrors, readOfferFile } = await import('./offerFile.js');
-      const offerFile = await readOfferFile(path);
+      const offerFile = await readOfferFile(path, encoding);
       for (const column of offerFile.unknownColumns) {
         console.error(`Warning: ${path}: the column "${column}" is ignored.`);
       }

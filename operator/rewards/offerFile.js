@@ -49,24 +49,15 @@ function findDuplicateRows(path, rows) {
   return rowErrors;
 }
 
-/** Returns `{ path, rows, rowErrors, unknownColumns }`. See `validateCsv`. */
-export async function readOfferFile(path) {
-  const { rows, rowErrors, unknownColumns } = await validateCsv(
-    path,
-    offerRowSchema,
-    COLUMN_ALIASES,
-  );
-  const rowCount = rows.length + rowErrors.length;
-  if (rowCount === 0) throw new InputError(`${path} has no offers below its header row.`);
-  if (rowCount > MAX_OFFER_COUNT) {
-    throw new InputError(`${path} has ${rowCount} offers. The limit is ${MAX_OFFER_COUNT} a file.`);
+/** Returns the result of `validateCsv`, with `path`. */
+export async function readOfferFile(path, encoding) {
+  const options = { aliases: COLUMN_ALIASES, encoding, maxRowCount: MAX_OFFER_COUNT };
+  const table = await validateCsv(path, offerRowSchema, options);
+  const { rows, rowErrors } = table;
+  if (rows.length + rowErrors.length === 0) {
+    throw new InputError(`${path} has no offers below its header row.`);
   }
-  return {
-    path,
-    rows,
-    rowErrors: [...rowErrors, ...findDuplicateRows(path, rows)],
-    unknownColumns,
-  };
+  return { ...table, path, rowErrors: [...rowErrors, ...findDuplicateRows(path, rows)] };
 }
 
 /** Throws one InputError that lists every error in row order. */

@@ -68,8 +68,8 @@ const ALIASES = {
 const FOR_READING = ['currentName', 'currentCategory', 'map'];
 
 /** The operator's CSV as `{ rows: [{ osmRef, changes, where }], warnings }`. */
-export async function readEdits(path) {
-  const table = await readCsv(path, rowSchema, ALIASES);
+export async function readEdits(path, encoding) {
+  const table = await readCsv(path, rowSchema, { aliases: ALIASES, encoding });
   const said = new Map();
   const rows = table.rows.map(({ row, values: { osmRef, ...changes } }) => {
     const { language, ...fields } = changes;

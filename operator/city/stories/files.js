@@ -35,17 +35,17 @@ function recordsInReply(path, reply) {
  * Reads story files, and the folders that hold them, in order. Gives the Wikipedia and Wikidata
  * `records` by key, the `rows` of the operator's tables, and `warnings`.
  */
-export async function readStoryFiles(paths) {
+export async function readStoryFiles(paths, encoding) {
   const records = new Map();
   const tables = [];
   for (const path of (await Promise.all(paths.map(filesAt))).flat()) {
-    const text = await readText(path, LIMIT_MB);
+    const text = await readText(path, LIMIT_MB, encoding);
     if (/\.json$/i.test(path) || /^\s*[{<]/.test(text)) {
       for (const [key, record] of recordsInReply(path, parseReply(path, text))) {
         records.set(key, record);
       }
     } else {
-      tables.push(await readEdits(path));
+      tables.push(await readEdits(path, encoding));
     }
   }
   return {

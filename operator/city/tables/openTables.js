@@ -50,7 +50,7 @@ async function mergeDecisions(library, rows, decisions) {
  */
 export async function openTables({ matches = [], ...options }) {
   const tables = await readTables(options);
-  const decisions = await readDecisions(matches);
+  const decisions = await readDecisions(matches, options.encoding);
 
   return async function matchTables({ candidates, extent, storedEntries, library }) {
     // Sorted, so that the result does not depend on the order of rows and files.

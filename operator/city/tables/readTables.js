@@ -24,8 +24,8 @@ function describeInvalidPosition(path, { row, fields: { lat, lon, position } }) 
     : `${path}, row ${row}: the position is empty.`;
 }
 
-async function readTable(path, credit, mapping) {
-  const { headings, records } = await readRecords(path, { mapping, language: credit.language });
+async function readTable(path, credit, options) {
+  const { headings, records } = await readRecords(path, { ...options, language: credit.language });
   if (records.length === 0) throw new InputError(`${path} has no rows.`);
   const parsedRecords = records.map((record) => ({
     ...record,
@@ -47,11 +47,11 @@ async function readTable(path, credit, mapping) {
 }
 
 /** Reads the files of --table. `options` also has `source`, `licence` and `language`. */
-export async function readTables({ files, columns = [], ...options }) {
+export async function readTables({ files, columns = [], encoding, ...options }) {
   const credit = parseCredit(options);
   const mapping = parseColumnMapping(columns);
   const tables = [];
-  for (const path of files) tables.push(await readTable(path, credit, mapping));
+  for (const path of files) tables.push(await readTable(path, credit, { mapping, encoding }));
 
   const headings = tables.flatMap((table) => table.headings);
   const keys = new Set(

@@ -88,15 +88,15 @@ function readJsonCells(path, text) {
   return { headings, records };
 }
 
-async function readCells(path, acceptedHeadings) {
-  const text = await readText(path, LIMIT_MB);
+async function readCells(path, acceptedHeadings, encoding) {
+  const text = await readText(path, LIMIT_MB, encoding);
   if (/\.(geo)?json$/i.test(path) || /^\s*(\[\s*\{|[{<])/.test(text))
     return readJsonCells(path, text);
 
   const knownKeys = new Set(acceptedHeadings.flatMap(([, accepted]) => accepted));
   const isKnown = (heading) => knownKeys.has(nameKey(heading));
   const isHeader = (headings) => headings.filter(Boolean).length >= MIN_COLUMN_COUNT;
-  const { header, records } = (await readCsvCells(path, isKnown, isHeader)) ?? {};
+  const { header, records } = (await readCsvCells(path, { isKnown, isHeader, encoding })) ?? {};
   if (!header)
     throw new InputError(`${path} needs a header row with a name, a position and a text.`);
   for (const { row, cells } of records) checkCellCount(cells, header, `${path}, row ${row}`);
@@ -109,7 +109,7 @@ async function readCells(path, acceptedHeadings) {
 /** Reads a CSV, JSON or GeoJSON file into `{ headings, records: [{ row, fields }] }`. */
 export async function readRecords(path, options) {
   const acceptedHeadings = listAcceptedHeadings(options);
-  const { headings, records } = await readCells(path, acceptedHeadings);
+  const { headings, records } = await readCells(path, acceptedHeadings, options.encoding);
   const columns = findColumns(headings, acceptedHeadings);
 
   const requiredFields = ['name', 'text', ...('position' in columns ? [] : ['lat', 'lon'])];

@@ -18,8 +18,10 @@ const sheetRowSchema = z.object({
 });
 
 /** Returns the decided lines of the sheets at `paths` as `{ rowId, osmRef, decision }`. */
-export async function readDecisions(paths) {
-  const sheets = await Promise.all(paths.map((path) => readCsv(path, sheetRowSchema)));
+export async function readDecisions(paths, encoding) {
+  const sheets = await Promise.all(
+    paths.map((path) => readCsv(path, sheetRowSchema, { encoding })),
+  );
   return sheets
     .flatMap(({ rows }) => rows.map(({ values }) => values))
     .filter(({ decision }) => decision);
