@@ -4,6 +4,7 @@ import { formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
+import { FittedText } from '../../ui/FittedText.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';
@@ -31,14 +32,14 @@ export function OfferCard({ offer, spendablePoints, isOnline, onRedeem }) {
       <Row style={styles.header}>
         <IconTile icon="storefront" color={isInStock ? colors.link : colors.muted} size={44} />
         <View style={styles.titles}>
-          <Text
+          <FittedText
             role="heading"
             aria-level={2}
             variant="section"
             color={isInStock ? 'text' : 'muted'}
           >
             {offer.title}
-          </Text>
+          </FittedText>
           <PartnerCaption text={offer.partnerName} partnerPosition={offer} />
           {offer.terms ? (
             <Text variant="caption" color="muted">

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacedCode } from '../../functions/game/codes.js';
 import { t } from '../../i18n/index.js';
 import { Card } from '../../ui/Card.js';
+import { FittedText } from '../../ui/FittedText.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { QrCode } from '../../ui/QrCode.js';
 import { Row } from '../../ui/Row.js';
@@ -72,9 +73,9 @@ export function VoucherTicket({ voucher, status }) {
   return (
     <Card style={styles.ticket}>
       <View style={styles.heading}>
-        <Text role="heading" aria-level={2} variant="title" isCentered>
+        <FittedText role="heading" aria-level={2} variant="title" isCentered>
           {voucher.title}
-        </Text>
+        </FittedText>
         <Text color="muted" isCentered>
           {status.state === 'issued'
             ? t('Show this at {shop}', { shop: voucher.partnerName })

@@ -7,6 +7,7 @@ import { spacedCode } from '../../functions/game/codes.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
+import { FittedText } from '../../ui/FittedText.js';
 import { Notice } from '../../ui/Notice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
@@ -63,9 +64,9 @@ export function VoucherVerdictScreen({ route, navigation }) {
       <VerdictPanel verdict={verdict} voucher={voucher}>
         <Card style={styles.offer}>
           {voucher && (
-            <Text variant="title" isCentered>
+            <FittedText variant="title" isCentered>
               {voucher.title}
-            </Text>
+            </FittedText>
           )}
           {voucher?.terms ? <Text isCentered>{voucher.terms}</Text> : null}
           <Text variant={voucher ? 'label' : 'title'} color="muted" isCentered style={styles.code}>

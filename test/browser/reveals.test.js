@@ -139,21 +139,36 @@ test('finishing a collection earns its badge', async (t) => {
   await app.checkScreen('collection complete');
 });
 
-test('the Album shows a collection with empty slots that name no place', async (t) => {
+const FOUNTAINS = munich.places.filter(({ name }) => name.includes('Fountain'));
+
+async function openWithTwoFountains(t) {
   const user = await createUser();
-  const fountains = munich.places.filter(({ name }) => name.includes('Fountain'));
-  await seedAlbum(
-    user,
-    fountains.slice(0, 2).map((place) => ({
-      ...place,
-      placeId: placeIdOf(place.osmRef),
-      discoveredAt: backend.now() - DAY_MS,
-      points: 50,
-    })),
-  );
+  const entries = FOUNTAINS.slice(0, 2).map((place) => ({
+    ...place,
+    placeId: placeIdOf(place.osmRef),
+    discoveredAt: backend.now() - DAY_MS,
+    points: 50,
+  }));
+  await seedAlbum(user, entries);
   const app = await openApp(t, { user });
   await app.openTab('Album');
+  await app.waitForRole('button', /^Fish Fountain,/);
+  return app;
+}
+
+test('stamps and collections show after an offline restart', async (t) => {
+  const app = await openWithTwoFountains(t);
+  await app.waitForPlaces();
+  await app.setOnline(false);
+  await app.restartApp();
+  await app.openTab('Album');
   await waitForDrawing(app.getByRole('button', /^Fish Fountain,/));
+  await app.getByRole('radio', 'Collections').click();
+  await app.waitForRole('button', 'Fountains, 2 of 7');
+});
+
+test('the Album shows a collection with empty slots that name no place', async (t) => {
+  const app = await openWithTwoFountains(t);
   await app.getByRole('radio', 'Collections').click();
   await app.waitForRole('button', 'Fountains, 2 of 7');
   await app.checkScreen('album collections');
@@ -164,7 +179,7 @@ test('the Album shows a collection with empty slots that name no place', async (
   assert.equal(await app.page.getByTestId('empty-slot').filter({ visible: true }).count(), 5);
   const html = await app.page.content();
   assert.deepEqual(
-    fountains.slice(2).filter(({ name }) => html.includes(name)),
+    FOUNTAINS.slice(2).filter(({ name }) => html.includes(name)),
     [],
   );
 });
