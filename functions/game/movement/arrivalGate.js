@@ -85,10 +85,10 @@ export function advanceGate(gate, fixes, mode) {
     // Distance is counted in whole metres.
     remainingM = remainingM - fix.countedM > 0.5 ? remainingM - fix.countedM : 0;
 
-    if (fix.present) waitingFixes.push(fix);
-    if (remainingM > 0) continue;
-    for (const waitingFix of waitingFixes) acceptedFixes.push(waitingFix);
-    waitingFixes.length = 0;
+    if (remainingM === 0 && waitingFixes.length > 0) {
+      for (const waitingFix of waitingFixes.splice(0)) acceptedFixes.push(waitingFix);
+    }
+    if (fix.present) (remainingM > 0 ? waitingFixes : acceptedFixes).push(fix);
   }
   return { gate: { lastFix, remainingM, unrecordedM, waitingFixes }, acceptedFixes };
 }
