@@ -1,5 +1,5 @@
 import { addDays, mondayOf, monthOf } from '../functions/game/calendar.js';
-import { formatLocalDate } from '../i18n/format.js';
+import { capitalizeText, formatLocalDate } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
 
 // A date is 'YYYY-MM-DD' and a month is 'YYYY-MM', both on the user's local calendar.
@@ -21,7 +21,7 @@ export const formatLongDate = (date) =>
   formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'long' });
 
 export const formatMonth = (month) =>
-  formatLocalDate(`${month}-01`, { month: 'long', year: 'numeric' });
+  capitalizeText(formatLocalDate(`${month}-01`, { month: 'long', year: 'numeric' }));
 
 export function formatWeek(monday, today) {
   if (monday === mondayOf(today)) return t('This week');
