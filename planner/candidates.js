@@ -1,8 +1,8 @@
 import { distanceM } from '../functions/game/geo.js';
 import { pickOne, seededRandom } from './random.js';
 
-const NEAREST = { places: 25, prized: 65, ofEachCategory: 5 };
-const RINGS = 30;
+const NEAREST = { places: 25, prized: 50, ofEachCategory: 4 };
+const RINGS = 18;
 // Bounds the work beside a river with a crowded far bank.
 const MAX_REJECTION_COUNT = 150;
 const MIN_METRES_PER_DEGREE = 110_000;

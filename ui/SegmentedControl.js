@@ -4,6 +4,9 @@ import { Text } from './Text.js';
 import { colors, radius, space, TOUCH } from './theme.js';
 import { Touchable } from './Touchable.js';
 
+// More options are laid out three to a row, so that no single one wraps.
+const MAX_SINGLE_ROW_COUNT = 4;
+
 /** `options` is a list of `{ value, title }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   return (
@@ -17,7 +20,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             label={option.title}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[
+              styles.segment,
+              options.length > MAX_SINGLE_ROW_COUNT && styles.third,
+              isSelected && styles.selected,
+            ]}
           >
             <Text variant="label" color={isSelected ? 'text' : 'muted'} isCentered>
               {option.title}
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.tight,
     borderRadius: radius.control,
   },
+  third: { minWidth: '30%' },
   selected: { backgroundColor: colors.action },
 });

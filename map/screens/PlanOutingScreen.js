@@ -101,13 +101,13 @@ function OutingPlanner({ start, initialOptions }) {
       headerRight={hasStops && <SaveOutingButton plan={plan} />}
       footer={footer}
     >
-      <SavedOutingsCard onOpen={planner.openSavedOuting} />
       <OutingPreview plan={plan} isSaved={options.length === SAVED_LENGTH} />
       <OutingOptions
         options={options}
         hasGoalOption={remainingGoalM > 0}
         onChange={planner.changeOptions}
       />
+      <SavedOutingsCard onOpen={planner.openSavedOuting} />
       {hasStops && options.length === GOAL_LENGTH && (
         <GoalNotice plan={plan} remainingGoalM={remainingGoalM} />
       )}

@@ -4,9 +4,9 @@ import { getCostFactor } from './access.js';
 import { MAX_TILE_NODE_COUNT, NODE_INDEX_BITS } from './tileCodec.js';
 
 // A label is the result of searching the contraction hierarchy upward from some snaps:
-// `{ snaps, mode, hubs, costs, lengthsM }`. The cheapest path between two positions passes through a hub
-// that the origin's outward label and the destination's inward label share. The loops are plain
-// because the phone's engine has no JIT.
+// `{ snaps, mode, hubs, costs, lengthsM }`, in ascending order of hub.
+// The cheapest path between two positions passes through a hub that the origin's outward label and
+// the destination's inward label share. The loops are plain because the phone's engine has no JIT.
 
 /** Stands for an unreachable pair in a matrix. It exceeds every budget, and sums of it stay exact. */
 export const UNREACHABLE_M = 10_000_000;
@@ -25,7 +25,7 @@ export function createLabelSearch(tiles) {
     const nodeCosts = costBuffer;
     const nodeLengthsM = lengthBuffer;
     const queue = new FlatQueue();
-    const label = { snaps, mode, hubs: [], costs: [], lengthsM: [] };
+    const hubNodes = [];
     const settledNodes = [];
 
     for (const { node, cost, lengthM } of snaps.flatMap((snap) =>
@@ -52,9 +52,7 @@ export function createLabelSearch(tiles) {
       if (isStalled(cost, nodeCosts, targets, reverseCosts, start, end)) continue;
 
       const lengthM = nodeLengthsM[node];
-      label.hubs.push(node);
-      label.costs.push(cost - 1);
-      label.lengthsM.push(lengthM);
+      hubNodes.push(node);
       const { costs, lengthsM } = isOutward ? arcs.outward : arcs.inward;
       for (let arc = start; arc < end; arc++) {
         const target = targets[arc];
@@ -65,6 +63,13 @@ export function createLabelSearch(tiles) {
         nodeLengthsM[target] = lengthM + lengthsM[arc];
         queue.push(target, targetCost);
       }
+    }
+
+    const hubs = new Int32Array(hubNodes).sort();
+    const label = { snaps, mode, hubs, costs: [], lengthsM: [] };
+    for (let index = 0; index < hubNodes.length; index++) {
+      label.costs[index] = nodeCosts[hubs[index]] - 1;
+      label.lengthsM[index] = nodeLengthsM[hubs[index]];
     }
     for (let index = 0; index < settledNodes.length; index++) nodeCosts[settledNodes[index]] = 0;
     return label;
@@ -114,11 +119,12 @@ export function measureBetweenLabels(origin, destination) {
     minLengthM = lengthM;
   }
 
-  origin.indexByHub ??= new Map(origin.hubs.map((hub, index) => [hub, index]));
   const { hubs, costs, lengthsM, mode } = destination;
-  for (let index = 0; index < hubs.length; index++) {
-    const match = origin.indexByHub.get(hubs[index]);
-    if (match !== undefined)
+  const originHubs = origin.hubs;
+  for (let index = 0, match = 0, count = hubs.length; index < count; index++) {
+    const hub = hubs[index];
+    while (originHubs[match] < hub) match++;
+    if (originHubs[match] === hub && origin.costs[match] + costs[index] <= minCost)
       offerPath(origin.costs[match] + costs[index], origin.lengthsM[match] + lengthsM[index]);
   }
 

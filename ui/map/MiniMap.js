@@ -7,11 +7,14 @@ import { BaseMap } from './BaseMap.js';
 
 const MIN_MARGIN_M = 120;
 const MARGIN_FRACTION = 0.1;
+// Keeps the southernmost marker clear of the map's data credit.
+const CREDIT_FRACTION = 0.07;
 
 /** Bounds that contain `positions` with a margin proportional to their extent. */
 export function getPaddedBounds(positions) {
   const diagonalM = getDiagonalM(boundsOf(positions));
-  return boundsOf(positions, Math.max(MIN_MARGIN_M, diagonalM * MARGIN_FRACTION));
+  const bounds = boundsOf(positions, Math.max(MIN_MARGIN_M, diagonalM * MARGIN_FRACTION));
+  return { ...bounds, south: bounds.south - (bounds.north - bounds.south) * CREDIT_FRACTION };
 }
 
 /** A static map in a rounded card, fitted to `positions`. */

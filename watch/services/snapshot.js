@@ -1,7 +1,7 @@
 import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
-import { formatDestination, formatLegDistance } from '../../i18n/legs.js';
+import { formatDestination } from '../../i18n/legs.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { formatCompassPoint, UNIT_SYSTEMS } from '../../i18n/units.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
@@ -45,7 +45,7 @@ function listTargets({ target, destinationLeg, nearestTargets }) {
 const formatTarget = (leg, units) => ({
   category: leg.place?.category ?? 'destination',
   label: leg.place ? formatCategory(leg.place.category) : formatDestination(leg.destination),
-  distance: formatLegDistance(leg, units.formatDistance),
+  distance: units.formatDistance(leg.distanceM),
   bearingDeg: Math.round(leg.bearingDeg) % 360,
   direction: formatCompassPoint(leg.bearingDeg),
 });

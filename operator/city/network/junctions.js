@@ -4,8 +4,8 @@ import { Column } from '../osm/columns.js';
 import { createDisjointSets } from './disjointSets.js';
 
 // With its pavements and crossings, one street corner is mapped as a dozen nodes.
-const MAX_JUNCTION_SPAN_M = 60;
-const MAX_INNER_EDGE_M = 15;
+const MAX_JUNCTION_SPAN_M = 70;
+const MAX_INNER_EDGE_M = 18;
 
 /** Returns the edges that may lie inside a junction, shortest first. */
 function listShortEdges({ nodeCount, edges }, edgeList) {
