@@ -57,6 +57,13 @@ const formatDiscovery = ({ placeId, name, names, category, points }) => ({
   points: `+${formatPoints(points)}`,
 });
 
+/** The watch celebrates each discovery that it receives, so it is not sent a quiet place. */
+function findDiscoveryToCelebrate({ discoveries, places }, activityId) {
+  const entry = discoveries.listForActivity(activityId).at(-1);
+  const marker = entry && places.store.getState().markers.find(({ id }) => id === entry.placeId);
+  return marker?.isQuiet ? undefined : entry;
+}
+
 function formatActivity(account) {
   const recording = account.recorder.store.getState();
   const { id, mode, totalM } = recording;
@@ -64,7 +71,7 @@ function formatActivity(account) {
   const elapsedMs = Math.round(getElapsedMs(recording, account.recorder.getTimeMs()));
   const points = getProvisionalPoints(account);
   const targets = listTargets(account.guide.store.getState());
-  const latestDiscovery = account.discoveries.listForActivity(id).at(-1);
+  const latestDiscovery = findDiscoveryToCelebrate(account, id);
   return {
     id,
     mode,

@@ -39,6 +39,14 @@ test('the first snapshot with a discovery includes its name and its points', asy
   assert.deepEqual([activity.discovery.name, activity.points.value], ['Museum of Clocks', '51']);
 });
 
+test('a quiet place adds its points without a discovery for the watch to celebrate', async () => {
+  const { watch } = await launchAndWalk(250, { places: [{ ...PLACES[0], isQuiet: true }] });
+  const { activity } = await getCurrentSnapshot(watch);
+
+  assert.equal(activity.points.value, '52');
+  assert.ok(watch.receivedSnapshots.every((snapshot) => !snapshot.activity?.discovery));
+});
+
 for (const type of ['start-walk', 'start-ride']) {
   test(`with miles chosen, no message after ${type} is metric`, async () => {
     const { device, watch } = await launchWatchDevice();

@@ -51,10 +51,10 @@ function createWatchClient(device, transport) {
   };
 }
 
-/** Launches a device among PLACES with the watch link running. `watch` is the watch's end of it. */
-export async function launchWatchDevice({ extraDrivers, ...options } = {}) {
+/** Launches a device among `places` with the watch link running. `watch` is the watch's end of it. */
+export async function launchWatchDevice({ extraDrivers, places = PLACES, ...options } = {}) {
   const driver = createWatchStandIn();
-  const device = await launchDeviceInCity(PLACES, {
+  const device = await launchDeviceInCity(places, {
     ...options,
     createExtraDrivers: () => ({ ...extraDrivers, watch: driver }),
   });
