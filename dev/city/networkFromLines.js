@@ -1,8 +1,18 @@
+import { fromPair } from '../../functions/game/geo.js';
 import { buildNetwork } from '../../operator/city/network/index.js';
 import { GeometryStore } from '../../operator/city/osm/store.js';
 import { StreetStore } from '../../operator/city/osm/streets.js';
 
 const STREET_TAGS = { highway: 'residential' };
+const ROUTABLE_KINDS = ['main-street', 'street', 'path', 'square'];
+
+/** The streets, paths and edges of squares in a backdrop. */
+export const listBackdropLines = ({ features }) =>
+  features
+    .filter(({ properties }) => ROUTABLE_KINDS.includes(properties.kind))
+    .map(({ geometry: { type, coordinates } }) =>
+      (type === 'Polygon' ? coordinates[0] : coordinates).map(fromPair),
+    );
 
 /** The importer's network of two-way streets along `lines`, which join at shared positions. */
 export function buildNetworkFromLines(lines, markers = []) {

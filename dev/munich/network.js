@@ -1,12 +1,11 @@
 import { distanceM, fromPair, rulerAt, toPair } from '../../functions/game/geo.js';
-import { buildNetworkFromLines } from '../city/networkFromLines.js';
+import { buildNetworkFromLines, listBackdropLines } from '../city/networkFromLines.js';
 import { backdrop } from './backdrop.js';
 import { munich } from './index.js';
 
 // The sketch's lines cross and touch without sharing positions, and it omits the lanes to some
 // places. This module adds the missing junctions and lanes.
 
-const ROUTABLE_KINDS = ['main-street', 'street', 'path', 'square'];
 const MAX_GAP_M = 15;
 const MAX_END_GAP_M = 60;
 
@@ -32,17 +31,13 @@ function linkToNearest(position, segments, maxGapM) {
 }
 
 export function buildMunichNetwork() {
-  const lines = backdrop.features
-    .filter(({ properties }) => ROUTABLE_KINDS.includes(properties.kind))
-    .map(({ geometry: { type, coordinates } }) =>
-      type === 'Polygon' ? coordinates[0] : coordinates,
-    );
+  const lines = listBackdropLines(backdrop);
   const segments = lines.flatMap((line) =>
-    line.slice(1).map((pair, index) => ({
+    line.slice(1).map((end, index) => ({
       line,
-      pairs: [line[index], pair],
-      start: fromPair(line[index]),
-      end: fromPair(pair),
+      pairs: [line[index], end].map(toPair),
+      start: line[index],
+      end,
       cuts: [],
     })),
   );
@@ -55,9 +50,9 @@ export function buildMunichNetwork() {
   });
   const gapLinks = lines.flatMap((line) => {
     const otherSegments = segments.filter((segment) => segment.line !== line);
-    return line.flatMap((pair, index) => {
+    return line.flatMap((position, index) => {
       const isEnd = index === 0 || index === line.length - 1;
-      return linkToNearest(fromPair(pair), otherSegments, isEnd ? MAX_END_GAP_M : MAX_GAP_M);
+      return linkToNearest(position, otherSegments, isEnd ? MAX_END_GAP_M : MAX_GAP_M);
     });
   });
   const lanes = munich.places.flatMap((place) => linkToNearest(place, segments, Infinity));

@@ -2,6 +2,7 @@ import { bearingDeg, distanceM, moveBy, rulerAt, toPair } from '../../functions/
 import { distanceToPlace } from '../../functions/game/reach.js';
 import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
 import { seededRandom } from '../../planner/random.js';
+import { buildNetworkFromLines, listBackdropLines } from '../city/networkFromLines.js';
 import { buildGridGraph, buildStreetGraph, findShortestPath } from '../city/streetGraph.js';
 
 const CLEARANCE_M = DISCOVERY_RADIUS_M + 10;
@@ -14,7 +15,7 @@ const findNearestNode = (nodes, position) =>
   nodes.reduce((a, b) => (distanceM(b, position) < distanceM(a, position) ? b : a));
 
 function buildRoutingGraph({ backdrop, home }, avoidedPlace) {
-  const streetNodes = buildStreetGraph(backdrop, home);
+  const streetNodes = buildStreetGraph(buildNetworkFromLines(listBackdropLines(backdrop)), home);
   const isHomeOnStreet = streetNodes.some((node) => distanceM(node, home) <= MAX_START_OFFSET_M);
   const nodes = isHomeOnStreet ? streetNodes : buildGridGraph(home);
   if (!avoidedPlace) return nodes;
