@@ -26,8 +26,8 @@ service cloud.firestore {
 
       match /{owned}/{id} {
         allow read: if isOwner(uid) && owned in [
-          'activities', 'album', 'discoveries', 'earnedBadges', 'ledger', 'months', 'photos',
-          'relations', 'thumbnails'
+          'activities', 'album', 'discoveries', 'earnedBadges', 'ground', 'ledger', 'months',
+          'photos', 'relations', 'thumbnails'
         ];
       }
 

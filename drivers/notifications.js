@@ -15,6 +15,7 @@ const getChannelNames = () => ({
   discoveries: t('Places you discover'),
   multipliers: t('Extra points'),
   guide: t('The way to your next place'),
+  streak: t('Streak reminder'),
 });
 
 // Without a handler, a notification is dropped while the app is on screen.

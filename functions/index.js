@@ -15,6 +15,7 @@ export const {
   getFriendProfile,
   getLeaderboard,
   deleteTrack,
+  clearGround,
   savePhoto,
   deletePhoto,
   createProfile,

@@ -1,3 +1,4 @@
+import { ground } from './ground/index.js';
 import { account } from './account/index.js';
 import { activities } from './activities/index.js';
 import { discoveries } from './discoveries/index.js';
@@ -14,6 +15,7 @@ const subjects = [
   activities,
   discoveries,
   friends,
+  ground,
   history,
   multipliers,
   photos,

@@ -22,6 +22,14 @@ const TITLES = {
   'long-walk': () => t('Long way round', { context: 'badge' }),
   'goals-10': () => t('On target', { context: 'badge' }),
   multiplier: () => t('Right on time', { context: 'badge' }),
+  'city-half': () => t('Local', { context: 'badge' }),
+  'city-all': () => t('Key to the city', { context: 'badge' }),
+  'cobbles-100': () => t('Stone turner', { context: 'badge' }),
+  'cobbles-1000': () => t('Pathfinder', { context: 'badge' }),
+  'cobbles-10000': () => t('No stone unturned', { context: 'badge' }),
+  'weeks-1': () => t('Hat trick', { context: 'badge' }),
+  'weeks-10': () => t('Week after week', { context: 'badge' }),
+  'weeks-52': () => t('All seasons', { context: 'badge' }),
 };
 
 const RULES_BY_STAT = {
@@ -47,6 +55,11 @@ const RULES_BY_STAT = {
   goalsMet: (count) =>
     t('Meet your daily goal {count, plural, one {once} other {# times}}', { count }),
   multipliersCaught: () => t('Earn points in a multiplier'),
+  cityPercent: (percent) =>
+    percent < 100 ? t('Discover half of a city’s places') : t('Discover all of a city’s places'),
+  cobbles: (count) => t('Turn over {count, plural, one {a cobble} other {# cobbles}}', { count }),
+  wholeWeeks: (count) =>
+    t('Meet all three challenges in {count, plural, one {a week} other {# weeks}}', { count }),
 };
 
 export const formatBadgeTitle = ({ id }) => TITLES[id]();

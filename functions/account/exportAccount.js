@@ -1,3 +1,4 @@
+import { exportChunk } from '../ground/chunks.js';
 import { FieldPath } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -43,6 +44,7 @@ const PAGED_SECTIONS = {
   ledger: { collection: 'ledger', pageSize: 1000, readRecords: readDocument },
   badges: { collection: 'earnedBadges', pageSize: 1000, readRecords: readDocument },
   days: { collection: 'months', pageSize: 120, readRecords: readDays },
+  cobbles: { collection: 'ground', pageSize: 3, readRecords: exportChunk },
   photos: { collection: 'photos', pageSize: 4, readRecords: readPhoto },
 };
 

@@ -1,10 +1,13 @@
+import { updateCityPercent } from '../discoveries/cityPercent.js';
+import { creditGround } from '../ground/chunks.js';
+import { creditChallengeWeeks, listChallengeGains } from './challengeWeeks.js';
 import { awardCollectionBadges } from '../discoveries/collectionBadges.js';
 import { judgeDiscoveries, settleDiscoveries } from '../discoveries/settle.js';
 import { badgesDue } from '../game/badges.js';
 import { partsOf, priceDistance } from '../game/distanceScore.js';
 import { levelFor, settledPoints } from '../game/levels.js';
 import { buildPointLines } from '../game/pointLines.js';
-import { factorAt } from '../game/points.js';
+import { factorAt, findFirstCity } from '../game/points.js';
 import { CATEGORIES, GOAL_BONUS } from '../game/rules.js';
 import { dayMetres } from '../game/streak.js';
 import { ownedRef } from '../platform/paths.js';
@@ -53,6 +56,7 @@ function awardBadges(call, tx, profile) {
 /** Credits judged fixes to `profile` and returns the activity's figures. */
 export async function credit(call, tx, profile, { fixes, area, indexes, timeZone }) {
   const { mode } = call.input;
+  const previousProfile = { ...profile };
   const dateAt = localDates(timeZone);
   const parts = partsOf(fixes, dateAt, (position, t) => factorAt(area, position, t));
   const judged = await judgeDiscoveries(call, tx, profile, { fixes, indexes, area, dateAt });
@@ -73,6 +77,19 @@ export async function credit(call, tx, profile, { fixes, area, indexes, timeZone
   updateStats(profile.stats, mode, { validM: distance.validM, discoveries, goals, factor });
   const levelBefore = profile.level;
   profile.level = Math.max(levelBefore, levelFor(settledPoints(profile)));
+  await updateCityPercent(call, tx, profile, area.cities, judged);
+
+  const cobbleTimes = await creditGround(call, tx, profile, fixes);
+  const events = [
+    ...parts,
+    ...discoveries.map((discovery) => ({ date: discovery.date, factor: discovery.factor })),
+    ...goals.map((date) => ({ date, goalCount: 1 })),
+    ...cobbleTimes.map((t) => ({ date: dateAt(t), cobbleCount: 1 })),
+    ...judged.visits.map(({ place, fix }) => ({ date: dateAt(fix.t), place })),
+  ];
+  const countedFixes = fixes.filter(({ countedM }) => countedM);
+  const city = findFirstCity(area.cities, countedFixes);
+  const mondays = creditChallengeWeeks(profile, { events, city, now: call.now });
 
   return {
     validKm: distance.validM / 1000,
@@ -81,6 +98,8 @@ export async function credit(call, tx, profile, { fixes, area, indexes, timeZone
     multiplierApplied: factor,
     lines,
     takenBack: judged.lost.map(({ previous, ...claim }) => claim),
+    newCobbleCount: cobbleTimes.length,
+    challengeGains: listChallengeGains(previousProfile, profile, mondays, city),
     newLevel: profile.level > levelBefore ? profile.level : null,
     newBadges: awardBadges(call, tx, profile),
     newCollectionBadges: await awardCollectionBadges(call, tx, profile, area.cities, judged),

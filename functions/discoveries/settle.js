@@ -95,6 +95,7 @@ function listMergedClaims(held, won, refused, discoveriesByPlaceId) {
 /**
  * The whole track's word on discoveries. `won` pairs each of this activity's with the record it
  * replaces: one that is still held, or one from a later activity that happened to arrive first.
+ * `visits` has the `{ place, fix }` of every place reached, discovered before or not.
  */
 export async function judgeDiscoveries(call, tx, profile, { fixes, indexes, area, dateAt }) {
   const { requestId: activityId, revealed } = call.input;
@@ -134,7 +135,7 @@ export async function judgeDiscoveries(call, tx, profile, { fixes, indexes, area
   const lost = [...refused, ...listMergedClaims(held, won, refused, known)]
     .map((claim) => ({ ...claim, previous: known.get(claim.placeId) }))
     .filter(({ previous }) => !previous || previous.activityId === activityId);
-  return { won, lost };
+  return { won, lost, visits: [...arrivals.values()] };
 }
 
 function count(profile, days, { date, category, points }, sign) {

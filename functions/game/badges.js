@@ -24,6 +24,14 @@ const table = [
   ['long-walk', 'route', 'longestWalkM', 15_000],
   ['goals-10', 'track-changes', 'goalsMet', 10],
   ['multiplier', 'bolt', 'multipliersCaught', 1],
+  ['city-half', 'location-city', 'cityPercent', 50],
+  ['city-all', 'emoji-events', 'cityPercent', 100],
+  ['cobbles-100', 'hexagon', 'cobbles', 100],
+  ['cobbles-1000', 'hive', 'cobbles', 1000],
+  ['cobbles-10000', 'public', 'cobbles', 10_000],
+  ['weeks-1', 'task-alt', 'wholeWeeks', 1],
+  ['weeks-10', 'verified', 'wholeWeeks', 10],
+  ['weeks-52', 'workspace-premium', 'wholeWeeks', 52],
 ];
 
 export const BADGES = table.map(([id, icon, stat, target]) => ({ id, icon, stat, target }));

@@ -14,6 +14,12 @@ export function cityAt(cities, position) {
   return smallest;
 }
 
+/** The city of the first of `positions` that is in one, or null. */
+export function findFirstCity(cities, positions) {
+  const position = positions.find((candidate) => cityAt(cities, candidate));
+  return position ? cityAt(cities, position) : null;
+}
+
 /** The multiplier window open at a time and position, if there is one. */
 export const windowAt = ({ cities, windows }, position, t) =>
   windows.find(

@@ -55,6 +55,9 @@ export const theme = z.object({
 
 export const collectionBadge = z.object({ theme, cityName: z.string(), earnedAt: timeMs });
 
+/** The id is a chunk id of ground/grid.js. `revision` is a digest of the encoded `cobbles`. */
+export const groundChunk = z.object({ revision: z.string(), cobbles: z.base64() });
+
 export const cityListing = placeName.extend({
   id: z.string(),
   timeZone: z.string(),

@@ -1,3 +1,4 @@
+import { listWeekChallenges } from './challenges.js';
 import { BADGES } from './badges.js';
 import { addDays, mondayOf } from './calendar.js';
 import { streakOn } from './streak.js';
@@ -37,15 +38,21 @@ export function getLeaderboardMondays(today) {
   return { thisWeek, lastWeek: addDays(thisWeek, -7) };
 }
 
-/** What the leaderboard shows of `profile` at every share level. */
+const countMetChallenges = (profile, monday) =>
+  listWeekChallenges(profile, monday).filter(({ isMet }) => isMet).length;
+
+/** What the leaderboard shows of `profile`. Only `metChallengeCounts` depends on its share level. */
 export function buildLeaderboardEntry(profile, today) {
   const mondays = Object.values(getLeaderboardMondays(today));
+  const mapMondays = (getValue) =>
+    Object.fromEntries(mondays.map((monday) => [monday, getValue(monday)]));
   return {
     profileId: profile.id,
     displayName: profile.displayName,
     level: profile.level,
-    weekPoints: Object.fromEntries(
-      mondays.map((monday) => [monday, profile.weekPoints[monday] ?? 0]),
-    ),
+    weekPoints: mapMondays((monday) => profile.weekPoints[monday] ?? 0),
+    ...(profile.shareLevel === 'full' && {
+      metChallengeCounts: mapMondays((monday) => countMetChallenges(profile, monday)),
+    }),
   };
 }

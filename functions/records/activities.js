@@ -1,6 +1,13 @@
 import { z } from 'zod';
 
-import { category, collectionBadge, placeName, position, timeMs } from '../game/records.js';
+import {
+  category,
+  collectionBadge,
+  groundChunk,
+  placeName,
+  position,
+  timeMs,
+} from '../game/records.js';
 import { MODES } from '../game/rules.js';
 import { localDate, purgeAt } from './fields.js';
 
@@ -69,6 +76,11 @@ const activity = z.object({
   lines: z.array(pointLine),
   // Discoveries that the phone claimed and the track does not support.
   takenBack: z.array(z.object({ placeId: z.string(), ...placeName.shape, reason: z.string() })),
+  newCobbleCount: z.int(),
+  // The challenges that rose by `gain` to `value`. Absent in an activity from format 1.
+  challengeGains: z
+    .array(z.object({ id: z.string(), monday: localDate, gain: z.int(), value: z.int() }))
+    .optional(),
   newLevel: z.int().nullable(),
   newBadges: z.array(z.string()),
   newCollectionBadges: z.array(collectionBadge.extend({ id: z.string() })).optional(),
@@ -90,6 +102,7 @@ export const activityRecords = {
   'profiles/*/activities/*': activity,
   // `track` is encoded by game/trackCodec.js. The id is the chunk's index.
   'profiles/*/activities/*/trackPoints/*': z.object({ track: z.base64() }),
+  'profiles/*/ground/*': groundChunk,
   'profiles/*/months/*': z.object({ days: z.record(localDate, dayTotals) }),
   // The id is the number of the UTC day.
   'profiles/*/coverage/*': z.object({

@@ -13,6 +13,17 @@ const heldDiscovery = z.object({
   isUnsupported: z.boolean().optional(),
 });
 
+const challengeWeek = z.object({
+  // The city of the week's first activity in one. It selects `challengeIds`.
+  cityId: z.string().nullable(),
+  challengeIds: z.array(z.string()),
+  stats: z.record(z.string(), z.int()),
+  // Visited places, up to the highest target.
+  parkIds: z.array(z.string()),
+  placeIds: z.array(z.string()),
+  completedAt: timeMs.nullable(),
+});
+
 const profile = z.object({
   format: z.int(),
   id: z.string(),
@@ -33,6 +44,10 @@ const profile = z.object({
   activeDays: z.record(z.string(), z.int()),
   // By the week's Monday.
   weekPoints: z.record(localDate, z.int()),
+  challengeWeeks: z.record(localDate, challengeWeek).optional(),
+  // By chunk id, the `revision` of each document in `ground`.
+  groundRevisions: z.record(z.string(), z.string()).optional(),
+  groundClearedAt: timeMs.optional(),
   stats: z.record(z.string(), z.number()),
   // By badge id, when it was earned.
   badges: z.record(z.string(), timeMs),

@@ -1,3 +1,4 @@
+import { exploredGround } from './exploredGround.js';
 import { composedFacts } from './composedFacts.js';
 import { placeLanguagesMigration } from './placeLanguages.js';
 
@@ -13,4 +14,4 @@ import { placeLanguagesMigration } from './placeLanguages.js';
  * Both write only through `writer` (see writer.js), and write nothing for data that is already
  * converted. In a dry run they see data that the earlier migrations have not changed.
  */
-export const MIGRATIONS = [placeLanguagesMigration, composedFacts];
+export const MIGRATIONS = [placeLanguagesMigration, composedFacts, exploredGround];

@@ -1,3 +1,7 @@
+import { createGroundService } from '../ground/index.js';
+import { createWaitingActivities } from '../scoring/waitingActivities.js';
+import { createDayService } from '../streak/days.js';
+import { startStreakReminder } from '../streak/reminder.js';
 import { logError } from '../diagnostics/log.js';
 import { createAlbum } from '../discoveries/album.js';
 import { createAlbumPages } from '../discoveries/albumPages.js';
@@ -37,10 +41,19 @@ async function createGameServices(platform, places) {
   });
   const photos = await createPhotoService(platform, { album });
   const history = createHistoryService(platform, { profile });
+  const waitingActivities = createWaitingActivities(platform, {
+    profile,
+    recorder,
+    multipliers,
+    history,
+  });
+  const days = createDayService(platform, { profile, discoveries, waitingActivities });
+  const ground = createGroundService(platform, { profile, recorder, waitingActivities });
   const vouchers = createVoucherService(platform);
   const guide = await createGuide(platform, { places, album, recorder });
   startCues(platform, { multipliers, recorder, discoveries, guide });
   await startMultiplierAlerts(platform, { multipliers });
+  startStreakReminder(platform, { recorder, waitingActivities, days });
   scheduleBackgroundUploads(platform);
   uploadQueue.startProcessing();
 
@@ -54,6 +67,8 @@ async function createGameServices(platform, places) {
     discoveries,
     photos,
     history,
+    days,
+    ground,
     vouchers,
     guide,
   };

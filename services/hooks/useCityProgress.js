@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { computeCityProgress } from '../discoveries/cityProgress.js';
+import { computeCityProgress } from '../../functions/game/cityProgress.js';
 import { useAlbumEntries } from './context.js';
 import { useCurrentCity } from './useCurrentCity.js';
 

@@ -3,8 +3,10 @@ import { createPersistedStore } from './persistedStore.js';
 const DEFAULT_SETTINGS = {
   arrivalAlerts: true,
   multiplierAlerts: true,
+  streakReminder: true,
   voice: false,
   showAllRoutes: false,
+  showGround: true,
   hasSeenBackgroundPrompt: false,
   hasSeenMotionPrompt: false,
   hasSeenAlertsPrompt: false,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { SEGMENT_END_REASONS } from '../../functions/game/gaps.js';
-import { position, timeMs } from '../../functions/game/records.js';
+import { groundChunk, position, timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 
 /** See services/platform/activityClock.js. Absent in what release 1.0.0 recorded. */
@@ -45,6 +45,7 @@ export const recorderRecords = {
   'accounts/*/activities/*': activityMetadata,
   // `tracks/<activity id>/<chunk index>`, encoded by functions/game/trackCodec.js.
   'accounts/*/tracks/*/*': z.string(),
+  'accounts/*/ground/*': groundChunk,
   // Encoded polylines, complete up to the profile's `trackRevision` of `revision`.
   'accounts/*/route-lines.json': z.object({
     revision: z.int(),

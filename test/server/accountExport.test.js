@@ -1,3 +1,4 @@
+import { distanceM } from '../../functions/game/geo.js';
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 
@@ -73,6 +74,14 @@ describe('the export of an account with every kind of record', () => {
       assert.equal(exportedData[section].length, expectedCount);
     });
   }
+
+  test('contains the centre of each cobble', () => {
+    const { cobbles, profile } = exportedData;
+    assert.ok(cobbles.length >= 12);
+    assert.equal(cobbles.length, profile.stats.cobbles);
+    for (const center of cobbles)
+      assert.ok(account.track.some((fix) => distanceM(fix, center) < 65));
+  });
 
   test('contains the earned badges', () => {
     const badgeIds = exportedData.badges.map(({ id }) => id);

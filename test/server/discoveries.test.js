@@ -47,7 +47,7 @@ describe('discoveries', () => {
     assert.deepEqual(await album(), [museum.id]);
 
     const activity = await explorer.submit(walk(MORNING, 500), { requestId: activityId });
-    assert.deepEqual([activity.points, activity.newBadges], [55, ['first-discovery']]);
+    assert.deepEqual([activity.points, activity.newBadges], [55, ['first-discovery', 'city-half']]);
     assert.deepEqual(await totals(), [55, 55]);
     assert.equal((await explorer.profile()).streakDays, 1);
     await assertLedgerBalances(explorer);

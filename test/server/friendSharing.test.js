@@ -57,7 +57,7 @@ describe('what a friend receives', () => {
     assert.deepEqual(await getOwnerProfile(), {
       displayName: 'Owner',
       level: 0,
-      badgeIds: ['first-discovery'],
+      badgeIds: ['first-discovery', 'city-half', 'city-all'],
     });
   });
 
@@ -67,7 +67,7 @@ describe('what a friend receives', () => {
     assert.deepEqual(await getOwnerProfile(), {
       displayName: 'Owner',
       level: 0,
-      badgeIds: ['first-discovery'],
+      badgeIds: ['first-discovery', 'city-half', 'city-all'],
       stats: { totalPoints: 62, discoveries: 1, walkM, bikeM: 0, streakDays: 1, bestStreak: 1 },
     });
   });
@@ -79,12 +79,21 @@ describe('what a friend receives', () => {
   });
 
   test('a leaderboard entry has only the name, level and two weeks of points', async () => {
-    await owner.ref.update({ shareLevel: 'full' });
+    await owner.ref.update({ shareLevel: 'badges' });
     assert.deepEqual(await getOwnerEntry(), {
       profileId: owner.uid,
       displayName: 'Owner',
       level: 0,
       weekPoints: { '2027-02-01': 62, '2027-01-25': 0 },
+    });
+  });
+
+  test('the share level "full" adds only the number of met challenges to that entry', async () => {
+    const entry = await getOwnerEntry();
+    await owner.ref.update({ shareLevel: 'full', activeDays: { '2027-02': 0b11111 } });
+    assert.deepEqual(await getOwnerEntry(), {
+      ...entry,
+      metChallengeCounts: { '2027-02-01': 1, '2027-01-25': 0 },
     });
   });
 

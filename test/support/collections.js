@@ -11,6 +11,7 @@ export const READERS = {
   'profiles/me/earnedBadges/b': 'owner',
   'profiles/me/ledger/l': 'owner',
   'profiles/me/months/2027-01': 'owner',
+  'profiles/me/ground/351-238': 'owner',
   'profiles/me/photos/p': 'owner',
   'profiles/me/relations/all': 'owner',
   'profiles/me/thumbnails/p': 'owner',

@@ -28,6 +28,7 @@ async function createActivityInputs(server, user) {
     }),
     submitActivity: activityInput(track, { revealed: [UNDISCOVERED_PLACE.id] }),
     deleteTrack: addRequestId({ activityId: activity.id }),
+    clearGround: addRequestId({}),
     savePhoto: createSavePhotoInput({ placeId, changedAt: server.time }),
     deletePhoto: addRequestId({ placeId, changedAt: server.time }),
     reportPlace: addRequestId({ placeId, problem: 'wrong', note: 'It has moved.' }),

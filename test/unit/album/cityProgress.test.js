@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { computeCityProgress } from '../../../services/discoveries/cityProgress.js';
+import { computeCityProgress } from '../../../functions/game/cityProgress.js';
 
 const CITY = {
   bounds: { south: 49, west: 9, north: 51, east: 11 },

@@ -5,7 +5,7 @@ import { packEntry, readAlbum } from '../../../functions/game/album.js';
 import { boundsOf } from '../../../functions/game/geo.js';
 import { CATEGORIES } from '../../../functions/game/rules.js';
 import { readMarkerTile } from '../../../functions/game/tiles.js';
-import { computeCityProgress } from '../../../services/discoveries/cityProgress.js';
+import { computeCityProgress } from '../../../functions/game/cityProgress.js';
 
 const ENTRY = { name: 'Harbour Light', category: 'lighthouse', lat: 50, lon: 10, points: 50 };
 const albumEntries = readAlbum([{ entries: { light: packEntry(ENTRY) } }]);

@@ -1,6 +1,6 @@
-import { toKnownCategory } from '../../functions/game/categories.js';
-import { holds } from '../../functions/game/geo.js';
-import { CATEGORIES } from '../../functions/game/rules.js';
+import { toKnownCategory } from './categories.js';
+import { holds } from './geo.js';
+import { CATEGORIES } from './rules.js';
 
 const sumField = (rows, field) => rows.reduce((sum, row) => sum + row[field], 0);
 

@@ -1,0 +1,3 @@
+import { clearGround } from './clearGround.js';
+
+export const ground = { callables: { clearGround } };

@@ -1,0 +1,13 @@
+import { t } from './index.js';
+
+// Rounded up, so that covering the stated distance is always enough.
+const DISTANCE_STEP = 0.1;
+
+export const formatStreakRisk = (days) =>
+  t('Your {days, plural, one {#-day streak} other {#-day streak}} ends at midnight', { days });
+
+export function formatStreakNeed(remainingM, units) {
+  const stepM = DISTANCE_STEP * units.metresPerUnit;
+  const distance = units.formatDistance(Math.ceil(remainingM / stepM) * stepM);
+  return t('{distance} or one discovery keeps it going.', { distance });
+}

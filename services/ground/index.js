@@ -1,0 +1,94 @@
+import { createStore } from 'zustand/vanilla';
+import { shallow } from 'zustand/vanilla/shallow';
+
+import { boundsOf, distanceM } from '../../functions/game/geo.js';
+import { logErrorAs } from '../diagnostics/log.js';
+import { createChunkCache } from './chunkCache.js';
+import { createLiveCobbles } from './liveCobbles.js';
+
+const PREFETCH_RADIUS_M = 5000;
+const PREFETCH_STEP_M = 1000;
+
+/** Keeps the chunks around the user on the phone, so that new cobbles are recognised offline. */
+function prefetchNearbyChunks({ locationTracker, connectivity, addCleanup }, profile, chunkCache) {
+  let center = null;
+
+  function loadNearbyChunks() {
+    if (!center) return;
+    chunkCache
+      .loadChunks(boundsOf([center], PREFETCH_RADIUS_M))
+      .catch(logErrorAs('ground-prefetch-failed'));
+  }
+
+  function followPosition({ position }) {
+    if (!position || (center && distanceM(center, position) < PREFETCH_STEP_M)) return;
+    center = position;
+    loadNearbyChunks();
+  }
+
+  addCleanup(locationTracker.store.subscribe(followPosition));
+  addCleanup(profile.subscribe(loadNearbyChunks));
+  addCleanup(connectivity.onRetryTrigger(loadNearbyChunks));
+  followPosition(locationTracker.store.getState());
+}
+
+/**
+ * Explored ground. `store` has:
+ * - `exploredIds`: a set of the loaded cobbles and those of waiting activities
+ * - `waitingCount`: how many of them the profile does not count yet
+ * - `newIdsByActivityId`: the new cobbles of each activity that has waited since the launch
+ * - `liveIds`: the new cobbles of the activity in progress
+ */
+export function createGroundService(platform, { profile, recorder, waitingActivities }) {
+  const { drivers, callFunction, addCleanup } = platform;
+  const chunkCache = createChunkCache(platform, { profile });
+  const liveCobbles = createLiveCobbles(platform, { recorder });
+  const store = createStore(() => ({ newIdsByActivityId: {}, liveIds: [] }));
+
+  function publishLiveIds() {
+    const { exploredIds, liveIds: previousIds } = store.getState();
+    const liveIds = liveCobbles.store.getState().ids.filter((id) => !exploredIds.has(id));
+    if (!shallow(liveIds, previousIds)) store.setState({ liveIds });
+  }
+
+  function publishExploredIds() {
+    const exploredIds = new Set(
+      Object.values(chunkCache.store.getState()).flatMap(({ ids }) => ids),
+    );
+    const storedCount = exploredIds.size;
+    const clearedAt = profile.getData()?.groundClearedAt ?? 0;
+    const newIdsByActivityId = { ...store.getState().newIdsByActivityId };
+    for (const { id: activityId, cobbleTimes } of waitingActivities.store.getState().activities) {
+      const isNew = (id) => !exploredIds.has(id) && cobbleTimes.get(id) > clearedAt;
+      newIdsByActivityId[activityId] = [...cobbleTimes.keys()].filter(isNew);
+      for (const id of newIdsByActivityId[activityId]) exploredIds.add(id);
+    }
+    store.setState({
+      exploredIds,
+      waitingCount: exploredIds.size - storedCount,
+      newIdsByActivityId,
+    });
+    publishLiveIds();
+  }
+
+  async function clearGround() {
+    const requestId = drivers.ids.createUuid();
+    const fields = await callFunction('clearGround', { requestId });
+    profile.patchDocument({ ...fields, stats: { ...profile.getData().stats, cobbles: 0 } });
+    store.setState({ newIdsByActivityId: {} });
+    publishExploredIds();
+  }
+
+  addCleanup(chunkCache.store.subscribe(publishExploredIds));
+  addCleanup(waitingActivities.store.subscribe(publishExploredIds));
+  addCleanup(liveCobbles.store.subscribe(publishLiveIds));
+  publishExploredIds();
+  prefetchNearbyChunks(platform, profile, chunkCache);
+
+  return {
+    store,
+    clearGround,
+    loadBounds: chunkCache.loadChunks,
+    restoreLiveCobbles: liveCobbles.restoreCobbles,
+  };
+}

@@ -1,0 +1,88 @@
+import { createStore } from 'zustand/vanilla';
+
+import { addDays, monthOf } from '../../functions/game/calendar.js';
+import { priceDistance } from '../../functions/game/distanceScore.js';
+import { GOAL_BONUS } from '../../functions/game/rules.js';
+import {
+  countsAsActive,
+  dayMetres,
+  EMPTY_DAY,
+  lastActiveDate,
+  markDay,
+  runThrough,
+} from '../../functions/game/streak.js';
+import { formatIsoDate } from '../../i18n/format.js';
+
+/** The totals of each date that `activities` or their discoveries change. */
+function computeWaitingDays(activities, { getStoredDay, listDiscoveries }) {
+  const days = {};
+  const getDay = (date) => (days[date] ??= { ...getStoredDay(date), isProvisional: true });
+
+  for (const { id, mode, goalKm, parts } of activities) {
+    const distance = priceDistance(mode, parts, (date) => getDay(date)[`${mode}M`]);
+    for (const { date, metres, points } of distance.days) {
+      const day = getDay(date);
+      day[`${mode}M`] += metres;
+      day.points += points;
+      if (day.goalMet || dayMetres(day) < Math.round(goalKm * 1000)) continue;
+      day.goalMet = true;
+      day.points += GOAL_BONUS;
+    }
+    for (const { discoveredAt, points } of listDiscoveries(id)) {
+      const day = getDay(formatIsoDate(discoveredAt));
+      day.discoveries += 1;
+      day.points += points;
+    }
+  }
+  return days;
+}
+
+function computeStreak(storedActiveDays, waitingDays) {
+  const activeDays = Object.keys(waitingDays)
+    .filter((date) => countsAsActive(waitingDays[date]))
+    .reduce((result, date) => markDay(result, date, true), storedActiveDays);
+  const lastDate = lastActiveDate(activeDays);
+  return { activeDays, lastActiveDate: lastDate, streakDays: runThrough(activeDays, lastDate) };
+}
+
+/**
+ * Day totals and the streak, with waiting activities counted. `store` has `waitingDays`, by date,
+ * and the profile's `activeDays`, `lastActiveDate` and `streakDays`, so `streakOn` accepts its state.
+ * `nextDayM` is the distance so far on the day after `lastActiveDate`.
+ */
+export function createDayService(platform, { profile, discoveries, waitingActivities }) {
+  const { queryCache, getProfilePath, addCleanup } = platform;
+  const store = createStore(() => ({}));
+
+  const getMonthSource = (date) =>
+    queryCache.createDocumentSource(getProfilePath(`months/${monthOf(date)}`));
+  const getStoredDay = (date) => ({ ...EMPTY_DAY, ...getMonthSource(date).getData()?.days[date] });
+
+  function publishDays() {
+    const waitingDays = computeWaitingDays(waitingActivities.store.getState().activities, {
+      getStoredDay,
+      listDiscoveries: discoveries.listForActivity,
+    });
+    const storedActiveDays = profile.getData()?.activeDays ?? {};
+    const streak = computeStreak(storedActiveDays, waitingDays);
+    const nextDate = streak.lastActiveDate && addDays(streak.lastActiveDate, 1);
+    const nextDayM = nextDate ? dayMetres(waitingDays[nextDate] ?? getStoredDay(nextDate)) : 0;
+    const state = { waitingDays, ...streak, nextDayM };
+    if (JSON.stringify(state) !== JSON.stringify(store.getState())) store.setState(state);
+  }
+
+  // The query cache holds the profile, the months and the album.
+  addCleanup(
+    queryCache.queryClient.getQueryCache().subscribe(({ action }) => {
+      if (action?.type === 'success') publishDays();
+    }),
+  );
+  addCleanup(waitingActivities.store.subscribe(publishDays));
+  publishDays();
+
+  return {
+    store,
+    /** The totals of `date`. `isProvisional` is true when they include a waiting activity. */
+    getDay: (date) => store.getState().waitingDays[date] ?? getStoredDay(date),
+  };
+}
