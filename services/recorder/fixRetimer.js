@@ -9,6 +9,11 @@ const MAX_HELD_BATCHES = 30;
 // 120 km/h, which a receiver's noise rarely reaches.
 const MIN_MS_PER_METRE = 30;
 
+/** The task and a watcher can deliver the same batch, which would look like a step back. */
+const removeDuplicates = (fixes) => [
+  ...new Map(fixes.map((fix) => [`${fix.t},${fix.lat},${fix.lon}`, fix])).values(),
+];
+
 /** Returns the index of the first of `fixes` after a clock step that changed the lag by `stepMs`. */
 function findStepIndex(previousFix, fixes, stepMs) {
   // A step back leaves too little time for the distance, and a step forward leaves a gap.
@@ -42,7 +47,7 @@ export function createFixRetimer(onClockStep) {
     heldBatches.splice(0, batchCount).flatMap(({ fixes }) => fixes);
 
   function applyClockStep(stepMs, nowMs) {
-    const fixes = takeHeldFixes();
+    const fixes = removeDuplicates(takeHeldFixes());
     const stepIndex = findStepIndex(previousFix, fixes, stepMs);
     const earlierFixes = convertFixes(fixes.slice(0, stepIndex), nowMs);
     const lastTimeMs = (previousFix?.t ?? -Infinity) + offsetMs;

@@ -36,6 +36,17 @@ test('any clock step of over 10 s, at any fix and batch size, is undone exactly'
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
 
+test('a held batch that is delivered twice loses no earlier fix', () => {
+  const createDelivery = (from, to) => [
+    FIXES.slice(from, to).map((fix) => shiftFix(fix, -DAY_MS)),
+    FIXES[to - 1].t,
+  ];
+  const repeated = createDelivery(13, 15);
+  const deliveries = [createDelivery(0, 13), repeated, repeated, createDelivery(15, 22)];
+
+  assert.deepEqual(retimeAll(deliveries), FIXES.slice(0, 22));
+});
+
 test('queued batches that arrive late, one after another, keep their times', () => {
   const deliveries = FIXES.map((fix, index) => [[fix], FIXES.at(-1).t + index * 20]);
 
