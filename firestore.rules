@@ -60,6 +60,10 @@ service cloud.firestore {
       allow read: if signedIn();
     }
 
+    match /shopLists/{cityId} {
+      allow get: if signedIn();
+    }
+
     match /offers/{id} {
       allow read: if signedIn();
     }

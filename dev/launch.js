@@ -30,7 +30,9 @@ function welcome({ city }) {
   const rows = Object.values(logins).map(
     ({ email, password, about }) => `  ${email.padEnd(24)}${password.padEnd(15)}${about}`,
   );
-  const pinRows = samplePartners.map(({ name, pin }) => `  ${name.padEnd(24)}${pin}`);
+  const pinRows = samplePartners.map(
+    ({ name, pin, shopCode }) => `  ${name.padEnd(24)}${pin}  (shop code ${shopCode})`,
+  );
   return `
 Cobblehop is running in ${city.name}: ${urlOf('web')}
 

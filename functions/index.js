@@ -26,6 +26,8 @@ export const {
   checkVoucher,
   confirmVoucher,
   endShift,
+  getShopOverview,
+  setOfferStatus,
   finishAccountDeletions,
   settleAbandonedDiscoveries,
   createMultiplierWindows,

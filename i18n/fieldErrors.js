@@ -1,4 +1,8 @@
-import { FRIEND_CODE_LENGTH, VOUCHER_CODE_LENGTH } from '../functions/game/codes.js';
+import {
+  FRIEND_CODE_LENGTH,
+  SHOP_CODE_LENGTH,
+  VOUCHER_CODE_LENGTH,
+} from '../functions/game/codes.js';
 import { MAX_NOTE_LENGTH } from '../functions/game/inputs/report.js';
 import { PIN_LENGTH } from '../functions/game/vouchers.js';
 import { t } from './index.js';
@@ -20,6 +24,10 @@ const SENTENCES = {
   'friend-qr-format': () => t('That QR code isn’t a Cobblehop friend code.'),
 
   'pin-format': () => t('Enter the shop’s {length}-digit PIN.', { length: PIN_LENGTH }),
+  'shop-code-format': () =>
+    t('A code has {length} letters and digits, and never 0, O, 1, I or L.', {
+      length: SHOP_CODE_LENGTH,
+    }),
   'voucher-code-format': () =>
     t('A code has {length} letters and digits, and never 0, O, 1, I or L.', {
       length: VOUCHER_CODE_LENGTH,

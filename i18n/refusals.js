@@ -97,6 +97,12 @@ const SENTENCES = {
   'offer-sold-out': () => t('This offer has sold out. You keep your points.'),
   'offer-cost-changed': () =>
     t('The cost of this offer has just changed. Check it before you redeem.'),
+  'offer-terms-changed': () =>
+    t('The terms of this offer have just changed. Check them before you redeem.'),
+  'offer-sold-out-today': () => t('This offer has sold out for today. You keep your points.'),
+  'offer-paused-by-operator': () =>
+    t('The Cobblehop team paused this offer. Ask them to resume it.'),
+  'redeeming-suspended': () => t('Redeeming is paused for your account. You keep your points.'),
   'offer-limit-reached': () => t('You have redeemed this offer as often as one explorer can.'),
   'daily-redemption-limit': () =>
     t('You can redeem {count, plural, one {# offer} other {# offers}} a day. Come back tomorrow.', {
@@ -110,8 +116,9 @@ const SENTENCES = {
   'pin-locked': () => t('PIN entry is locked after too many wrong tries.'),
   'voucher-pin-limit': () =>
     t(
-      'This code has come with too many wrong PINs. Start the shift with another voucher, then check this one.',
+      'This code has come with too many wrong PINs. Start the shift with the shop code or another voucher, then check this one.',
     ),
+  'shop-closed': () => t('This shop no longer takes part in Cobblehop.'),
   'shift-ended': () => t('This shift has ended. Enter the PIN again.'),
   'voucher-used': () => t('This voucher has already been used.'),
   'voucher-expired': () => t('This voucher has expired.'),

@@ -6,7 +6,9 @@ import { addCityCommands } from './city/commands.js';
 import { InputError } from './InputError.js';
 import { addMigrateCommand } from './migrations/command.js';
 import { connectToProject, describeProjectError, PROJECT_ID_VARIABLE } from './project.js';
-import { addRewardCommands } from './rewards/commands.js';
+import { addOfferCommands } from './rewards/offerCommands.js';
+import { addPartnerCommands } from './rewards/partnerCommands.js';
+import { addSupportCommands } from './support/commands.js';
 
 const envFile = new URL('../.env', import.meta.url);
 if (existsSync(envFile)) process.loadEnvFile(envFile);
@@ -23,7 +25,9 @@ const program = new Command('npm run operator --')
 const openDatabase = async () => (await connectToProject()).db;
 const dependencies = { connectToProject, openDatabase, now: Date.now };
 addCityCommands(program, dependencies);
-addRewardCommands(program, dependencies);
+addPartnerCommands(program, dependencies);
+addOfferCommands(program, dependencies);
+addSupportCommands(program, dependencies);
 addMigrateCommand(program, dependencies);
 
 try {

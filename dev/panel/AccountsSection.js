@@ -51,7 +51,12 @@ export function AccountsSection({ drivers }) {
         <button>Open the reset link</button>
       </form>
       {resetEmail && <p>The password of {resetEmail} was changed.</p>}
-      <p>Shop PINs: {samplePartners.map(({ name, pin }) => `${name} ${pin}`).join(', ')}</p>
+      <p>
+        Shop PINs:{' '}
+        {samplePartners
+          .map(({ name, pin, shopCode }) => `${name} ${pin} (code ${shopCode})`)
+          .join(', ')}
+      </p>
     </Section>
   );
 }

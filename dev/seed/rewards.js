@@ -3,14 +3,12 @@ import { importOffers } from '../../operator/rewards/offers.js';
 import { addPartner } from '../../operator/rewards/partners.js';
 import { samplePartners } from '../partners.js';
 
-/** Adds `partner` and its `offers` as the operator's commands do. Returns the PIN. */
-export async function seedPartner(db, { offers, ...partner }) {
-  const pin = await addPartner(db, partner);
-  const rows = offers.map((offer) => ({
-    values: { partner: partner.name, terms: '', limitPerExplorer: null, ...offer },
-  }));
+/** Adds a partner and its `offers` as the operator's commands do. Returns `{ partner, pin }`. */
+export async function seedPartner(db, { offers, ...values }) {
+  const added = await addPartner(db, values);
+  const rows = offers.map((offer) => ({ values: { partner: values.name, ...offer } }));
   await importOffers(db, { rows });
-  return pin;
+  return added;
 }
 
 export async function seedRewards({ db }, { city, home }) {

@@ -24,6 +24,12 @@ async function readActivity(snapshot) {
   return { ...readDocument(snapshot), trackChunks: chunks.docs.map((chunk) => chunk.get('track')) };
 }
 
+/** The operator's login name is not the explorer's data. */
+function readAuditEntry(snapshot) {
+  const { operator, ...entry } = snapshot.data();
+  return entry;
+}
+
 const readDays = (monthSnapshot) =>
   Object.entries(monthSnapshot.get('days'))
     .map(([date, totals]) => ({ date, ...totals }))
@@ -42,6 +48,7 @@ const PAGED_SECTIONS = {
   activities: { collection: 'activities', pageSize: 5, readRecords: readActivity },
   discoveries: { collection: 'discoveries', pageSize: 1000, readRecords: readDocument },
   ledger: { collection: 'ledger', pageSize: 1000, readRecords: readDocument },
+  supportChanges: { collection: 'auditLog', pageSize: 1000, readRecords: readAuditEntry },
   badges: { collection: 'earnedBadges', pageSize: 1000, readRecords: readDocument },
   days: { collection: 'months', pageSize: 120, readRecords: readDays },
   cobbles: { collection: 'ground', pageSize: 3, readRecords: exportChunk },

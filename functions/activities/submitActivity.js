@@ -1,4 +1,4 @@
-import { areaOf, placeIndexesAlong } from '../cities/area.js';
+import { areaOf, findTrackCityId, placeIndexesAlong } from '../cities/area.js';
 import { listGaps } from '../game/gaps.js';
 import { finishedActivity } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
@@ -6,6 +6,7 @@ import { HOUR_MS } from '../game/rules.js';
 import { drawnStretches, mainFault } from '../game/stretches.js';
 import { encodeTrack } from '../game/trackCodec.js';
 import { DATA_FORMAT } from '../platform/dataFormat.js';
+import { listCities } from '../platform/listCities.js';
 import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
@@ -77,6 +78,8 @@ export const submitActivity = {
         format: DATA_FORMAT,
         id,
         profileId: uid,
+        // `area` is empty for a refused track, whose city the operator's reports also need.
+        cityId: findTrackCityId(fault ? await listCities(db) : area.cities, judged.fixes),
         mode,
         state: scored ? 'scored' : 'rejected',
         reason: scored ? null : (fault ?? (overlapM ? 'overlap' : mainFault(judged.stretches))),

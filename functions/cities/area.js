@@ -1,6 +1,7 @@
 import { LRUCache } from 'lru-cache';
 
 import { boundsOf, holds, overlaps } from '../game/geo.js';
+import { cityAt } from '../game/points.js';
 import { indexPlaces } from '../game/reach.js';
 import { CITY_MARGIN_M } from '../game/rules.js';
 import { readMarkerTile, readTileList } from '../game/tiles.js';
@@ -27,6 +28,12 @@ export async function areaOf(db, fixes) {
       .map((city) => windowsBetween(db, city.id, fixes[0].t, fixes.at(-1).t)),
   );
   return { cities, windows: windows.flat() };
+}
+
+/** Returns the id of the first city that `positions` enter, or null. */
+export function findTrackCityId(cities, positions) {
+  const position = positions.find((candidate) => cityAt(cities, candidate));
+  return position ? cityAt(cities, position).id : null;
 }
 
 const listTiles = (db, { id, version }) =>

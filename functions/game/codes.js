@@ -4,6 +4,7 @@ import { normalizeDigits } from './text.js';
 export const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 
 export const FRIEND_CODE_LENGTH = 8;
+export const SHOP_CODE_LENGTH = 8;
 export const VOUCHER_CODE_LENGTH = 10;
 
 /** A code as people type it: in any letter case, width or script of digits, with spaces or dashes. */

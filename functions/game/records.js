@@ -67,4 +67,6 @@ export const cityListing = placeName.extend({
   version: z.string(),
   bytes: z.int(),
   counts: z.record(category, z.int()),
+  // The `revision` of the city's shop list. Absent until it has had a shop.
+  shopsRevision: z.string().optional(),
 });

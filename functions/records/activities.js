@@ -56,6 +56,8 @@ const activity = z.object({
   format: z.int(),
   id: z.string(),
   profileId: z.string(),
+  // The first city that the track entered.
+  cityId: z.string().nullable(),
   mode: z.enum(MODES),
   state: z.enum(['scored', 'rejected']),
   // The refusal reason of a rejected activity.

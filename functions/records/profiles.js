@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { collectionBadge, position, timeMs } from '../game/records.js';
-import { callCounter, localDate, purgeAt } from './fields.js';
+import { auditEntry, callCounter, dailyCounter, localDate, purgeAt } from './fields.js';
 
 const heldDiscovery = z.object({
   placeId: z.string(),
@@ -59,11 +59,23 @@ const profile = z.object({
   // The end of the latest activity that claimed `timeZone`.
   timeZoneClaimedAt: timeMs.optional(),
   createdAt: timeMs,
+  // By offer id.
+  redemptionCounts: z.record(z.string(), z.int()).optional(),
+  dailyRedemptions: dailyCounter.extend({ date: localDate, timeZone: z.string() }).optional(),
+  isRedeemingSuspended: z.boolean().optional(),
   trackRevision: z.int().optional(),
 });
 
 const ledgerEntry = z.object({
-  kind: z.enum(['distance', 'goal', 'discovery', 'discovery-settled', 'taken-back', 'redemption']),
+  kind: z.enum([
+    'distance',
+    'goal',
+    'discovery',
+    'discovery-settled',
+    'taken-back',
+    'redemption',
+    'refund',
+  ]),
   // The changes to `totalPoints` and `spendablePoints`.
   total: z.int(),
   spendable: z.int(),
@@ -72,12 +84,6 @@ const ledgerEntry = z.object({
   placeId: z.string().optional(),
   date: localDate.optional(),
   voucherId: z.string().optional(),
-});
-
-const redemptionCounter = z.object({
-  count: z.int(),
-  date: localDate.optional(),
-  timeZone: z.string().optional(),
 });
 
 export const profileRecords = {
@@ -89,7 +95,8 @@ export const profileRecords = {
     ...collectionBadge.partial().shape,
     earnedAt: timeMs,
   }),
-  'profiles/*/limits/*': z.union([callCounter, redemptionCounter]),
+  'profiles/*/limits/*': callCounter,
+  'profiles/*/auditLog/*': auditEntry,
   // `outcome` is the JSON of `{ answer }` or `{ refusal: { reason, details } }`.
   'profiles/*/receipts/*': z.object({ outcome: z.string(), purgeAt }),
   'deletions/*': z.object({

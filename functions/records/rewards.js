@@ -1,14 +1,22 @@
 import { z } from 'zod';
 
 import { position, timeMs } from '../game/records.js';
-import { callCounter, purgeAt } from './fields.js';
+import { auditEntry, callCounter, dailyCounter, localDate, purgeAt } from './fields.js';
 
-const partner = z.object({
+const shop = z.object({
   id: z.string(),
   name: z.string(),
-  cityId: z.string(),
   address: z.string(),
+  hours: z.string(),
   ...position.shape,
+});
+
+const partner = shop.extend({
+  cityId: z.string(),
+  timeZone: z.string(),
+  closedAt: timeMs.nullable(),
+  // Opens a shift together with the PIN. Explorers cannot read it.
+  shopCode: z.string(),
   pinId: z.string(),
   pinHash: z.string(),
   shiftTokenKey: z.string(),
@@ -32,7 +40,20 @@ const offer = offerDescription.extend({
   // The number that can still be issued.
   stock: z.int(),
   issuedCount: z.int(),
+  // The offer file's `stock`, which includes the vouchers issued.
+  totalStock: z.int(),
   active: z.boolean(),
+  // A shop can resume only what it paused itself.
+  isPausedByShop: z.boolean().optional(),
+  soldOutUntil: timeMs.nullish(),
+  dailyCap: z.int().nullable(),
+  dailyCounter: dailyCounter.optional(),
+  timeZone: z.string(),
+  // The last day on sale, and the time at which that day ends or else NO_END_MS.
+  endsOn: localDate.nullable(),
+  endsAt: timeMs,
+  // Orders by cost and is unique, so that it can be a page cursor.
+  sortKey: z.string(),
 });
 
 const voucher = offerDescription.extend({
@@ -45,12 +66,13 @@ const voucher = offerDescription.extend({
   issuedAt: timeMs,
   expiresAt: timeMs,
   usedAt: timeMs.nullable(),
+  // A refunded voucher has the state 'expired'.
+  refundedAt: timeMs.optional(),
   confirmationId: z.string().optional(),
 });
 
 const shift = z.object({
   partnerId: z.string(),
-  partnerName: z.string(),
   pinId: z.string(),
   openedAt: timeMs,
   confirmedCount: z.int(),
@@ -62,12 +84,17 @@ const shift = z.object({
 
 export const rewardRecords = {
   'partners/*': partner,
+  'partners/*/auditLog/*': auditEntry,
+  // The id is the city's.
+  'shopLists/*': z.object({ revision: z.string(), shops: z.array(shop) }),
   'offers/*': offer,
   'vouchers/*': voucher,
   // The id is the hash of the shift's token.
   'shifts/*': shift,
   'pinAttempts/address_*': callCounter.extend({ purgeAt }),
   'pinAttempts/code_*': z.object({
+    // The PIN that the attempts were made against. Null for an unknown code.
+    pinId: z.string().nullable(),
     failedAttemptIds: z.array(z.string()),
     purgeAt: purgeAt.nullable(),
   }),

@@ -11,10 +11,13 @@ export const checkVoucher = {
   run(call) {
     const { db, now, input } = call;
     return db.runTransaction(async (transaction) => {
-      const shift = await renewShift(call, transaction);
+      const { shift, partner } = await renewShift(call, transaction);
       const [voucher] = await readAll(transaction, [getVoucherRef(db, input.code)]);
       saveShift(call, transaction, shift);
-      return { ...evaluateVoucher(voucher, shift.partnerId, now), shift: summarizeShift(shift) };
+      return {
+        ...evaluateVoucher(voucher, shift.partnerId, now),
+        shift: summarizeShift(shift, partner),
+      };
     });
   },
 };

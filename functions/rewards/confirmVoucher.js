@@ -16,7 +16,8 @@ export const confirmVoucher = {
     const confirmationId = hashSha256(`${input.shiftToken}:${input.requestId}`);
 
     const saved = await db.runTransaction(async (transaction) => {
-      let shift = await renewShift(call, transaction);
+      const { shift: renewedShift, partner } = await renewShift(call, transaction);
+      let shift = renewedShift;
       let [voucher] = await readAll(transaction, [voucherRef]);
       if (evaluateVoucher(voucher, shift.partnerId, now).verdict === 'valid') {
         voucher = { ...voucher, state: 'used', usedAt: now, confirmationId };
@@ -24,7 +25,7 @@ export const confirmVoucher = {
         transaction.set(voucherRef, voucher);
       }
       saveShift(call, transaction, shift);
-      return { shift, voucher };
+      return { shift, partner, voucher };
     });
 
     // Thrown after the commit, so that a refused call counts towards the shift's rate limit.
@@ -32,6 +33,6 @@ export const confirmVoucher = {
     if (saved.voucher?.confirmationId !== confirmationId) {
       throw new Refusal(`voucher-${result.verdict}`, result);
     }
-    return { ...result, verdict: 'confirmed', shift: summarizeShift(saved.shift) };
+    return { ...result, verdict: 'confirmed', shift: summarizeShift(saved.shift, saved.partner) };
   },
 };

@@ -5,6 +5,7 @@ import { Refusal } from '../game/refusals/index.js';
 import { getPartnerRef, getShiftRef, getVoucherRef } from './paths.js';
 import { enforceAddressLimit, releasePinAttempt, reservePinAttempt } from './pinAttempts.js';
 import { DUMMY_PIN_HASH, verifyPin } from './pins.js';
+import { findPartnerByCode } from './queries.js';
 import { createShift, summarizeShift } from './shifts.js';
 import { evaluateVoucher } from './verdicts.js';
 
@@ -17,25 +18,34 @@ const readDocument = async (ref) => (await ref.get()).data();
 
 /** Throws a Refusal unless `input.pin` is the PIN of `partner`, which may be undefined. */
 async function authenticatePartner(call, partner) {
-  await reservePinAttempt(call, partner);
+  const failureDetails = await reservePinAttempt(call, partner);
   const isCorrect = await verifyPin(call.input.pin, partner?.pinHash ?? DUMMY_PIN_HASH);
-  if (!isCorrect) throw new Refusal('wrong-pin-or-code');
+  if (!isCorrect) throw new Refusal('wrong-pin-or-code', failureDetails);
 }
 
-/** Verifies the PIN of the partner that `input.code` belongs to, and checks that voucher. */
+async function findPartner(db, shopCode, voucher) {
+  if (shopCode) return findPartnerByCode(db, shopCode);
+  return voucher && readDocument(getPartnerRef(db, voucher.partnerId));
+}
+
+/**
+ * Verifies the PIN of the partner that `input.shopCode`, or else the voucher `input.code`, belongs
+ * to. With `input.code`, the response also has that voucher's verdict.
+ */
 export const openShift = {
   open: true,
   input: openShiftInput,
   async run(call) {
     const { db, now, input } = call;
     await enforceAddressLimit(call);
-    const voucher = await readDocument(getVoucherRef(db, input.code));
-    const partner = voucher && (await readDocument(getPartnerRef(db, voucher.partnerId)));
+    const voucher = input.code && (await readDocument(getVoucherRef(db, input.code)));
+    const partner = await findPartner(db, input.shopCode, voucher);
     const shiftToken = partner && deriveShiftToken(partner, input);
     let shift = shiftToken && (await readDocument(getShiftRef(db, shiftToken)));
 
     if (!shift) {
       await authenticatePartner(call, partner);
+      if (partner.closedAt) throw new Refusal('shop-closed');
       shift = createShift(partner, now);
       const batch = db.batch();
       releasePinAttempt(call, partner, batch);
@@ -43,8 +53,8 @@ export const openShift = {
       await batch.commit();
     }
     return {
-      ...evaluateVoucher(voucher, partner.id, now),
-      shift: summarizeShift(shift),
+      ...(input.code && evaluateVoucher(voucher, partner.id, now)),
+      shift: summarizeShift(shift, partner),
       shiftToken,
     };
   },

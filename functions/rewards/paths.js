@@ -2,16 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { v5 as uuidV5 } from 'uuid';
 
-import { getNameKey } from '../game/text.js';
-
 const ID_NAMESPACE = '5d0b7c1e-8f44-4b6a-9a53-3c2e71f0d6b8';
-
-// New ids derive from names, so that two concurrent creations collide. A stored partner or offer
-// may have another id: find it with `findByName`.
-export const getPartnerId = (name) => uuidV5(`partner/${getNameKey(name)}`, ID_NAMESPACE);
-
-export const getOfferId = (partnerName, title) =>
-  uuidV5(getNameKey(title), getPartnerId(partnerName));
 
 export const getVoucherId = (code) => uuidV5(`voucher/${code}`, ID_NAMESPACE);
 

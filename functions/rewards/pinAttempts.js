@@ -26,10 +26,10 @@ const getAttemptId = ({ requestId, pin }) =>
 
 /** An unknown code has no `partner`. It gets a lock of its own, so it responds like a real code. */
 function getCounterRefs({ db, input }, partner) {
-  const voucherId = getVoucherId(input.code);
+  const codeId = input.shopCode ? hashSha256(input.shopCode) : getVoucherId(input.code);
   return {
-    lockRef: getCounterRef(db, `pin_${partner?.pinId ?? voucherId}`),
-    codeRef: getCounterRef(db, `code_${voucherId}`),
+    lockRef: getCounterRef(db, `pin_${partner?.pinId ?? codeId}`),
+    codeRef: getCounterRef(db, `code_${codeId}`),
   };
 }
 
@@ -44,9 +44,16 @@ export async function enforceAddressLimit({ db, ip, now }) {
   });
 }
 
+/** `retryAt` is present once no attempt is left. */
+const describeLock = (lock, now) =>
+  lock?.lockedUntil > now
+    ? { attemptsLeft: 0, retryAt: lock.lockedUntil }
+    : { attemptsLeft: MAX_FAILURES_PER_PIN - (lock?.failureCount ?? 0) };
+
 /**
  * Records the attempt as a failure before the PIN is verified, so concurrent guesses cannot exceed
- * the limits. Throws a Refusal when the PIN must not be verified.
+ * the limits. Throws a Refusal when the PIN must not be verified. Otherwise returns the details to
+ * report if it is wrong.
  */
 export function reservePinAttempt(call, partner) {
   const { now, input } = call;
@@ -54,14 +61,18 @@ export function reservePinAttempt(call, partner) {
   const attemptId = getAttemptId(input);
   const hasSameRequestId = (failedId) => failedId.startsWith(hashSha256(input.requestId));
   const purgeAt = new Date(now + RETENTION_MS);
+  const pinId = partner?.pinId ?? null;
 
   return runCounterTransaction(lockRef, async (transaction) => {
     const [lock, codeCounter] = await readAll(transaction, [lockRef, codeRef]);
-    const failedAttemptIds = codeCounter?.failedAttemptIds ?? [];
+    // Guesses at an earlier PIN reveal nothing about the current one.
+    const failedAttemptIds = codeCounter?.pinId === pinId ? codeCounter.failedAttemptIds : [];
     // An exact repeat is verified again, because the first request may have been interrupted.
-    if (failedAttemptIds.includes(attemptId)) return;
+    if (failedAttemptIds.includes(attemptId)) return describeLock(lock, now);
     if (failedAttemptIds.some(hasSameRequestId)) throw new Refusal('wrong-pin-or-code');
-    if (failedAttemptIds.length >= MAX_FAILURES_PER_CODE) throw new Refusal('voucher-pin-limit');
+    // Customers hold voucher codes, but not the shop's code.
+    if (!input.shopCode && failedAttemptIds.length >= MAX_FAILURES_PER_CODE)
+      throw new Refusal('voucher-pin-limit');
     if (lock?.lockedUntil > now) throw new Refusal('pin-locked', { retryAt: lock.lockedUntil });
 
     const failureCount = (lock?.failureCount ?? 0) + 1;
@@ -69,10 +80,12 @@ export function reservePinAttempt(call, partner) {
       failureCount < MAX_FAILURES_PER_PIN ? { failureCount } : { lockedUntil: now + LOCK_MS };
     transaction.set(lockRef, { ...nextLock, purgeAt });
     transaction.set(codeRef, {
-      failedAttemptIds: [...failedAttemptIds, attemptId],
-      // The limit of a real voucher is permanent.
+      pinId,
+      failedAttemptIds: [...failedAttemptIds, attemptId].slice(-MAX_FAILURES_PER_CODE),
+      // The limit of a real voucher lasts as long as the PIN.
       purgeAt: partner ? null : purgeAt,
     });
+    return describeLock(nextLock, now);
   });
 }
 

@@ -1,3 +1,4 @@
+import { getDailyCount, getOfferStatus } from '../game/offers.js';
 import { Refusal } from '../game/refusals/index.js';
 import { DAY_MS, MINUTE_MS } from '../game/rules.js';
 import { readAll } from '../platform/paths.js';
@@ -15,7 +16,6 @@ const getExpiryFields = (now) => ({
 
 export const createShift = (partner, now) => ({
   partnerId: partner.id,
-  partnerName: partner.name,
   pinId: partner.pinId,
   openedAt: now,
   confirmedCount: 0,
@@ -24,8 +24,8 @@ export const createShift = (partner, now) => ({
 });
 
 /**
- * Reads the shift of `input.shiftToken`, counts the call and extends the idle timeout. The caller
- * saves the result with `saveShift`. Throws 'shift-ended' unless the shift is open.
+ * Reads the shift of `input.shiftToken`, counts the call and extends the idle timeout. Returns
+ * `{ shift, partner }`, and the caller calls `saveShift`. Throws 'shift-ended' unless it is open.
  */
 export async function renewShift({ db, now, input }, transaction) {
   const [shift] = await readAll(transaction, [getShiftRef(db, input.shiftToken)]);
@@ -34,7 +34,7 @@ export async function renewShift({ db, now, input }, transaction) {
   if (partner?.pinId !== shift.pinId) throw new Refusal('shift-ended');
 
   const callCounter = countCall(shift.callCounter, CALL_LIMIT, now);
-  return { ...shift, callCounter, ...getExpiryFields(now) };
+  return { shift: { ...shift, callCounter, ...getExpiryFields(now) }, partner };
 }
 
 export function saveShift({ db, input }, transaction, shift) {
@@ -51,7 +51,22 @@ export function addConfirmation(shift, { code, title, usedAt }) {
 }
 
 /** Returns the fields of `shift` that the cashier's device shows. */
-export function summarizeShift(shift) {
-  const { partnerName, openedAt, confirmedCount, confirmations } = shift;
-  return { partnerName, openedAt, confirmedCount, confirmations };
+export function summarizeShift({ openedAt, confirmedCount, confirmations }, { name, shopCode }) {
+  return { partnerName: name, shopCode, openedAt, confirmedCount, confirmations };
+}
+
+/** Returns the fields of `offer` that the cashier's device shows. */
+export function summarizeOffer(offer, now) {
+  const { id, title, cost, stock, dailyCap, endsOn } = offer;
+  const todayCount = getDailyCount(offer.dailyCounter, now);
+  return {
+    id,
+    title,
+    cost,
+    stock,
+    dailyCap,
+    todayCount,
+    endsOn,
+    status: getOfferStatus(offer, now),
+  };
 }

@@ -10,8 +10,9 @@ export function evaluateVoucher(voucher, partnerId, now) {
 
   const state = getVoucherState(voucher, now);
   const { code, title, terms, expiresAt, usedAt } = voucher;
-  return {
-    verdict: state === 'issued' ? 'valid' : state,
-    voucher: { code, title, terms, expiresAt, usedAt },
-  };
+  const details = { code, title, terms, expiresAt, usedAt };
+  // Older app versions know no other verdict for a refunded voucher.
+  if (state === 'refunded')
+    return { verdict: 'expired', voucher: { ...details, isRefunded: true } };
+  return { verdict: state === 'issued' ? 'valid' : state, voucher: details };
 }

@@ -1,6 +1,8 @@
 import { exploredGround } from './exploredGround.js';
+import { activityCitiesMigration } from './activityCities.js';
 import { composedFacts } from './composedFacts.js';
 import { placeLanguagesMigration } from './placeLanguages.js';
+import { shopsMigration } from './shops.js';
 
 /**
  * Firestore's migrations, in order. Each is `{ id, format, migrateShared?, migrateAccount? }`, where
@@ -14,4 +16,10 @@ import { placeLanguagesMigration } from './placeLanguages.js';
  * Both write only through `writer` (see writer.js), and write nothing for data that is already
  * converted. In a dry run they see data that the earlier migrations have not changed.
  */
-export const MIGRATIONS = [placeLanguagesMigration, composedFacts, exploredGround];
+export const MIGRATIONS = [
+  placeLanguagesMigration,
+  composedFacts,
+  exploredGround,
+  shopsMigration,
+  activityCitiesMigration,
+];

@@ -1,3 +1,4 @@
+import { InvalidArgumentError } from 'commander';
 import { z } from 'zod';
 
 import { normalizeDigits } from '../../functions/game/text.js';
@@ -31,3 +32,30 @@ export const createTextSchema = (maxLength) =>
     );
 
 export const partnerNameSchema = createTextSchema(60);
+
+// 03/04/2027 is not accepted, because it is March in one locale and April in another.
+const DATE_PATTERNS = [
+  /^(?<year>\d{4})[-/.](?<month>\d\d?)[-/.](?<day>\d\d?)([ T]0?0:00(:00)?)?$/,
+  /^(?<day>\d\d?)\. ?(?<month>\d\d?)\. ?(?<year>\d{4})$/,
+  /^(?<day>1[3-9]|[23]\d)[-/](?<month>\d\d?)[-/](?<year>\d{4})$/,
+  /^(?<month>\d\d?)[-/](?<day>1[3-9]|[23]\d)[-/](?<year>\d{4})$/,
+];
+
+function normalizeDate(text) {
+  const match = DATE_PATTERNS.map((pattern) => pattern.exec(normalizeDigits(text))).find(Boolean);
+  if (!match) return text;
+  const { year, month, day } = match.groups;
+  return `${year}-${month.padStart(2, '0')}-${day.padStart(2, '0')}`;
+}
+
+export const dateSchema = z
+  .string()
+  .transform(normalizeDate)
+  .pipe(z.iso.date('must be a date whose day and month cannot be confused, such as 2027-03-31'));
+
+/** Turns `schema` into a parser of a command's option. */
+export const createOptionParser = (schema) => (text) => {
+  const { data, error } = schema.safeParse(text);
+  if (error) throw new InvalidArgumentError(`It ${error.issues[0].message}.`);
+  return data;
+};

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { getOfferId } from '../../functions/rewards/paths.js';
+import { getNameKey } from '../../functions/game/text.js';
+import { MAX_TERMS_LENGTH } from '../../functions/game/vouchers.js';
 import { validateCsv } from '../csv.js';
 import { InputError } from '../InputError.js';
-import { createIntegerSchema, createTextSchema, partnerNameSchema } from './fields.js';
+import { createIntegerSchema, createTextSchema, dateSchema, partnerNameSchema } from './fields.js';
 
 // The import is one transaction, so the number of rows is limited.
 const MAX_OFFER_COUNT = 1000;
@@ -13,8 +14,15 @@ const offerRowSchema = z.object({
   title: createTextSchema(100),
   cost: createIntegerSchema(1, 100_000),
   stock: createIntegerSchema(0, 100_000),
-  terms: createTextSchema(500).default(''),
+  terms: createTextSchema(MAX_TERMS_LENGTH)
+    .refine(
+      (terms) => /\D/.test(terms),
+      'is only a number. Remove any comma from the cost and stock',
+    )
+    .default(''),
   limitPerExplorer: createIntegerSchema(1, 1000).default(null),
+  dailyCap: createIntegerSchema(1, 100_000).optional(),
+  endsOn: dateSchema.optional(),
 });
 
 const COLUMN_ALIASES = {
@@ -27,6 +35,11 @@ const COLUMN_ALIASES = {
   'per explorer': 'limitPerExplorer',
   'per explorer limit': 'limitPerExplorer',
   'max per explorer': 'limitPerExplorer',
+  'daily limit': 'dailyCap',
+  'per day': 'dailyCap',
+  ends: 'endsOn',
+  'end date': 'endsOn',
+  until: 'endsOn',
 };
 
 export const createRowError = (path, row, cause) => ({
@@ -35,15 +48,15 @@ export const createRowError = (path, row, cause) => ({
 });
 
 function findDuplicateRows(path, rows) {
-  const firstRowByOfferId = new Map();
+  const firstRowByKey = new Map();
   const rowErrors = [];
   for (const { row, values } of rows) {
-    const offerId = getOfferId(values.partner, values.title);
-    const firstRow = firstRowByOfferId.get(offerId);
+    const key = [values.partner, values.title].map(getNameKey).join();
+    const firstRow = firstRowByKey.get(key);
     if (firstRow) {
       rowErrors.push(createRowError(path, row, `row ${firstRow} has the same partner and title.`));
     } else {
-      firstRowByOfferId.set(offerId, row);
+      firstRowByKey.set(key, row);
     }
   }
   return rowErrors;

@@ -28,7 +28,7 @@ async function createScenario(t, { points = 400, offer = {} } = {}) {
   const user = await createUser();
   await grantPoints(backend, user, points);
   const partner = await createPartner(
-    { ...backend, city: { id: cityIdOf(munich.name) } },
+    { ...backend, city: { id: cityIdOf(munich.name), timeZone: munich.timeZone } },
     {
       name: `Test Café ${randomUUID().slice(0, 6)}`,
       position: moveBy(home, 250, 90),

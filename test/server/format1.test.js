@@ -115,6 +115,21 @@ describe('the format 1 database after migrating', () => {
     assert.equal((await callSignedOut(server, 'checkVoucher', input)).verdict, 'used');
   });
 
+  test('each shop is listed, and opens a shift with its new code and the PIN that it had', async () => {
+    const { shops } = migrated[`shopLists/${cityId}`];
+    assert.deepEqual(shops.map(({ name }) => name).sort(), Object.keys(pins).sort());
+    for (const { id, name } of shops)
+      await openTill(server, pins[name], undefined, migrated[`partners/${id}`].shopCode);
+  });
+
+  test('the counts towards each offer’s limit move to the profile', () => {
+    const counts = Object.values(migrated[PROFILE_PATH].redemptionCounts);
+    assert.equal(
+      counts.reduce((sum, count) => sum + count),
+      3,
+    );
+  });
+
   test('a shop confirms an unused voucher with the PIN that it had', async () => {
     const till = await openTill(server, pins['Example Café'], voucherCodes.unused);
     assert.equal((await till.confirmVoucher(voucherCodes.unused)).verdict, 'confirmed');

@@ -110,6 +110,42 @@ describe('PIN entry', () => {
     assert.equal((await submitPin({ code })).verdict, 'valid');
   });
 
+  test('a new PIN works with a voucher that came with 10 wrong PINs', async () => {
+    await exhaustCode(voucher.code);
+    const pin = await changePin(server.db, partner);
+    assert.equal((await submitPin({ pin })).verdict, 'valid');
+  });
+
+  test('the shop code opens a shift without a voucher', async () => {
+    const { shift, verdict } = await submitPin({ code: undefined, shopCode: partner.shopCode });
+    assert.deepEqual([shift.partnerName, verdict], [partner.name, undefined]);
+  });
+
+  test('wrong PINs with the shop code lock it, but never for good', async () => {
+    const input = { code: undefined, shopCode: partner.shopCode };
+    for (let lockCount = 0; lockCount < 3; lockCount += 1) {
+      assert.equal((await submitWrongPins(6, input)).at(-1), 'pin-locked');
+      server.time += LOCK_MS;
+    }
+    await assert.doesNotReject(submitPin(input));
+  });
+
+  test('a till that names its shop does not lock the shop of a foreign voucher', async () => {
+    const { pin, shopCode } = await createPartner(server, { name: 'Other Shop' });
+    for (let count = 0; count < 5; count += 1) {
+      assert.equal((await submitPin({ pin, shopCode })).verdict, 'other-partner');
+    }
+    assert.equal((await submitPin()).verdict, 'valid');
+  });
+
+  test('a wrong PIN reports the attempts left, and the last one the end of the lock', async () => {
+    await submitWrongPins(3);
+    await assert.rejects(submitWrongPin(), { details: { attemptsLeft: 1 } });
+    await assert.rejects(submitWrongPin(), {
+      details: { attemptsLeft: 0, retryAt: server.time + LOCK_MS },
+    });
+  });
+
   test('an unknown code gets the same refusals as a real code with wrong PINs', async () => {
     assert.deepEqual(await exhaustCode(UNKNOWN_CODE), await exhaustCode(voucher.code));
   });

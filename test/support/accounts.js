@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { callerFor } from '../../dev/seed/inProcess.js';
 import { moveBy } from '../../functions/game/geo.js';
+import { setRedeemingSuspended } from '../../operator/support/accountChanges.js';
 import { listDescendantRefs } from './databaseDump.js';
 import { blockUser, createFriendship, declineRequest, sendRequest } from './friends.js';
 import { createSavePhotoInput } from './photos.js';
@@ -70,6 +71,11 @@ export async function createPopulatedAccount(server) {
   });
   await addVouchers(server, city, user);
   await addEveryRelationType(server, user);
+  for (const isSuspended of [true, false])
+    await setRedeemingSuspended(server.db, user.uid, isSuspended, {
+      reason: 'Test',
+      now: server.time,
+    });
   return { user, place, track };
 }
 

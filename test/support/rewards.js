@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import { callerFor } from '../../dev/seed/inProcess.js';
 import { seedPartner } from '../../dev/seed/rewards.js';
 import { post } from '../../functions/profiles/ledger.js';
-import { getOfferId, getOfferRef } from '../../functions/rewards/paths.js';
+import { getOfferRef } from '../../functions/rewards/paths.js';
+import { listOffers } from '../../functions/rewards/queries.js';
 import { openServer, placeAt, TOWN_SQUARE } from './server.js';
 
 export const UNKNOWN_CODE = 'ZZZZZ22222';
@@ -18,12 +19,17 @@ export async function openServerWithCity() {
   return server;
 }
 
-/** Adds a partner. Each of `offers` overrides DEFAULT_OFFER. Returns `{ name, pin, offerIds }`. */
+/** Adds a partner. Each of `offers` overrides DEFAULT_OFFER. `offerIds` has their order. */
 export async function createPartner({ db, city }, options = {}) {
   const { name = 'Test Café', position = TOWN_SQUARE } = options;
   const offers = (options.offers ?? [{}]).map((offer) => ({ ...DEFAULT_OFFER, ...offer }));
-  const pin = await seedPartner(db, { name, city, ...position, address: '1 Test Street', offers });
-  return { name, pin, offerIds: offers.map(({ title }) => getOfferId(name, title)) };
+  const details = { name, city, ...position, address: '1 Test Street', hours: 'Daily 9–18' };
+  const { partner, pin } = await seedPartner(db, { ...details, offers });
+  const storedOffers = await listOffers(db, partner.id);
+  const offerIds = offers.map(
+    ({ title }) => storedOffers.find((offer) => offer.title === title).id,
+  );
+  return { id: partner.id, name, shopCode: partner.shopCode, pin, offerIds };
 }
 
 export const readOffer = async ({ db }, offerId) => (await getOfferRef(db, offerId).get()).data();
@@ -49,13 +55,19 @@ export const callSignedOut = (server, name, input) =>
   callerFor(server)(name, { requestId: randomUUID(), ...input });
 
 /** Opens a shift, and returns its callables bound to the shift's token. */
-export async function openTill(server, pin, openingCode) {
-  const { shiftToken } = await callSignedOut(server, 'openShift', { pin, code: openingCode });
+export async function openTill(server, pin, openingCode, shopCode) {
+  const { shiftToken } = await callSignedOut(server, 'openShift', {
+    pin,
+    code: openingCode,
+    shopCode,
+  });
   const callInShift = (name, input) => callSignedOut(server, name, { shiftToken, ...input });
   return {
     shiftToken,
     checkVoucher: (code) => callInShift('checkVoucher', { code }),
     confirmVoucher: (code, overrides) => callInShift('confirmVoucher', { code, ...overrides }),
+    getOverview: () => callerFor(server)('getShopOverview', { shiftToken }),
+    setOfferStatus: (offerId, status) => callInShift('setOfferStatus', { offerId, status }),
     endShift: () => callInShift('endShift'),
   };
 }

@@ -57,14 +57,23 @@ async function createFriendInputs(server, user) {
 
 async function createRewardInputs(server, city, user) {
   const { db } = server;
-  const { pin, offerIds } = await createPartner({ db, city }, { offers: [{ cost: OFFER_COST }] });
-  const { code } = await redeemOffer(user, offerIds[0]);
+  const { pin, shopCode, offerIds } = await createPartner(
+    { db, city },
+    { offers: [{ cost: OFFER_COST }] },
+  );
+  const { code, terms } = await redeemOffer(user, offerIds[0]);
   const { shiftToken } = await openTill(server, pin, code);
   return {
-    redeemOffer: addRequestId({ offerId: offerIds[0], expectedCost: OFFER_COST }),
-    openShift: addRequestId({ pin, code }),
+    redeemOffer: addRequestId({
+      offerId: offerIds[0],
+      expectedCost: OFFER_COST,
+      expectedTerms: terms,
+    }),
+    openShift: addRequestId({ pin, shopCode, code }),
     checkVoucher: addRequestId({ shiftToken, code }),
     confirmVoucher: addRequestId({ shiftToken, code }),
+    getShopOverview: { shiftToken },
+    setOfferStatus: addRequestId({ shiftToken, offerId: offerIds[0], status: 'available' }),
     endShift: addRequestId({ shiftToken }),
   };
 }

@@ -62,3 +62,40 @@ for (const cost of ['0', '12.5', '1,20', '0.300', '1.2E+03', '€3', '100001']) 
     assert.match(rowErrors[0].message, /row 2, cost .* whole number/);
   });
 }
+
+for (const row of [
+  'A hamper,1,200,10,,',
+  'A hamper,1,200,10,',
+  'A hamper,1,200,10',
+  'A hamper,900,1,000',
+]) {
+  test(`the unquoted thousands separator in "${row}" is an error that names the row`, async () => {
+    const content = `partner,title,cost,stock,terms,limit\nExample Kiosk,${row}`;
+    const { rows, rowErrors } = await readOfferFile(saved('offers.csv', content));
+    assert.deepEqual([rows, rowErrors[0].row], [[], 2]);
+  });
+}
+
+test('a short row is refused when a split number would fill the limit column', () => {
+  const { stderr } = runDryImport('partner,title,cost,stock,limit,terms\nKiosk,A hamper,1,200,10');
+  assert.match(stderr, /row 2: 1,200 could be one number or two cells/);
+});
+
+test('an error calls the limit column by its heading', () => {
+  assert.match(runDryImport(`${HEADER};limit\nCafé;Tea;300;5;0`).stderr, /row 2, limit "0"/);
+});
+
+const readEndDate = (text) =>
+  readOfferFile(saved('offers.csv', `${HEADER};End date\nCafé;Tea;300;5;${text}`));
+
+for (const text of ['2027-03-31', '2027/3/31', '31.03.2027', '31/03/2027', '3/31/2027']) {
+  test(`the end date ${text} is 31 March`, async () => {
+    assert.equal((await readEndDate(text)).rows[0].values.endsOn, '2027-03-31');
+  });
+}
+
+for (const text of ['03/04/2027', '2027-02-30', '46477']) {
+  test(`the end date ${text} is refused`, async () => {
+    assert.match((await readEndDate(text)).rowErrors[0].message, /End date .* such as 2027-03-31/);
+  });
+}
