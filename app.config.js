@@ -1,4 +1,4 @@
-import { readFirebaseSettings } from './drivers/firebase/settings.js';
+import { readSettings } from './drivers/settings.js';
 import { LANGUAGES, SOURCE_LANGUAGE } from './i18n/languages.js';
 import { getPermissionTexts } from './i18n/permissionTexts.js';
 import { colors } from './ui/theme.js';
@@ -38,7 +38,7 @@ const listPlugins = (mapsApiKey) => [
 
 export default function createExpoConfig() {
   // Throws on a missing setting, so the build fails instead of the installed app.
-  readFirebaseSettings();
+  readSettings();
 
   return applyWatchConfig({
     name: 'Cobblehop',

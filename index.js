@@ -10,7 +10,6 @@ import { crashes } from './drivers/crashes.js';
 import { files } from './drivers/files.js';
 import { createFirebaseDrivers } from './drivers/firebase/index.js';
 import { initializeFirebase } from './drivers/firebase/initialize.js';
-import { readFirebaseSettings } from './drivers/firebase/settings.js';
 import { haptics } from './drivers/haptics.js';
 import { ids } from './drivers/ids.js';
 import { images } from './drivers/images.js';
@@ -20,6 +19,7 @@ import { map } from './drivers/map/index.js';
 import { motion } from './drivers/motion.js';
 import { network } from './drivers/network.js';
 import { notifications } from './drivers/notifications.js';
+import { readSettings } from './drivers/settings.js';
 import { sharing } from './drivers/sharing.js';
 import { socialAuth } from './drivers/socialAuth.js';
 import { speech } from './drivers/speech.js';
@@ -29,7 +29,7 @@ import { watch } from './drivers/watch.js';
 import { startApp } from './shell/startApp.js';
 
 const drivers = {
-  ...createFirebaseDrivers(initializeFirebase(readFirebaseSettings())),
+  ...createFirebaseDrivers(initializeFirebase(readSettings().firebase)),
   appInfo,
   appState,
   backgroundSync,

@@ -5,6 +5,9 @@ export const appInfo = {
   buildNumber: 'dev',
   system: 'browser',
   storeUrl: 'https://example.com/store',
+  privacyPolicyUrl: 'https://example.com/privacy',
+  supportContact: 'support@example.com',
+  supportUrl: 'mailto:support@example.com',
 };
 
 export const crashes = {

@@ -1,13 +1,13 @@
 import { createFirebaseDrivers } from '../../drivers/firebase/index.js';
 import { initializeFirebase } from '../../drivers/firebase/initialize.js';
-import { readFirebaseSettings } from '../../drivers/firebase/settings.js';
+import { readSettings } from '../../drivers/settings.js';
 import { REQUIRED_SETTINGS } from '../support/phoneSettings.js';
 
 jest.useFakeTimers();
 Object.assign(process.env, REQUIRED_SETTINGS);
 globalThis.fetch = jest.fn();
 
-const { server } = createFirebaseDrivers(initializeFirebase(readFirebaseSettings()));
+const { server } = createFirebaseDrivers(initializeFirebase(readSettings().firebase));
 const mockResponse = (status, body) =>
   fetch.mockResolvedValueOnce({ status, json: async () => body });
 

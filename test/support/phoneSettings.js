@@ -4,6 +4,8 @@ export const REQUIRED_SETTINGS = {
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-cobblehop',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'test-app-id',
   EXPO_PUBLIC_FUNCTIONS_ADDRESS: 'us-central1',
+  EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.com/privacy',
+  EXPO_PUBLIC_SUPPORT_CONTACT: 'support@example.com',
   ANDROID_MAPS_API_KEY: 'test-maps-key',
 };
 

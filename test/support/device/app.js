@@ -2,7 +2,14 @@
 export function createFakeAppInfo() {
   const appInfo = {
     version: '1.1.0',
-    createDriver: () => ({ version: appInfo.version, buildNumber: '2', system: 'test' }),
+    createDriver: () => ({
+      version: appInfo.version,
+      buildNumber: '2',
+      system: 'test',
+      privacyPolicyUrl: 'https://example.com/privacy',
+      supportContact: 'support@example.com',
+      supportUrl: 'mailto:support@example.com',
+    }),
   };
   return appInfo;
 }
