@@ -89,3 +89,14 @@ export async function seedAlbum(explorer, entries) {
   writes.push(...Object.entries(pages).map(([id, page]) => [getRef('album', id), page]));
   await writeAll(explorer.ref.firestore, writes);
 }
+
+/** An images driver that always picks the same small photo. */
+export const fakeImages = {
+  pickImage: async () => 'file:///cache/picked.jpg',
+  decodeImage: async () => ({
+    width: 4,
+    height: 3,
+    encodeJpeg: async () => createJpeg().toString('base64'),
+    releaseBitmap() {},
+  }),
+};

@@ -12,20 +12,10 @@ import {
   recordActivity,
   startRecording,
 } from '../../support/device/scenarios.js';
-import { createJpeg } from '../../support/photos.js';
+import { fakeImages } from '../../support/photos.js';
 
 const UID = 'explorer-1';
 const PLACE = createPlace(moveBy(CITY_CENTER, 100, 90));
-
-const images = {
-  pickImage: async () => 'file:///cache/picked.jpg',
-  decodeImage: async () => ({
-    width: 4,
-    height: 3,
-    encodeJpeg: async () => createJpeg().toString('base64'),
-    releaseBitmap() {},
-  }),
-};
 
 const getSession = (device) => device.services.session;
 const isRevoked = (device) => getSession(device).revocationStore.getState().isRevoked;
@@ -44,7 +34,9 @@ async function signOut(device) {
 
 /** An explorer who uses miles, found PLACE with the screen off and added a photo. */
 async function launchAfterWalk({ isOnline = true } = {}) {
-  const device = await launchDeviceInCity([PLACE], { createExtraDrivers: () => ({ images }) });
+  const device = await launchDeviceInCity([PLACE], {
+    createExtraDrivers: () => ({ images: fakeImages }),
+  });
   device.server.handlers.savePhoto = ({ photoId }) => ({ photoId });
   device.account.settings.setState({ units: 'mi' });
   await device.setOnline(isOnline);

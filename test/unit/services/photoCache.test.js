@@ -4,22 +4,12 @@ import { test } from 'node:test';
 import { packEntry } from '../../../functions/game/album.js';
 import { MAX_CACHED_FULL_COUNT } from '../../../services/photos/recentPhotos.js';
 import { launchDevice } from '../../support/device/scenarios.js';
-import { createJpeg } from '../../support/photos.js';
+import { createJpeg, fakeImages } from '../../support/photos.js';
 
 const PHOTOS = Array.from({ length: MAX_CACHED_FULL_COUNT + 1 }, (_, index) => ({
   placeId: `place-${index}`,
   photoId: `photo-${index}`,
 }));
-
-const images = {
-  pickImage: async () => 'file:///cache/picked.jpg',
-  decodeImage: async () => ({
-    width: 4,
-    height: 3,
-    encodeJpeg: async () => createJpeg().toString('base64'),
-    releaseBitmap() {},
-  }),
-};
 
 const listCachedIds = ({ files }, variant) =>
   [...files.contents.keys()]
@@ -27,7 +17,7 @@ const listCachedIds = ({ files }, variant) =>
     .map((path) => path.split(/[/.]/).at(-2));
 
 async function launchDeviceWithServerPhotos() {
-  const device = await launchDevice({ createExtraDrivers: () => ({ images }) });
+  const device = await launchDevice({ createExtraDrivers: () => ({ images: fakeImages }) });
   const setDocument = (subPath, data) =>
     device.database.setDocument(device.account.getProfilePath(subPath), data);
   const page = { entries: {}, photos: {} };
