@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { before, describe, test } from 'node:test';
 
+import { buildNetworkFromLines } from '../../dev/city/networkFromLines.js';
 import { planSampleRoutes } from '../../dev/city/sampleRoutes.js';
 import { munich } from '../../dev/munich/index.js';
 import { seedAccounts } from '../../dev/seed/accounts.js';
@@ -59,7 +60,11 @@ test('the history can be seeded in a city with no streets and no museum', async 
   const backdrop = { features: [] };
   const city = await server.addCity(places, { timeZone: 'Asia/Kathmandu' });
 
-  await seedLogins(server, { city, backdrop, ...planSampleRoutes(places, backdrop) });
+  await seedLogins(server, {
+    city,
+    backdrop,
+    ...planSampleRoutes(places, buildNetworkFromLines([])),
+  });
 
   assert.equal(streakOn(await explorerOn(server, 'regular').profile(), TODAY), 10);
 });

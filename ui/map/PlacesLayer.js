@@ -3,7 +3,6 @@ import { memo, useCallback, useEffect, useMemo } from 'react';
 
 import { formatPlaceCount } from '../../i18n/format.js';
 import { useLocale } from '../../i18n/useLocale.js';
-import { getHighlightWorth } from '../../planner/worth.js';
 import { findAlbumEntry } from '../../services/discoveries/album.js';
 import {
   useAlbumEntries,
@@ -14,10 +13,7 @@ import {
 import { useViewport } from './BaseMap.js';
 import { createClusterIndex } from './clusters.js';
 import { clusterImage } from './markerImages.js';
-import { selectSpacedPlaces } from './overlap.js';
 import { PlaceMarker } from './PlaceMarker.js';
-
-const MARKER_GAP_PT = 34;
 
 const ClusterMarker = memo(function ClusterMarker({ clusterId, count, lat, lon, onPress }) {
   useLocale();
@@ -58,22 +54,14 @@ export const PlacesLayer = memo(function PlacesLayer({ category, onPlacePress, o
   );
 
   if (!viewport) return null;
-  const items = clusterIndex.listMarkerItems(viewport);
-  // Where markers would overlap, clusters and then the better sights keep theirs.
-  const rankedPlaces = items
-    .flatMap(({ place }) => place ?? [])
-    .sort((a, b) => getHighlightWorth(b) - getHighlightWorth(a) || (a.id < b.id ? -1 : 1));
-  const clusters = items.filter(({ place }) => !place);
-  const spacedPlaces = selectSpacedPlaces([...clusters, ...rankedPlaces], viewport, MARKER_GAP_PT);
-
-  return items.map(({ key, place, ...cluster }) => {
+  return clusterIndex.listMarkerItems(viewport).map(({ key, place, isDot, ...cluster }) => {
     if (!place) return <ClusterMarker key={key} {...cluster} onPress={handleClusterPress} />;
     return (
       <PlaceMarker
         key={key}
         place={place}
         state={findAlbumEntry(albumEntries, place) ? 'found' : 'undiscovered'}
-        isDot={!spacedPlaces.has(place)}
+        isDot={isDot}
         onPress={onPlacePress}
       />
     );
