@@ -11,6 +11,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { logErrorAs } from '../services/diagnostics/log.js';
+import { DoubleTapGuard } from '../ui/DoubleTapGuard.js';
 import { iconFont } from '../ui/Icon.js';
 import { colors } from '../ui/theme.js';
 import { LaunchFailureScreen } from './LaunchFailureScreen.js';
@@ -57,6 +58,7 @@ export function AppRoot({ getServices, diagnostics }) {
         <ErrorBoundary fallbackRender={renderFailure} onError={logErrorAs('app-crashed')}>
           <AppContent getServices={getServices} />
         </ErrorBoundary>
+        <DoubleTapGuard />
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

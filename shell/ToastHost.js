@@ -3,11 +3,28 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { t } from '../i18n/index.js';
 import { useServices } from '../services/hooks/context.js';
+import { Button } from '../ui/Button.js';
 import { Notice } from '../ui/Notice.js';
-import { colors, space } from '../ui/theme.js';
+import { colors, radius, space } from '../ui/theme.js';
 
 const TOAST_DURATION_MS = 4500;
+const UNDO_TOAST_DURATION_MS = 7000;
+
+function UndoToast({ toast, onHide }) {
+  function undoAction() {
+    onHide();
+    toast.onUndo();
+  }
+
+  return (
+    <View style={styles.undoToast}>
+      <Notice text={toast.text} isAnnounced style={styles.undoText} />
+      <Button title={t('Undo')} variant="link" isCompact onPress={undoAction} />
+    </View>
+  );
+}
 
 export function ToastHost() {
   const { uiEvents, drivers } = useServices();
@@ -16,20 +33,33 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return undefined;
-    return drivers.clock.setTimer(TOAST_DURATION_MS, () =>
-      uiEvents.store.setState({ toast: null }),
-    );
+    const durationMs = toast.onUndo ? UNDO_TOAST_DURATION_MS : TOAST_DURATION_MS;
+    return drivers.clock.setTimer(durationMs, uiEvents.hideToast);
   }, [toast, uiEvents, drivers]);
 
   if (!toast) return null;
   return (
     <View style={[styles.host, { top: insets.top + space.tight }]}>
-      <Notice tone={toast.tone} text={toast.text} isAnnounced style={styles.toast} />
+      {toast.onUndo ? (
+        <UndoToast toast={toast} onHide={uiEvents.hideToast} />
+      ) : (
+        <Notice tone={toast.tone} text={toast.text} isAnnounced style={styles.toast} />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: space.gap, right: space.gap, pointerEvents: 'none' },
-  toast: { minHeight: 52, backgroundColor: colors.raised },
+  host: { position: 'absolute', left: space.gap, right: space.gap, pointerEvents: 'box-none' },
+  toast: { minHeight: 52, backgroundColor: colors.raised, pointerEvents: 'none' },
+  undoToast: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  undoText: { flex: 1, borderWidth: 0, backgroundColor: colors.clear },
 });

@@ -18,7 +18,6 @@ const VARIANTS = {
 
 /**
  * `label` replaces `title` for screen readers. `leading` is an element to show instead of `icon`.
- * `onPress` is called with no arguments.
  */
 export function Button({
   title,
@@ -39,7 +38,7 @@ export function Button({
       label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
     >
       {isLoading ? <Spinner color={colors[textColor]} /> : iconElement}

@@ -1,4 +1,4 @@
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/index.js';
@@ -14,7 +14,8 @@ import { useIsScreenCovered } from './useIsScreenCovered.js';
 
 /**
  * A modal dialog, visible while mounted. `actions` are Button props. The dismiss button, omitted when
- * `dismissTitle` is null, and the Android back button call `onDismiss`.
+ * `dismissTitle` is null, and the Android back button call `onDismiss`. While an action `isLoading`,
+ * the dialog cannot be dismissed, because a request that was sent cannot be cancelled.
  */
 export function Dialog({
   icon,
@@ -32,6 +33,7 @@ export function Dialog({
   // A native modal would stay above a screen that an event opens, such as a reveal.
   if (isScreenCovered) return null;
 
+  const isBusy = actions.some((action) => action.isLoading);
   const safeAreaPadding = {
     paddingTop: insets.top + space.pad,
     paddingBottom: insets.bottom + space.pad,
@@ -44,7 +46,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={onDismiss}
+      onRequestClose={() => !isBusy && onDismiss()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
@@ -60,18 +62,24 @@ export function Dialog({
               {text ? <Text color="muted">{text}</Text> : null}
               {children}
               <Notice tone="danger" text={errorText} />
-              <DoubleTapGuard style={styles.actions}>
+              <View style={styles.actions}>
                 {actions.map((action) => (
-                  <Button key={action.title} {...action} />
+                  <Button key={action.title} {...action} disabled={isBusy || action.disabled} />
                 ))}
                 {dismissTitle && (
-                  <Button title={dismissTitle} variant="secondary" onPress={onDismiss} />
+                  <Button
+                    title={dismissTitle}
+                    variant="secondary"
+                    disabled={isBusy}
+                    onPress={onDismiss}
+                  />
                 )}
-              </DoubleTapGuard>
+              </View>
             </Card>
           </FontScaleLimitContext>
         </ScrollView>
       </KeyboardAvoidingView>
+      <DoubleTapGuard />
     </Modal>
   );
 }

@@ -4,15 +4,10 @@ import { Icon } from './Icon.js';
 import { colors, radius, TOUCH } from './theme.js';
 import { Touchable } from './Touchable.js';
 
-/** A round button. `isFloating` adds a card background for use over a map. */
-export function IconButton({ icon, label, color, isFloating, disabled, onPress, style }) {
+/** A round Touchable. `isFloating` adds a card background for use over a map. */
+export function IconButton({ icon, color, isFloating, style, ...props }) {
   return (
-    <Touchable
-      label={label}
-      disabled={disabled}
-      onPress={() => onPress()}
-      style={[styles.button, isFloating && styles.floating, style]}
-    >
+    <Touchable {...props} style={[styles.button, isFloating && styles.floating, style]}>
       <Icon name={icon} size={24} color={color} />
     </Touchable>
   );

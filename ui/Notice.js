@@ -32,7 +32,7 @@ export function Notice({
   const { color, icon: defaultIcon } = TONES[tone];
   const Container = onPress ? Touchable : View;
   const containerProps = onPress
-    ? { onPress: () => onPress() }
+    ? { onPress }
     : { role: 'alert', 'aria-live': 'polite', accessible: true };
 
   return (

@@ -31,6 +31,7 @@ export function DailyGoalStepper() {
       <Row>
         <IconButton
           icon="remove"
+          isRepeatable
           label={t('Lower the daily goal')}
           disabled={!isOnline || !lowerGoalKm}
           onPress={() => changeGoal(lowerGoalKm)}
@@ -50,6 +51,7 @@ export function DailyGoalStepper() {
         </View>
         <IconButton
           icon="add"
+          isRepeatable
           label={t('Raise the daily goal')}
           disabled={!isOnline || !higherGoalKm}
           onPress={() => changeGoal(higherGoalKm)}

@@ -7,7 +7,7 @@ import { Touchable } from '../../ui/Touchable.js';
 
 export function SkipButton({ title = t('Skip'), label, onPress }) {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.button}>
+    <Touchable label={label} onPress={onPress} style={styles.button}>
       <Text variant="label" color="link" maxFontSizeMultiplier={1.4}>
         {title}
       </Text>

@@ -1,5 +1,4 @@
 import { t } from '../../i18n/index.js';
-import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -82,9 +81,7 @@ function LiveActivity({ activityId, mode, onMinimize }) {
             >
               <LiveStats />
             </ScrollView>
-            <DoubleTapGuard style={styles.section}>
-              <LiveControls activityId={activityId} mode={mode} />
-            </DoubleTapGuard>
+            <LiveControls activityId={activityId} mode={mode} />
           </View>
         }
       />

@@ -1,6 +1,5 @@
 import { t } from '../../i18n/index.js';
 import { logErrorAs } from '../../services/diagnostics/log.js';
-import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { useEffect } from 'react';
 
 import { formatDateTime } from '../../i18n/format.js';
@@ -73,11 +72,7 @@ export function SummaryScreen({ navigation, route }) {
           </Text>
         )
       }
-      footer={
-        <DoubleTapGuard>
-          <Button title={t('Done')} onPress={navigation.goBack} />
-        </DoubleTapGuard>
-      }
+      footer={<Button title={t('Done')} onPress={navigation.goBack} />}
     >
       <QueryBoundary query={query}>
         {() => (

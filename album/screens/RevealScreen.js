@@ -5,7 +5,7 @@ import { t } from '../../i18n/index.js';
 import { useAccount, useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
 import { useStory } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
-import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
+import { blockAllTouches } from '../../ui/DoubleTapGuard.js';
 import { Screen } from '../../ui/Screen.js';
 import { MissingEntryScreen } from '../components/MissingEntryScreen.js';
 import { PhotoControls } from '../components/PhotoControls.js';
@@ -53,7 +53,7 @@ function Reveal({ entry, remainingCount, onNext, navigation }) {
   );
 
   return (
-    <Screen footer={<DoubleTapGuard>{continueButton}</DoubleTapGuard>}>
+    <Screen footer={continueButton}>
       <RevealStamp entry={entry} stamp={storyQuery.data?.stamp} isQuiet={isQuiet} />
       <RevealHeading entry={entry} isQuiet={isQuiet} />
       <PlaceStory entry={entry} />
@@ -80,6 +80,9 @@ export function RevealScreen({ navigation, route }) {
 
   // Runs on unmount so that every way of leaving, including Android's back button, is covered.
   useEffect(() => () => discoveries.markRevealsSeen([placeId]), [discoveries, placeId]);
+
+  // An arrival opens this screen, so a tap at that moment was aimed at the previous screen.
+  useEffect(() => blockAllTouches(), []);
 
   if (!entry) return <MissingEntryScreen />;
   return (

@@ -15,6 +15,7 @@ export function PeriodPager({ title, periodName, hasPrevious, hasNext, onPreviou
       </Text>
       <IconButton
         icon="chevron-left"
+        isRepeatable
         label={periodName === 'week' ? t('Previous week') : t('Previous month')}
         color={hasPrevious ? colors.text : colors.outline}
         disabled={!hasPrevious}
@@ -22,6 +23,7 @@ export function PeriodPager({ title, periodName, hasPrevious, hasNext, onPreviou
       />
       <IconButton
         icon="chevron-right"
+        isRepeatable
         label={periodName === 'week' ? t('Next week') : t('Next month')}
         color={hasNext ? colors.text : colors.outline}
         disabled={!hasNext}

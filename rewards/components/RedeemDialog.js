@@ -27,8 +27,7 @@ export function RedeemDialog({ offer, spendablePoints, isPending, error, onConfi
       text={[offer.partnerName, offer.terms].filter(Boolean).join('\n')}
       errorText={error?.reason === 'unreachable' ? getUnreachableText() : formatError(error)}
       actions={isRefused ? [] : [confirmAction]}
-      // A request that was sent cannot be cancelled.
-      dismissTitle={isPending || error ? t('Close') : t('Not now')}
+      dismissTitle={error ? t('Close') : t('Not now')}
       onDismiss={onDismiss}
     >
       {!isRefused && (

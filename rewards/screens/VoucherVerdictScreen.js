@@ -1,6 +1,5 @@
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
@@ -52,9 +51,7 @@ export function VoucherVerdictScreen({ route, navigation }) {
           />
         </ButtonRow>
       ) : (
-        <DoubleTapGuard>
-          <Button title={getBackTitle(shift, verdict)} onPress={navigation.goBack} />
-        </DoubleTapGuard>
+        <Button title={getBackTitle(shift, verdict)} onPress={navigation.goBack} />
       )}
     </>
   );

@@ -10,6 +10,9 @@ export function createUiEvents() {
   return {
     store,
     showToast,
+    /** A toast with an Undo button, which calls `onUndo`. */
+    showUndoToast: (text, onUndo) => store.setState({ toast: { text, tone: 'info', onUndo } }),
+    hideToast: () => store.setState({ toast: null }),
     reportStorageFull: () => showToast(formatRefusal('storage-full'), 'danger'),
     /** `route` is `{ screen, params }`. It stays pending until the navigator is mounted. */
     requestNavigation: (route) => store.setState({ pendingRoute: route }),

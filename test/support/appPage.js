@@ -54,6 +54,22 @@ async function waitForStableDom() {
   observer.disconnect();
 }
 
+/**
+ * Runs in the page, so that a slow machine cannot delay a tap past a double tap's duration. Taps
+ * `element`, then whatever is at that position every 20 ms for 400 ms.
+ */
+async function tapRepeatedly(element, xFraction) {
+  const { x, y, width, height } = element.getBoundingClientRect();
+  const position = { clientX: x + width * xFraction, clientY: y + height / 2 };
+  const deadlineMs = performance.now() + 400;
+  do {
+    document
+      .elementFromPoint(position.clientX, position.clientY)
+      .dispatchEvent(new MouseEvent('click', { ...position, bubbles: true }));
+    await new Promise((resolve) => setTimeout(resolve, 20));
+  } while (performance.now() < deadlineMs);
+}
+
 /** Drives the app in one page as a user would. `window.cobblehop` is defined in dev/index.js. */
 class AppPage {
   consoleProblems = [];
@@ -79,6 +95,14 @@ class AppPage {
   /** The last match is used, because a dialog or sheet renders after the screen below it. */
   pressButton(name) {
     return this.getByRole('button', name).last().click();
+  }
+
+  /** `xFraction` is the horizontal position within the button, from 0 to 1. */
+  async doubleTapButton(name, { xFraction = 0.5 } = {}) {
+    const button = this.getByRole('button', name).last();
+    await button.click({ trial: true });
+    await this.page.getByTestId('double-tap-guard').first().waitFor({ state: 'detached' });
+    await button.evaluate(tapRepeatedly, xFraction);
   }
 
   openTab(name) {

@@ -8,7 +8,7 @@ import { Touchable } from '../Touchable.js';
 /** A one-line button that floats over a map. `label` replaces `title` for screen readers. */
 export function MapPill({ icon, title, label, onPress }) {
   return (
-    <Touchable label={label} onPress={() => onPress()} style={styles.pill}>
+    <Touchable label={label} onPress={onPress} style={styles.pill}>
       <Icon name={icon} size={20} color={colors.link} />
       <Text variant="label" numberOfLines={1} style={styles.title}>
         {title}
