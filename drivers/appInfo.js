@@ -15,6 +15,7 @@ const { Manufacturer, Model } = Platform.constants;
 const { privacyPolicyUrl, supportContact, supportUrl } = readSettings();
 
 export const appInfo = {
+  applicationId,
   version: nativeApplicationVersion,
   buildNumber: nativeBuildVersion,
   system: [Platform.OS, Platform.Version, Manufacturer, Model].filter(Boolean).join(' '),

@@ -5,20 +5,30 @@ import { HttpsError, onCall } from 'firebase-functions/v2/https';
 import { onSchedule } from 'firebase-functions/v2/scheduler';
 
 import { Refusal } from './game/refusals/index.js';
-import { parseMinAppVersion } from './platform/appVersion.js';
+import { assertWithinQuota, getInstanceSize } from './platform/instanceSizes.js';
 import { invoke } from './platform/invoke.js';
 import { redactError } from './platform/redactError.js';
+import { APPLE_SECRET_NAME, parseServerSettings } from './platform/settings.js';
 import { callables, schedules } from './subjects.js';
 
-/** Every Cloud Function by name, running on the clock that is handed in. */
-export function buildFunctions({ now }) {
+/** Returns every Cloud Function by name. `now` is the clock, and `variables` holds the settings. */
+export function buildFunctions({ now, variables = process.env }) {
+  const { region, maxInstances, hasAppleKey, ...callSettings } = parseServerSettings(variables);
+  assertWithinQuota(Object.keys({ ...callables, ...schedules }));
+  const getOptions = (name, { options, usesAppleKey }) => ({
+    ...options,
+    ...getInstanceSize(name),
+    region,
+    maxInstances,
+    secrets: usesAppleKey && hasAppleKey ? [APPLE_SECRET_NAME] : [],
+  });
+
   const app = initializeApp();
-  const minAppVersion = parseMinAppVersion(process.env.MIN_APP_VERSION);
-  const backend = () => ({ db: getFirestore(app), auth: getAuth(app), now, minAppVersion });
+  const backend = () => ({ db: getFirestore(app), auth: getAuth(app), now, ...callSettings });
   const functions = {};
 
   for (const [name, callable] of Object.entries(callables)) {
-    functions[name] = onCall(callable.options ?? {}, async (request) => {
+    functions[name] = onCall(getOptions(name, callable), async (request) => {
       try {
         return await invoke(backend(), name, callable, request);
       } catch (error) {
@@ -29,10 +39,10 @@ export function buildFunctions({ now }) {
       }
     });
   }
-  for (const [name, { options, run }] of Object.entries(schedules)) {
-    functions[name] = onSchedule(options, async () => {
+  for (const [name, job] of Object.entries(schedules)) {
+    functions[name] = onSchedule(getOptions(name, job), async () => {
       try {
-        await run({ ...backend(), now: now() });
+        await job.run({ ...backend(), now: now() });
       } catch (error) {
         throw redactError(error);
       }

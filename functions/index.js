@@ -1,4 +1,7 @@
 import { buildFunctions } from './deploy.js';
+import { readEnvFiles } from './platform/settings.js';
+
+const variables = { ...readEnvFiles(process.env.GCLOUD_PROJECT), ...process.env };
 
 export const {
   deleteAccount,
@@ -32,4 +35,4 @@ export const {
   settleAbandonedDiscoveries,
   createMultiplierWindows,
   announceMultiplierWindows,
-} = buildFunctions({ now: Date.now });
+} = buildFunctions({ now: Date.now, variables });

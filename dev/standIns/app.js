@@ -1,6 +1,7 @@
 import packageJson from '../../package.json';
 
 export const appInfo = {
+  applicationId: 'com.example.cobblehop',
   version: packageJson.version,
   buildNumber: 'dev',
   system: 'browser',

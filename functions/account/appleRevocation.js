@@ -2,22 +2,22 @@ import jwt from 'jsonwebtoken';
 
 const APPLE_ORIGIN = 'https://appleid.apple.com';
 const REQUEST_TIMEOUT_MS = 10_000;
-const SETTING_NAMES = ['APPLE_CLIENT_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
+const SETTING_NAMES = ['APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'];
 
-function createClientCredentials(settings) {
+function createClientCredentials(settings, clientId) {
   const missingNames = SETTING_NAMES.filter((name) => !settings[name]);
   if (missingNames.length > 0)
-    throw new Error(`Missing in functions/.env: ${missingNames.join(', ')}. See docs/accounts.md.`);
+    throw new Error(`Missing server settings: ${missingNames.join(', ')}. See docs/release.md.`);
 
   const clientSecret = jwt.sign({}, settings.APPLE_PRIVATE_KEY, {
     algorithm: 'ES256',
     keyid: settings.APPLE_KEY_ID,
     issuer: settings.APPLE_TEAM_ID,
-    subject: settings.APPLE_CLIENT_ID,
+    subject: clientId,
     audience: APPLE_ORIGIN,
     expiresIn: '5m',
   });
-  return { client_id: settings.APPLE_CLIENT_ID, client_secret: clientSecret };
+  return { client_id: clientId, client_secret: clientSecret };
 }
 
 async function postForm(path, fields) {
@@ -30,9 +30,12 @@ async function postForm(path, fields) {
   return response;
 }
 
-/** Exchanges the single-use `authorizationCode` for a refresh token, and revokes that token. */
-export async function revokeAppleToken(authorizationCode) {
-  const clientCredentials = createClientCredentials(process.env);
+/**
+ * Exchanges the single-use `authorizationCode` for a refresh token, and revokes that token. `clientId`
+ * is the app's bundle id, which Apple checks against the code and the key.
+ */
+export async function revokeAppleToken(authorizationCode, clientId) {
+  const clientCredentials = createClientCredentials(process.env, clientId);
   const tokenResponse = await postForm('/auth/token', {
     ...clientCredentials,
     grant_type: 'authorization_code',

@@ -35,7 +35,9 @@ function ensureDeletionMarker({ db, uid, token, now }) {
 async function tryRevokeAppleToken({ db, uid, input }) {
   if (!input.appleAuthorizationCode) return false;
   try {
-    await revokeAppleToken(input.appleAuthorizationCode);
+    // Release 1.0.0 sends no `applicationId`.
+    const clientId = input.applicationId ?? process.env.APPLE_CLIENT_ID;
+    await revokeAppleToken(input.appleAuthorizationCode, clientId);
   } catch (error) {
     console.error('Apple token revocation failed.', error);
     return false;
@@ -47,6 +49,7 @@ async function tryRevokeAppleToken({ db, uid, input }) {
 /** The deletion marker is the receipt for a repeated request. */
 export const deleteAccount = {
   options: { timeoutSeconds: 300 },
+  usesAppleKey: true,
   // A phone that cannot be updated must still be able to delete its account.
   acceptsOutdatedApp: true,
   input: accountDeletionRequest,

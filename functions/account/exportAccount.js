@@ -88,7 +88,6 @@ export const exportAccountSummary = {
 
 /** Returns the `records` of `section` after `cursor`. `nextCursor` is null on the last page. */
 export const exportAccountPage = {
-  options: { memory: '1GiB', concurrency: 10 },
   input: z.strictObject({
     section: z.enum(Object.keys(PAGED_SECTIONS)),
     cursor: z

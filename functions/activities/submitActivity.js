@@ -42,7 +42,6 @@ async function findFault(call, tx, profile, fingerprint) {
 
 /** Scores a finished activity and gives its document, which is also the receipt for a repeat. */
 export const submitActivity = {
-  options: { memory: '1GiB', concurrency: 20 },
   input: finishedActivity,
   async run(call) {
     const { db, uid } = call;

@@ -2,11 +2,13 @@ import { GrpcStatus } from 'firebase-admin/firestore';
 
 import { Refusal } from '../game/refusals/index.js';
 import { assertAppVersion } from './appVersion.js';
+import { getClientAddress } from './clientAddress.js';
 import { countOpenCall } from './rateLimit.js';
 
 /**
  * Runs a callable: `{ input, run, open, acceptsOutdatedApp }`, where `input` is a zod schema and
- * `open` admits callers who are not signed in. `backend` is `{ db, auth, now, minAppVersion }`.
+ * `open` admits callers who are not signed in. `backend` is
+ * `{ db, auth, now, minAppVersion, trustedProxies }`.
  */
 export async function invoke(backend, name, callable, request) {
   const { input, run, open, acceptsOutdatedApp } = callable;
@@ -26,8 +28,9 @@ export async function invoke(backend, name, callable, request) {
     throw new Refusal('invalid-input', { field: path.join('.'), problem: message.slice(0, 200) });
   }
 
-  const call = { ...backend, name, uid, token: request.auth?.token, ip: request.rawRequest?.ip };
-  if (open && call.ip) countOpenCall(call.ip, backend.now());
+  const ip = request.rawRequest && getClientAddress(request.rawRequest, backend.trustedProxies);
+  const call = { ...backend, name, uid, token: request.auth?.token, ip };
+  if (open && ip) countOpenCall(ip, backend.now());
   try {
     return await run({ ...call, now: backend.now(), input: parsed.data });
   } catch (error) {

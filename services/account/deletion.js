@@ -44,7 +44,12 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
     if (isDeletedRemotely) return 'deleted';
     // Auth signs out a user whom the server has deleted, and the request can then never be repeated.
     if (session.store.getState().user?.uid !== uid) return 'unconfirmed';
-    const response = await server.callFunction('deleteAccount', { ...input, as: uid });
+    const { applicationId } = drivers.appInfo;
+    const response = await server.callFunction('deleteAccount', {
+      ...input,
+      applicationId,
+      as: uid,
+    });
     const needsAppleRevocation = hasAppleProvider && !response.isAppleTokenRevoked;
     return needsAppleRevocation ? 'deleted-without-apple-revocation' : 'deleted';
   }

@@ -228,6 +228,15 @@ describe('Apple token revocation', () => {
     assert.ok(verify('sha256', signedData, verificationKey, Buffer.from(signature, 'base64url')));
   });
 
+  test("the client is the calling app's applicationId", async (t) => {
+    const requests = mockAppleApi(t);
+    const input = { ...APPLE_INPUT, applicationId: 'com.example.staging' };
+
+    await deleteAccount(server, await createAccount(server), input);
+
+    assert.equal(requests[0].fields.client_id, 'com.example.staging');
+  });
+
   test('a repeated request reports the revocation without reusing the code', async (t) => {
     const requests = mockAppleApi(t);
     const user = await createAccount(server);

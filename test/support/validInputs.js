@@ -93,7 +93,10 @@ export async function createValidInputs(server) {
     ...(await createRewardInputs(server, city, user)),
     exportAccountSummary: {},
     exportAccountPage: { section: 'activities', cursor: '0' },
-    deleteAccount: addRequestId({ appleAuthorizationCode: 'test-authorization-code' }),
+    deleteAccount: addRequestId({
+      appleAuthorizationCode: 'test-authorization-code',
+      applicationId: 'com.example.cobblehop',
+    }),
   };
   const auth = { uid: user.uid, token: { auth_time: Math.floor(Date.now() / 1000) } };
   return { user, auth, inputsByName };

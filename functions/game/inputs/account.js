@@ -7,4 +7,5 @@ export const displayNameUpdate = change({ displayName });
 
 export const accountDeletionRequest = change({
   appleAuthorizationCode: z.string().min(1).max(1000).nullish(),
+  applicationId: z.string().min(1).max(155).nullish(),
 });

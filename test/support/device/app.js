@@ -3,6 +3,7 @@ export function createFakeAppInfo() {
   const appInfo = {
     version: '1.1.0',
     createDriver: () => ({
+      applicationId: 'com.example.cobblehop',
       version: appInfo.version,
       buildNumber: '2',
       system: 'test',

@@ -29,3 +29,13 @@ test('the limit resets after its period', async () => {
   await exhaustLimit('192.0.2.4');
   assert.equal(await invokeFromAddress('192.0.2.4', OPEN_CALL_LIMIT.perMs), 'accepted');
 });
+
+test('a first X-Forwarded-For entry does not reset the limit', async () => {
+  await exhaustLimit('192.0.2.5');
+  const headers = { 'x-forwarded-for': '198.51.100.1, 192.0.2.5' };
+  const request = { data: {}, rawRequest: { ip: '198.51.100.1', headers } };
+
+  await assert.rejects(invoke({ now: () => 0 }, 'example', OPEN_CALLABLE, request), {
+    reason: 'too-many-requests',
+  });
+});
