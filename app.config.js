@@ -1,16 +1,17 @@
-import { readSettings } from './drivers/settings.js';
+import { readApplicationId, readSettings } from './drivers/settings.js';
 import { LANGUAGES, SOURCE_LANGUAGE } from './i18n/languages.js';
 import { getPermissionTexts } from './i18n/permissionTexts.js';
 import { colors } from './ui/theme.js';
 import { applyWatchConfig } from './watch/config.cjs';
 
-const APPLICATION_ID = 'com.cobblehop.app';
 // Both stores require a higher number for each upload. The version is read from package.json.
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 const NOTIFICATION_ICON = './assets/notification-icon.png';
 
 const listPlugins = (mapsApiKey) => [
   './plugins/withoutUnusedIosCapabilities.cjs',
+  ['expo-build-properties', { ios: { enableSceneSupport: true } }],
+  './plugins/withIosBackgroundLaunch.cjs',
   './plugins/withoutAndroidBackup.cjs',
   ['./plugins/withAsyncStorageLimit.cjs', { sizeMb: 100 }],
   ['./plugins/withMapsKeyCheck.cjs', { apiKey: mapsApiKey }],
@@ -39,13 +40,14 @@ const listPlugins = (mapsApiKey) => [
 export default function createExpoConfig() {
   // Throws on a missing setting, so the build fails instead of the installed app.
   readSettings();
+  const applicationId = readApplicationId();
 
   return applyWatchConfig({
-    name: 'Cobblehop',
+    name: process.env.APP_NAME || 'Cobblehop',
     slug: 'cobblehop',
     platforms: ['ios', 'android'],
     // Google's OAuth redirect uses the application id as its scheme.
-    scheme: ['cobblehop', APPLICATION_ID],
+    scheme: applicationId,
     orientation: 'portrait',
     userInterfaceStyle: 'dark',
     backgroundColor: colors.screen,
@@ -54,10 +56,10 @@ export default function createExpoConfig() {
       Object.keys(LANGUAGES).map((language) => [language, { ios: getPermissionTexts(language) }]),
     ),
     ios: {
-      bundleIdentifier: APPLICATION_ID,
+      bundleIdentifier: applicationId,
       buildNumber: String(BUILD_NUMBER),
       appleTeamId: process.env.APPLE_TEAM_ID || undefined,
-      usesAppleSignIn: Boolean(process.env.EXPO_PUBLIC_APPLE_SIGN_IN),
+      usesAppleSignIn: process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'on',
       config: { usesNonExemptEncryption: false },
       infoPlist: {
         ...getPermissionTexts(SOURCE_LANGUAGE),
@@ -66,7 +68,7 @@ export default function createExpoConfig() {
       },
     },
     android: {
-      package: APPLICATION_ID,
+      package: applicationId,
       versionCode: BUILD_NUMBER,
       adaptiveIcon: {
         foregroundImage: './assets/adaptive-icon.png',

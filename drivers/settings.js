@@ -55,3 +55,15 @@ export function readSettings() {
     supportUrl: isEmail(supportContact) ? `mailto:${supportContact}` : supportContact,
   };
 }
+
+/** Returns APPLICATION_ID, which exists only at build time. The pattern suits both iOS and Android. */
+export function readApplicationId() {
+  const id = process.env.APPLICATION_ID;
+  if (!id) throw new Error('Missing in .env: APPLICATION_ID. See .env.example.');
+  if (!/^[a-z][a-z\d]*(\.[a-z][a-z\d]*)+$/i.test(id)) {
+    throw new Error(
+      `APPLICATION_ID must be dot-separated letters and digits, such as com.example.app, not "${id}".`,
+    );
+  }
+  return id;
+}

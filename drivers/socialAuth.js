@@ -54,7 +54,7 @@ async function requestAppleTokens() {
 
 const PROVIDERS = {
   'apple.com': {
-    isConfigured: Platform.OS === 'ios' && Boolean(process.env.EXPO_PUBLIC_APPLE_SIGN_IN),
+    isConfigured: Platform.OS === 'ios' && process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'on',
     requestTokens: requestAppleTokens,
   },
   'google.com': { isConfigured: Boolean(GOOGLE_CLIENT_ID), requestTokens: requestGoogleTokens },

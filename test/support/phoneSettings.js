@@ -1,5 +1,6 @@
 /** Dummy values for the settings that a phone build requires. */
 export const REQUIRED_SETTINGS = {
+  APPLICATION_ID: 'com.example.cobblehop',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-cobblehop',
   EXPO_PUBLIC_FIREBASE_APP_ID: 'test-app-id',

@@ -23,7 +23,13 @@ test('every image that the config references exists', () => {
   assert.deepEqual(imagePaths.filter(isMissing), []);
 });
 
-for (const name of ['EXPO_PUBLIC_FIREBASE_PROJECT_ID', 'ANDROID_MAPS_API_KEY']) {
+for (const name of [
+  'APPLICATION_ID',
+  'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+  'EXPO_PUBLIC_PRIVACY_POLICY_URL',
+  'EXPO_PUBLIC_SUPPORT_CONTACT',
+  'ANDROID_MAPS_API_KEY',
+]) {
   test(`a missing ${name} fails the build with an error that names it`, async () => {
     await assert.rejects(introspectConfig({ [name]: '' }), new RegExp(`Missing in .env: ${name}`));
   });
