@@ -1,19 +1,18 @@
+import { getOfferStatus } from '../functions/game/offers.js';
 import { getVoucherState } from '../functions/game/vouchers.js';
 
-/** Cheapest first, so that affordable offers lead. Sold-out offers come last. */
-export const sortOffers = (offers) =>
-  [...offers].sort(
-    (a, b) =>
-      Number(a.stock === 0) - Number(b.stock === 0) ||
-      a.cost - b.cost ||
-      a.title.localeCompare(b.title),
-  );
+/** Moves the offers that nobody can redeem to the end, and otherwise keeps the order. */
+export function sortAvailableFirst(offers, timeMs) {
+  const isAvailable = (offer) => getOfferStatus(offer, timeMs) === 'available';
+  return [...offers.filter(isAvailable), ...offers.filter((offer) => !isAvailable(offer))];
+}
 
-/** Removes duplicates from overlapping queries. A used copy is the newer one, so it is kept. */
+/** Removes duplicates from overlapping queries. A used or refunded copy is the newer one. */
 export function deduplicateVouchers(vouchers) {
   const vouchersById = new Map();
   for (const voucher of vouchers) {
-    if (vouchersById.get(voucher.id)?.state !== 'used') vouchersById.set(voucher.id, voucher);
+    const { state = 'issued' } = vouchersById.get(voucher.id) ?? {};
+    if (state === 'issued') vouchersById.set(voucher.id, voucher);
   }
   return [...vouchersById.values()];
 }

@@ -13,6 +13,13 @@ export function getVoucherStatus(voucher, timeMs) {
     return { state, title: t('Used'), detail, icon: 'check-circle', color: 'link' };
   }
 
+  if (state === 'refunded') {
+    const detail = t('{points, plural, one {# point} other {# points}} returned to you', {
+      points: voucher.cost,
+    });
+    return { state, title: t('Refunded'), detail, icon: 'undo', color: 'muted' };
+  }
+
   const expiryText = formatDateTime(voucher.expiresAt);
   if (state === 'expired') {
     return { state, title: t('Expired'), detail: expiryText, icon: 'event-busy', color: 'muted' };

@@ -12,7 +12,7 @@ import { activityScreens } from '../activity/screens/index.js';
 import { albumRootScreens } from '../album/screens/index.js';
 import { friendsRootScreens } from '../friends/screens/index.js';
 import { mapRootScreens } from '../map/screens/index.js';
-import { partnerScreens } from '../rewards/screens/index.js';
+import { partnerScreens, rewardsRootScreens } from '../rewards/screens/index.js';
 import { useAccount, useProfile, useServices } from '../services/hooks/context.js';
 import { colors } from '../ui/theme.js';
 import { LaunchScreen } from './LaunchScreen.js';
@@ -41,6 +41,7 @@ const SIGNED_IN_SCREENS = {
   ...albumRootScreens,
   ...friendsRootScreens,
   ...mapRootScreens,
+  ...rewardsRootScreens,
   ...partnerScreens,
 };
 

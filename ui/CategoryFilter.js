@@ -5,8 +5,8 @@ import { formatCategoryPlural } from '../i18n/labels.js';
 import { Chip } from './Chip.js';
 import { categories, space } from './theme.js';
 
-/** A scrolling row of category chips. A `value` of null selects all categories. */
-export function CategoryFilter({ value, onChange }) {
+/** A scrolling row of chips: All, which is a `value` of null, then `children` and the categories. */
+export function CategoryFilter({ value, onChange, children }) {
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroller}>
       <View role="radiogroup" aria-label={t('Kind of place')} style={styles.row}>
@@ -16,6 +16,7 @@ export function CategoryFilter({ value, onChange }) {
           isSelected={value === null}
           onPress={() => onChange(null)}
         />
+        {children}
         {Object.entries(categories).map(([category, { icon, color }]) => (
           <Chip
             key={category}

@@ -11,6 +11,7 @@ import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
 import { AchievementsCard } from '../components/AchievementsCard.js';
+import { NearbyRewardCard } from '../components/NearbyRewardCard.js';
 import { PointLinesCard } from '../components/PointLinesCard.js';
 import { RouteMap } from '../components/RouteMap.js';
 import { ScoreCard } from '../components/ScoreCard.js';
@@ -40,6 +41,7 @@ function SummaryContent({ activity, queueItem, onExpandMap }) {
       )}
       {!queueItem?.refusalReason && <PointLinesCard activity={activity} />}
       <UncountedCard activity={activity} />
+      {!queueItem && <NearbyRewardCard activity={activity} />}
       {activity.hasTrack && <TrackActionsCard activity={activity} />}
     </>
   );

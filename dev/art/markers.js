@@ -10,6 +10,9 @@ const glyphs = createRequire(import.meta.url)(
 const disc = (width, fill, opacity = 1) =>
   `<circle r="${width / 2}" fill="${fill}" opacity="${opacity}"/>`;
 
+const square = (width, fill) =>
+  `<rect x="${-width / 2}" y="${-width / 2}" width="${width}" height="${width}" rx="${width / 4}" fill="${fill}"/>`;
+
 const icon = (name, size, fill) =>
   `<text x="${-size / 2}" y="${size / 2}" font-family="Icons" font-size="${size}"
     fill="${fill}">&#${glyphs[name]};</text>`;
@@ -92,6 +95,13 @@ const halo = `<radialGradient id="halo">
 const pins = [
   marker('position', 36, halo, disc(21, colors.text), disc(15, colors.action)),
   rimmed('start', 20, disc(18, colors.text), disc(13, colors.go)),
+  marker(
+    'shop',
+    28,
+    square(28, colors.ink),
+    square(25, colors.text),
+    icon('storefront', 18, colors.action),
+  ),
   rimmed('gap', 20, disc(18, colors.muted), icon('pause', 14, colors.ink)),
   rimmed('finish', 20, disc(18, colors.text), icon('sports-score', 14, colors.ink)),
 ];

@@ -8,6 +8,7 @@ import { Row } from '../../ui/Row.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { categories, colors, space } from '../../ui/theme.js';
 import { AFTERNOON_LENGTH, GOAL_LENGTH } from '../hooks/useOutingPlanner.js';
+import { ShopEndChip } from './ShopEndChip.js';
 
 const getTimeOptions = () => [
   ...[20, 45, 90].map((minutes) => ({ value: minutes, title: t('{minutes} min', { minutes }) })),
@@ -70,6 +71,7 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
             onPress={() => onChange({ loop: !options.loop })}
           />
         )}
+        {!options.end && <ShopEndChip onSelect={(end) => onChange({ end })} />}
       </Row>
       {options.aim ? (
         <Row>

@@ -18,9 +18,9 @@ import { modes } from '../../ui/theme.js';
 import { OutingOptions } from '../components/OutingOptions.js';
 import { OutingPreview } from '../components/OutingPreview.js';
 import { SavedOutingsCard, SaveOutingButton } from '../components/SavedOutings.js';
-import { StartPromptDialog } from '../components/StartPromptDialog.js';
+import { StartPromptDialog } from '../../ui/StartPromptDialog.js';
 import { StopList } from '../components/StopList.js';
-import { useActivityStarter } from '../hooks/useActivityStarter.js';
+import { useActivityStarter } from '../../ui/useActivityStarter.js';
 import {
   AFTERNOON_LENGTH,
   GOAL_LENGTH,

@@ -1,49 +1,57 @@
-import { FlatList, StyleSheet, View } from 'react-native';
+import { useMutation } from '@tanstack/react-query';
+import { FlatList, View } from 'react-native';
 
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
-import { useIsOnline, useProfile } from '../../services/hooks/context.js';
+import { useProfile } from '../../services/hooks/context.js';
+import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
+import { Button } from '../../ui/Button.js';
 import { EmptyState } from '../../ui/EmptyState.js';
-import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
-import { space } from '../../ui/theme.js';
-import { sortOffers } from '../ordering.js';
+import { useMinuteTimeMs } from '../hooks/useMinuteTimeMs.js';
+import { useShopSections } from '../hooks/useOffers.js';
+import { listStyles } from '../listStyles.js';
 import { BalanceCard } from './BalanceCard.js';
-import { OfferCard } from './OfferCard.js';
+import { RedemptionNotice } from './RedemptionNotice.js';
+import { ShopCard } from './ShopCard.js';
 
-export function OfferList({ city, offersQuery, onRedeem }) {
+export function OfferList({ onRedeem }) {
   const profile = useProfile();
-  const isOnline = useIsOnline();
-  const offers = sortOffers(offersQuery.data ?? []);
+  const city = useCurrentCity();
+  const timeMs = useMinuteTimeMs();
+  const { shopsQuery, sections, hasMore, showMore } = useShopSections();
+  const hasOffers = sections.some(({ offersQuery }) => offersQuery.data);
+  // Cards that are still loading are short, so the list's end would be in view too early.
+  const isLoaded = sections.every(({ offersQuery }) => offersQuery.data);
+  const refresh = useMutation({
+    mutationFn: () => Promise.all(sections.map(({ offersQuery }) => offersQuery.refetch())),
+  });
 
   return (
     <FlatList
       tabIndex={0}
-      data={offers}
-      contentContainerStyle={styles.content}
-      renderItem={({ item }) => (
-        <OfferCard
-          offer={item}
-          spendablePoints={profile.spendablePoints}
-          isOnline={isOnline}
-          onRedeem={onRedeem}
-        />
-      )}
+      data={sections}
+      keyExtractor={({ shop }) => shop.id}
+      refreshing={refresh.isPending}
+      onRefresh={() => refresh.mutate()}
+      onEndReached={hasMore && isLoaded ? showMore : null}
+      onEndReachedThreshold={0.1}
+      contentContainerStyle={listStyles.content}
+      renderItem={({ item }) => <ShopCard {...item} timeMs={timeMs} onRedeem={onRedeem} />}
       ListHeaderComponent={
-        <View style={styles.header}>
+        <View style={listStyles.header}>
           <BalanceCard profile={profile} />
-          {offers.length > 0 && (
-            <OfflineNotice
-              text={t(
-                'You’re offline. Redeeming needs a connection, but your vouchers still work.',
-              )}
-            />
-          )}
+          {sections.length > 0 && <RedemptionNotice timeMs={timeMs} hasOffers={hasOffers} />}
         </View>
+      }
+      ListFooterComponent={
+        hasMore ? (
+          <Button title={t('Show more shops')} variant="secondary" onPress={showMore} />
+        ) : null
       }
       ListEmptyComponent={
         <QueryBoundary
-          query={offersQuery}
+          query={shopsQuery}
           offlineText={t('Offers need a connection. Your vouchers still work.')}
         >
           {() => (
@@ -62,8 +70,3 @@ export function OfferList({ city, offersQuery, onRedeem }) {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.gap, padding: space.pad, paddingTop: space.hair },
-  header: { gap: space.gap },
-});

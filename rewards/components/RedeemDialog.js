@@ -1,3 +1,4 @@
+import { isOutcomeUnknown } from '../../functions/game/refusals/index.js';
 import { VOUCHER_VALIDITY_DAYS } from '../../functions/game/vouchers.js';
 import { formatError, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
@@ -25,7 +26,7 @@ export function RedeemDialog({ offer, spendablePoints, isPending, error, onConfi
       iconColor={colors.points}
       title={offer.title}
       text={[offer.partnerName, offer.terms].filter(Boolean).join('\n')}
-      errorText={error?.reason === 'unreachable' ? getUnreachableText() : formatError(error)}
+      errorText={isOutcomeUnknown(error) ? getUnreachableText() : formatError(error)}
       actions={isRefused ? [] : [confirmAction]}
       dismissTitle={error ? t('Close') : t('Not now')}
       onDismiss={onDismiss}

@@ -32,6 +32,12 @@ const getVerdicts = () => ({
     title: t('Confirmed'),
     formatDetail: () => t('Hand over the reward.'),
   },
+  'just-confirmed': {
+    tone: 'confirmed',
+    icon: 'check-circle',
+    title: t('Confirmed'),
+    formatDetail: () => t('You confirmed this just now. Hand over the reward if you haven’t yet.'),
+  },
   used: {
     tone: 'refused',
     icon: 'block',
@@ -42,7 +48,10 @@ const getVerdicts = () => ({
     tone: 'refused',
     icon: 'event-busy',
     title: t('Expired'),
-    formatDetail: () => t('This voucher can no longer be used.'),
+    formatDetail: ({ isRefunded }) =>
+      isRefunded
+        ? t('The customer got their points back for this voucher.')
+        : t('This voucher can no longer be used.'),
   },
   'other-partner': {
     tone: 'refused',

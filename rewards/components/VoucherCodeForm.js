@@ -1,4 +1,4 @@
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
 import {
@@ -6,39 +6,44 @@ import {
   voucherCode,
   voucherCodeForm,
 } from '../../functions/game/inputs/rewards.js';
-import { MINUTE_MS } from '../../functions/game/rules.js';
-import { formatTimeOfDay } from '../../i18n/format.js';
+import { HOUR_MS } from '../../functions/game/rules.js';
 import { t } from '../../i18n/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
+import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { FormField } from '../../ui/FormField.js';
-import { Notice } from '../../ui/Notice.js';
 import { ScanQrButton } from '../../ui/ScanQrButton.js';
-import { fonts } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
-import { useShiftMutation } from '../hooks/useShift.js';
+import { useShift, useShiftMutation } from '../hooks/useShift.js';
+import { PinNotice } from './PinNotice.js';
+import { CodeField, PinField } from './TillFields.js';
 
-function formatLockMessage({ reason, details }) {
-  // formatTimeOfDay drops the seconds, so the next minute is the first one after the lock.
-  return t('{explanation} Try again at {time}.', {
-    explanation: formatRefusal(reason),
-    time: formatTimeOfDay(details.retryAt + MINUTE_MS),
-  });
-}
-
-/** Checks a scanned or typed code. When `shift` is null, it also asks for the PIN and opens one. */
-export function VoucherCodeForm({ shift, onVerdict }) {
+/** Checks a scanned or typed code. Without an open shift, it also asks for the PIN and opens one. */
+export function VoucherCodeForm({ onVerdict }) {
+  const { clock } = useDrivers();
+  const { shift, shop, savePendingRequestId } = useShift();
   const openShift = useShiftMutation('openShift');
   const checkVoucher = useShiftMutation('checkVoucher');
+
+  /** A confirmation whose response was lost is reported once. After that the voucher is 'used'. */
+  async function checkCode(code) {
+    const response = await checkVoucher.mutateAsync({ shiftToken: shift.token, code });
+    const confirmation = response.shift.confirmations.find((entry) => entry.code === code);
+    const isRecent =
+      response.verdict === 'used' && clock.getTimeMs() - confirmation?.usedAt < HOUR_MS;
+    if (!isRecent || !shift.pendingRequestIds?.[code]) return response;
+    savePendingRequestId(code, undefined);
+    return { ...response, verdict: 'just-confirmed' };
+  }
 
   const form = useSchemaForm({
     schema: shift ? voucherCodeForm : openShiftForm,
     defaultValues: { pin: '', code: '' },
     async onSubmit({ pin, code }) {
+      // With `shopCode`, the PIN is never tried against the shop of a foreign voucher.
       const { verdict, voucher } = shift
-        ? await checkVoucher.mutateAsync({ shiftToken: shift.token, code })
-        : await openShift.mutateAsync({ pin, code });
+        ? await checkCode(code)
+        : await openShift.mutateAsync({ pin, code, ...(shop && { shopCode: shop.shopCode }) });
       form.setValue('pin', '');
       // An unknown code is usually a typing error, so it stays in the field for correction.
       if (verdict !== 'unknown') form.setValue('code', '');
@@ -58,21 +63,9 @@ export function VoucherCodeForm({ shift, onVerdict }) {
     }
   }
 
-  const isLocked = openShift.error?.reason === 'pin-locked';
   return (
     <Card>
-      {!shift && (
-        <FormField
-          control={form.control}
-          name="pin"
-          label={t('Shop PIN')}
-          isPassword
-          inputMode="numeric"
-          autoComplete="off"
-          onSubmitEditing={() => form.setFocus('code')}
-          style={styles.input}
-        />
-      )}
+      {!shift && <PinField control={form.control} onSubmitEditing={() => form.setFocus('code')} />}
       <ScanQrButton
         title={t('Scan a voucher')}
         instruction={t('Point the camera at the QR code on the customer’s phone.')}
@@ -80,20 +73,19 @@ export function VoucherCodeForm({ shift, onVerdict }) {
         disabled={form.isSubmitting}
         onScan={submitScannedText}
       />
-      <FormField
+      <CodeField
         control={form.control}
         name="code"
         label={t('Voucher code')}
         hint={t('The 10 characters under the QR code.')}
-        autoCapitalize="characters"
-        autoComplete="off"
         enterKeyHint="go"
         onSubmitEditing={form.submitForm}
-        style={styles.input}
       />
-      <Notice
-        tone="danger"
-        text={isLocked ? formatLockMessage(openShift.error) : form.submitError}
+      <PinNotice
+        error={openShift.error}
+        shop={shop}
+        mismatchText={formatRefusal('wrong-pin-or-code')}
+        text={form.submitError}
       />
       <Button
         title={t('Check code')}
@@ -104,7 +96,3 @@ export function VoucherCodeForm({ shift, onVerdict }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { fontFamily: fonts.bold, fontSize: 20, letterSpacing: 2 },
-});

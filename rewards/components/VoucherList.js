@@ -1,12 +1,9 @@
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { ListRow } from '../../ui/ListRow.js';
-import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Row } from '../../ui/Row.js';
@@ -17,6 +14,7 @@ import { useMinuteTimeMs } from '../hooks/useMinuteTimeMs.js';
 import { useVouchers } from '../hooks/useVouchers.js';
 import { partitionVouchers } from '../ordering.js';
 import { getVoucherStatus } from '../voucherStatus.js';
+import { NextPageButton } from './NextPageButton.js';
 
 function VoucherCard({ voucher, timeMs, onPress }) {
   const { title, detail, icon, color } = getVoucherStatus(voucher, timeMs);
@@ -40,20 +38,6 @@ function VoucherCard({ voucher, timeMs, onPress }) {
         </Text>
       </Row>
     </Card>
-  );
-}
-
-function OlderVouchersButton({ olderPages }) {
-  return (
-    <View style={styles.footer}>
-      <Notice tone="danger" text={formatError(olderPages.error)} />
-      <Button
-        title={t('Show older vouchers')}
-        variant="secondary"
-        isLoading={olderPages.isFetching}
-        onPress={olderPages.fetchNextPage}
-      />
-    </View>
   );
 }
 
@@ -92,7 +76,7 @@ export function VoucherList({ onOpenVoucher, onShowOffers }) {
       }
       ListFooterComponent={
         vouchersQuery.hasOlder ? (
-          <OlderVouchersButton olderPages={vouchersQuery.olderPages} />
+          <NextPageButton title={t('Show older vouchers')} query={vouchersQuery.olderPages} />
         ) : null
       }
       ListEmptyComponent={
@@ -118,5 +102,4 @@ const styles = StyleSheet.create({
   sectionTitle: { paddingVertical: space.tight },
   item: { paddingBottom: space.gap },
   status: { paddingBottom: space.tight },
-  footer: { gap: space.gap },
 });

@@ -5,39 +5,103 @@ import { useFunctionMutation } from '../../services/hooks/serverData.js';
 import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
 import { createDeviceStorage } from '../../services/platform/scopedStorage.js';
 
-// A shift belongs to the device, so it is stored outside every account.
-const STORAGE_KEY = 'partner-shift';
-const QUERY_KEY = [MEMORY_ONLY, 'partner-shift'];
+const OVERVIEW_QUERY_KEY = [MEMORY_ONLY, 'shop-overview'];
 
-/** `shift` is undefined until storage has been read, and null when no shift is open. */
-export function useShift() {
+/** Like `useState` for a record outside every account. It is undefined until storage is read. */
+function useDeviceRecord(storageKey) {
   const { drivers, uiEvents } = useServices();
   const { storage } = createDeviceStorage(drivers);
   const queryClient = useQueryClient();
-  const { data: shift } = useQuery({
-    queryKey: QUERY_KEY,
-    queryFn: () => storage.readRecord(STORAGE_KEY),
+  const queryKey = [MEMORY_ONLY, storageKey];
+  const { data } = useQuery({
+    queryKey,
+    queryFn: () => storage.readRecord(storageKey),
     staleTime: Infinity,
     gcTime: 0,
   });
 
-  function saveShift(shift) {
-    queryClient.setQueryData(QUERY_KEY, shift);
-    storage.setItem(STORAGE_KEY, JSON.stringify(shift)).catch(uiEvents.reportStorageFull);
+  function saveRecord(recordOrUpdater) {
+    const record = queryClient.setQueryData(queryKey, recordOrUpdater);
+    storage.setItem(storageKey, JSON.stringify(record)).catch(uiEvents.reportStorageFull);
   }
-
-  return { shift, saveShift };
+  return [data, saveRecord];
 }
 
-/** A mutation for openShift, checkVoucher or confirmVoucher that keeps the stored shift current. */
+/** This device's open `shift` and the `shop` of its latest one. Each is null if there is none. */
+export function useShift() {
+  const [shift, saveShift] = useDeviceRecord('partner-shift');
+  const [shop, saveShop] = useDeviceRecord('partner-shop');
+  const rememberShop = ({ shopCode, partnerName }) => saveShop({ shopCode, name: partnerName });
+
+  return {
+    isLoading: shift === undefined || shop === undefined,
+    shift,
+    shop,
+    rememberShop,
+    clearShift: () => saveShift(null),
+    clearShop: () => saveShop(null),
+
+    saveShiftSummary({ shopCode, ...summary }, token) {
+      saveShift((storedShift) => ({ ...storedShift, ...summary, token }));
+      rememberShop({ shopCode, ...summary });
+    },
+
+    /** Stores the `requestId` of a confirmation until it is answered. Undefined removes it. */
+    savePendingRequestId(code, requestId) {
+      saveShift(
+        (storedShift = null) =>
+          storedShift && {
+            ...storedShift,
+            pendingRequestIds: { ...storedShift.pendingRequestIds, [code]: requestId },
+          },
+      );
+    },
+  };
+}
+
+/** A mutation for a callable of the till. It keeps the stored shift current. */
 export function useShiftMutation(functionName) {
-  const { saveShift } = useShift();
+  const { saveShiftSummary, clearShift } = useShift();
   return useFunctionMutation(functionName, {
     onSuccess(response, input) {
-      saveShift({ ...response.shift, token: response.shiftToken ?? input.shiftToken });
+      if (response.shift) saveShiftSummary(response.shift, response.shiftToken ?? input.shiftToken);
     },
     onError(error) {
-      if (error.reason === 'shift-ended') saveShift(null);
+      if (error.reason === 'shift-ended') clearShift();
     },
   });
+}
+
+/** A query of getShopOverview. `replaceOffer` applies a response of setOfferStatus to it. */
+export function useShopOverview({ enabled = true } = {}) {
+  const { server } = useServices().drivers;
+  const queryClient = useQueryClient();
+  const { shift, rememberShop, clearShift } = useShift();
+  const query = useQuery({
+    queryKey: OVERVIEW_QUERY_KEY,
+    async queryFn() {
+      try {
+        const overview = await server.callFunction('getShopOverview', { shiftToken: shift.token });
+        rememberShop(overview.shift);
+        return overview;
+      } catch (error) {
+        if (error.reason === 'shift-ended') clearShift();
+        throw error;
+      }
+    },
+    enabled: enabled && Boolean(shift),
+    gcTime: 0,
+  });
+
+  function replaceOffer(offer) {
+    queryClient.setQueryData(
+      OVERVIEW_QUERY_KEY,
+      (overview) =>
+        overview && {
+          ...overview,
+          offers: overview.offers.map((other) => (other.id === offer.id ? offer : other)),
+        },
+    );
+  }
+  return { query, replaceOffer };
 }

@@ -1,17 +1,27 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatDateTime } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
+import { Button } from '../../ui/Button.js';
+import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
+import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors } from '../../ui/theme.js';
 import { ShiftLog } from '../components/ShiftLog.js';
+import { ShopCodeForm } from '../components/ShopCodeForm.js';
 import { VoucherCodeForm } from '../components/VoucherCodeForm.js';
-import { useShift } from '../hooks/useShift.js';
+import { useShift, useShopOverview } from '../hooks/useShift.js';
 
-function ShiftHeading({ shift }) {
+const getStartMethods = (shop) => [
+  { value: 'voucher', title: t('With a voucher') },
+  { value: 'shop-code', title: shop ? t('PIN only') : t('With shop code') },
+];
+
+function ShiftHeading({ shift, shop }) {
   return shift ? (
     <ListRow
       icon="storefront"
@@ -23,27 +33,56 @@ function ShiftHeading({ shift }) {
     <ListRow
       icon="lock"
       title={t('Start your shift')}
-      subtitle={t('Enter the PIN once, with your first customer’s voucher.')}
+      subtitle={shop?.name ?? t('You enter the PIN once a shift.')}
     />
   );
 }
 
 export function VoucherCheckScreen({ navigation }) {
-  const { shift, saveShift } = useShift();
+  const { isLoading, shift, shop, clearShift, clearShop } = useShift();
+  const [startMethod, setStartMethod] = useState('voucher');
+  // Stores the shop of an open shift, if this device has no record of it.
+  useShopOverview({ enabled: shop === null });
+  const openOverview = (section) => navigation.navigate('ShopOverview', { section });
 
+  if (isLoading) {
+    return (
+      <Screen title={t('Voucher check')}>
+        <Spinner size="large" style={styles.spinner} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('Voucher check')}>
-      {shift === undefined ? (
-        <Spinner size="large" style={styles.spinner} />
+      <ShiftHeading shift={shift} shop={shop} />
+      <OfflineNotice text={t('You’re offline. Checking a voucher needs a connection.')} />
+      {!shift && (
+        <SegmentedControl
+          label={t('Start your shift')}
+          options={getStartMethods(shop)}
+          value={startMethod}
+          onChange={setStartMethod}
+        />
+      )}
+      {shift || startMethod === 'voucher' ? (
+        <VoucherCodeForm onVerdict={(result) => navigation.navigate('VoucherVerdict', result)} />
       ) : (
+        <ShopCodeForm key={shop?.shopCode} shop={shop} />
+      )}
+      {!shift && shop && (
+        <Button title={t('Switch to another shop')} variant="link" onPress={clearShop} />
+      )}
+      {shift && (
         <>
-          <ShiftHeading shift={shift} />
-          <OfflineNotice text={t('You’re offline. Checking a voucher needs a connection.')} />
-          <VoucherCodeForm
-            shift={shift}
-            onVerdict={(result) => navigation.navigate('VoucherVerdict', result)}
-          />
-          {shift && <ShiftLog shift={shift} onShiftEnd={() => saveShift(null)} />}
+          <Card isList>
+            <ListRow icon="sell" title={t('Your offers')} onPress={() => openOverview('offers')} />
+            <ListRow
+              icon="insights"
+              title={t('Redemptions')}
+              onPress={() => openOverview('redemptions')}
+            />
+          </Card>
+          <ShiftLog shift={shift} onShiftEnd={clearShift} />
         </>
       )}
     </Screen>

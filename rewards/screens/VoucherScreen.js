@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
 
 import { formatDate } from '../../i18n/format.js';
@@ -6,28 +6,23 @@ import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { useDocument } from '../../services/hooks/serverData.js';
 import { Card } from '../../ui/Card.js';
-import { pins } from '../../ui/map/markerImages.js';
-import { MiniMap } from '../../ui/map/MiniMap.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
 import { PartnerCaption } from '../components/PartnerCaption.js';
+import { ShopMap } from '../components/ShopMap.js';
 import { VoucherTicket } from '../components/VoucherTicket.js';
 import { useMinuteTimeMs } from '../hooks/useMinuteTimeMs.js';
 import { getVoucherStatus } from '../voucherStatus.js';
 
 function PartnerCard({ voucher: { partnerName, address, lat, lon } }) {
-  const { Marker } = useDrivers().map;
-  const positions = useMemo(() => [{ lat, lon }], [lat, lon]);
   return (
     <Card title={t('Where to go')}>
       <View>
         <Text variant="strong">{partnerName}</Text>
-        <PartnerCaption text={address} partnerPosition={positions[0]} />
+        <PartnerCaption text={address} partnerPosition={{ lat, lon }} />
       </View>
-      <MiniMap positions={positions} label={t('Map of {name}', { name: partnerName })} height={160}>
-        <Marker position={positions[0]} image={pins.finish} label={partnerName} />
-      </MiniMap>
+      <ShopMap name={partnerName} lat={lat} lon={lon} />
     </Card>
   );
 }
@@ -40,7 +35,7 @@ export function VoucherScreen({ route }) {
     enabled: wasUnused,
   });
   const isNewlyUsed = wasUnused && liveVoucher?.state === 'used';
-  const voucher = isNewlyUsed ? liveVoucher : initialVoucher;
+  const voucher = wasUnused && liveVoucher ? liveVoucher : initialVoucher;
   const status = getVoucherStatus(voucher, useMinuteTimeMs());
   const isUsable = status.state === 'issued';
 

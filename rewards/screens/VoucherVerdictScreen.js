@@ -3,6 +3,8 @@ import { t } from '../../i18n/index.js';
 import { StyleSheet } from 'react-native';
 
 import { spacedCode } from '../../functions/game/codes.js';
+import { isOutcomeUnknown } from '../../functions/game/refusals/index.js';
+import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
@@ -25,12 +27,23 @@ function getBackTitle(shift, verdict) {
 /** `route.params` is `{ code, verdict, voucher }` from the check that opened this screen. */
 export function VoucherVerdictScreen({ route, navigation }) {
   const { code } = route.params;
-  const { shift } = useShift();
+  const { ids } = useDrivers();
+  const { shift, savePendingRequestId } = useShift();
   const { data: confirmation, error, isPending, mutate } = useShiftMutation('confirmVoucher');
   // A refused confirmation carries a newer verdict, as when another till was first.
   const refusal = error?.details?.verdict ? error.details : null;
   const { verdict, voucher } = confirmation ?? refusal ?? route.params;
-  const errorText = error?.reason === 'unreachable' ? getUnreachableText() : formatError(error);
+  const errorText = isOutcomeUnknown(error) ? getUnreachableText() : formatError(error);
+
+  function confirmVoucher() {
+    const requestId = shift.pendingRequestIds?.[code] ?? ids.createUuid();
+    savePendingRequestId(code, requestId);
+    // Not called after this screen has closed, so a response that nobody saw stays pending.
+    function onSettled(response, failure) {
+      if (!failure?.passing) savePendingRequestId(code, undefined);
+    }
+    mutate({ shiftToken: shift.token, code, requestId }, { onSettled });
+  }
 
   const footer = (
     <>
@@ -47,7 +60,7 @@ export function VoucherVerdictScreen({ route, navigation }) {
             title={t('Confirm')}
             icon="check"
             isLoading={isPending}
-            onPress={() => mutate({ shiftToken: shift.token, code })}
+            onPress={confirmVoucher}
           />
         </ButtonRow>
       ) : (

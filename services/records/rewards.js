@@ -8,8 +8,14 @@ const shift = z.object({
   openedAt: timeMs,
   confirmedCount: z.int(),
   confirmations: z.array(z.object({ code: z.string(), title: z.string(), usedAt: timeMs })),
+  // By voucher code, the confirmations that got no response.
+  pendingRequestIds: z.record(z.string(), z.string()).optional(),
 });
 
 export const rewardRecords = {
   'partner-shift': shift.nullable(),
+  // The shop of this device's latest shift.
+  'partner-shop': z.object({ shopCode: z.string(), name: z.string() }).nullable(),
+  // By offer id, a request that has not yielded a voucher.
+  'accounts/*/redemptions/*': z.object({ requestId: z.string() }),
 };

@@ -1,4 +1,5 @@
 import { DAY_MS } from '../../functions/game/rules.js';
+import { requestVoucher } from './redemption.js';
 
 export const VOUCHER_PAGE_SIZE = 10;
 
@@ -6,7 +7,8 @@ export const VOUCHER_PAGE_SIZE = 10;
  * Keeps every unused voucher and the latest page of the history in the offline copy, so the number
  * of reads does not grow with the history.
  */
-export function createVoucherService({ uid, drivers, queryCache, addCleanup }) {
+export function createVoucherService(platform) {
+  const { uid, drivers, queryCache, addCleanup } = platform;
   const ownerFilter = ['profileId', '==', uid];
   const pageQuery = {
     where: [ownerFilter],
@@ -31,8 +33,12 @@ export function createVoucherService({ uid, drivers, queryCache, addCleanup }) {
     unusedSource,
     latestSource,
 
-    /** Stores a voucher from redeemOffer, in case the connection drops before a listener has it. */
-    addVoucher: unusedSource.patchDocument,
+    async redeemOffer(offer) {
+      const result = await requestVoucher(platform, offer);
+      // The connection may drop before a listener has the voucher.
+      unusedSource.patchDocument(result.voucher);
+      return result;
+    },
 
     fetchPageBefore: (issuedAt) =>
       drivers.database.listDocuments('vouchers', { ...pageQuery, startAfter: issuedAt }),

@@ -17,7 +17,8 @@ async function checkGermanScreen(app, name) {
 
 /** A shop words its own offers, and the demo's are English. */
 async function replaceDemoOffers() {
-  await backend.db.recursiveDelete(backend.db.collection('offers'));
+  for (const name of ['offers', 'partners'])
+    await backend.db.recursiveDelete(backend.db.collection(name));
   const [city] = await listCities(backend.db);
   const offers = [{ title: 'Eine Breze', cost: 50, terms: 'Nur im Laden.' }];
   await createPartner({ ...backend, city }, { name: 'Testbäckerei', position: home, offers });

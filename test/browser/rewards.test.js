@@ -2,17 +2,20 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
-import { munich } from '../../dev/munich/index.js';
-import { home } from '../../dev/munich/routes.js';
-import { cityIdOf } from '../../functions/cities/publish.js';
 import { spacedCode } from '../../functions/game/codes.js';
-import { moveBy } from '../../functions/game/geo.js';
 import { DAY_MS } from '../../functions/game/rules.js';
-import { getOfferRef } from '../../functions/rewards/paths.js';
 import { changePin, getPartner } from '../../operator/rewards/partners.js';
 import { backend, createUser, openApp } from '../support/browser.js';
 import {
-  createPartner,
+  createScenario,
+  dropNextResponse,
+  openCashierApp,
+  openVoucherCheck,
+  scanVoucher,
+  SPACED_CODE_PATTERN,
+  submitCode,
+} from '../support/rewardPages.js';
+import {
   getWrongPin,
   grantPoints,
   openTill,
@@ -21,56 +24,14 @@ import {
 } from '../support/rewards.js';
 import { explorerOn } from '../support/server.js';
 
-const SPACED_CODE_PATTERN = /^[2-9A-Z]{5} [2-9A-Z]{5}$/;
-
-/** Creates a user with `points`, and a partner whose offer 'Coffee' costs 300 by default. */
-async function createScenario(t, { points = 400, offer = {} } = {}) {
-  const user = await createUser();
-  await grantPoints(backend, user, points);
-  const partner = await createPartner(
-    { ...backend, city: { id: cityIdOf(munich.name), timeZone: munich.timeZone } },
-    {
-      name: `Test Café ${randomUUID().slice(0, 6)}`,
-      position: moveBy(home, 250, 90),
-      offers: [offer],
-    },
-  );
-  const [offerId] = partner.offerIds;
-  t.after(() => getOfferRef(backend.db, offerId).delete());
-  return { user, partner, offerId };
-}
-
-const openVoucherCheck = (app) => app.pressButton(/voucher/i);
-
-async function openCashierApp(t) {
-  const app = await openApp(t);
-  await openVoucherCheck(app);
-  return app;
-}
-
-async function submitCode(cashierApp, code, pin) {
-  if (pin) await cashierApp.fillField('Shop PIN', pin);
-  await cashierApp.fillField('Voucher code', code);
-  await cashierApp.pressButton('Check code');
-}
-
-async function scanVoucher(cashierApp, text) {
-  await cashierApp.pressButton('Scan a voucher');
-  await cashierApp.waitForRole('heading', 'Scan a voucher');
-  await cashierApp.scanQrCode(text);
-}
-
-/** Lets the next call of `functionName` reach the server, and discards its response. */
-function dropNextResponse(app, functionName) {
-  const discardResponse = (route) => route.fetch().then(() => route.abort());
-  return app.page.route(`**/${functionName}`, discardResponse, { times: 1 });
-}
-
 test('acceptance 10: redeeming leaves 100 points, staff confirm the voucher, and a second confirm fails', async (t) => {
   const { user, partner } = await createScenario(t);
   const app = await openApp(t, { user });
   await app.openTab('Rewards');
-  await app.waitForText(new RegExp(`${partner.name} · 250\\sm\\saway`));
+  await app
+    .getByRole('group', partner.name)
+    .getByText(/1 Test Street · 250\sm\saway/)
+    .waitFor();
   await app.checkScreen('rewards offers');
   await app.pressButton('Redeem Coffee');
   await app.checkScreen('rewards redeem');

@@ -31,8 +31,8 @@ describe('firestore.indexes.json', () => {
       extractQueries(readFileSync(path, 'utf8'), path).map((query) => ({ ...query, path })),
     );
 
-  test('queries are extracted from the server, the operator, the services and feature hooks', () => {
-    for (const directory of ['functions/', 'operator/', 'services/', 'rewards/hooks/']) {
+  test('queries are extracted from the server, the operator, the services and hooks', () => {
+    for (const directory of ['functions/', 'operator/', 'services/', 'services/hooks/']) {
       const hasQuery = queries.some(({ path }) => path.startsWith(directory));
       assert.ok(hasQuery, `No query was extracted from ${directory}.`);
     }

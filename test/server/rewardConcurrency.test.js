@@ -24,7 +24,7 @@ async function runWorkers(task) {
   const receiveMessages = () => Promise.all(workers.map((worker) => once(worker, 'message')));
   await receiveMessages();
   for (const worker of workers) worker.send('start');
-  return (await receiveMessages()).flat();
+  return (await receiveMessages()).map(([message]) => message);
 }
 
 test('stock and ledgers stay right through redemptions and refunds from several processes', async () => {

@@ -56,9 +56,10 @@ import stop20 from '../../assets/markers/stop-20.png';
 import position from '../../assets/markers/position.png';
 import start from '../../assets/markers/start.png';
 import finish from '../../assets/markers/finish.png';
+import shop from '../../assets/markers/shop.png';
 import gap from '../../assets/markers/gap.png';
 
-// Every image is round and anchored at its centre; its size is in points.
+// Every image is anchored at its centre; its size is in points.
 const image = (source, size) => ({ source, size });
 
 const placeStates = (undiscovered, found, target, foundDot) => ({
@@ -128,6 +129,7 @@ export const stopImage = (number) => stops[number - 1];
 export const pins = {
   position: image(position, 36),
   start: image(start, 20),
+  shop: image(shop, 28),
   gap: image(gap, 20),
   finish: image(finish, 20),
 };

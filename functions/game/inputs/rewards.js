@@ -4,7 +4,7 @@ import { SHOP_CODE_LENGTH, tidyCode, VOUCHER_CODE_LENGTH } from '../codes.js';
 import { MAX_TERMS_LENGTH, PIN_LENGTH } from '../vouchers.js';
 import { change, code, id } from './fields.js';
 
-export const pin = z
+const pin = z
   .string()
   .max(32, 'pin-format')
   .transform(tidyCode)
@@ -14,9 +14,10 @@ const shiftToken = z.string().regex(/^[0-9a-f]{64}$/);
 
 export const voucherCode = code(VOUCHER_CODE_LENGTH, 'voucher-code-format');
 
-export const shopCode = code(SHOP_CODE_LENGTH, 'shop-code-format');
+const shopCode = code(SHOP_CODE_LENGTH, 'shop-code-format');
 
 export const voucherCodeForm = z.object({ code: voucherCode });
+export const shopCodeForm = z.object({ shopCode, pin });
 export const openShiftForm = z.object({ pin, code: voucherCode });
 
 /** `expectedCost` and `expectedTerms` are what the explorer agreed to. */

@@ -18,6 +18,9 @@ export const REASONS = {
   ...rewards,
 };
 
+/** Whether the call that failed with `error` may have taken effect nonetheless. */
+export const isOutcomeUnknown = (error) => ['unreachable', 'server-error'].includes(error?.reason);
+
 /**
  * A coded "no", on the server and on the phone. A passing one may succeed later, so it is neither
  * remembered by the server nor dropped from the phone's queue. Its sentence is in i18n/refusals.js.

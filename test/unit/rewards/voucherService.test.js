@@ -5,6 +5,8 @@ import { VOUCHER_VALIDITY_MS } from '../../../functions/game/vouchers.js';
 import { deduplicateVouchers } from '../../../rewards/ordering.js';
 import { createTestDevice } from '../../support/device.js';
 
+const OFFER = { id: 'offer', cost: 300, terms: '' };
+
 function createVoucher(device, id, overrides) {
   const issuedAt = device.clock.timeMs;
   const expiresAt = issuedAt + VOUCHER_VALIDITY_MS;
@@ -43,8 +45,9 @@ test('ten times the history syncs the same number of vouchers', async () => {
 
 test('a voucher that no listener delivered is available after an offline restart', async () => {
   const device = await launchWithHistory(0);
+  device.server.handlers.redeemOffer = () => createVoucher(device, 'new');
+  await device.account.vouchers.redeemOffer(OFFER);
   await device.setOnline(false);
-  device.account.vouchers.addVoucher(createVoucher(device, 'new'));
   await device.advanceTime(0);
   await device.launchApp();
   assert.ok(listSyncedIds(device).includes('new'));

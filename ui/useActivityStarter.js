@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
-import { useAccount } from '../../services/hooks/context.js';
-import { getRecordingBlocker } from '../../services/platform/locationTracker.js';
+import { useAccount } from '../services/hooks/context.js';
+import { getRecordingBlocker } from '../services/platform/locationTracker.js';
 
 /**
  * Starts an activity, explaining each permission before the system asks for it. Pass the result to

@@ -1,6 +1,6 @@
-import { t } from '../../i18n/index.js';
-import { useLocationPermissions } from '../../services/hooks/context.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { t } from '../i18n/index.js';
+import { useLocationPermissions } from '../services/hooks/context.js';
+import { Dialog } from './Dialog.js';
 
 const getPrompts = () => ({
   'no-permission': {
