@@ -60,11 +60,7 @@ export function NearbyRewardCard({ activity }) {
         icon="redeem"
         iconColor={colors.points}
         title={offer.title}
-        subtitle={[
-          formatPoints(offer.cost),
-          shop.name,
-          units.formatDistanceAway(shopDistanceM),
-        ].join(' · ')}
+        subtitle={`${shop.name}\n${formatPoints(offer.cost)} · ${units.formatDistanceAway(shopDistanceM)}`}
         onPress={() => navigation.navigate('Shop', { shop })}
       />
     </Card>

@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
+import { capitalizeText } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { formatLegAway } from '../../i18n/legs.js';
+import { formatLegAway, formatWay } from '../../i18n/legs.js';
 import { useAccount, useRecorder, useUnits } from '../../services/hooks/context.js';
 import { useLeg } from '../../services/hooks/guide.js';
 import { Button } from '../../ui/Button.js';
@@ -34,7 +35,12 @@ function ShopDetails({ shop, mode, onPlanOuting }) {
       <ListRow
         icon="place"
         title={shop.address || shop.name}
-        subtitle={leg && formatLegAway(leg, units)}
+        subtitle={
+          leg &&
+          (leg.isReachable
+            ? capitalizeText(formatWay(leg, units.formatDistance))
+            : formatLegAway(leg, units))
+        }
       />
       {shop.hours ? (
         <ListRow icon="schedule" title={t('Opening hours')} subtitle={shop.hours} />

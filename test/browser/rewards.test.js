@@ -15,13 +15,7 @@ import {
   SPACED_CODE_PATTERN,
   submitCode,
 } from '../support/rewardPages.js';
-import {
-  getWrongPin,
-  grantPoints,
-  openTill,
-  redeemOffer,
-  UNKNOWN_CODE,
-} from '../support/rewards.js';
+import { getWrongPin, openTill, redeemOffer, UNKNOWN_CODE } from '../support/rewards.js';
 import { explorerOn } from '../support/server.js';
 
 test('acceptance 10: redeeming leaves 100 points, staff confirm the voucher, and a second confirm fails', async (t) => {
