@@ -1,5 +1,4 @@
 import { GOAL_KM } from '../functions/game/rules.js';
-import { formatNumber } from '../i18n/format.js';
 
 const STEP_SIZE_BY_UNIT = { km: 1, mi: 0.5 };
 
@@ -14,8 +13,7 @@ function listGoalOptions(units) {
 }
 
 /** '3 km', '1.9 mi'. */
-export const formatGoal = (goalKm, units) =>
-  `${formatNumber(units.convertDistance(goalKm * 1000), { maximumFractionDigits: 1 })} ${units.symbol}`;
+export const formatGoal = (goalKm, units) => units.formatRequiredDistance(goalKm * 1000);
 
 /** Returns the options on either side of `goalKm`. Each is undefined at its end of the range. */
 export function findAdjacentGoals(goalKm, units) {

@@ -47,11 +47,12 @@ const RULES_BY_STAT = {
     t('Discover {count, plural, one {a place} other {# places}} in one outing', { count }),
   bestStreak: (days) =>
     t('Keep a {days, plural, one {#-day streak} other {#-day streak}}', { days }),
-  walkM: (metres, units) => t('Walk {distance} in all', { distance: units.formatDistance(metres) }),
+  walkM: (metres, units) =>
+    t('Walk {distance} in all', { distance: units.formatRequiredDistance(metres) }),
   bikeM: (metres, units) =>
-    t('Cycle {distance} in all', { distance: units.formatDistance(metres) }),
+    t('Cycle {distance} in all', { distance: units.formatRequiredDistance(metres) }),
   longestWalkM: (metres, units) =>
-    t('Walk {distance} in one go', { distance: units.formatDistance(metres) }),
+    t('Walk {distance} in one go', { distance: units.formatRequiredDistance(metres) }),
   goalsMet: (count) =>
     t('Meet your daily goal {count, plural, one {once} other {# times}}', { count }),
   multipliersCaught: () => t('Earn points in a multiplier'),

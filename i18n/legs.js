@@ -23,7 +23,7 @@ export function formatLegDirection(leg, formatDistance) {
 /** '240 m away', or for a detour '770 m away, about 1.8 km on foot'. */
 export function formatLegAway(leg, units) {
   const away = formatLegDistance(leg, units.formatDistanceAway);
-  return leg.isDetour ? `${away}, ${formatWay(leg, units.formatDistance)}` : away;
+  return leg.isDetour ? `${away}, ${formatWay(leg, units.formatApproximateDistance)}` : away;
 }
 
 /** The title of a waypoint or a destination. */

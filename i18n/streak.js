@@ -1,6 +1,5 @@
 import { t } from './index.js';
 
-// Rounded up, so that covering the stated distance is always enough.
 const DISTANCE_STEP = 0.1;
 
 export const formatStreakRisk = (days) =>
@@ -8,6 +7,6 @@ export const formatStreakRisk = (days) =>
 
 export function formatStreakNeed(remainingM, units) {
   const stepM = DISTANCE_STEP * units.metresPerUnit;
-  const distance = units.formatDistance(Math.ceil(remainingM / stepM) * stepM);
+  const distance = units.formatRequiredDistance(Math.ceil(remainingM / stepM) * stepM);
   return t('{distance} or one discovery keeps it going.', { distance });
 }

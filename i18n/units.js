@@ -24,22 +24,31 @@ export const formatBearing = (bearingDeg) =>
     { point: getCompassPoint(bearingDeg) },
   );
 
+// Each returns a number of steps. Scoring counts whole metres, hence the tolerance of 0.5 m.
+const roundDown = (metres, stepM) => Math.floor((metres + 0.5) / stepM);
+const roundUp = (metres, stepM) => Math.ceil(Math.max(0, metres - 0.5) / stepM);
+const roundToNearest = (metres, stepM) => Math.round(metres / stepM);
+
 function createUnitSystem({ longUnit, shortUnit, areaUnit, speedSymbol }) {
   const convertDistance = (metres) => metres / longUnit.metres;
 
-  /** Rounds to the precision that is useful when walking: `{ value, unit }`. */
-  function roundDistance(metres) {
-    const exactShortValue = metres / shortUnit.metres;
-    const step = exactShortValue < 100 ? 5 : 10;
-    const shortValue = Math.round(exactShortValue / step) * step;
-    if (shortValue < 1000) return { value: shortValue, unit: shortUnit };
-    const longValue = convertDistance(metres);
-    return { value: Number(longValue.toFixed(longValue < 100 ? 1 : 0)), unit: longUnit };
+  /** `metres` in the long unit, rounded down unless `round` says otherwise. */
+  function roundLongDistance(metres, fractionDigits, round = roundDown) {
+    const scale = 10 ** fractionDigits;
+    return round(metres, longUnit.metres / scale) / scale;
   }
 
-  /** '250 m', '1.2 km'. */
-  function formatDistance(metres) {
-    const { value, unit } = roundDistance(metres);
+  /** Rounds to the precision that is useful when walking: `{ value, unit }`. */
+  function roundDistance(metres, round) {
+    const step = metres / shortUnit.metres < 100 ? 5 : 10;
+    const shortValue = round(metres, step * shortUnit.metres) * step;
+    if (shortValue < shortUnit.limit) return { value: shortValue, unit: shortUnit };
+    const fractionDigits = convertDistance(metres) < 100 ? 1 : 0;
+    return { value: roundLongDistance(metres, fractionDigits, round), unit: longUnit };
+  }
+
+  function formatRounded(metres, round) {
+    const { value, unit } = roundDistance(metres, round);
     return `${formatNumber(value)} ${unit.symbol}`;
   }
 
@@ -47,8 +56,19 @@ function createUnitSystem({ longUnit, shortUnit, areaUnit, speedSymbol }) {
     symbol: longUnit.symbol,
     metresPerUnit: longUnit.metres,
     convertDistance,
-    formatDistance,
-    formatDistanceAway: (metres) => t('{distance} away', { distance: formatDistance(metres) }),
+    roundLongDistance,
+
+    /** '250 m', '1.2 km'. Rounded down, so that it never exceeds what was paid or a threshold. */
+    formatDistance: (metres) => formatRounded(metres, roundDown),
+    /** For a target or a remainder. Rounded up, so that covering it is always enough. */
+    formatRequiredDistance: (metres) => formatRounded(metres, roundUp),
+    /** True when `metres`, rounded down, is at least `targetM`, rounded up. */
+    isDisplayedAsReached: (metres, targetM) =>
+      roundLongDistance(metres, 1) >= roundLongDistance(targetM, 1, roundUp),
+    /** For the way to a place, on which no points depend. */
+    formatApproximateDistance: (metres) => formatRounded(metres, roundToNearest),
+    formatDistanceAway: (metres) =>
+      t('{distance} away', { distance: formatRounded(metres, roundToNearest) }),
 
     /** '14 m'. */
     formatHeight: (metres) =>
@@ -64,13 +84,13 @@ function createUnitSystem({ longUnit, shortUnit, areaUnit, speedSymbol }) {
 
     /** '250 metres', '1.2 kilometres'. */
     formatSpokenDistance(metres) {
-      const { value, unit } = roundDistance(metres);
+      const { value, unit } = roundDistance(metres, roundToNearest);
       return unit.formatSpoken(value);
     },
 
-    /** Always in the long unit with two decimals: `{ value, unit }` for ui/Stat.js. */
+    /** In the long unit, rounded down to two decimals: `{ value, unit }` for ui/Stat.js. */
     getDistanceStat: (metres) => ({
-      value: formatDecimal(convertDistance(metres), 2),
+      value: formatDecimal(roundLongDistance(metres, 2), 2),
       unit: longUnit.symbol,
     }),
 
@@ -104,6 +124,7 @@ export const UNIT_SYSTEMS = {
     shortUnit: {
       metres: 1,
       symbol: 'm',
+      limit: 1000,
       formatSpoken: (value) => t('{value, plural, one {# metre} other {# metres}}', { value }),
     },
     areaUnit: {
@@ -121,6 +142,8 @@ export const UNIT_SYSTEMS = {
     shortUnit: {
       metres: METRES_PER_FOOT,
       symbol: 'ft',
+      // 0.2 miles.
+      limit: 1056,
       formatSpoken: (value) => t('{value, plural, one {# foot} other {# feet}}', { value }),
     },
     areaUnit: {

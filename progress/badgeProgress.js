@@ -6,11 +6,13 @@ const isDistanceStat = (stat) => stat.endsWith('M');
 
 /**
  * Adds `value`, `fraction` and `earnedAt` to each badge. `earned` is ordered newest first, and
- * `locked` is ordered by descending `fraction`.
+ * `locked` is ordered by descending `fraction`. A streak badge's progress is the current
+ * `streakDays`, because a broken streak brings it no closer.
  */
-export function groupBadges({ stats, badges }) {
+export function groupBadges({ stats, badges }, streakDays = 0) {
+  const values = { ...stats, bestStreak: streakDays };
   const allBadges = BADGES.map((badge) => {
-    const value = Math.min(stats[badge.stat] ?? 0, badge.target);
+    const value = Math.min(values[badge.stat] ?? 0, badge.target);
     const earnedAt = badges[badge.id] ?? null;
     return { ...badge, value, earnedAt, fraction: earnedAt ? 1 : value / badge.target };
   });
@@ -20,13 +22,12 @@ export function groupBadges({ stats, badges }) {
   };
 }
 
-/** '3 of 10' or '42.5 of 100 km'. A distance is rounded down, so it never reads as complete early. */
+/** '3 of 10' or '42.5 of 100 km'. */
 export function formatBadgeProgress({ stat, value, target }, units) {
   if (!isDistanceStat(stat))
     return t('{value} of {total}', { value: formatNumber(value), total: formatNumber(target) });
-  const distance = Math.floor(units.convertDistance(value) * 10) / 10;
   return t('{value} of {total}', {
-    value: formatNumber(distance),
-    total: units.formatDistance(target),
+    value: formatNumber(units.roundLongDistance(value, 1)),
+    total: units.formatRequiredDistance(target),
   });
 }

@@ -4,8 +4,8 @@ import { t } from '../i18n/index.js';
 import { colors } from '../ui/theme.js';
 
 function formatDistanceValue(metres, units) {
-  const distance = units.convertDistance(metres);
-  return formatDecimal(distance, distance < 100 ? 1 : 0);
+  const fractionDigits = units.convertDistance(metres) < 100 ? 1 : 0;
+  return formatDecimal(units.roundLongDistance(metres, fractionDigits), fractionDigits);
 }
 
 /** The weekly chart's metrics. `formatValue` omits the unit and `formatTotal` includes it. */

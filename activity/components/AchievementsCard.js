@@ -33,7 +33,7 @@ export function AchievementsCard({ activity }) {
           iconColor={colors.goText}
           title={t('Daily goal met')}
           subtitle={t('{distance} in a day', {
-            distance: units.formatDistance(activity.goalKm * 1000),
+            distance: units.formatRequiredDistance(activity.goalKm * 1000),
           })}
         />
       )}

@@ -57,7 +57,7 @@ const getWaitText = (waitReason, units) =>
   waitReason === 'distance'
     ? t(
         'A place is waiting. After a vehicle or an unrecorded trip, cover {distance} to reveal it.',
-        { distance: units.formatDistance(REQUIRED_DISTANCE_M) },
+        { distance: units.formatRequiredDistance(REQUIRED_DISTANCE_M) },
       )
     : t('A place is waiting. It’s revealed once it’s clear that you aren’t in a vehicle.');
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
 import { toKnownCategory } from '../../functions/game/categories.js';
-import { formatNumber } from '../../i18n/format.js';
+import { formatIsoDate, formatLocalDate, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
 import { getPlaceName } from '../../i18n/places.js';
@@ -11,7 +11,16 @@ import { ListRow } from '../../ui/ListRow.js';
 import { Text } from '../../ui/Text.js';
 import { categories, colors, modes } from '../../ui/theme.js';
 
-function describeLine(line, mode, units) {
+/** The date of a goal bonus, which is needed only when the activity crossed midnight. */
+function formatGoalDate({ date }, { lines, startedAt }) {
+  const hasLaterGoal = lines.some(
+    (line) => line.kind === 'goal' && line.date !== formatIsoDate(startedAt),
+  );
+  return hasLaterGoal && formatLocalDate(date, { weekday: 'long', day: 'numeric', month: 'short' });
+}
+
+function describeLine(line, activity, units) {
+  const { mode } = activity;
   switch (line.kind) {
     case 'distance':
       return {
@@ -39,7 +48,12 @@ function describeLine(line, mode, units) {
       };
     }
     default:
-      return { icon: 'track-changes', iconColor: colors.goText, title: t('Daily goal bonus') };
+      return {
+        icon: 'track-changes',
+        iconColor: colors.goText,
+        title: t('Daily goal bonus'),
+        subtitle: formatGoalDate(line, activity),
+      };
   }
 }
 
@@ -54,7 +68,7 @@ export function PointLinesCard({ activity }) {
       {activity.lines.map((line, index) => (
         <ListRow
           key={index}
-          {...describeLine(line, activity.mode, units)}
+          {...describeLine(line, activity, units)}
           trailing={<Text variant="strong" color="points">{`+${formatNumber(line.points)}`}</Text>}
           onPress={
             line.placeId in albumEntries

@@ -35,7 +35,7 @@ export function StopsSheet({ outing, mode, onDismiss }) {
       haltMinutes,
     });
     return t('About {distance} and {duration} to go', {
-      distance: units.formatDistance(metres),
+      distance: units.formatApproximateDistance(metres),
       duration: formatDuration(minutes * MINUTE_MS),
     });
   }

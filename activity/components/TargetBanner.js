@@ -26,10 +26,10 @@ function Direction({ leg, title, color, skipLabel, onSkip }) {
           {title}
         </Text>
         <Text variant="figure" {...SINGLE_LINE_PROPS}>
-          {formatLegDistance(leg, units.formatDistance)}
+          {formatLegDistance(leg, units.formatApproximateDistance)}
         </Text>
         <Text variant="caption" color={leg.isDetour ? 'text' : 'muted'}>
-          {formatLegDirection(leg, units.formatDistance)}
+          {formatLegDirection(leg, units.formatApproximateDistance)}
         </Text>
       </View>
       <SkipButton

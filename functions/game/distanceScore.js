@@ -21,13 +21,25 @@ export function partsOf(fixes, dateAt, factorAt) {
   return parts.filter(({ metres }) => metres > 0);
 }
 
+/** Splits `extraPoints` into `{ factor, metres, points }`. The highest factor takes the remainder. */
+function priceBoosts(mode, metresByFactor, extraPoints) {
+  const entries = [...metresByFactor].sort(([a], [b]) => a - b);
+  let remainingPoints = extraPoints;
+  return entries.map(([factor, metres], index) => {
+    const isLast = index === entries.length - 1;
+    const points = isLast ? remainingPoints : distancePoints(mode, metres * (factor - 1));
+    remainingPoints -= points;
+    return { factor, metres, points };
+  });
+}
+
 /**
  * Prices the parts. `metresBefore(date)` is what that day already holds in this mode, for the daily
  * cap. Points are rounded down once, and the last day takes the remainder.
  */
 export function priceDistance(mode, parts, metresBefore) {
   const days = new Map();
-  const boost = { factor: 1, metres: 0 };
+  const metresByFactor = new Map();
   let [validM, earningM, weightedM] = [0, 0, 0];
 
   for (const { date, factor, metres } of parts) {
@@ -42,10 +54,8 @@ export function priceDistance(mode, parts, metresBefore) {
     validM += metres;
     earningM += earning;
     weightedM += earning * factor;
-    if (factor > 1 && earning) {
-      boost.factor = Math.max(boost.factor, factor);
-      boost.metres += earning;
-    }
+    if (factor > 1 && earning)
+      metresByFactor.set(factor, (metresByFactor.get(factor) ?? 0) + earning);
   }
 
   const points = distancePoints(mode, weightedM);
@@ -54,7 +64,7 @@ export function priceDistance(mode, parts, metresBefore) {
     validM,
     earningM,
     points,
-    boost: { ...boost, points: points - distancePoints(mode, earningM) },
+    boosts: priceBoosts(mode, metresByFactor, points - distancePoints(mode, earningM)),
     days: [...days.values()].map(({ date, metres, weightedM: share }, i) => {
       const earned = i === days.size - 1 ? rest : distancePoints(mode, share);
       rest -= earned;

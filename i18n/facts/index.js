@@ -56,7 +56,7 @@ const formatLandmarkFact = ({ landmark, name, metres, bearingDeg }, { units }) =
     {
       landmark,
       name,
-      distance: units.formatDistance(metres),
+      distance: units.formatApproximateDistance(metres),
       direction: formatBearing(bearingDeg),
     },
   );
@@ -143,7 +143,7 @@ const FORMATTERS = {
   museumCluster: ({ count, metres }, { units }) =>
     t('Our map has {count} more museums or galleries within {distance} of here.', {
       count: formatNumber(count),
-      distance: units.formatDistance(metres),
+      distance: units.formatRequiredDistance(metres),
     }),
 };
 

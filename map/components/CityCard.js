@@ -26,7 +26,7 @@ export function CityCard({ city, position, onShowOnMap }) {
   if (position)
     details.push(
       t('{distance} from the centre', {
-        distance: units.formatDistance(distanceM(position, city.centre)),
+        distance: units.formatApproximateDistance(distanceM(position, city.centre)),
       }),
     );
 

@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { streakOn } from '../../functions/game/streak.js';
 import { formatPoints } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
-import { useToday } from '../../services/hooks/time.js';
+import { useStreak } from '../../services/hooks/useStreak.js';
 import { Icon } from '../../ui/Icon.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Row } from '../../ui/Row.js';
@@ -13,11 +12,16 @@ import { Text } from '../../ui/Text.js';
 import { colors, radius, space, TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 
-function Counter({ icon, iconColor, text }) {
+function Counter({ icon, iconColor, text, isProvisional }) {
   return (
     <Row gap={space.hair}>
       <Icon name={icon} size={18} color={iconColor} />
       <Text variant="label">{text}</Text>
+      {isProvisional && (
+        <View role="img" aria-label={t('Provisional')}>
+          <Icon name="cloud-upload" size={16} color={colors.muted} />
+        </View>
+      )}
     </Row>
   );
 }
@@ -25,7 +29,7 @@ function Counter({ icon, iconColor, text }) {
 export function MapHeader() {
   const navigation = useNavigation();
   const profile = useProfile();
-  const streakDays = streakOn(profile, useToday());
+  const { streakDays, isProvisional } = useStreak();
 
   return (
     <Row isSpread gap={space.hair} style={styles.header}>
@@ -35,6 +39,7 @@ export function MapHeader() {
           icon="local-fire-department"
           iconColor={streakDays > 0 ? colors.caution : colors.muted}
           text={t('{days, plural, one {#-day streak} other {#-day streak}}', { days: streakDays })}
+          isProvisional={isProvisional}
         />
       </Touchable>
       <IconButton

@@ -10,6 +10,7 @@ import { StopsLayer } from '../../ui/map/StopsLayer.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
+import { useRemainingGoalM } from '../hooks/useRemainingGoalM.js';
 
 function PlanMap({ plan: { start, stops, end } }) {
   const { Marker } = useDrivers().map;
@@ -29,8 +30,16 @@ function PlanMap({ plan: { start, stops, end } }) {
   );
 }
 
+/** Rounds to the nearest tenth, unless that would reach a goal that `metres` misses. */
+function roundPlanDistance(metres, remainingGoalM, units) {
+  const distance = Math.round(units.convertDistance(metres) * 10) / 10;
+  const isOverstated = metres < remainingGoalM && distance >= units.convertDistance(remainingGoalM);
+  return isOverstated ? units.roundLongDistance(metres, 1) : distance;
+}
+
 function PlanEstimate({ plan }) {
   const units = useUnits();
+  const distance = roundPlanDistance(plan.metres, useRemainingGoalM(), units);
   return (
     <>
       <Text variant="caption" color="muted">
@@ -41,11 +50,7 @@ function PlanEstimate({ plan }) {
           : t('Dashes show the order, not a street route.')}
       </Text>
       <StatRow>
-        <Stat
-          label={t('Distance')}
-          value={formatDecimal(units.convertDistance(plan.metres), 1)}
-          unit={units.symbol}
-        />
+        <Stat label={t('Distance')} value={formatDecimal(distance, 1)} unit={units.symbol} />
         <Stat label={t('Time')} value={plan.minutes} unit={t('min')} />
         <Stat label={t('Points')} value={formatNumber(plan.points)} color="points" />
       </StatRow>

@@ -60,7 +60,7 @@ function SavedOutingRow({ outing, onOpen }) {
         <ListRow
           icon={modes[outing.mode].icon}
           title={title}
-          subtitle={`${units.formatDistance(outing.metres)} · ${formatDate(outing.savedAt)}`}
+          subtitle={`${units.formatApproximateDistance(outing.metres)} · ${formatDate(outing.savedAt)}`}
           hasChevron={false}
           onPress={onOpen}
         />

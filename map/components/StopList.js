@@ -59,7 +59,7 @@ export function StopList({ plan: { stops, end, legsM }, onRemoveStop, onMoveStop
   const isEditable = stops.length > 1;
 
   function renderStop(stop, index) {
-    const distance = units.formatDistance(legsM[index]);
+    const distance = units.formatApproximateDistance(legsM[index]);
     return (
       <Row key={stop.id} gap={0}>
         <View style={styles.stop}>
@@ -91,7 +91,7 @@ export function StopList({ plan: { stops, end, legsM }, onRemoveStop, onMoveStop
       })}
     >
       <SortableList items={stops} renderItem={renderStop} onMove={onMoveStop} />
-      {end && <EndRow end={end} subtitle={units.formatDistance(legsM.at(-1))} />}
+      {end && <EndRow end={end} subtitle={units.formatApproximateDistance(legsM.at(-1))} />}
       {stops[movingIndex] && (
         <MoveStopSheet
           index={movingIndex}

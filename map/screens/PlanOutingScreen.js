@@ -56,13 +56,13 @@ function NoPositionState() {
 function GoalNotice({ plan, remainingGoalM }) {
   const units = useUnits();
   const remainingText = t('{distance} to finish today’s goal.', {
-    distance: units.formatDistance(remainingGoalM),
+    distance: units.formatRequiredDistance(remainingGoalM),
   });
   const shortfallM = remainingGoalM - plan.metres;
   return shortfallM > 0 ? (
     <Notice
       tone="caution"
-      text={`${remainingText} ${t('These stops leave you about {distance} short.', { distance: units.formatDistance(shortfallM) })}`}
+      text={`${remainingText} ${t('These stops leave you about {distance} short.', { distance: units.formatRequiredDistance(shortfallM) })}`}
     />
   ) : (
     <Notice icon="track-changes" text={remainingText} />

@@ -7,6 +7,7 @@ import { formatIsoDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useLocale } from '../../i18n/useLocale.js';
 import { useProfile } from '../../services/hooks/context.js';
+import { useStreak } from '../../services/hooks/useStreak.js';
 import { Card } from '../../ui/Card.js';
 import { Row } from '../../ui/Row.js';
 import { Text } from '../../ui/Text.js';
@@ -79,7 +80,8 @@ function DayCell({ date, marking = {} }) {
 }
 
 export function ActiveDaysCalendar({ today }) {
-  const { activeDays, createdAt } = useProfile();
+  const { createdAt } = useProfile();
+  const { activeDays } = useStreak();
   const [month, setMonth] = useState(monthOf(today));
 
   return (

@@ -45,11 +45,9 @@ function BadgeCell({ badge, width }) {
       <Text variant="caption" color="muted" isCentered style={styles.detail}>
         {rule}
       </Text>
-      {!earnedAt && (
-        <Text variant="label" isCentered style={[styles.detail, styles.status]}>
-          {status}
-        </Text>
-      )}
+      <Text variant="label" isCentered style={[styles.detail, styles.status]}>
+        {status}
+      </Text>
     </View>
   );
 }

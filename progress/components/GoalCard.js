@@ -10,15 +10,22 @@ import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Row } from '../../ui/Row.js';
+import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
 import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { ProgressRing } from './ProgressRing.js';
 
-// A smaller remainder would be formatted as zero.
-const MIN_REMAINING_M = 5;
-
 function describeGoalStatus(day, remainingM, units) {
+  if (day.goalMet && remainingM > 0)
+    return t('You met today’s goal. Your new goal of {distance} starts tomorrow.', {
+      distance: units.formatRequiredDistance(dayMetres(day) + remainingM),
+    });
+  if (day.goalActivityId)
+    return t(
+      'Goal met. {points, plural, one {# bonus point follows} other {# bonus points follow}} with the upload.',
+      { points: GOAL_BONUS },
+    );
   if (day.goalMet)
     return t('Goal met. You earned {points, plural, one {# bonus point} other {# bonus points}}.', {
       points: GOAL_BONUS,
@@ -29,11 +36,26 @@ function describeGoalStatus(day, remainingM, units) {
       'Your next walk or ride today earns {points, plural, one {# bonus point} other {# bonus points}}.',
       { points: GOAL_BONUS },
     );
-  const remaining = units.formatDistance(Math.max(remainingM, MIN_REMAINING_M));
   return t('{distance} to go for {points, plural, one {# bonus point} other {# bonus points}}', {
-    distance: remaining,
+    distance: units.formatRequiredDistance(remainingM),
     points: GOAL_BONUS,
   });
+}
+
+function GoalDistance({ day, goalM }) {
+  const units = useUnits();
+  const { value, unit } = units.getDistanceStat(dayMetres(day));
+  // A met goal can read higher than the distance: it was raised since, or is rounded up in miles.
+  const isGoalHidden = day.goalMet && !units.isDisplayedAsReached(dayMetres(day), goalM);
+  const suffix = isGoalHidden
+    ? unit
+    : t('of {distance}', { distance: units.formatRequiredDistance(goalM) });
+  return (
+    <Text variant="display">
+      {value}
+      <Text variant="strong" color="muted">{` ${suffix}`}</Text>
+    </Text>
+  );
 }
 
 function GoalProgress({ day }) {
@@ -69,16 +91,11 @@ function GoalProgress({ day }) {
         <Text role="heading" aria-level={2} variant="label" color="muted">
           {t('Today’s goal')}
         </Text>
-        <Text variant="display">
-          {units.getDistanceStat(distanceM).value}
-          <Text
-            variant="strong"
-            color="muted"
-          >{` ${t('of {distance}', { distance: units.formatDistance(goalM) })}`}</Text>
-        </Text>
+        <GoalDistance day={day} goalM={goalM} />
         <Text variant="caption" color={day.goalMet ? 'goText' : 'muted'}>
           {describeGoalStatus(day, goalM - distanceM, units)}
         </Text>
+        {day.isProvisional && <Tag title={t('Provisional')} icon="cloud-upload" />}
       </View>
     </Row>
   );
@@ -99,6 +116,6 @@ export function GoalCard({ today }) {
 }
 
 const styles = StyleSheet.create({
-  texts: { flex: 1, gap: 2 },
+  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
   textsBelowRing: { minWidth: '100%' },
 });

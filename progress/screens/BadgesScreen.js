@@ -1,5 +1,6 @@
 import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
+import { useStreak } from '../../services/hooks/useStreak.js';
 import { Screen } from '../../ui/Screen.js';
 import { groupBadges } from '../badgeProgress.js';
 import { BadgeGrid } from '../components/BadgeGrid.js';
@@ -18,7 +19,7 @@ function BadgeSection({ title, badges }) {
 
 export function BadgesScreen() {
   const profile = useProfile();
-  const { earned, locked } = groupBadges(profile);
+  const { earned, locked } = groupBadges(profile, useStreak().streakDays);
   return (
     <Screen title={t('Badges')}>
       <BadgeSection title={t('Earned')} badges={earned} />

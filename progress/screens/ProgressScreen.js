@@ -1,6 +1,7 @@
 import { t } from '../../i18n/index.js';
 import { useProfile, useUploadQueue } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
+import { useStreak } from '../../services/hooks/useStreak.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { Card } from '../../ui/Card.js';
 import { Notice } from '../../ui/Notice.js';
@@ -29,7 +30,7 @@ function SyncNotice() {
     <Notice
       icon="cloud-upload"
       text={t(
-        '{count, plural, one {# route} other {# routes}} will be added to these figures once uploaded.',
+        'Provisional: {count, plural, one {# route is} other {# routes are}} waiting to upload. Your level and badges follow then.',
         { count: pendingCount },
       )}
     />
@@ -38,7 +39,7 @@ function SyncNotice() {
 
 /** The newest badges, followed by the locked ones that are closest to completion. */
 function BadgesPreview({ onSeeAll }) {
-  const { earned, locked } = groupBadges(useProfile());
+  const { earned, locked } = groupBadges(useProfile(), useStreak().streakDays);
   return (
     <>
       <SectionHeader
@@ -93,7 +94,7 @@ export function ProgressScreen({ navigation }) {
     <Screen title={t('Progress')} hasBackButton={false}>
       <SyncNotice />
       <GoalCard today={today} />
-      <StreakCard today={today} onPress={() => navigation.navigate('Streak')} />
+      <StreakCard onPress={() => navigation.navigate('Streak')} />
       <LevelCard />
       <WeekCard today={today} />
       <RoutesPreview onSeeAll={() => navigation.navigate('RouteHistory')} />

@@ -3,6 +3,7 @@ import { formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useProfile, useUnits } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
+import { useStreak } from '../../services/hooks/useStreak.js';
 import { Card } from '../../ui/Card.js';
 import { Screen } from '../../ui/Screen.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
@@ -13,13 +14,14 @@ import { StreakCard } from '../components/StreakCard.js';
 export function StreakScreen() {
   const today = useToday();
   const units = useUnits();
-  const { bestStreak, goalsMet } = useProfile().stats;
+  const { stats } = useProfile();
+  const bestStreak = Math.max(stats.bestStreak, useStreak().streakDays);
   // Rounded up, so that covering the displayed distance is always sufficient.
   const minDistance = Math.ceil(units.convertDistance(ACTIVE_DAY_M) * 100) / 100;
 
   return (
     <Screen title={t('Streak')}>
-      <StreakCard today={today} />
+      <StreakCard />
       <ActiveDaysCalendar today={today} />
       <Card>
         <StatRow>
@@ -28,7 +30,7 @@ export function StreakScreen() {
             value={formatNumber(bestStreak)}
             unit={t('{count, plural, one {day} other {days}}', { count: bestStreak })}
           />
-          <Stat label={t('Daily goals met')} value={formatNumber(goalsMet)} />
+          <Stat label={t('Daily goals met')} value={formatNumber(stats.goalsMet)} />
         </StatRow>
         <Text variant="caption" color="muted">
           {t('A day counts when you walk or ride {distance}, or discover a place.', {

@@ -14,6 +14,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
   const { getState } = recording.store;
   const watchdog = createWatchdog(platform, recording);
   const intake = createFixIntake(platform, { recording, watchdog, onJudged });
+  const getGoalKm = () => profile.getData()?.dailyGoalKm ?? GOAL_KM.initial;
 
   /** Returns null, or 'no-permission', 'location-off', 'approximate', 'open-app' or 'storage-full'. */
   async function startActivity(mode) {
@@ -27,7 +28,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
       startedAt: clock.getTimeMs(),
       clockAnchor: createClockAnchor(drivers),
       timeZone: clock.getTimeZone(),
-      goalKm: profile.getData()?.dailyGoalKm ?? GOAL_KM.initial,
+      goalKm: getGoalKm(),
     };
     const intervals = [{ from: metadata.startedAt }];
     try {
@@ -55,7 +56,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
   /** `mode` overrides the mode that the activity was started with. */
   async function finishActivity({ mode = getState().mode } = {}) {
     await intake.flushFixes();
-    const { id, startedAt, clockAnchor, timeZone, goalKm } = getState();
+    const { id, startedAt, clockAnchor, timeZone } = getState();
     const durationMs = getElapsedMs(getState(), recording.getTimeMs());
     const segmentEnds = listSegmentEnds(getState());
     const metadata = {
@@ -64,7 +65,7 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
       startedAt,
       clockAnchor,
       timeZone,
-      goalKm,
+      goalKm: getGoalKm(),
       durationMs,
       segmentEnds,
     };

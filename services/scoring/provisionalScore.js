@@ -6,9 +6,9 @@ import { drawnStretches } from '../../functions/game/stretches.js';
 import { formatIsoDate } from '../../i18n/format.js';
 
 /** Prices distance `parts` and the activity's discoveries with the server's rules. */
-function computeScore(discoveries, { id, mode, parts }) {
+function computeScore(discoveries, { id, mode, parts, goalDates = [] }) {
   const distance = priceDistance(mode, parts, () => 0);
-  const lines = buildPointLines(distance, discoveries.listForActivity(id), []);
+  const lines = buildPointLines(distance, discoveries.listForActivity(id), goalDates);
   return { lines, points: lines.reduce((sum, line) => sum + line.points, 0) };
 }
 
@@ -27,12 +27,13 @@ export function getProvisionalPoints({ recorder, discoveries }) {
 
 /** Scores a queued activity on the device, in the shape of the server's activity document. */
 export async function buildProvisionalActivity(
-  { recorder, multipliers, discoveries },
+  { recorder, multipliers, discoveries, days },
   { id, payload },
 ) {
-  const { mode, startedAt } = payload;
+  const { mode, startedAt, goalKm } = payload;
   const judgedTrack = judgeTrack(await recorder.readTrack(id), mode);
   const parts = partsOf(judgedTrack.fixes, formatIsoDate, multipliers.getFactor);
+  const goalDates = await days.listGoalDates(id);
   const endedAt = judgedTrack.fixes.at(-1)?.t ?? startedAt;
 
   return {
@@ -40,10 +41,11 @@ export async function buildProvisionalActivity(
     mode,
     state: 'uploading',
     startedAt,
+    goalKm,
     durationMs: payload.durationMs ?? endedAt - startedAt,
     distanceKm: judgedTrack.totalM / 1000,
     validKm: judgedTrack.validM / 1000,
-    ...computeScore(discoveries, { id, mode, parts }),
+    ...computeScore(discoveries, { id, mode, parts, goalDates }),
     stretches: drawnStretches(judgedTrack),
     gaps: listGaps(judgedTrack.fixes, payload.segmentEnds),
     takenBack: [],

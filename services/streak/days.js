@@ -26,6 +26,7 @@ function computeWaitingDays(activities, { getStoredDay, listDiscoveries }) {
       day.points += points;
       if (day.goalMet || dayMetres(day) < Math.round(goalKm * 1000)) continue;
       day.goalMet = true;
+      day.goalActivityId = id;
       day.points += GOAL_BONUS;
     }
     for (const { discoveredAt, points } of listDiscoveries(id)) {
@@ -80,8 +81,18 @@ export function createDayService(platform, { profile, discoveries, waitingActivi
   addCleanup(waitingActivities.store.subscribe(publishDays));
   publishDays();
 
+  /** The dates on which the waiting activity `activityId` meets the goal. */
+  async function listGoalDates(activityId) {
+    await waitingActivities.refreshActivities();
+    const { waitingDays } = store.getState();
+    return Object.keys(waitingDays).filter(
+      (date) => waitingDays[date].goalActivityId === activityId,
+    );
+  }
+
   return {
     store,
+    listGoalDates,
     /** The totals of `date`. `isProvisional` is true when they include a waiting activity. */
     getDay: (date) => store.getState().waitingDays[date] ?? getStoredDay(date),
   };

@@ -45,7 +45,7 @@ function listTargets({ target, destinationLeg, nearestTargets }) {
 const formatTarget = (leg, units) => ({
   category: leg.place?.category ?? 'destination',
   label: leg.place ? formatCategory(leg.place.category) : formatDestination(leg.destination),
-  distance: units.formatDistance(leg.distanceM),
+  distance: units.formatApproximateDistance(leg.distanceM),
   bearingDeg: Math.round(leg.bearingDeg) % 360,
   direction: formatCompassPoint(leg.bearingDeg),
 });

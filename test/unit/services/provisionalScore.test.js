@@ -69,3 +69,25 @@ test('a refused discovery adds no provisional points', async () => {
 
   assert.equal(getProvisionalPoints(device.account), 12);
 });
+
+test('the offline walk that meets the daily goal lists its bonus', async () => {
+  const device = await launchDeviceInCity([]);
+  await device.setOnline(false);
+
+  const firstId = await recordActivity(device, createWalk(device, 1650));
+  const secondId = await recordActivity(device, createWalk(device, 1650, SECOND_START));
+
+  assert.equal(await getSummaryPoints(device, firstId), 16);
+  assert.equal(await getSummaryPoints(device, secondId), 36);
+});
+
+test('a walk is scored with the daily goal at Finish', async () => {
+  const device = await launchDeviceInCity([]);
+  const activityId = await startRecording(device, createWalk(device, WALK_M));
+  await device.setOnline(false);
+
+  device.account.profile.patchDocument({ dailyGoalKm: 1 });
+  await finishRecording(device);
+
+  assert.equal(await getSummaryPoints(device, activityId), 32);
+});
