@@ -40,15 +40,14 @@ export function SaveOutingButton({ plan }) {
       icon="bookmark"
       label={t('Remove from saved outings')}
       color={colors.link}
-      onPress={() => guide.savedOutings.deleteOuting(savedOuting.id)}
+      onPress={() => guide.savedOutings.deleteOuting(savedOuting)}
     />
   ) : (
     <IconButton icon="bookmark-border" label={t('Save for later')} onPress={savePlan} />
   );
 }
 
-function SavedOutingRow({ outing, onOpen }) {
-  const { savedOutings } = useAccount().guide;
+function SavedOutingRow({ outing, onOpen, onDelete }) {
   const units = useUnits();
   const title = t('{count, plural, one {# stop} other {# stops}}, {duration}', {
     count: outing.stopIds.length,
@@ -69,15 +68,20 @@ function SavedOutingRow({ outing, onOpen }) {
         icon="delete-outline"
         label={t('Delete the saved outing: {title}', { title })}
         color={colors.muted}
-        onPress={() => savedOutings.deleteOuting(outing.id)}
+        onPress={onDelete}
       />
     </Row>
   );
 }
 
 function SavedOutingsList({ outings, onOpen }) {
-  const { places } = useAccount();
+  const { places, guide, uiEvents } = useAccount();
   const [isSheetOpen, openSheet, closeSheet] = useSheet();
+
+  function deleteOuting(outing) {
+    closeSheet();
+    uiEvents.showUndoToast(t('Outing deleted.'), guide.savedOutings.deleteOuting(outing));
+  }
 
   function openOuting(outing) {
     closeSheet();
@@ -97,7 +101,12 @@ function SavedOutingsList({ outings, onOpen }) {
         <Sheet title={t('Saved outings')} onDismiss={closeSheet}>
           <View>
             {outings.map((outing) => (
-              <SavedOutingRow key={outing.id} outing={outing} onOpen={() => openOuting(outing)} />
+              <SavedOutingRow
+                key={outing.id}
+                outing={outing}
+                onOpen={() => openOuting(outing)}
+                onDelete={() => deleteOuting(outing)}
+              />
             ))}
           </View>
         </Sheet>

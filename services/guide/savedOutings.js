@@ -32,8 +32,13 @@ export async function createSavedOutings(platform) {
     return true;
   }
 
-  const deleteOuting = (outingId) =>
-    store.setState(({ outings }) => ({ outings: outings.filter(({ id }) => id !== outingId) }));
+  /** Returns a function that restores the outing. */
+  function deleteOuting(outing) {
+    const listOthers = () => store.getState().outings.filter(({ id }) => id !== outing.id);
+    store.setState({ outings: listOthers() });
+    return () =>
+      store.setState({ outings: [outing, ...listOthers()].sort((a, b) => b.savedAt - a.savedAt) });
+  }
 
   return { store, saveOuting, deleteOuting };
 }

@@ -259,7 +259,7 @@ test('among 10,000 places', async (t) => {
     }
 
     t.diagnostic(`markerCounts: ${markerCounts}`);
-    await app.waitForRole('button', /^\d{2,} places$/);
+    await app.waitForRole('button', /^[\d,]{2,} places$/);
     assert.ok(Math.max(...markerCounts) <= MAX_MARKER_COUNT);
   });
 

@@ -5,6 +5,8 @@ import { createPathVisitor } from './paths.js';
 
 // For fewer ways, starting a thread takes longer than the work.
 const MIN_THREADED_WAY_COUNT = 500;
+// V8 lets less garbage pile up in a heap with a lower limit.
+const WORKER_OPTIONS = { execArgv: [], resourceLimits: { maxOldGenerationSizeMb: 1500 } };
 
 /**
  * Starts `buildNetwork` on another thread, so that it runs while the places are prepared. Returns
@@ -14,7 +16,7 @@ export function startNetworkBuild(streets) {
   if (streets.wayCount < MIN_THREADED_WAY_COUNT)
     return async (markers) => (await import('./index.js')).buildNetwork(streets, markers);
 
-  const worker = new Worker(new URL('worker.js', import.meta.url), { execArgv: [] });
+  const worker = new Worker(new URL('worker.js', import.meta.url), WORKER_OPTIONS);
   const reply = once(worker, 'message');
   worker.postMessage(streets.toMessage());
   // An import that fails before `finishNetwork` must not be kept alive by the thread.

@@ -58,3 +58,14 @@ test('saving past the limit is refused and deletes nothing', async () => {
   assert.equal(savedOutings.saveOuting(plan), false);
   assert.equal(savedOutings.store.getState().outings, outings);
 });
+
+test('a deleted saved outing can be restored', async () => {
+  const { savedOutings } = (await startWalk([museum])).account.guide;
+  savedOutings.saveOuting(createPlan([markerOf(museum)]));
+  const { outings } = savedOutings.store.getState();
+  const restoreOuting = savedOutings.deleteOuting(outings[0]);
+  assert.deepEqual(savedOutings.store.getState().outings, []);
+
+  restoreOuting();
+  assert.deepEqual(savedOutings.store.getState().outings, outings);
+});
