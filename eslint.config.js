@@ -34,7 +34,7 @@ const zones = [
   ),
   ...createZones(APP_LAYERS, belowApp),
   ...createZones(LIBRARY_LAYERS, ['functions/game', 'node_modules']),
-  ...createZones([['operator']], [...libraries, ...server, 'node_modules']),
+  ...createZones([['operator']], ['drivers/settings.js', ...libraries, ...server, 'node_modules']),
   ...createZones(SERVER_LAYERS, ['functions/node_modules']),
 ];
 

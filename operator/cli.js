@@ -8,6 +8,7 @@ import { addMigrateCommand } from './migrations/command.js';
 import { connectToProject, describeProjectError, PROJECT_ID_VARIABLE } from './project.js';
 import { addOfferCommands } from './rewards/offerCommands.js';
 import { addPartnerCommands } from './rewards/partnerCommands.js';
+import { addCheckSetupCommand } from './setup/command.js';
 import { addSupportCommands } from './support/commands.js';
 
 const envFile = new URL('../.env', import.meta.url);
@@ -29,6 +30,7 @@ addPartnerCommands(program, dependencies);
 addOfferCommands(program, dependencies);
 addSupportCommands(program, dependencies);
 addMigrateCommand(program, dependencies);
+addCheckSetupCommand(program, dependencies);
 
 try {
   await program.parseAsync();

@@ -3,7 +3,7 @@ export const REQUIRED_SETTINGS = {
   APPLICATION_ID: 'com.example.cobblehop',
   EXPO_PUBLIC_FIREBASE_API_KEY: 'test-api-key',
   EXPO_PUBLIC_FIREBASE_PROJECT_ID: 'demo-cobblehop',
-  EXPO_PUBLIC_FIREBASE_APP_ID: 'test-app-id',
+  EXPO_PUBLIC_FIREBASE_APP_ID: '1:123:web:abc',
   EXPO_PUBLIC_FUNCTIONS_ADDRESS: 'us-central1',
   EXPO_PUBLIC_PRIVACY_POLICY_URL: 'https://example.com/privacy',
   EXPO_PUBLIC_SUPPORT_CONTACT: 'support@example.com',

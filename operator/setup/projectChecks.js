@@ -1,0 +1,108 @@
+import { readFile } from 'node:fs/promises';
+
+import { APPLE_SECRET_NAME } from '../../functions/platform/settings.js';
+import { callables, schedules } from '../../functions/subjects.js';
+import { hasAppleSignIn, readServerSettings } from './settingChecks.js';
+
+const readRootFile = (name) => readFile(new URL(`../../${name}`, import.meta.url), 'utf8');
+const getResourceId = ({ name }) => name.split('/').at(-1);
+const formatDeployStep = (projectId, target) =>
+  `Run "firebase deploy --project ${projectId} --only ${target}".`;
+
+async function* checkApiKey({ projectId, getResource, resolveApiKey }) {
+  const project = await getResource('firebase', `v1beta1/projects/${projectId}`);
+  const { projectNumber, error } = await resolveApiKey(process.env.EXPO_PUBLIC_FIREBASE_API_KEY);
+  if (error)
+    yield `EXPO_PUBLIC_FIREBASE_API_KEY is refused (${error.message}). Copy the web app's key, and remove its application restrictions.`;
+  else if (projectNumber !== project?.projectNumber)
+    yield `EXPO_PUBLIC_FIREBASE_API_KEY belongs to another project. Copy the key of ${projectId}'s web app.`;
+}
+
+async function* checkSignInProviders({ projectId, getResource }) {
+  const path = `admin/v2/projects/${projectId}`;
+  const remedy = 'Enable it under Authentication, Sign-in method.';
+  const config = await getResource('identitytoolkit', `${path}/config`);
+  if (!config?.signIn?.email?.enabled) yield `E-mail sign-in is disabled. ${remedy}`;
+
+  const { EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID, EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID } = process.env;
+  const providerIds = [
+    (EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID) && 'google.com',
+    hasAppleSignIn() && 'apple.com',
+  ].filter(Boolean);
+  for (const id of providerIds) {
+    const provider = await getResource(
+      'identitytoolkit',
+      `${path}/defaultSupportedIdpConfigs/${id}`,
+    );
+    if (!provider?.enabled) yield `The app offers ${id}, which is disabled. ${remedy}`;
+  }
+}
+
+async function* checkAppleSignIn({ projectId, getResource }) {
+  if (hasAppleSignIn()) {
+    const response = await getResource('firebase', `v1beta1/projects/${projectId}/iosApps`);
+    const { APPLICATION_ID } = process.env;
+    if (!response?.apps?.some(({ bundleId }) => bundleId === APPLICATION_ID))
+      yield `Firebase will refuse Apple's tokens. Add an iOS app with the bundle id ${APPLICATION_ID} under Project settings.`;
+  }
+  if (readServerSettings().hasAppleKey) {
+    const path = `v1/projects/${projectId}/secrets/${APPLE_SECRET_NAME}/versions/latest`;
+    if ((await getResource('secretmanager', path))?.state !== 'ENABLED')
+      yield `Apple's key is not stored. Run "firebase functions:secrets:set ${APPLE_SECRET_NAME} --project ${projectId} --data-file KEY.p8".`;
+  }
+}
+
+async function* checkRules({ projectId, getResource }) {
+  const releasePath = `v1/projects/${projectId}/releases/cloud.firestore`;
+  const release = await getResource('firebaserules', releasePath);
+  const ruleset = release && (await getResource('firebaserules', `v1/${release.rulesetName}`));
+  if (ruleset?.source.files[0].content !== (await readRootFile('firestore.rules')))
+    yield `The deployed rules differ from firestore.rules. ${formatDeployStep(projectId, 'firestore:rules')}`;
+}
+
+function formatIndex(collectionGroup, { queryScope, fields }) {
+  // Firestore appends __name__ to every index.
+  const fieldTexts = fields
+    .filter(({ fieldPath }) => fieldPath !== '__name__')
+    .map(({ fieldPath, order, arrayConfig }) => `${fieldPath} ${order ?? arrayConfig}`);
+  return `${queryScope} ${collectionGroup} (${fieldTexts.join(', ')})`;
+}
+
+async function* checkIndexes({ projectId, getResource }) {
+  const path = `v1/projects/${projectId}/databases/(default)/collectionGroups/-/indexes`;
+  const deployedIndexes = (await getResource('firestore', path))?.indexes ?? [];
+  const statesByIndex = new Map(
+    deployedIndexes.map((index) => [formatIndex(index.name.split('/').at(-3), index), index.state]),
+  );
+  for (const index of JSON.parse(await readRootFile('firestore.indexes.json')).indexes) {
+    const text = formatIndex(index.collectionGroup, index);
+    const state = statesByIndex.get(text);
+    if (state === 'CREATING') yield `The index ${text} is still building. Wait for it.`;
+    else if (state !== 'READY')
+      yield `The index ${text} is missing. ${formatDeployStep(projectId, 'firestore:indexes')}`;
+  }
+}
+
+async function* checkFunctions({ projectId, getResource }) {
+  const { region } = readServerSettings();
+  const path = `v2/projects/${projectId}/locations/${region}/functions?pageSize=1000`;
+  const deployedFunctions = (await getResource('cloudfunctions', path))?.functions ?? [];
+  const activeNames = deployedFunctions
+    .filter(({ state }) => state === 'ACTIVE')
+    .map(getResourceId);
+  const missingNames = Object.keys({ ...callables, ...schedules }).filter(
+    (name) => !activeNames.includes(name),
+  );
+  if (missingNames.length > 0)
+    yield `Not active in ${region}: ${missingNames.join(', ')}. ${formatDeployStep(projectId, 'functions')}`;
+}
+
+/** These read Google's management APIs, which the emulators do not have. */
+export const PROJECT_CHECKS = {
+  'API key': checkApiKey,
+  'Sign-in providers': checkSignInProviders,
+  'Sign in with Apple': checkAppleSignIn,
+  Rules: checkRules,
+  Indexes: checkIndexes,
+  Functions: checkFunctions,
+};
