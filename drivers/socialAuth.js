@@ -1,10 +1,17 @@
-import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import {
+  AppleAuthenticationButton,
+  AppleAuthenticationButtonStyle,
+  AppleAuthenticationButtonType,
+  AppleAuthenticationScope,
+  signInAsync,
+} from 'expo-apple-authentication';
 import { applicationId } from 'expo-application';
 import { AuthRequest, exchangeCodeAsync, Prompt } from 'expo-auth-session';
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 import { Platform } from 'react-native';
 
 import { Refusal } from '../functions/game/refusals/index.js';
+import { radius } from '../ui/theme.js';
 
 const GOOGLE_ENDPOINTS = {
   authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
@@ -52,6 +59,19 @@ async function requestAppleTokens() {
   }
 }
 
+/** The system draws, labels and translates this button. It has no intrinsic size. */
+function AppleButton({ onPress }) {
+  return (
+    <AppleAuthenticationButton
+      buttonType={AppleAuthenticationButtonType.CONTINUE}
+      buttonStyle={AppleAuthenticationButtonStyle.WHITE}
+      cornerRadius={radius.control}
+      onPress={onPress}
+      style={{ width: '100%', height: 52 }}
+    />
+  );
+}
+
 const PROVIDERS = {
   'apple.com': {
     isConfigured: Platform.OS === 'ios' && process.env.EXPO_PUBLIC_APPLE_SIGN_IN === 'on',
@@ -62,6 +82,7 @@ const PROVIDERS = {
 
 export const socialAuth = {
   providerIds: Object.keys(PROVIDERS).filter((providerId) => PROVIDERS[providerId].isConfigured),
+  AppleButton,
 
   async requestCredential(providerId) {
     try {

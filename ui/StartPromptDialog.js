@@ -1,16 +1,15 @@
 import { t } from '../i18n/index.js';
 import { useLocationPermissions } from '../services/hooks/context.js';
 import { Dialog } from './Dialog.js';
+import { PermissionDialog } from './PermissionDialog.js';
+
+const PERMISSION_KINDS = {
+  'no-permission': 'location',
+  'background-permissions': 'background',
+  'motion-permission': 'motion',
+};
 
 const getPrompts = () => ({
-  'no-permission': {
-    icon: 'my-location',
-    title: t('Cobblehop needs your location'),
-    text: t(
-      'It measures your walk and notices when you reach a place. Your routes are never shown to anyone else.',
-    ),
-    actionTitle: t('Allow location'),
-  },
   blocked: {
     icon: 'location-disabled',
     title: t('Cobblehop needs your location'),
@@ -33,22 +32,6 @@ const getPrompts = () => ({
     ),
     actionTitle: t('Open settings'),
   },
-  'background-permissions': {
-    icon: 'screen-lock-portrait',
-    title: t('Explore with your phone in your pocket'),
-    text: t(
-      'Allow notifications, and location “Always” or “All the time”. Cobblehop then keeps recording with the screen off and tells you when you find a place. It uses your location in the background only during a walk or ride.',
-    ),
-    actionTitle: t('Continue'),
-  },
-  'motion-permission': {
-    icon: 'directions-bike',
-    title: t('Bike or bus?'),
-    text: t(
-      'By GPS alone, a slow bus looks like a bike. Your phone’s motion sensing tells them apart, which keeps points fair. Cobblehop reads it only while you record, and saves it with your route.',
-    ),
-    actionTitle: t('Continue'),
-  },
   'storage-full': {
     icon: 'sd-storage',
     title: t('Your phone’s storage is full'),
@@ -67,7 +50,11 @@ export function StartPromptDialog({ starter: { promptReason, answerPrompt } }) {
   if (!promptReason) return null;
 
   const isBlocked = promptReason === 'no-permission' && permissions.foreground === 'blocked';
-  const { actionTitle, ...content } = getPrompts()[isBlocked ? 'blocked' : promptReason];
+  const reason = isBlocked ? 'blocked' : promptReason;
+  if (reason in PERMISSION_KINDS)
+    return <PermissionDialog kind={PERMISSION_KINDS[reason]} onAnswer={answerPrompt} />;
+
+  const { actionTitle, ...content } = getPrompts()[reason];
   return (
     <Dialog
       {...content}

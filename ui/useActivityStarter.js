@@ -38,10 +38,11 @@ export function useActivityStarter() {
   }
 
   async function requestBackgroundPermissions() {
-    if (notificationPermission.store.getState().status === 'denied')
-      await notificationPermission.requestPermission();
+    // Google Play requires the location request to follow its disclosure immediately.
     if (locationTracker.store.getState().permissions.background === 'denied')
       await locationTracker.requestPermission('background');
+    if (notificationPermission.store.getState().status === 'denied')
+      await notificationPermission.requestPermission();
   }
 
   async function answerPrompt(isAccepted) {

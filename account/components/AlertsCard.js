@@ -24,7 +24,9 @@ export function AlertsCard() {
           tone="caution"
           icon="notifications-off"
           text={t('Your phone isn’t showing Cobblehop’s notifications.')}
-          actionTitle={permissionStatus === 'blocked' ? t('Open phone settings') : t('Allow them')}
+          actionTitle={
+            permissionStatus === 'blocked' ? t('Open phone settings') : t('Set up alerts')
+          }
           onPress={notificationPermission.requestPermission}
           style={styles.permissionNotice}
         />

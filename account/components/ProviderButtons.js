@@ -4,18 +4,18 @@ import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
-import { Icon } from '../../ui/Icon.js';
 import { Notice } from '../../ui/Notice.js';
-import { colors } from '../../ui/theme.js';
 import { GoogleLogo } from './GoogleLogo.js';
 
-const getButtonPropsByProvider = () => ({
-  'apple.com': {
-    title: t('Continue with Apple'),
-    leading: <Icon name="apple" size={26} color={colors.ink} />,
-  },
-  'google.com': { title: t('Continue with Google'), leading: <GoogleLogo /> },
-});
+function ProviderButton({ providerId, isLoading, disabled, onPress }) {
+  const { AppleButton } = useDrivers().socialAuth;
+  const buttonProps = { variant: 'light', isLoading, disabled, onPress };
+  if (providerId === 'google.com')
+    return <Button title={t('Continue with Google')} leading={<GoogleLogo />} {...buttonProps} />;
+  // Apple's button has no disabled or loading state.
+  if (disabled) return <Button title={t('Continue with Apple')} {...buttonProps} />;
+  return <AppleButton onPress={onPress} />;
+}
 
 /** One button for each of `providerIds`. `onCredential` is awaited, and not called on cancellation. */
 export function ProviderButtons({ providerIds, onCredential }) {
@@ -30,10 +30,9 @@ export function ProviderButtons({ providerIds, onCredential }) {
   return (
     <>
       {providerIds.map((providerId) => (
-        <Button
+        <ProviderButton
           key={providerId}
-          {...getButtonPropsByProvider()[providerId]}
-          variant="light"
+          providerId={providerId}
           isLoading={authentication.isPending && authentication.variables === providerId}
           disabled={authentication.isPending}
           onPress={() => authentication.mutate(providerId)}

@@ -7,6 +7,7 @@ import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
 import { HowItWorksCard } from '../components/HowItWorksCard.js';
+import { useLegalLinks } from '../components/LegalLinks.js';
 
 const getCredits = () => [
   {
@@ -38,11 +39,22 @@ const getCredits = () => [
   },
 ];
 
+function LinkRow(props) {
+  const icon = <Icon name="open-in-new" size={18} color={colors.muted} />;
+  return <ListRow role="link" trailing={icon} hasChevron={false} {...props} />;
+}
+
 export function AboutScreen() {
   const { appState } = useDrivers();
+  const legalLinks = useLegalLinks();
 
   return (
     <Screen title={t('About Cobblehop')}>
+      <Card isList>
+        {legalLinks.map((link) => (
+          <LinkRow key={link.title} {...link} />
+        ))}
+      </Card>
       <HowItWorksCard />
       <Card title={t('What we store')}>
         <Text color="muted">
@@ -79,13 +91,10 @@ export function AboutScreen() {
       </Card>
       <Card title={t('Credits and licences')} isList>
         {getCredits().map(({ title, subtitle, url }) => (
-          <ListRow
+          <LinkRow
             key={title}
-            role="link"
             title={title}
             subtitle={subtitle}
-            trailing={<Icon name="open-in-new" size={18} color={colors.muted} />}
-            hasChevron={false}
             onPress={() => appState.openUrl(url)}
           />
         ))}

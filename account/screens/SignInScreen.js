@@ -15,6 +15,7 @@ import { space, TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
 import { LanguageButton } from '../components/LanguagePicker.js';
+import { LegalLinks } from '../components/LegalLinks.js';
 import { ProviderButtons } from '../components/ProviderButtons.js';
 import { SignedOutNotices } from '../components/SignedOutNotices.js';
 import { signInForm, signUpForm } from '../signInForms.js';
@@ -114,6 +115,7 @@ export function SignInScreen({ navigation }) {
           </Text>
         </Text>
       </Touchable>
+      <LegalLinks />
     </Screen>
   );
 }

@@ -13,6 +13,7 @@ import { useClock } from '../../services/hooks/time.js';
 import { getMainProblem } from '../../services/recorder/problems.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
 import { Notice } from '../../ui/Notice.js';
+import { BackgroundPermissionNotice } from './BackgroundPermissionNotice.js';
 
 const RESTART_NOTICE_MS = 2 * MINUTE_MS;
 
@@ -89,13 +90,6 @@ export function LiveNotice({ mode }) {
       />
     );
   if (isOutingComplete(outing)) return <Notice tone="success" text={getOutingCompleteText()} />;
-  if (source === 'foreground')
-    return (
-      <Notice
-        text={t('Recording continues only while Cobblehop is open.')}
-        actionTitle={t('Allow it in the background')}
-        onPress={() => locationTracker.requestPermission('background')}
-      />
-    );
+  if (source === 'foreground') return <BackgroundPermissionNotice />;
   return <MultiplierBanner />;
 }

@@ -1,9 +1,17 @@
+import { t } from '../../i18n/index.js';
+import { Button } from '../../ui/Button.js';
+
+const AppleButton = ({ onPress }) => (
+  <Button title={t('Continue with Apple')} icon="apple" variant="light" onPress={onPress} />
+);
+
 /**
  * A browser prompt replaces the provider's account picker, and dismissing it cancels the sign-in.
  * The Auth emulator accepts a JSON string of claims as an ID token.
  */
 export const createSocialAuthStandIn = () => ({
   providerIds: ['apple.com', 'google.com'],
+  AppleButton,
 
   async requestCredential(providerId) {
     const defaultEmail = `${providerId.replace('.com', '')}-user@example.com`;

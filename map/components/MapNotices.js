@@ -28,7 +28,7 @@ function LocationNotice() {
     <Notice
       icon="location-disabled"
       text={t('Cobblehop needs your location to show where you are and record walks.')}
-      actionTitle={permissions.foreground === 'denied' ? t('Turn it on') : t('Go to settings')}
+      actionTitle={permissions.foreground === 'denied' ? t('Continue') : t('Go to settings')}
       onPress={() => locationTracker.requestPermission('foreground')}
     />
   );

@@ -47,7 +47,7 @@ function NoPositionState() {
       icon="location-disabled"
       title={t('Where are you starting from?')}
       text={t('Cobblehop needs your location to pick stops near you.')}
-      actionTitle={permissions?.foreground === 'denied' ? t('Allow location') : t('Open settings')}
+      actionTitle={permissions?.foreground === 'denied' ? t('Continue') : t('Open settings')}
       onAction={() => locationTracker.requestPermission('foreground')}
     />
   );

@@ -53,9 +53,9 @@ test('a missing notification permission can be granted from Settings', async (t)
   const { app } = await openSettings(t, { device: { notificationPermission: 'denied' } });
   await app.getByRole('switch', 'Extra points').scrollIntoViewIfNeeded();
   await app.checkScreen('settings notifications');
-  await app.pressButton(/Allow them/);
+  await app.pressButton(/Set up alerts/);
 
-  await app.getByRole('button', /Allow them/).waitFor({ state: 'detached' });
+  await app.getByRole('button', /Set up alerts/).waitFor({ state: 'detached' });
 });
 
 test("About links to OpenStreetMap's licence", async (t) => {
@@ -68,6 +68,15 @@ test("About links to OpenStreetMap's licence", async (t) => {
 
   await app.waitForOutput('system', 'openstreetmap.org/copyright');
   await app.checkScreen('about credits');
+});
+
+test('About shows the support contact and links to the privacy policy', async (t) => {
+  const { app } = await openSettings(t);
+  await app.pressButton(/^About/);
+  await app.waitForText('support@example.com');
+  await app.getByRole('link', /^Privacy policy/).click();
+
+  await app.waitForOutput('system', 'https://example.com/privacy');
 });
 
 test('Export my data shares a JSON file of the account', async (t) => {

@@ -23,7 +23,7 @@ test('acceptance 12: with location denied, Walk shows a permission prompt and re
 
   await app.waitForRole('heading', 'Cobblehop needs your location');
   await app.checkScreen('location prompt');
-  await app.pressButton('Allow location');
+  await app.pressButton('Continue');
   await app.waitForText('Go to settings');
   assert.equal(await getRecorderStatus(app), 'idle');
 });
@@ -36,8 +36,8 @@ test('granting each permission after its explanation starts the walk', async (t)
   };
   const app = await openApp(t, { user: await createUser(), device });
   await app.pressButton('Walk');
-  await app.pressButton('Allow location');
-  await app.waitForRole('button', 'Continue');
+  await app.pressButton('Continue');
+  await app.waitForRole('heading', 'Explore with your phone in your pocket');
   await app.checkScreen('background prompt');
   await app.pressButton('Continue');
 

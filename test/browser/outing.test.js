@@ -201,7 +201,7 @@ test('editing a plan', async (t) => {
   await t.test('without location permission, the planner asks for it', async () => {
     await app.setDevice({ locationPermission: 'denied' });
 
-    await app.waitForRole('button', 'Allow location');
+    await app.waitForRole('button', 'Continue');
     await app.checkScreen('plan without location');
   });
 });

@@ -59,3 +59,13 @@ test('a password reset link sets a password that signs in', async (t) => {
   await app.signIn({ email: user.email, password: 'a brand new one' });
   await app.waitForText('0 points');
 });
+
+test('sign-in links to the privacy policy and the support contact', async (t) => {
+  const app = await openApp(t);
+  await app.getByRole('link', 'Privacy policy').click();
+  await app.waitForOutput('system', 'https://example.com/privacy');
+  await app.getByRole('link', 'Contact support').click();
+
+  await app.waitForOutput('system', 'mailto:support@example.com');
+  await app.checkScreen('sign-in links');
+});
