@@ -1,4 +1,3 @@
-import { PROJECT_ID_VARIABLE } from '../project.js';
 import { DATABASE_CHECKS } from './databaseChecks.js';
 import { PROJECT_CHECKS } from './projectChecks.js';
 import { SETTING_CHECKS } from './settingChecks.js';
@@ -23,7 +22,7 @@ export function runChecks(checksBySubject, context) {
  * Resolves to `{ results, skippedSubjects }`.
  */
 export async function checkSetup(clients) {
-  const projectId = process.env[PROJECT_ID_VARIABLE];
+  const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
   // Firebase reserves this prefix for projects that exist only locally.
   const isHosted = projectId && !projectId.startsWith('demo-');
   const checks = {

@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 
+import { readApplicationId } from '../../drivers/settings.js';
 import { APPLE_SECRET_NAME } from '../../functions/platform/settings.js';
 import { callables, schedules } from '../../functions/subjects.js';
 import { hasAppleSignIn, readServerSettings } from './settingChecks.js';
@@ -24,11 +25,12 @@ async function* checkSignInProviders({ projectId, getResource }) {
   const config = await getResource('identitytoolkit', `${path}/config`);
   if (!config?.signIn?.email?.enabled) yield `E-mail sign-in is disabled. ${remedy}`;
 
-  const { EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID, EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID } = process.env;
-  const providerIds = [
-    (EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID || EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID) && 'google.com',
-    hasAppleSignIn() && 'apple.com',
-  ].filter(Boolean);
+  const googleClientId =
+    process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID ||
+    process.env.EXPO_PUBLIC_GOOGLE_ANDROID_CLIENT_ID;
+  const providerIds = [googleClientId && 'google.com', hasAppleSignIn() && 'apple.com'].filter(
+    Boolean,
+  );
   for (const id of providerIds) {
     const provider = await getResource(
       'identitytoolkit',
@@ -41,9 +43,9 @@ async function* checkSignInProviders({ projectId, getResource }) {
 async function* checkAppleSignIn({ projectId, getResource }) {
   if (hasAppleSignIn()) {
     const response = await getResource('firebase', `v1beta1/projects/${projectId}/iosApps`);
-    const { APPLICATION_ID } = process.env;
-    if (!response?.apps?.some(({ bundleId }) => bundleId === APPLICATION_ID))
-      yield `Firebase will refuse Apple's tokens. Add an iOS app with the bundle id ${APPLICATION_ID} under Project settings.`;
+    const applicationId = readApplicationId();
+    if (!response?.apps?.some(({ bundleId }) => bundleId === applicationId))
+      yield `Firebase will refuse Apple's tokens. Add an iOS app with the bundle id ${applicationId} under Project settings.`;
   }
   if (readServerSettings().hasAppleKey) {
     const path = `v1/projects/${projectId}/secrets/${APPLE_SECRET_NAME}/versions/latest`;
