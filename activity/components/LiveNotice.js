@@ -22,7 +22,7 @@ function getProblemNotices(mode, locationTracker) {
   const createBlockerNotice = (text) => ({
     tone: 'danger',
     text,
-    actionTitle: t('Turn it on'),
+    actionTitle: t('Check location access'),
     onPress: () => locationTracker.requestPermission('foreground'),
   });
   const createWarning = (text) => ({ tone: 'caution', text });
