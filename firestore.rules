@@ -56,6 +56,10 @@ service cloud.firestore {
       allow get: if signedIn();
     }
 
+    match /multiplierSchedules/{cityId} {
+      allow get: if signedIn();
+    }
+
     match /multiplierWindows/{id} {
       allow read: if signedIn();
     }

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { WINDOW_MS } from '../../functions/game/rules.js';
-import { announceOpenWindows, windowsBetween } from '../../functions/multipliers/windows.js';
-import { writeAll } from '../../functions/platform/writeAll.js';
+import { updateSchedule } from '../../functions/multipliers/schedule.js';
+import { announceOpenWindows } from '../../functions/multipliers/windows.js';
 import { localDate } from '../../functions/profiles/localDate.js';
 
 /** Opens and announces a multiplier window, in place of any that it would overlap. */
@@ -16,9 +16,8 @@ export async function openWindowNow(db, city, factor, now) {
     factor,
     announcedAt: null,
   };
-  const refOf = ({ id }) => db.collection('multiplierWindows').doc(id);
-  const clashes = await windowsBetween(db, city.id, now, window.endsAt - 1);
-  await writeAll(db, [...clashes.map((clash) => [refOf(clash), null]), [refOf(window), window]]);
+  const isDisjoint = ({ startsAt, endsAt }) => endsAt <= now || startsAt >= window.endsAt;
+  await updateSchedule(db, city.id, now, (windows) => [...windows.filter(isDisjoint), window]);
   await announceOpenWindows({ db, now });
   return window;
 }

@@ -4,6 +4,7 @@ import { idsOf } from '../game/reach.js';
 import { MAX_DISCOVERIES } from '../game/rules.js';
 import { ownedRef, placeRef, readAll } from '../platform/paths.js';
 import { post } from '../profiles/ledger.js';
+import { incrementTrackRevision } from '../tracks/trackRevision.js';
 import { findConfirmedArrival, listSurplusArrivals } from './claims.js';
 import {
   arrivalAt,
@@ -146,13 +147,14 @@ function count(profile, days, { date, category, points }, sign) {
 }
 
 /** Removes discoveries from the later activities that were credited with them. */
-async function amendLaterActivities(call, tx, moved) {
+async function amendLaterActivities(call, tx, profile, moved) {
   const refs = [...new Set(moved.map(({ activityId }) => activityId))].map((id) =>
     ownedRef(call, 'activities', id),
   );
   (await tx.read(...refs)).forEach((activity, i) => {
     const lines = activity.lines.filter((line) => !moved.some((d) => d.placeId === line.placeId));
-    tx.update(refs[i], { lines, points: lines.reduce((sum, line) => sum + line.points, 0) });
+    const points = lines.reduce((sum, line) => sum + line.points, 0);
+    tx.update(refs[i], { lines, points, trackRevision: incrementTrackRevision(profile) });
   });
 }
 
@@ -182,5 +184,5 @@ export async function settleDiscoveries(call, tx, profile, days, { won, lost }) 
     post(call, tx, profile, { kind: 'taken-back', activityId, placeId, total: -previous.points });
   }
   const moved = won.map(({ previous }) => previous).filter((previous) => previous?.date);
-  await amendLaterActivities(call, tx, moved);
+  await amendLaterActivities(call, tx, profile, moved);
 }

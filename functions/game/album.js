@@ -6,6 +6,8 @@ import { pickNames } from './placeNames.js';
 
 const PAGES = 8;
 
+export const ALBUM_PAGE_IDS = Array.from({ length: PAGES }, (_, index) => String(index));
+
 export const albumPageOf = (placeId) => String(parseInt(placeId[0], 16) % PAGES);
 
 export const packEntry = ({ name, names, category, lat, lon, discoveredAt, points }) =>

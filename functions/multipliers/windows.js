@@ -4,7 +4,7 @@ import { DateTime } from 'luxon';
 import { v5 as uuidV5 } from 'uuid';
 
 import { MINUTE_MS, WINDOW_MS } from '../game/rules.js';
-import { readAll } from '../platform/paths.js';
+import { updateSchedule } from './schedule.js';
 
 const DAYS_AHEAD = 7;
 /** Windows open on this beat, which is also how often they are announced. */
@@ -43,10 +43,11 @@ export function createWindows(db, city, now) {
         drawWindow(city, day, part),
       ),
   );
-  return db.runTransaction(async (transaction) => {
-    const refs = drawn.map(({ id }) => windows(db).doc(id));
-    const existing = await readAll(transaction, refs);
-    drawn.forEach((window, i) => existing[i] || transaction.create(refs[i], window));
+  return updateSchedule(db, city.id, now, (scheduled) => {
+    const lastEndsAt = scheduled.at(-1)?.endsAt ?? 0;
+    const isNew = ({ id, startsAt }) =>
+      startsAt >= lastEndsAt && !scheduled.some((window) => window.id === id);
+    return [...scheduled, ...drawn.filter(isNew)];
   });
 }
 
@@ -59,15 +60,18 @@ export async function windowsBetween(db, cityId, from, to) {
   return docs.map((doc) => doc.data());
 }
 
-/** Running apps listen to their city's windows, so stamping one is its announcement. */
+/** Running apps listen to their city's schedule, so setting `announcedAt` is the announcement. */
 export async function announceOpenWindows({ db, now }) {
   const { docs } = await windows(db)
     .where('endsAt', '>', now)
     .where('endsAt', '<=', now + WINDOW_MS)
     .get();
-  await Promise.all(
-    docs
-      .filter((doc) => !doc.get('announcedAt'))
-      .map(({ ref }) => ref.update({ announcedAt: now })),
-  );
+  const announceWindow = ({ id, cityId }) =>
+    updateSchedule(db, cityId, now, (scheduled) =>
+      scheduled.map((window) =>
+        window.id === id && !window.announcedAt ? { ...window, announcedAt: now } : window,
+      ),
+    );
+  const openWindows = docs.map((snapshot) => snapshot.data());
+  await Promise.all(openWindows.filter(({ announcedAt }) => !announcedAt).map(announceWindow));
 }

@@ -3,6 +3,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { Refusal } from '../game/refusals/index.js';
+import { incrementRevisions } from '../game/revisions.js';
 import { DAY_MS } from '../game/rules.js';
 import { DATA_FORMAT } from './dataFormat.js';
 import { ownedRef, profileRef, readAll } from './paths.js';
@@ -13,10 +14,12 @@ const RECEIPT_MS = 45 * DAY_MS;
 /** Holds writes back, so that `work` may read after writing, and a refusal can drop them. */
 function workspace(transaction) {
   const writes = [];
+  const writtenPaths = [];
   const later =
     (method) =>
-    (...args) => {
-      writes.push(() => transaction[method](...args));
+    (ref, ...args) => {
+      writtenPaths.push(ref.path);
+      writes.push(() => transaction[method](ref, ...args));
     };
   return {
     tx: {
@@ -26,6 +29,7 @@ function workspace(transaction) {
       set: later('set'),
       update: later('update'),
       delete: later('delete'),
+      writtenPaths,
     },
     commit: () => writes.forEach((write) => write()),
   };
@@ -77,6 +81,7 @@ export async function transact(call, { limit, remember = true, reading = [] }, w
     const outcome = await attempt(transaction, async (tx) => {
       const profile = structuredClone(storedProfile);
       const result = await work(tx, profile, docs);
+      incrementRevisions(profile, tx.writtenPaths);
       saveProfileChanges(tx, profileRef(db, uid), storedProfile, profile);
       return result;
     });

@@ -42,6 +42,7 @@ export const createProfile = {
         weekPoints: {},
         stats: EMPTY_STATS,
         badges: {},
+        revisions: {},
         timeZone: input.timeZone,
         createdAt: now,
       };

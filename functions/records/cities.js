@@ -33,6 +33,16 @@ const place = z.object({
 
 const mergedPlace = z.object({ mergedInto: z.string() });
 
+const multiplierWindow = z.object({
+  id: z.string(),
+  cityId: z.string(),
+  date: localDate,
+  startsAt: timeMs,
+  endsAt: timeMs,
+  factor: z.number(),
+  announcedAt: timeMs.nullable(),
+});
+
 export const cityRecords = {
   'directory/cities': z.object({ cities: z.record(z.string(), cityListing) }),
   // `tilesJson` and `text` are encoded by game/tiles.js.
@@ -49,13 +59,7 @@ export const cityRecords = {
     note: z.string(),
     createdAt: timeMs,
   }),
-  'multiplierWindows/*': z.object({
-    id: z.string(),
-    cityId: z.string(),
-    date: localDate,
-    startsAt: timeMs,
-    endsAt: timeMs,
-    factor: z.number(),
-    announcedAt: timeMs.nullable(),
-  }),
+  'multiplierWindows/*': multiplierWindow,
+  // The id is the city's.
+  'multiplierSchedules/*': z.object({ windows: z.array(multiplierWindow) }),
 };

@@ -64,6 +64,8 @@ const profile = z.object({
   dailyRedemptions: dailyCounter.extend({ date: localDate, timeZone: z.string() }).optional(),
   isRedeemingSuspended: z.boolean().optional(),
   trackRevision: z.int().optional(),
+  // See game/revisions.js.
+  revisions: z.record(z.string(), z.int()),
 });
 
 const ledgerEntry = z.object({

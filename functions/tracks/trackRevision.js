@@ -1,5 +1,5 @@
 /**
- * Increments and returns `profile.trackRevision`, the count of track uploads and deletions. The
+ * Increments and returns `profile.trackRevision`, the count of writes to activities. The
  * changed activity stores the value, so a client can query the changes after its last revision.
  */
 export function incrementTrackRevision(profile) {

@@ -3,6 +3,8 @@ import { activityCitiesMigration } from './activityCities.js';
 import { composedFacts } from './composedFacts.js';
 import { placeLanguagesMigration } from './placeLanguages.js';
 import { shopsMigration } from './shops.js';
+import { multiplierSchedulesMigration } from './multiplierSchedules.js';
+import { revisionsMigration } from './revisions.js';
 
 /**
  * Firestore's migrations, in order. Each is `{ id, format, migrateShared?, migrateAccount? }`, where
@@ -17,6 +19,8 @@ import { shopsMigration } from './shops.js';
  * converted. In a dry run they see data that the earlier migrations have not changed.
  */
 export const MIGRATIONS = [
+  revisionsMigration,
+  multiplierSchedulesMigration,
   placeLanguagesMigration,
   composedFacts,
   exploredGround,

@@ -56,6 +56,7 @@ async function createGameServices(platform, places) {
   startStreakReminder(platform, { recorder, waitingActivities, days });
   scheduleBackgroundUploads(platform);
   uploadQueue.startProcessing();
+  queryCache.deleteExpiredEntries();
 
   return {
     ...platform,

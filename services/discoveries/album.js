@@ -30,8 +30,8 @@ export function createAlbum({ addCleanup }, { albumPages, pendingDiscoveries }) 
     });
   }
 
-  function applyPages(pages = []) {
-    confirmedEntries = readAlbum(pages);
+  function applyPages() {
+    confirmedEntries = readAlbum(albumPages.listPages());
     publishEntries();
   }
 
@@ -44,7 +44,7 @@ export function createAlbum({ addCleanup }, { albumPages, pendingDiscoveries }) 
 
   const isDiscovered = (place) => Boolean(findAlbumEntry(store.getState().entries, place));
 
-  applyPages(pageSource.getData());
+  applyPages();
   applyPendingDiscoveries(pendingDiscoveries.store.getState());
   addCleanup(pageSource.subscribe(applyPages));
   addCleanup(pendingDiscoveries.store.subscribe(applyPendingDiscoveries));

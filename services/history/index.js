@@ -36,11 +36,40 @@ function syncLatestMonths({ queryCache, getProfilePath, addCleanup }, { profile 
   addCleanup(stopSync);
 }
 
+function mergeIntoFirstPage(page, changedActivities) {
+  const activitiesById = new Map([...page, ...changedActivities].map((item) => [item.id, item]));
+  return [...activitiesById.values()]
+    .sort((a, b) => b.startedAt - a.startedAt)
+    .slice(0, HISTORY_PAGE_SIZE);
+}
+
+function hasFewChanges({ cached, server }) {
+  if (!cached || cached.epoch !== server?.epoch) return false;
+  return server.count > cached.count && server.count < cached.count + HISTORY_PAGE_SIZE;
+}
+
+/** The latest activities. After a few changes, it reads only the changed ones. */
+function createFirstPageSource({ drivers: { database }, queryCache, getProfilePath }) {
+  const path = getProfilePath('activities');
+  const queryKey = ['query', path, PAGE_QUERY];
+
+  function subscribeToServer(onData, onError, revisions) {
+    if (!hasFewChanges(revisions))
+      return database.subscribeToQuery(path, PAGE_QUERY, onData, onError);
+    const page = queryCache.queryClient.getQueryData(queryKey);
+    const changesQuery = { where: [['trackRevision', '>', revisions.cached.count]] };
+    const handleChanges = (activities) => onData(mergeIntoFirstPage(page, activities));
+    return database.subscribeToQuery(path, changesQuery, handleChanges, onError);
+  }
+
+  return queryCache.createCustomSource({ path, queryKey, subscribeToServer });
+}
+
 /** Keeps the latest months and the first page of activities in the offline cache. */
 export function createHistoryService(platform, { profile }) {
   const { drivers, queryCache, getProfilePath, callFunction, addCleanup } = platform;
   const activitiesPath = getProfilePath('activities');
-  const firstPageSource = queryCache.createQuerySource(activitiesPath, PAGE_QUERY);
+  const firstPageSource = createFirstPageSource(platform);
   const routeLineCache = createRouteLineCache(platform, { profile });
   const createActivitySource = (id) => queryCache.createDocumentSource(`${activitiesPath}/${id}`);
 

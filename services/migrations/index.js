@@ -1,5 +1,6 @@
 import { composedFacts } from './composedFacts.js';
 import { pendingDiscoveries } from './pendingDiscoveries.js';
+import { queryFiles } from './queryFiles.js';
 import { uploadTitles } from './uploadTitles.js';
 
 /**
@@ -7,4 +8,4 @@ import { uploadTitles } from './uploadTitles.js';
  * with the `scope` of scope.js. `migrateAccount` runs for every account on the phone. A migration
  * runs again after a kill, so it must leave a value that is already migrated as it is.
  */
-export const MIGRATIONS = [pendingDiscoveries, uploadTitles, composedFacts];
+export const MIGRATIONS = [queryFiles, pendingDiscoveries, uploadTitles, composedFacts];

@@ -42,13 +42,5 @@ export function createMigrationScope({ storage, files }, onError) {
       for (const name of await files.listDirectory(directory))
         await updateFile(`${directory}/${name}`, convert);
     },
-
-    /** Rewrites an account's offline copy of Firestore with `convert(data, queryKey)`. */
-    updateCachedQueries: (convert) =>
-      updateFile('query-cache.json', (cache) => {
-        for (const { state, queryKey } of cache.clientState.queries)
-          state.data = convert(state.data, queryKey);
-        return cache;
-      }),
   };
 }

@@ -1,12 +1,11 @@
 import { createStore } from 'zustand/vanilla';
 
 import { cityAt, factorAt, windowAt } from '../../functions/game/points.js';
-import { DAY_MS } from '../../functions/game/rules.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 /** Syncs the multiplier `windows` of the city that contains the last known position. */
 export async function createMultiplierService(platform, { places }) {
-  const { drivers, queryCache, locationTracker, addCleanup } = platform;
+  const { queryCache, locationTracker, addCleanup } = platform;
   const lastCityStore = await createPersistedStore(platform, 'last-city', { cityId: null });
   const store = createStore(() => ({ cityId: null, windows: [] }));
   let stopWindowSync = null;
@@ -14,15 +13,9 @@ export async function createMultiplierService(platform, { places }) {
   function syncWindows({ cityId }) {
     stopWindowSync?.();
     if (!cityId) return;
-    const where = [
-      ['cityId', '==', cityId],
-      ['endsAt', '>', drivers.clock.getTimeMs() - DAY_MS],
-    ];
-    const source = queryCache.createQuerySource('multiplierWindows', { where }, [
-      'windows',
-      cityId,
-    ]);
-    const publishWindows = (windows = []) => store.setState({ cityId, windows });
+    const source = queryCache.createDocumentSource(`multiplierSchedules/${cityId}`);
+    const publishWindows = (schedule) =>
+      store.setState({ cityId, windows: schedule?.windows ?? [] });
     publishWindows(source.getData());
     const unsubscribe = source.subscribe(publishWindows);
     const stopSourceSync = source.startSync();

@@ -23,7 +23,7 @@ export async function createAccountPlatform(appPlatform, uid) {
 
   const [settings, queryCache, uploadQueue] = await Promise.all([
     createSettingsStore({ drivers, storage, uiEvents }),
-    createQueryCache({ drivers, files, connectivity, uiEvents, addCleanup }),
+    createQueryCache({ drivers, uid, files, connectivity, uiEvents, addCleanup }),
     createUploadQueue({ drivers, storage, connectivity, uiEvents, addCleanup }),
   ]);
 

@@ -1,17 +1,8 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import {
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/query-persist-client-core';
 import { QueryClient } from '@tanstack/react-query';
-import pLimit from 'p-limit';
 
-import { DAY_MS } from '../../functions/game/rules.js';
-import { logErrorAs } from '../diagnostics/log.js';
-
-const FILE_PATH = 'query-cache.json';
-const RETENTION_MS = 90 * DAY_MS;
-const RESUBSCRIBE_DELAY_MS = 15_000;
+import { QUERY_DIRECTORY } from './queryFiles.js';
+import { createQueryPersister } from './queryPersister.js';
+import { createSource } from './querySource.js';
 
 /** A query whose key starts with this value is not persisted. Use it for data with its own file. */
 export const MEMORY_ONLY = 'memory-only';
@@ -27,79 +18,9 @@ export const createQueryClient = () =>
     },
   });
 
-export const deleteQueryCache = (files) => files.deletePath(FILE_PATH);
+export const deleteQueryCache = (files) => files.deletePath(QUERY_DIRECTORY);
 
-const isPersistable = ({ queryKey, state }) =>
-  queryKey[0] !== MEMORY_ONLY && state.data !== undefined;
-
-async function persistToFile(queryClient, { files, uiEvents, addCleanup }) {
-  const persister = createAsyncStoragePersister({
-    key: FILE_PATH,
-    // A throttled write would wait for a timer, and Android suspends timers in the background.
-    throttleTime: 0,
-    storage: { getItem: files.readRecord, setItem: files.writeText, removeItem: files.deletePath },
-    deserialize: (record) => record,
-    retry: uiEvents.reportStorageFull,
-  });
-  const options = { queryClient, persister, maxAge: Infinity };
-
-  // A damaged cache file is refilled from the server.
-  await persistQueryClientRestore(options).catch(logErrorAs('query-cache-damaged'));
-
-  const runExclusive = pLimit(1);
-  const lastDataByQuery = new WeakMap();
-
-  function saveOnSuccess({ action, query }) {
-    if (action?.type !== 'success' || !isPersistable(query)) return;
-    // Structural sharing keeps the same reference when the server repeats the same data.
-    if (lastDataByQuery.get(query) === query.state.data) return;
-    lastDataByQuery.set(query, query.state.data);
-    // A save that has not started yet will include this change.
-    if (runExclusive.pendingCount > 0) return;
-
-    const cutoffTime = query.state.dataUpdatedAt - RETENTION_MS;
-    const shouldDehydrateQuery = (other) =>
-      isPersistable(other) && other.state.dataUpdatedAt > cutoffTime;
-    runExclusive(persistQueryClientSave, {
-      ...options,
-      dehydrateOptions: { shouldDehydrateQuery },
-    });
-  }
-  addCleanup(queryClient.getQueryCache().subscribe(saveOnSuccess));
-}
-
-/** Binds one cache entry to a Firestore listener. */
-function createSource(queryClient, clock, queryKey, subscribeToServer) {
-  const getData = () => queryClient.getQueryData(queryKey);
-
-  /** Keeps the entry in sync with the server. Returns a function that stops the sync. */
-  function startSync(onError) {
-    let stopSync;
-    function handleError(error) {
-      onError?.(error);
-      // A Firestore listener survives a lost connection, but any other error terminates it.
-      if (error.reason !== 'unreachable')
-        stopSync = clock.setTimer(RESUBSCRIBE_DELAY_MS, attachListener);
-    }
-    function attachListener() {
-      stopSync = subscribeToServer((data) => queryClient.setQueryData(queryKey, data), handleError);
-    }
-    attachListener();
-    return () => stopSync();
-  }
-
-  function subscribe(listener) {
-    let previousData = getData();
-    return queryClient.getQueryCache().subscribe(() => {
-      const data = getData();
-      if (data === previousData) return;
-      previousData = data;
-      listener(data);
-    });
-  }
-
-  return { getData, startSync, subscribe };
-}
+const isPersistable = ({ queryKey }) => queryKey[0] !== MEMORY_ONLY;
 
 const hasDocument = (documents, id) => documents.some((document) => document.id === id);
 
@@ -129,20 +50,22 @@ function patchCachedCopies(queryClient, path, fields) {
  * the only way to apply it: it merges top-level `fields` into the source's document, adding it if
  * it is missing, and into the other cached copies. On a query source, `fields.id` selects it.
  */
-export async function createQueryCache({ drivers, files, connectivity, uiEvents, addCleanup }) {
+export async function createQueryCache(platform) {
+  const { drivers, uid, connectivity, addCleanup } = platform;
   const { database, clock } = drivers;
   const queryClient = createQueryClient();
-  await persistToFile(queryClient, { files, uiEvents, addCleanup });
+  const persister = await createQueryPersister(platform, queryClient, isPersistable);
+  const context = { queryClient, persister, clock, profileKey: ['document', `profiles/${uid}`] };
 
   const failedQueries = { type: 'active', predicate: ({ state }) => state.status === 'error' };
   addCleanup(connectivity.onRetryTrigger(() => queryClient.refetchQueries(failedQueries)));
 
   function createDocumentSource(path) {
     const queryKey = ['document', path];
+    const subscribeToServer = (onData, onError) =>
+      database.subscribeToDocument(path, onData, onError);
     return {
-      ...createSource(queryClient, clock, queryKey, (onData, onError) =>
-        database.subscribeToDocument(path, onData, onError),
-      ),
+      ...createSource(context, { path, queryKey, subscribeToServer }),
       patchDocument(fields) {
         queryClient.setQueryData(queryKey, (document) => document ?? fields);
         patchCachedCopies(queryClient, path, fields);
@@ -152,10 +75,10 @@ export async function createQueryCache({ drivers, files, connectivity, uiEvents,
 
   /** Pass a stable `queryKey` when `query` differs between launches. */
   function createQuerySource(path, query = {}, queryKey = ['query', path, query]) {
+    const subscribeToServer = (onData, onError) =>
+      database.subscribeToQuery(path, query, onData, onError);
     return {
-      ...createSource(queryClient, clock, queryKey, (onData, onError) =>
-        database.subscribeToQuery(path, query, onData, onError),
-      ),
+      ...createSource(context, { path, queryKey, subscribeToServer }),
       patchDocument(fields) {
         queryClient.setQueryData(queryKey, (documents = []) =>
           hasDocument(documents, fields.id)
@@ -167,5 +90,13 @@ export async function createQueryCache({ drivers, files, connectivity, uiEvents,
     };
   }
 
-  return { queryClient, createDocumentSource, createQuerySource };
+  return {
+    queryClient,
+    createDocumentSource,
+    createQuerySource,
+    /** For a source with its own listener. See `createSource` for `options`. */
+    createCustomSource: (options) => createSource(context, options),
+    /** Deletes the stored entries that are unchanged for 90 days and have no source yet. */
+    deleteExpiredEntries: persister.deleteExpiredEntries,
+  };
 }

@@ -16,19 +16,12 @@ const settings = z.object({
   isExactAlarmPromptDue: z.boolean(),
 });
 
-/** TanStack Query's persisted client. A query's data is a Firestore document or a list of them. */
-const queryCache = z.looseObject({
-  timestamp: timeMs,
-  clientState: z.object({
-    mutations: z.tuple([]),
-    queries: z.array(
-      z.looseObject({
-        queryKey: z.array(z.unknown()),
-        queryHash: z.string(),
-        state: z.looseObject({}),
-      }),
-    ),
-  }),
+/** See services/platform/queryFiles.js. */
+const queryFile = z.object({
+  baseId: z.int(),
+  revision: z.object({ epoch: z.string(), count: z.int() }).nullable(),
+  savedAt: timeMs,
+  jsonLength: z.int(),
 });
 
 export const accountRecords = {
@@ -56,5 +49,12 @@ export const accountRecords = {
   ]),
   // Partial, because a setting that is not stored has its default.
   'accounts/*/settings': settings.partial(),
-  'accounts/*/query-cache.json': queryCache,
+  // `data` is a Firestore document, a list of them or a callable's response.
+  'accounts/*/query-cache/*.base.json': queryFile.extend({
+    queryKey: z.array(z.unknown()),
+    data: z.union([z.looseObject({}), z.array(z.unknown()), z.null()]),
+  }),
+  'accounts/*/query-cache/*.patch.json': queryFile.extend({
+    operations: z.array(z.object({ op: z.literal('add'), path: z.string(), value: z.unknown() })),
+  }),
 };

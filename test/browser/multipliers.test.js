@@ -4,6 +4,7 @@ import { test } from 'node:test';
 
 import { askLauncher } from '../../dev/askLauncher.js';
 import { MINUTE_MS, WINDOW_MS } from '../../functions/game/rules.js';
+import { updateSchedule } from '../../functions/multipliers/schedule.js';
 import { announceOpenWindows } from '../../functions/multipliers/windows.js';
 import { backend, createUser, openApp } from '../support/browser.js';
 import { EMPTY_AREA } from '../support/munich.js';
@@ -62,9 +63,8 @@ test('a window that is both scheduled and announced gives one notification', asy
   const id = randomUUID();
   const startsAt = backend.now() + 10 * MINUTE_MS;
   const endsAt = startsAt + WINDOW_MS;
-  await backend.db
-    .doc(`multiplierWindows/${id}`)
-    .set({ id, cityId: city.id, startsAt, endsAt, factor: 2, announcedAt: null });
+  const newWindow = { id, cityId: city.id, startsAt, endsAt, factor: 2, announcedAt: null };
+  await updateSchedule(backend.db, city.id, backend.now(), () => [newWindow]);
   await app.page.waitForFunction(
     (windowId) => localStorage.getItem('dev/notifications')?.includes(windowId),
     id,

@@ -26,6 +26,7 @@ export const READERS = {
   'cities/c': 'explorers',
   'cities/c/tiles/t': 'explorers',
   'places/p': 'explorers',
+  'multiplierSchedules/c': 'explorers',
   'multiplierWindows/w': 'explorers',
   'offers/o': 'explorers',
   'shopLists/c': 'explorers',

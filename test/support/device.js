@@ -25,7 +25,13 @@ import {
   createFakeNetwork,
 } from './device/system.js';
 
-export { CITY_CENTER, createPlace, createWalk, publishTestCity } from './device/fixtures.js';
+export {
+  CITY_CENTER,
+  createPlace,
+  createWalk,
+  publishTestCity,
+  saveWindow,
+} from './device/fixtures.js';
 
 const DEFAULT_OPTIONS = {
   uid: 'explorer-1',

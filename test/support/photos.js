@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { placeIdOf } from '../../functions/cities/placeId.js';
 import { albumPageOf, packEntry } from '../../functions/game/album.js';
+import { incrementRevisions } from '../../functions/game/revisions.js';
 import { writeAll } from '../../functions/platform/writeAll.js';
 
 export function createSegment(marker, payload) {
@@ -88,6 +89,11 @@ export async function seedAlbum(explorer, entries) {
   }
   writes.push(...Object.entries(pages).map(([id, page]) => [getRef('album', id), page]));
   await writeAll(explorer.ref.firestore, writes);
+
+  const profile = await explorer.profile();
+  const writtenPaths = writes.map(([ref]) => ref.path);
+  incrementRevisions(profile, writtenPaths);
+  await explorer.ref.update({ revisions: profile.revisions });
 }
 
 /** An images driver that always picks the same small photo. */

@@ -82,7 +82,10 @@ export function openServer(time = MORNING) {
   return server;
 }
 
-export const clearWindows = (db) => db.recursiveDelete(db.collection('multiplierWindows'));
+export const clearWindows = (db) =>
+  Promise.all(
+    ['multiplierWindows', 'multiplierSchedules'].map((id) => db.recursiveDelete(db.collection(id))),
+  );
 
 export const assertRefused = (promise, reason) =>
   assert.rejects(promise, { name: 'Refusal', reason });

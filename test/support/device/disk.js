@@ -57,6 +57,7 @@ export function createFakeFiles() {
 
   const files = {
     contents,
+    writtenBytes: 0,
     shouldFailRead: () => false,
     shouldFailWrite: () => false,
     createDriver: (appProcess) =>
@@ -68,6 +69,7 @@ export function createFakeFiles() {
         writeText(path, text) {
           if (files.shouldFailWrite(path)) throw new Error(`Failed to write file "${path}".`);
           contents.set(path, text);
+          files.writtenBytes += Buffer.byteLength(text);
         },
         listDirectory: (directory) =>
           listDescendants(directory)

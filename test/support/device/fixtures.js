@@ -1,6 +1,7 @@
 import { digest, packNetworkTile, packTiles } from '../../../functions/cities/packTiles.js';
 import { placeIdOf } from '../../../functions/cities/placeId.js';
 import { boundsOf, centreOf } from '../../../functions/game/geo.js';
+import { WINDOW_MS } from '../../../functions/game/rules.js';
 import { createCityDocument } from '../../../functions/game/tiles.js';
 import { trackOf } from '../tracks.js';
 
@@ -64,3 +65,14 @@ export const createWalk = (device, distanceM, start = CITY_CENTER) =>
   trackOf({ lat: start.lat, lon: start.lon, t: device.clock.timeMs + 1000 }, [
     { metres: distanceM, kmh: 5 },
   ]);
+
+/** Adds the multiplier window `id` to its city's schedule, or replaces it. */
+export async function saveWindow(device, id, fields) {
+  const endsAt = fields.startsAt + WINDOW_MS;
+  const window = { id, cityId: 'testwick', factor: 2, endsAt, ...fields };
+  const path = `multiplierSchedules/${window.cityId}`;
+  const { windows = [] } = (await device.backend.getDocument(path)) ?? {};
+  const otherWindows = windows.filter((other) => other.id !== id);
+  await device.database.setDocument(path, { windows: [...otherWindows, window] });
+  await device.waitUntilIdle();
+}

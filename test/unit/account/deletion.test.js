@@ -3,9 +3,9 @@ import { test } from 'node:test';
 
 import { moveBy } from '../../../functions/game/geo.js';
 import { Refusal } from '../../../functions/game/refusals/index.js';
-import { DAY_MS, HOUR_MS, WINDOW_MS } from '../../../functions/game/rules.js';
+import { DAY_MS, HOUR_MS } from '../../../functions/game/rules.js';
 import { formatRefusal } from '../../../i18n/refusals.js';
-import { CITY_CENTER, createPlace, createWalk } from '../../support/device.js';
+import { CITY_CENTER, createPlace, createWalk, saveWindow } from '../../support/device.js';
 import {
   getRecorderState,
   launchDeviceInCity,
@@ -32,9 +32,7 @@ function listAccountData(device) {
 /** A device with cached data, an export, a scheduled notification and a recording in progress. */
 async function launchRecordingDevice() {
   const device = await launchDeviceInCity([PLACE], { uid: UID });
-  const startsAt = device.clock.timeMs + DAY_MS;
-  const window = { cityId: 'testwick', factor: 2, startsAt, endsAt: startsAt + WINDOW_MS };
-  await device.database.setDocument('multiplierWindows/tomorrow', window);
+  await saveWindow(device, 'tomorrow', { startsAt: device.clock.timeMs + DAY_MS });
   await recordActivity(device, createWalk(device, 100));
   await startRecording(device, createWalk(device, 50));
   device.sharing.files.push({ fileName: 'export.json' });

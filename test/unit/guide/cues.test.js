@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 
 import { MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
-import { CITY_CENTER, createWalk } from '../../support/device.js';
+import { CITY_CENTER, createWalk, saveWindow } from '../../support/device.js';
 import { finishRecording } from '../../support/device/scenarios.js';
 import {
   createPlaceAt,
@@ -43,13 +43,7 @@ async function setVoice(device, voice) {
 async function scheduleWindow(device, delayMs) {
   const startsAt = device.clock.timeMs + delayMs;
   await device.setOnline(true);
-  await device.database.setDocument('multiplierWindows/window-1', {
-    cityId: 'testwick',
-    factor: 2,
-    startsAt,
-    endsAt: startsAt + WINDOW_MS,
-  });
-  await device.waitUntilIdle();
+  await saveWindow(device, 'window-1', { startsAt });
 }
 
 describe('directions', () => {

@@ -4,19 +4,13 @@ import { test } from 'node:test';
 import { boundsOf, moveBy } from '../../../functions/game/geo.js';
 import { HOUR_MS, MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
 import { getProvisionalPoints } from '../../../services/scoring/provisionalScore.js';
-import { CITY_CENTER, createWalk, publishTestCity } from '../../support/device.js';
+import { CITY_CENTER, createWalk, publishTestCity, saveWindow } from '../../support/device.js';
 import { launchDeviceInCity, startRecording } from '../../support/device/scenarios.js';
 
 const WINDOW_ID = 'window-1';
 
 const listShownIds = (device) => device.notifications.shown.map(({ id }) => id);
 const listScheduledIds = (device) => [...device.notifications.scheduled.keys()];
-
-async function saveWindow(device, id, fields) {
-  const window = { cityId: 'testwick', factor: 2, endsAt: fields.startsAt + WINDOW_MS, ...fields };
-  await device.database.setDocument(`multiplierWindows/${id}`, window);
-  await device.waitUntilIdle();
-}
 
 /** Returns a device with one window that opens in an hour. */
 async function launchWithWindow(options) {
