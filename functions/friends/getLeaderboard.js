@@ -15,13 +15,14 @@ export const getLeaderboard = {
   async run(call) {
     const { db, uid, now, input } = call;
     const options = { limit: RATE_LIMIT, remember: false, reading: [getRelationsRef(call)] };
-    const friendIds = await transact(call, options, (tx, profile, [relations]) =>
-      listRelations(relations, 'friend').map(({ profileId }) => profileId),
-    );
+    const { ownProfile, friends } = await transact(call, options, (tx, profile, [relations]) => ({
+      ownProfile: profile,
+      friends: listRelations(relations, 'friend'),
+    }));
 
     // Read outside the transaction, which would lock every friend's profile against scoring.
-    const profileRefs = [uid, ...friendIds].map((profileId) => profileRef(db, profileId));
-    const profiles = await readAll(db, profileRefs);
+    const friendRefs = friends.map(({ profileId }) => profileRef(db, profileId));
+    const profiles = [ownProfile, ...(await readAll(db, friendRefs))];
     const today = localDate(now, input.timeZone);
     // A profile is missing while its account is being deleted.
     return {

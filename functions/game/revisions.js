@@ -7,6 +7,7 @@ const PER_DOCUMENT_COLLECTIONS = ['album', 'months'];
 /** The key in `profile.revisions` that covers the Firestore `path`, or null if none does. */
 export function getRevisionKey(path) {
   const [root, , collection, id] = path.split('/');
+  if (root === 'vouchers') return root;
   const hasRevision = root === 'profiles' && id && PER_DOCUMENT_COLLECTIONS.includes(collection);
   return hasRevision ? `${collection}/${id}` : null;
 }

@@ -4,6 +4,7 @@ import { readAll } from '../platform/paths.js';
 import { getVoucherRef, hashSha256 } from './paths.js';
 import { addConfirmation, renewShift, saveShift, summarizeShift } from './shifts.js';
 import { evaluateVoucher } from './verdicts.js';
+import { incrementVoucherRevisions } from './voucherRevisions.js';
 
 /** Marks a valid voucher as used. A refusal has the `verdict` and `voucher` in its details. */
 export const confirmVoucher = {
@@ -22,6 +23,7 @@ export const confirmVoucher = {
       if (evaluateVoucher(voucher, shift.partnerId, now).verdict === 'valid') {
         voucher = { ...voucher, state: 'used', usedAt: now, confirmationId };
         shift = addConfirmation(shift, voucher);
+        await incrementVoucherRevisions(db, transaction, [voucher]);
         transaction.set(voucherRef, voucher);
       }
       saveShift(call, transaction, shift);

@@ -7,6 +7,7 @@ import {
   listOutstandingVouchers,
   listPartners,
 } from '../../functions/rewards/queries.js';
+import { incrementVoucherRevisions } from '../../functions/rewards/voucherRevisions.js';
 import { InputError } from '../InputError.js';
 import { refundVoucher } from '../support/accountChanges.js';
 import { addAuditEntry } from '../support/auditLog.js';
@@ -24,6 +25,7 @@ function updatePartner(db, partnerId, changes, auditEntry) {
     if (changes.name) assertNameIsFree(otherPartners, changes.name);
 
     const partner = { ...storedPartner, ...changes };
+    await incrementVoucherRevisions(db, transaction, vouchers);
     transaction.update(getPartnerRef(db, partnerId), changes);
     addAuditEntry(transaction, getPartnerRef(db, partnerId), auditEntry);
     for (const offer of offers) {

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { MINUTE_MS } from '../../functions/game/rules.js';
+import { DAY_MS, MINUTE_MS } from '../../functions/game/rules.js';
 import { schedules } from '../../functions/subjects.js';
 import { openServer } from '../support/server.js';
 
@@ -64,5 +64,50 @@ describe('multiplier windows', () => {
       (await windowsOf(server)).map(({ announcedAt }) => announcedAt).filter(Boolean),
       [startsAt],
     );
+  });
+});
+
+describe('a city’s schedule', () => {
+  const getScheduleRef = ({ db }) => db.doc('multiplierSchedules/testwick');
+  const readSchedule = async (server) => (await getScheduleRef(server).get()).get('windows');
+
+  async function openServerWithWindows() {
+    const server = openServer();
+    const city = await server.addCity([]);
+    await run(server, 'createMultiplierWindows');
+    return { server, city };
+  }
+
+  test('has the windows that ended within a day or have not ended', async () => {
+    const { server } = await openServerWithWindows();
+    server.time += 3 * DAY_MS;
+    await run(server, 'createMultiplierWindows');
+    const isRecent = ({ endsAt }) => endsAt > server.time - DAY_MS;
+    assert.deepEqual(await readSchedule(server), (await windowsOf(server)).filter(isRecent));
+  });
+
+  test('reaches a week ahead after missed nights', async () => {
+    const { server } = await openServerWithWindows();
+    server.time += 12 * DAY_MS;
+    await run(server, 'createMultiplierWindows');
+    assert.equal((await readSchedule(server)).length, 2 + 7 * 3);
+  });
+
+  test('has an announced window in place of the one that it overlaps', async () => {
+    const { server, city } = await openServerWithWindows();
+    const [{ startsAt }, ...laterWindows] = await readSchedule(server);
+    const window = await server.openWindow(city, 2, startsAt);
+    assert.deepEqual(await readSchedule(server), [
+      { ...window, announcedAt: startsAt },
+      ...laterWindows,
+    ]);
+  });
+
+  test('is rebuilt from the existing windows when it is missing', async () => {
+    const { server } = await openServerWithWindows();
+    const windows = await readSchedule(server);
+    await getScheduleRef(server).delete();
+    await run(server, 'createMultiplierWindows');
+    assert.deepEqual(await readSchedule(server), windows);
   });
 });
