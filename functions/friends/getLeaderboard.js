@@ -13,7 +13,7 @@ const RATE_LIMIT = { most: 300, perMs: HOUR_MS };
 export const getLeaderboard = {
   input: leaderboardInput,
   async run(call) {
-    const { db, uid, now, input } = call;
+    const { db, now, input } = call;
     const options = { limit: RATE_LIMIT, remember: false, reading: [getRelationsRef(call)] };
     const { ownProfile, friends } = await transact(call, options, (tx, profile, [relations]) => ({
       ownProfile: profile,

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { beforeEach, describe, test } from 'node:test';
 
-import { MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
+import { MINUTE_MS } from '../../../functions/game/rules.js';
 import { CITY_CENTER, createWalk, saveWindow } from '../../support/device.js';
 import { finishRecording } from '../../support/device/scenarios.js';
 import {

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { boundsOf, moveBy } from '../../../functions/game/geo.js';
-import { HOUR_MS, MINUTE_MS, WINDOW_MS } from '../../../functions/game/rules.js';
+import { HOUR_MS, MINUTE_MS } from '../../../functions/game/rules.js';
 import { getProvisionalPoints } from '../../../services/scoring/provisionalScore.js';
 import { CITY_CENTER, createWalk, publishTestCity, saveWindow } from '../../support/device.js';
 import { launchDeviceInCity, startRecording } from '../../support/device/scenarios.js';
