@@ -7,6 +7,7 @@ import {
   formatProximityCue,
   getOutingCompleteText,
 } from './cueTexts.js';
+import { createGrowthLimiter } from './legs.js';
 import { isOutingComplete } from './outing.js';
 
 const PROXIMITY_RADIUS_M = { walk: 80, bike: 150 };
@@ -14,9 +15,9 @@ const WRONG_WAY_DISTANCE_M = 100;
 const MIN_DIRECTION_INTERVAL_MS = 45_000;
 
 /** True when the distance has halved since the last direction cue, or has clearly grown. */
-function isReminderDue(lastDistanceM, distanceM, mode) {
+function isReminderDue(lastDistanceM, { distanceM, mode }, limitedDistanceM) {
   const hasHalved = distanceM <= lastDistanceM / 2 && distanceM > 2 * PROXIMITY_RADIUS_M[mode];
-  return hasHalved || distanceM >= lastDistanceM + WRONG_WAY_DISTANCE_M;
+  return hasHalved || limitedDistanceM >= lastDistanceM + WRONG_WAY_DISTANCE_M;
 }
 
 /**
@@ -41,22 +42,24 @@ export function createCueTriggers(
     const leg = target ?? destinationLeg;
     if (!leg) return null;
 
-    const { mode } = recorder.store.getState();
+    const { mode, position } = guide.itinerary.getTraveller();
     const direction = {
       destination: target?.place.id ?? leg.destination,
       distanceM: leg.distanceM,
+      limitGrowth: createGrowthLimiter(position, leg.distanceM),
       isNear: leg.distanceM <= PROXIMITY_RADIUS_M[mode],
       timeMs: drivers.clock.getTimeMs(),
     };
 
     if (lastDirection) {
+      const limitedDistanceM = lastDirection.limitGrowth(position, leg.distanceM);
       const isSameDestination = direction.destination === lastDirection.destination;
       if (isSameDestination && direction.isNear && !lastDirection.isNear) {
         lastDirection = direction;
         return { text: formatProximityCue(leg, getUnits()), hasHaptic: true };
       }
       if (direction.timeMs - lastDirection.timeMs < MIN_DIRECTION_INTERVAL_MS) return null;
-      if (isSameDestination && !isReminderDue(lastDirection.distanceM, leg.distanceM, mode))
+      if (isSameDestination && !isReminderDue(lastDirection.distanceM, leg, limitedDistanceM))
         return null;
     }
     lastDirection = direction;

@@ -29,3 +29,16 @@ export function measureLeg({ network, mode, position }, destination) {
     isReachable,
   };
 }
+
+/**
+ * Returns `limitGrowth(position, wayM)`, which follows the way to one destination but lets it grow
+ * no faster than the user moves. A fix that snaps to a path on another level makes the way jump.
+ */
+export function createGrowthLimiter(startPosition, startWayM) {
+  let previous = { position: startPosition, wayM: startWayM };
+  return function limitGrowth(position, wayM) {
+    const maxWayM = previous.wayM + distanceM(previous.position, position);
+    previous = { position, wayM: Math.min(wayM, maxWayM) };
+    return previous.wayM;
+  };
+}

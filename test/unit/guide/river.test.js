@@ -3,6 +3,7 @@ import { test } from 'node:test';
 
 import { markerOf } from '../../../functions/game/tiles.js';
 import { planOuting } from '../../../planner/plan.js';
+import { createGrowthLimiter } from '../../../services/guide/legs.js';
 import { createSnapshot } from '../../../watch/services/snapshot.js';
 import { createPlace, createWalk, publishTestCity } from '../../support/device.js';
 import { launchDevice } from '../../support/device/scenarios.js';
@@ -128,4 +129,9 @@ test('walking towards the bridge brings no reminder, although the line grows', a
 
 test('walking away from the bridge brings a reminder', async () => {
   assert.match((await listCastleCuesOnWalkTo([-100, -150]))[1], /about 1\.9 kilometres on foot/);
+});
+
+test('a way that jumps between two fixes grows only by the distance moved', () => {
+  const limitGrowth = createGrowthLimiter(at([0, 0]), 500);
+  assert.equal(Math.round(limitGrowth(at([5, 0]), 900)), 505);
 });
