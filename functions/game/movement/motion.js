@@ -16,6 +16,8 @@ export const MOTION_CONFIDENCES = ['low', 'medium', 'high'];
 
 // Readings can stop at any time. In a vehicle both platforms repeat `automotive` about this often.
 const MAX_AUTOMOTIVE_READING_S = 20;
+// iOS can also stay silent for minutes. A series with no other reading in it holds throughout.
+const AUTOMOTIVE_SERIES = { minCount: 3, minDurationMs: 150_000, maxGapMs: 300_000 };
 const SELF_POWERED_TYPES = ['cycling', 'running', 'walking'];
 const ZERO_TOTALS = { readingCount: 0, automotiveS: 0, selfPoweredS: 0 };
 
@@ -32,9 +34,26 @@ export const listMotionReadings = (points) =>
       motion.map(({ ageS, ...reading }) => ({ t: t - ageS * 1000, ...reading })),
     );
 
+/** Those of the ordered `readings` that the next reading of their AUTOMOTIVE_SERIES confirms. */
+function listConfirmedReadings(readings) {
+  const { minCount, minDurationMs, maxGapMs } = AUTOMOTIVE_SERIES;
+  const allSeries = [];
+  readings.forEach((reading, i) => {
+    if (!isAutomotive(reading)) return;
+    const previous = readings[i - 1];
+    const isContinued = previous && isAutomotive(previous) && reading.t - previous.t <= maxGapMs;
+    if (isContinued) allSeries.at(-1).push(reading);
+    else allSeries.push([reading]);
+  });
+  return allSeries
+    .filter((series) => series.length >= minCount && series.at(-1).t - series[0].t >= minDurationMs)
+    .flatMap((series) => series.slice(0, -1));
+}
+
 function addReading(totals, reading, endT) {
   const durationS = (endT - reading.t) / 1000;
-  const automotiveS = isAutomotive(reading) ? Math.min(durationS, MAX_AUTOMOTIVE_READING_S) : 0;
+  const maxS = reading.isConfirmed ? Infinity : MAX_AUTOMOTIVE_READING_S;
+  const automotiveS = isAutomotive(reading) ? Math.min(durationS, maxS) : 0;
   return {
     readingCount: totals.readingCount + 1,
     automotiveS: totals.automotiveS + automotiveS,
@@ -44,7 +63,10 @@ function addReading(totals, reading, endT) {
 
 /** Returns a function from a time to the running totals of `motion`. Times must not decrease. */
 export function createMotionAccumulator(motion) {
-  const readings = [...motion].sort((a, b) => a.t - b.t || a.type.localeCompare(b.type));
+  const readings = motion
+    .map((reading) => ({ ...reading, isConfirmed: false }))
+    .sort((a, b) => a.t - b.t || a.type.localeCompare(b.type));
+  for (const reading of listConfirmedReadings(readings)) reading.isConfirmed = true;
   let totals = ZERO_TOTALS;
   let index = 0;
 

@@ -1,10 +1,13 @@
 import { distanceM } from '../geo.js';
 import { MINUTE_MS } from '../rules.js';
+import { isReachableByAir } from './arrivalGate.js';
 import { exceeds, kmhOf } from './limits.js';
 
 // A receiver without a signal may report its last known position with a new timestamp.
 
 const CACHED_START = { radiusM: 25, maxMs: MINUTE_MS, minJumpM: 100, minJumpKmh: 100 };
+// A Wi-Fi access point that was relocated gives its old city for as long as it is in range.
+const MIN_MISLOCATION_M = 10_000;
 
 export const isSamePosition = (a, b) => a.lat === b.lat && a.lon === b.lon;
 
@@ -17,8 +20,9 @@ export function dropCachedStart(points) {
   if (index < 0 || index === points.length - 1) return points;
 
   const [last, next] = points.slice(index - 1, index + 1);
+  const isMislocated = distanceM(last, next) >= MIN_MISLOCATION_M && !isReachableByAir(last, next);
   const isCached =
-    (last.t - first.t <= CACHED_START.maxMs || isSamePosition(first, last)) &&
+    (last.t - first.t <= CACHED_START.maxMs || isSamePosition(first, last) || isMislocated) &&
     distanceM(last, next) >= CACHED_START.minJumpM &&
     getSpeedKmh(last, next) >
       Math.max(CACHED_START.minJumpKmh, 2 * getSpeedKmh(next, points[index + 1]));

@@ -100,6 +100,33 @@ test('a single automotive reading changes nothing, even if no other follows it',
   );
 });
 
+const createReadingsAt = (type, offsetsS) =>
+  offsetsS.map((offsetS) => ({ t: START.t + offsetS * 1000, type, confidence: 'high' }));
+
+test('a slow tram whose only readings are automotive ones minutes apart earns nothing', () => {
+  const motion = createReadingsAt('automotive', [30, 150, 290]);
+  assert.equal(judgeTrack(TRAM_TRACK, 'bike', { motion }).validM, 0);
+});
+
+test('automotive readings minutes apart change nothing when other readings separate them', () => {
+  const motion = [
+    ...createReadingsAt('automotive', [30, 150, 290]),
+    ...createReadingsAt('unknown', [40, 160, 300]),
+  ];
+  assert.deepEqual(
+    judgeTrack(COMMUTE_TRACK, 'bike', { motion }),
+    judgeTrack(COMMUTE_TRACK, 'bike'),
+  );
+});
+
+test('two automotive readings minutes apart change nothing', () => {
+  const motion = createReadingsAt('automotive', [30, 290]);
+  assert.deepEqual(
+    judgeTrack(COMMUTE_TRACK, 'bike', { motion }),
+    judgeTrack(COMMUTE_TRACK, 'bike'),
+  );
+});
+
 test('90 s of false automotive readings cost a steady ride nothing', () => {
   const isFalseReading = ({ t }) => t >= START.t + 500_000 && t < START.t + 590_000;
   const points = createTrack({ metres: 6000, kmh: 20 });

@@ -52,6 +52,13 @@ for (const [cachedCount, metres, everyS] of [
   });
 }
 
+test('5 minutes of noisy fixes in another city are dropped from the start', () => {
+  const walk = createTrack(createWalkLeg(1250));
+  const stay = trackOf({ ...moveBy(START, 800_000, 0), t: START.t - 301_000 }, [{ standS: 300 }]);
+  const points = [...withDrift(stay, { sigmaM: 2 }), ...walk];
+  assert.deepEqual(judgeTrack(points, 'walk'), judgeTrack(walk, 'walk'));
+});
+
 for (const tunnelS of [10, 60, 200]) {
   test(`a position repeated for ${tunnelS} s in a tunnel is judged as if no fix had come`, () => {
     const ride = createTrack({ metres: 3000, kmh: 18 });
