@@ -33,6 +33,7 @@ const SENTENCES = {
     t('The file couldn’t be saved. Check that your phone has free space, then try again.'),
 
   'from-the-future': () => t('Your phone’s clock is ahead. This will be sent again later.'),
+  'clock-unconfirmed': () => t('The connection is too slow. This will be sent again later.'),
   'too-long': () => t('It lasted over 24 hours.'),
   'too-many-fixes': () => t('It holds over 100,000 positions.'),
   'too-old': () => t('It ended over 30 days ago.'),

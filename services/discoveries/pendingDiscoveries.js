@@ -3,7 +3,7 @@ import { MAX_DISCOVERIES } from '../../functions/game/rules.js';
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
-import { readActivityClock } from '../platform/activityClock.js';
+import { callWithActivityClock } from '../platform/activityClock.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
 /**
@@ -12,7 +12,7 @@ import { createPersistedStore } from '../platform/persistedStore.js';
  * 'pending', 'confirmed' or 'refused'. The upload queue holds only the confirmDiscovery request.
  */
 export async function createPendingDiscoveries(platform, { albumPages }) {
-  const { drivers, uploadQueue, uiEvents, callFunction } = platform;
+  const { drivers, uploadQueue, uiEvents } = platform;
   const store = await createPersistedStore(platform, 'pending-discoveries', { records: [] });
 
   const getRecords = () => store.getState().records;
@@ -73,9 +73,9 @@ export async function createPendingDiscoveries(platform, { albumPages }) {
   async function sendItem({ id, place, payload }) {
     const { activityId, placeId, mode, clockAnchor, track } = payload;
     try {
-      const sentAt = readActivityClock(drivers, clockAnchor);
-      const input = { requestId: id, activityId, placeId, mode, track, sentAt };
-      albumPages.addEntry(await callFunction('confirmDiscovery', input));
+      const input = { requestId: id, activityId, placeId, mode, track };
+      const entry = await callWithActivityClock(platform, 'confirmDiscovery', input, clockAnchor);
+      albumPages.addEntry(entry);
       setStatus(activityId, [placeId], 'confirmed');
     } catch (error) {
       if (error.passing === false) {

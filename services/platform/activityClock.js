@@ -5,6 +5,7 @@
 export const createClockAnchor = ({ clock, uptime }, minTimeMs = 0) => ({
   bootId: uptime.getBootId(),
   bootedAt: Math.max(clock.getTimeMs(), minTimeMs) - uptime.getUptimeMs(),
+  receiverOffsetMs: 0,
 });
 
 /** False after a restart of the phone, which resets the uptime. */
@@ -18,3 +19,20 @@ export const readActivityClock = (drivers, clockAnchor) =>
       ? clockAnchor.bootedAt + drivers.uptime.getUptimeMs()
       : drivers.clock.getTimeMs(),
   );
+
+/** Calls the function `name` with the fields that functions/tracks/clockCorrection.js describes. */
+export function callWithActivityClock({ drivers, callFunction }, name, input, clockAnchor) {
+  const hasRestarted = clockAnchor && !isAnchorCurrent(drivers, clockAnchor);
+  const sendRequest = (confirmation) =>
+    callFunction(name, {
+      ...input,
+      ...confirmation,
+      ...(hasRestarted && { receiverOffsetMs: clockAnchor.receiverOffsetMs }),
+      sentAt: readActivityClock(drivers, clockAnchor),
+    });
+
+  return sendRequest().catch((error) => {
+    if (error.reason !== 'clock-unconfirmed') throw error;
+    return sendRequest({ clockErrorMs: error.details.clockErrorMs });
+  });
+}

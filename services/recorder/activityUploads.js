@@ -1,6 +1,6 @@
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { encodeTrack } from '../../functions/game/trackCodec.js';
-import { readActivityClock } from '../platform/activityClock.js';
+import { callWithActivityClock } from '../platform/activityClock.js';
 
 export const enqueueActivity = (uploadQueue, { id, ...payload }) =>
   uploadQueue.addItem({ id, kind: 'activity', payload });
@@ -20,7 +20,7 @@ export async function enqueueRecoveredActivities(uploadQueue, trackStore, activi
 
 /** `onScored` receives the server's activity. */
 export function registerActivityUploads(platform, { trackStore, pendingDiscoveries, onScored }) {
-  const { drivers, uploadQueue, queryCache, callFunction, getProfilePath, uiEvents } = platform;
+  const { uploadQueue, queryCache, getProfilePath, uiEvents } = platform;
   // Offline retries would otherwise decode and encode the whole track on every attempt.
   const encodedTracks = new Map();
 
@@ -38,7 +38,7 @@ export function registerActivityUploads(platform, { trackStore, pendingDiscoveri
     // Saves chunks that a full disk left in memory, in case this attempt fails.
     await trackStore.flushWrites().catch(uiEvents.reportStorageFull);
 
-    const activity = await callFunction('submitActivity', {
+    const input = {
       requestId: id,
       mode: payload.mode,
       startedAt: payload.startedAt,
@@ -46,9 +46,10 @@ export function registerActivityUploads(platform, { trackStore, pendingDiscoveri
       goalKm: payload.goalKm,
       track: await getEncodedTrack(id),
       segmentEnds: payload.segmentEnds ?? [],
-      sentAt: readActivityClock(drivers, payload.clockAnchor),
       revealed: pendingDiscoveries.listRevealedIds(id),
-    });
+    };
+    const { clockAnchor } = payload;
+    const activity = await callWithActivityClock(platform, 'submitActivity', input, clockAnchor);
     queryCache.createDocumentSource(getProfilePath(`activities/${id}`)).patchDocument(activity);
     await pendingDiscoveries.settleActivity(activity);
     await onScored(activity);

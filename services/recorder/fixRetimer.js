@@ -30,7 +30,7 @@ function findStepIndex(previousFix, fixes, stepMs) {
 /**
  * Converts fix timestamps from the receiver's clock to the activity's. While the two agree, they
  * are unchanged. A batch with an abnormal lag is held until later batches show whether the
- * receiver's clock has stepped. `onClockStep(stepMs)` reports each step.
+ * receiver's clock has stepped. `onClockStep(stepMs)` reports each step, positive if backward.
  */
 export function createFixRetimer(onClockStep) {
   let offsetMs = 0;

@@ -15,12 +15,6 @@ import { findSegmentIndex, IDLE_STATE, reduceRecorderState } from './reducer.js'
 
 const CHECKPOINT_INTERVAL_MS = 5 * MINUTE_MS;
 
-const logClockStep = (stepMs) =>
-  logEvent('receiver-clock-stepped', {
-    isBackward: stepMs > 0,
-    secondCount: Math.round(Math.abs(stepMs) / 1000),
-  });
-
 /** After a restart of the phone, the activity's clock continues from the phone's, never backwards. */
 function getClockAnchor(drivers, { metadata, intervals, savedFixes = [] }) {
   if (isAnchorCurrent(drivers, metadata.clockAnchor)) return metadata.clockAnchor;
@@ -47,6 +41,14 @@ export function createRecording(platform, { multipliers, trackStore, lastActivit
     dispatch({ type: 'write-settled', didFail: status === 'rejected' });
   }
 
+  function handleClockStep(stepMs) {
+    dispatch({ type: 'receiver-clock-stepped', stepMs });
+    logEvent('receiver-clock-stepped', {
+      isBackward: stepMs > 0,
+      secondCount: Math.round(Math.abs(stepMs) / 1000),
+    });
+  }
+
   function applyFixes(fixes) {
     const { lastFixAt } = store.getState();
     const newerFixes = fixes.filter(({ t }) => t > lastFixAt);
@@ -70,7 +72,7 @@ export function createRecording(platform, { multipliers, trackStore, lastActivit
     seenTimestamps = new Set(savedFixes?.map(({ t }) => t));
     recentFixes = [];
     trackEnd = null;
-    retimer = createFixRetimer(logClockStep);
+    retimer = createFixRetimer(handleClockStep);
     const clockAnchor = getClockAnchor(drivers, { metadata, intervals, savedFixes });
     const isInterrupted = savedFixes !== undefined;
     dispatch({

@@ -72,6 +72,10 @@ export function reduceRecorderState(state, event) {
       return { ...state, isInterrupted: false };
     case 'interruption-seen':
       return { ...state, status: 'paused', intervals: closeLastInterval(state) };
+    case 'receiver-clock-stepped': {
+      const receiverOffsetMs = Math.round(state.clockAnchor.receiverOffsetMs - event.stepMs);
+      return { ...state, clockAnchor: { ...state.clockAnchor, receiverOffsetMs } };
+    }
     case 'silence-detected':
       return { ...state, isSilent: true };
     case 'fixes-added':

@@ -5,7 +5,9 @@ import { groundChunk, position, timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 
 /** See services/platform/activityClock.js. Absent in what release 1.0.0 recorded. */
-export const clockAnchor = z.object({ bootId: z.string(), bootedAt: z.number() }).optional();
+export const clockAnchor = z
+  .object({ bootId: z.string(), bootedAt: z.number(), receiverOffsetMs: z.int() })
+  .optional();
 
 const endReason = z.enum(SEGMENT_END_REASONS);
 

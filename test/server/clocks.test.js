@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { moveBy } from '../../functions/game/geo.js';
-import { DAY_MS, HOUR_MS } from '../../functions/game/rules.js';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/game/rules.js';
 import { createWalk } from '../support/device.js';
 import {
   getQueueItems,
@@ -30,10 +30,11 @@ async function launchWithClockError(errorMs, { accountAgeMs = 0 } = {}) {
 
 const recordWalk = (device) => recordActivity(device, createWalk(device, 1250));
 
-async function recordOfflineThenSetClock(device, errorMs) {
+async function recordOfflineThenSetClock(device, errorMs, { shouldRestart = false } = {}) {
   await device.setOnline(false);
   await recordWalk(device);
-  device.killApp();
+  if (shouldRestart) device.restartPhone();
+  else device.killApp();
   device.clock.errorMs = errorMs;
   await device.advanceTime(2 * HOUR_MS);
   await device.setOnline(true);
@@ -80,6 +81,38 @@ test('a clock that goes wrong only after the walk does not move it', async () =>
   await assertScoredToday(explorer);
 });
 
+// The errors of the phone and the receiver during the walk, and of the phone after the restart.
+const RESTART_CASES = {
+  'a slow phone is corrected': [-DAY_MS, 0, 0],
+  'a fast phone is corrected': [DAY_MS, 0, 0],
+  'a slow phone stays slow': [-DAY_MS, 0, -DAY_MS],
+  'both clocks stay slow': [-DAY_MS, -DAY_MS, -DAY_MS],
+  'both clocks stay fast': [DAY_MS, DAY_MS, DAY_MS],
+  'a correct phone is set ahead': [0, 0, DAY_MS],
+  'a correct phone is set back': [0, 0, -DAY_MS],
+  'the receiver was 1,024 weeks behind': [0, -1024 * 7 * DAY_MS, 0],
+};
+
+for (const [title, [phoneMs, receiverMs, laterPhoneMs]] of Object.entries(RESTART_CASES)) {
+  test(`a walk counts today if the phone restarts before the upload and ${title}`, async () => {
+    const { device, explorer } = await launchWithClockError(phoneMs);
+    device.location.errorMs = receiverMs;
+
+    await recordOfflineThenSetClock(device, laterPhoneMs, { shouldRestart: true });
+
+    await assertScoredToday(explorer);
+  });
+}
+
+test('a request that took 10 minutes is refused for now, so the delay moves no walk', async () => {
+  const { device, explorer } = await launchWithClockError(0);
+  const track = createWalk(device, 1250);
+
+  const submission = explorer.submit(track, { sentAt: track.at(-1).t - 10 * MINUTE_MS });
+
+  await assert.rejects(submission, { reason: 'clock-unconfirmed', passing: true });
+});
+
 test('a clock set into a past window buys no multiplier', async () => {
   const { emulator, city, device, explorer } = await launchWithClockError(-HOUR_MS, {
     accountAgeMs: DAY_MS,
@@ -103,7 +136,10 @@ test('a walk during a window earns its multiplier on a phone that is an hour slo
 test('a track dated after its own sentAt is from the future', async () => {
   const { device, explorer } = await launchWithClockError(0);
 
-  const submission = explorer.submit(createWalk(device, 1250), { sentAt: MORNING - HOUR_MS });
+  const submission = explorer.submit(createWalk(device, 1250), {
+    sentAt: MORNING - HOUR_MS,
+    clockErrorMs: HOUR_MS,
+  });
 
   await assertRefused(submission, 'from-the-future');
 });

@@ -21,11 +21,18 @@ const track = (mostFixes) =>
       }
     });
 
+// See functions/tracks/clockCorrection.js.
+const clockFields = {
+  sentAt: instant.optional(),
+  clockErrorMs: z.int().optional(),
+  receiverOffsetMs: z.int().optional(),
+};
+
 /** `requestId` is the activity's id. `revealed` lists the places that the phone has shown. */
 export const finishedActivity = change({
   mode: z.enum(MODES),
   startedAt: instant,
-  sentAt: instant.optional(),
+  ...clockFields,
   timeZone,
   goalKm,
   track: track(MAX_FIXES),
@@ -36,7 +43,7 @@ export const finishedActivity = change({
 export const arrival = change({
   activityId: id,
   placeId: id,
-  sentAt: instant.optional(),
+  ...clockFields,
   mode: z.enum(MODES),
   track: track(MAX_RECENT_FIXES).refine(
     (fixes) => fixes?.length > 0,

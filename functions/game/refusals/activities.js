@@ -2,6 +2,7 @@ const REFUSED = { code: 'failed-precondition' };
 
 export const activities = {
   'from-the-future': { ...REFUSED, passing: true },
+  'clock-unconfirmed': { ...REFUSED, passing: true },
   'too-long': REFUSED,
   'too-many-fixes': REFUSED,
   'too-old': REFUSED,
