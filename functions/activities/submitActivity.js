@@ -56,17 +56,17 @@ export const submitActivity = {
     return transact(call, options, async (tx, profile, [first, ...covered]) => {
       if (first) return first;
       const neighbors = listNeighbors(covered);
-      const timeZone = resolveTimeZone(call.input.timeZone, span, profile, neighbors);
       const previousEnd = findPreviousEnd(neighbors, span.startedAt);
       const judged = judgeTrack(points, mode, { previousEnd });
       const fingerprint = { hashes: createFingerprint(judged.fixes), ...span };
       const fault = await findFault(call, tx, profile, fingerprint);
       const spans = spansOf(judged.fixes);
-      const neighbor = createNeighbor(id, judged, timeZone);
+      const neighbor = createNeighbor(id, judged);
       const fixes = fault
         ? []
         : gateByLaterNeighbors(withoutCovered(judged.fixes, covered), neighbor, neighbors);
       const area = await areaOf(db, fixes);
+      const timeZone = resolveTimeZone(call.input.timeZone, span, { profile, neighbors, area });
       const presentFixes = fixes.filter(({ present }) => present);
       const indexes = await placeIndexesAlong(db, area.cities, presentFixes);
       const overlapM = Math.round(fixes.reduce((sum, fix) => sum + (fix.overlapM ?? 0), 0));
@@ -98,7 +98,8 @@ export const submitActivity = {
       tx.create(ref, activity);
       saveTrack(tx, ref, points);
       const hasEarned = scored || figures.lines.length > 0;
-      if (neighbor && !fault) cover(tx, days, covered, hasEarned ? spans : [], neighbor);
+      if (neighbor && !fault)
+        cover(tx, days, covered, hasEarned ? spans : [], { ...neighbor, timeZone });
       if (scored && fingerprint.hashes.length > 0) {
         tx.create(ownedRef(call, 'trackFingerprints', id), fingerprint);
       }

@@ -21,9 +21,9 @@ export const findAdjacentNeighbor = (neighbors, { startedAt, endedAt }) =>
     ({ start, end }) => Math.max(start.t - endedAt, startedAt - end.t) <= ADJACENT_ACTIVITY_MS,
   );
 
-/** Returns undefined for a track without a usable position. */
-export const createNeighbor = (activityId, { endpoints, validM }, timeZone) =>
-  endpoints && { activityId, ...endpoints, isShort: validM < REQUIRED_DISTANCE_M, timeZone };
+/** Leaves out `timeZone`. Returns undefined for a track without a usable position. */
+export const createNeighbor = (activityId, { endpoints, validM }) =>
+  endpoints && { activityId, ...endpoints, isShort: validM < REQUIRED_DISTANCE_M };
 
 /**
  * Applies the arrival gate in reverse. A later activity that was uploaded first has been paid
