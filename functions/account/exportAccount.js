@@ -52,6 +52,7 @@ const PAGED_SECTIONS = {
   badges: { collection: 'earnedBadges', pageSize: 1000, readRecords: readDocument },
   days: { collection: 'months', pageSize: 120, readRecords: readDays },
   cobbles: { collection: 'ground', pageSize: 3, readRecords: exportChunk },
+  trackFingerprints: { collection: 'trackFingerprints', pageSize: 1000, readRecords: readDocument },
   photos: { collection: 'photos', pageSize: 4, readRecords: readPhoto },
 };
 

@@ -4,6 +4,7 @@ import { HOUR_MS } from '../game/rules.js';
 import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { coverageRefs } from '../tracks/coverage.js';
+import { truncateFingerprint } from '../tracks/fingerprint.js';
 import { removeNeighborPositions } from '../tracks/neighbors.js';
 import { incrementTrackRevision } from '../tracks/trackRevision.js';
 
@@ -34,15 +35,18 @@ export const deleteTrack = {
   input: change({ activityId: id }),
   run(call) {
     const activityRef = ownedRef(call, 'activities', call.input.activityId);
-    const options = { limit: RATE_LIMIT, remember: false, reading: [activityRef] };
+    const fingerprintRef = ownedRef(call, 'trackFingerprints', call.input.activityId);
+    const options = { limit: RATE_LIMIT, remember: false, reading: [activityRef, fingerprintRef] };
 
-    return transact(call, options, async (tx, profile, [activity]) => {
+    return transact(call, options, async (tx, profile, [activity, fingerprint]) => {
       if (!activity) throw new Refusal('unknown-activity');
       if (!activity.hasTrack) return activity;
 
       const chunks = await tx.query(activityRef.collection('trackPoints').select());
       for (const chunk of chunks) tx.delete(chunk.ref);
       await removeEndpoints(call, tx, activity);
+      if (fingerprint)
+        tx.update(fingerprintRef, { hashes: truncateFingerprint(fingerprint.hashes) });
 
       const trackRevision = incrementTrackRevision(profile);
       const updatedActivity = { ...removePositions(activity), trackRevision };

@@ -3,8 +3,10 @@ import { profileRef } from '../platform/paths.js';
 
 // A fingerprint is a bottom-k MinHash of a track's counted positions. It ignores times and order,
 // and survives trimming and thinning. Receiver noise makes two walks of one route share almost none.
+// A hash can be inverted, so it covers only a position's offset within a grid cell of about 450 m.
 
 const HASH_COUNT = 128;
+const CELL_MICRODEGREES = 4096;
 const HASH_MULTIPLIER = 0x9e3779b1;
 const QUERIED_HASH_COUNT = 10;
 const MAX_CANDIDATES = 20;
@@ -15,8 +17,10 @@ const MIN_NOISY_SHARE = 0.02;
 
 const mixBits = (value) => Math.imul(value ^ (value >>> 16), HASH_MULTIPLIER) >>> 0;
 
+const getCellOffset = (degrees) => Math.round(degrees * 1e6) & (CELL_MICRODEGREES - 1);
+
 const hashPosition = ({ lat, lon }) =>
-  mixBits(mixBits(mixBits(Math.round(lat * 1e6)) + Math.round(lon * 1e6)));
+  mixBits(mixBits(mixBits(getCellOffset(lat)) + getCellOffset(lon)));
 
 function isOffSteadyCourse(before, fix, after) {
   const fraction = (fix.t - before.t) / (after.t - before.t || 1);
@@ -46,6 +50,9 @@ export function createFingerprint(judgedFixes) {
   ];
 }
 
+/** Keeps enough `hashes` to recognize a whole copy, and too few to outline the route. */
+export const truncateFingerprint = (hashes) => hashes.slice(0, QUERIED_HASH_COUNT);
+
 /** Whether most positions of one track are also in the other. */
 export function isSameRecording(hashes, otherHashes) {
   // A full fingerprint says nothing about the hashes above its last one.
@@ -67,7 +74,7 @@ export async function isReplayed({ db, uid }, tx, { hashes, startedAt, endedAt }
   const candidates = await tx.query(
     profileRef(db, uid)
       .collection('trackFingerprints')
-      .where('hashes', 'array-contains-any', hashes.slice(0, QUERIED_HASH_COUNT))
+      .where('hashes', 'array-contains-any', truncateFingerprint(hashes))
       .limit(MAX_CANDIDATES),
   );
   return candidates

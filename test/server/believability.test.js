@@ -5,7 +5,10 @@ import { before, beforeEach, describe, test } from 'node:test';
 import fc from 'fast-check';
 
 import { moveBy } from '../../functions/game/geo.js';
+import { judgeTrack } from '../../functions/game/movement.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/game/rules.js';
+import { storedFix } from '../../functions/game/trackCodec.js';
+import { createFingerprint } from '../../functions/tracks/fingerprint.js';
 import { listDatabaseViolations } from '../support/databaseDump.js';
 import { createPartner, grantPoints, redeemOffer } from '../support/rewards.js';
 import { assertRefused, MORNING, openServer, placeAt, TOWN_SQUARE } from '../support/server.js';
@@ -178,6 +181,22 @@ describe('replayed tracks', () => {
     assert.equal((await submitCopy(createNoisyWalk(1))).reason, 'replayed');
   });
 
+  test('a deleted track leaves 10 hashes, which the account export lists', async () => {
+    await explorer.call('deleteTrack', { requestId: randomUUID(), activityId: original.id });
+    const { records } = await explorer.call('exportAccountPage', { section: 'trackFingerprints' });
+    assert.deepEqual(
+      records.map(({ hashes }) => hashes.length),
+      [10],
+    );
+  });
+
+  test('a fingerprint is the same in every grid cell, so it does not locate the track', () => {
+    const { fixes } = judgeTrack(createNoisyWalk(1).map(storedFix), 'walk');
+    const movedFixes = fixes.map((fix) => ({ ...fix, lon: fix.lon - 40.96 }));
+    assert.equal(createFingerprint(fixes).length, 128);
+    assert.deepEqual(createFingerprint(movedFixes), createFingerprint(fixes));
+  });
+
   test('walking the same route again earns in full', async () => {
     assert.equal((await submitCopy(createNoisyWalk(2))).points, 12);
   });
@@ -221,6 +240,23 @@ describe('claimed time zones', () => {
     const late = await submitRide(START_T + 7 * HOUR_MS, 'America/New_York');
     assert.deepEqual([early.timeZone, late.timeZone], ['Europe/Berlin', 'America/New_York']);
   });
+});
+
+test('a flight across the date line keeps a streak of walks on consecutive local dates', async () => {
+  const ownServer = openServer();
+  await ownServer.addCity(PLACES.slice(0, 1), { timeZone: 'Pacific/Auckland' });
+  const traveller = await ownServer.addExplorer('Traveller', 'Pacific/Honolulu');
+  const submitWalk = (position, hourCount, timeZone) =>
+    traveller.submit(createTrack(position, MORNING + hourCount * HOUR_MS, createWalkLeg(1100)), {
+      timeZone,
+    });
+
+  // Wednesday 09:00, Thursday 21:00 and Friday 18:00.
+  await submitWalk(moveBy(OUTSKIRTS, 7_000_000, 180), 10, 'Pacific/Honolulu');
+  await submitWalk(OUTSKIRTS, 23, 'Pacific/Auckland');
+  await submitWalk(OUTSKIRTS, 44, 'Pacific/Auckland');
+
+  assert.equal((await traveller.profile()).streakDays, 3);
 });
 
 test('a held discovery, a gap and a fingerprint fit the record schemas', async () => {
