@@ -22,7 +22,9 @@ const LAST_TIME = Date.UTC(9000, 0);
 const known = (value) => Number.isFinite(value) && value >= 0;
 
 export const isFix = ({ t, lat, lon }) =>
-  [t, lat, lon].every(Number.isFinite) &&
+  Number.isFinite(t) &&
+  Number.isFinite(lat) &&
+  Number.isFinite(lon) &&
   t > 0 &&
   t < LAST_TIME &&
   Math.abs(lat) <= 90 &&

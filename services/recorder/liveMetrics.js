@@ -5,6 +5,8 @@ import { selectReliablePoints } from '../../functions/game/movement/segment.js';
 const MIN_VERTEX_SPACING_M = 6;
 // The route is split into polylines so that a new fix redraws only the last one.
 const MAX_POLYLINE_VERTICES = 150;
+// Restoring the route from every fix would take most of a relaunch.
+const RESTORED_VERTEX_INTERVAL_MS = { walk: 5000, bike: 3000 };
 // The movement rules need this many earlier fixes as context after a checkpoint is restored.
 const CONTEXT_FIX_COUNT = 600;
 const EMPTY_TOTALS = { validM: 0, totalM: 0, multiplierBonusM: 0 };
@@ -21,6 +23,16 @@ function appendToRoute(route, fix) {
   return [...route.slice(0, -1), [...polyline, fix]];
 }
 
+function restoreRoute(fixes, mode) {
+  let dueAt = 0;
+  const sampledFixes = fixes.filter(({ t, segment }, index) => {
+    if (t < dueAt && segment === fixes[index + 1]?.segment) return false;
+    dueAt = t + RESTORED_VERTEX_INTERVAL_MS[mode];
+    return true;
+  });
+  return selectReliablePoints(sampledFixes, mode).reduce(appendToRoute, []);
+}
+
 /**
  * Computes provisional metrics incrementally, in constant time per fix. To continue from a checkpoint
  * without judging the whole track again, pass its `initialTotals` and the `initialFixes` it covers.
@@ -33,7 +45,7 @@ export function createMetricsCalculator(
   const isStartInContext = initialFixes.length <= CONTEXT_FIX_COUNT;
   const liveJudge = createLiveJudge(mode, { previousEnd: isStartInContext ? previousEnd : null });
   const contextTotals = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
-  let route = selectReliablePoints(initialFixes, mode).reduce(appendToRoute, []);
+  let route = restoreRoute(initialFixes, mode);
   let { multiplierBonusM } = initialTotals;
 
   return function calculateMetrics(fixes) {
