@@ -1,8 +1,8 @@
-import { accountDeletionRequest } from '../game/inputs/account.js';
 import { Refusal } from '../game/refusals/index.js';
 import { MINUTE_MS } from '../game/rules.js';
 import { deletionRef, friendCodeRef, profileRef, readAll } from '../platform/paths.js';
 import { revokeAppleToken } from './appleRevocation.js';
+import { accountDeletionRequest } from './inputs.js';
 import { purgeAccount } from './purgeAccount.js';
 
 const MAX_SIGN_IN_AGE_MS = 5 * MINUTE_MS;

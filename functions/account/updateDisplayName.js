@@ -1,10 +1,10 @@
 import { FieldPath } from 'firebase-admin/firestore';
 
 import { getRelationsRef } from '../friends/paths.js';
-import { displayNameUpdate } from '../game/inputs/account.js';
 import { listRelations } from '../game/relations.js';
 import { HOUR_MS } from '../game/rules.js';
 import { transact } from '../platform/transact.js';
+import { displayNameUpdate } from './inputs.js';
 
 const RATE_LIMIT = { most: 10, perMs: HOUR_MS };
 

@@ -1,6 +1,5 @@
 import { areaOf, findTrackCityId, placeIndexesAlong } from '../cities/area.js';
 import { listGaps } from '../game/gaps.js';
-import { finishedActivity } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
 import { drawnStretches, mainFault } from '../game/stretches.js';
@@ -11,6 +10,7 @@ import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
 import { createFingerprint, isReplayed } from '../tracks/fingerprint.js';
+import { finishedActivity } from '../tracks/inputs.js';
 import { timeFault, timeSpanOf } from '../tracks/limits.js';
 import {
   createNeighbor,

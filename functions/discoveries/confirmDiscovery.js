@@ -1,5 +1,4 @@
 import { areaOf } from '../cities/area.js';
-import { arrival } from '../game/inputs/activity.js';
 import { judgeTrack } from '../game/movement.js';
 import { REQUIRED_DISTANCE_M } from '../game/movement/arrivalGate.js';
 import { Refusal } from '../game/refusals/index.js';
@@ -8,6 +7,7 @@ import { ownedRef, placeRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { post } from '../profiles/ledger.js';
 import { coverageRefs, withoutCovered } from '../tracks/coverage.js';
+import { arrival } from '../tracks/inputs.js';
 import { timeFault, timeSpanOf } from '../tracks/limits.js';
 import { findPreviousEnd, listNeighbors } from '../tracks/neighbors.js';
 import { arrivalAt, discoveryRef, newDiscovery, saveDiscovery } from './records.js';

@@ -1,11 +1,11 @@
 import { FieldValue } from 'firebase-admin/firestore';
 
 import { albumRef, discoveryRef, photoRefs } from '../discoveries/records.js';
-import { deletePhotoInput, savePhotoInput } from '../game/inputs/photo.js';
 import { PHOTO_VARIANTS, splitIntoChunks } from '../game/photo.js';
 import { Refusal } from '../game/refusals/index.js';
 import { HOUR_MS } from '../game/rules.js';
 import { transact } from '../platform/transact.js';
+import { deletePhotoInput, savePhotoInput } from './inputs.js';
 import { sanitizeJpeg } from './jpeg.js';
 
 const RATE_LIMIT = { most: 200, perMs: HOUR_MS };

@@ -1,6 +1,5 @@
 import pLimit from 'p-limit';
 
-import { getRideOfferReason } from '../../functions/game/movement.js';
 import { logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
 import { enqueueRecoveredActivities, registerActivityUploads } from './activityUploads.js';
@@ -8,6 +7,7 @@ import { createCommands } from './commands.js';
 import { createLastActivityEndStore } from './lastActivityEnd.js';
 import { createMetadataRebuilder } from './metadataRecovery.js';
 import { createRecording } from './recording.js';
+import { getRideOfferReason } from './rideOffer.js';
 import { createStopAlert } from './stopAlert.js';
 import { startStorageAlerts } from './storageAlert.js';
 import { createTrackStore } from './trackStore.js';

@@ -1,6 +1,6 @@
 import { distanceM } from '../../functions/game/geo.js';
-import { createLiveJudge } from '../../functions/game/movement.js';
 import { selectReliablePoints } from '../../functions/game/movement/segment.js';
+import { createLiveJudge } from './liveJudge.js';
 
 const MIN_VERTEX_SPACING_M = 6;
 // The route is split into polylines so that a new fix redraws only the last one.

@@ -1,5 +1,5 @@
-import { looksLikeRide } from '../../functions/game/movement.js';
 import { GOAL_KM } from '../../functions/game/rules.js';
+import { looksLikeRide } from './rideOffer.js';
 
 /** Returns a function that replaces an activity's damaged metadata, so that its track still counts. */
 export function createMetadataRebuilder({ drivers, uploadQueue }, profile) {

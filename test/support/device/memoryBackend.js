@@ -1,5 +1,4 @@
 import { albumPageOf, packEntry } from '../../../functions/game/album.js';
-import { arrival, finishedActivity } from '../../../functions/game/inputs/activity.js';
 import { judgeTrack } from '../../../functions/game/movement.js';
 import { pickNames } from '../../../functions/game/placeNames.js';
 import { distancePoints } from '../../../functions/game/points.js';
@@ -7,6 +6,7 @@ import { Refusal } from '../../../functions/game/refusals/index.js';
 import { DISCOVERY_POINTS } from '../../../functions/game/rules.js';
 import { mainFault } from '../../../functions/game/stretches.js';
 import { correctClock } from '../../../functions/tracks/clockCorrection.js';
+import { arrival, finishedActivity } from '../../../functions/tracks/inputs.js';
 
 const OPERATORS = {
   '==': (field, value) => field === value,

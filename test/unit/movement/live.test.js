@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { createLiveJudge, judgeTrack } from '../../../functions/game/movement.js';
+import { judgeTrack } from '../../../functions/game/movement.js';
+import { createLiveJudge } from '../../../services/recorder/liveJudge.js';
 import { addMotionReadings, withDrift } from '../../support/tracks.js';
 import {
   appendSegment,

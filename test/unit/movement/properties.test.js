@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { createLiveJudge, judgeTrack, VERDICTS } from '../../../functions/game/movement.js';
+import { judgeTrack, VERDICTS } from '../../../functions/game/movement.js';
 import { MODES } from '../../../functions/game/rules.js';
+import { createLiveJudge } from '../../../services/recorder/liveJudge.js';
 import { sampledEvery, trackOf, withDrift } from '../../support/tracks.js';
 import { assertNear, createTrack, START, sumMetres } from './fixtures.js';
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { getRideOfferReason, judgeTrack, looksLikeRide } from '../../../functions/game/movement.js';
+import { judgeTrack } from '../../../functions/game/movement.js';
 import { MODES } from '../../../functions/game/rules.js';
+import { getRideOfferReason, looksLikeRide } from '../../../services/recorder/rideOffer.js';
 import { hopOf, repeated, sampledEvery, withDrift } from '../../support/tracks.js';
 import {
   assertNear,

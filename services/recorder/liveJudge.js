@@ -1,8 +1,8 @@
-import { MINUTE_MS } from '../rules.js';
-import { inOrder, judgeFixes, sumOf } from './judge.js';
-import { isTrusted } from './limits.js';
+import { inOrder, judgeFixes, sumOf } from '../../functions/game/movement/judge.js';
+import { isTrusted } from '../../functions/game/movement/limits.js';
+import { isSamePosition } from '../../functions/game/movement/staleFixes.js';
+import { MINUTE_MS } from '../../functions/game/rules.js';
 import { createLiveArrivals } from './liveArrivals.js';
-import { isSamePosition } from './staleFixes.js';
 
 // Each new point gets a glance at the last minute. Now and then a review judges the last ten
 // minutes again, in the light of the ten before them. Anything older is settled.

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { change } from './fields.js';
-import { displayName } from './profile.js';
+import { change } from '../game/inputs/fields.js';
+import { displayName } from '../game/inputs/profile.js';
 
 export const displayNameUpdate = change({ displayName });
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
-import { PHOTO_VARIANTS } from '../photo.js';
-import { change, id, instant } from './fields.js';
+import { change, id, instant } from '../game/inputs/fields.js';
+import { PHOTO_VARIANTS } from '../game/photo.js';
 
 const createJpegField = ({ maxBytes }) =>
   z

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 
-import { SEGMENT_END_REASONS } from '../gaps.js';
-import { MAX_DISCOVERIES, MAX_FIXES, MAX_RECENT_FIXES, MODES } from '../rules.js';
-import { decodeTrack } from '../trackCodec.js';
-import { change, goalKm, id, instant, timeZone } from './fields.js';
+import { SEGMENT_END_REASONS } from '../game/gaps.js';
+import { change, goalKm, id, instant, timeZone } from '../game/inputs/fields.js';
+import { MAX_DISCOVERIES, MAX_FIXES, MAX_RECENT_FIXES, MODES } from '../game/rules.js';
+import { decodeTrack } from '../game/trackCodec.js';
 
 const MOST_CHARACTERS_A_FIX = 32;
 

@@ -1,8 +1,17 @@
-import { advanceGate, createGate, getTrackEnd, OPEN_GATE } from './arrivalGate.js';
-import { sumOf } from './judge.js';
-import { exceeds, kmhOf, TOP_KMH } from './limits.js';
-import { isAutomotive, isSelfPowered, listMotionReadings } from './motion.js';
-import { stretchesOf } from './stretches.js';
+import {
+  advanceGate,
+  createGate,
+  getTrackEnd,
+  OPEN_GATE,
+} from '../../functions/game/movement/arrivalGate.js';
+import { sumOf } from '../../functions/game/movement/judge.js';
+import { exceeds, kmhOf, TOP_KMH } from '../../functions/game/movement/limits.js';
+import {
+  isAutomotive,
+  isSelfPowered,
+  listMotionReadings,
+} from '../../functions/game/movement/motion.js';
+import { stretchesOf } from '../../functions/game/movement/stretches.js';
 
 // A reveal cannot be undone, and most vehicle rules need a second burst. After one burst, fixes are
 // held for longer than a red light lasts, or until HOLD.countedM has been counted.

@@ -1,6 +1,6 @@
-import { POINTS_PER_KM } from '../rules.js';
-import { judgeTrack } from './judge.js';
-import { kmhOf } from './limits.js';
+import { judgeTrack } from '../../functions/game/movement/judge.js';
+import { kmhOf } from '../../functions/game/movement/limits.js';
+import { POINTS_PER_KM } from '../../functions/game/rules.js';
 
 const LEAST_M = 500;
 const FASTER_THAN_A_JOG_KMH = 13.5;
