@@ -5,6 +5,9 @@ import { getPlaceName } from '../../i18n/places.js';
 import { isPendingUpload } from '../platform/uploadQueue.js';
 import { createJpegUri, encodePhoto } from './encodePhoto.js';
 
+// A mismatched deploy refuses a valid photo for this reason, so it is kept and sent at each launch.
+const RETRIED_REASON = 'invalid-input';
+
 /** Registers the 'photo' queue handler. Returns `syncQueue`, to be called after each change. */
 export function registerPhotoUploads(platform, { album, changeStore, photoFiles }) {
   const { drivers, uploadQueue, uiEvents, callFunction } = platform;
@@ -34,7 +37,7 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
       album.setPhotoId(change.placeId, photoId);
       if (isLatestChange(change)) changeStore.setChange({ ...change, isSent: true });
     } catch (error) {
-      if (error.passing === false && isLatestChange(change)) {
+      if (error.passing === false && error.reason !== RETRIED_REASON && isLatestChange(change)) {
         changeStore.removeChange(change.placeId);
         uiEvents.showToast(
           t('Photo of {name} wasn’t saved. {explanation}', {
@@ -86,5 +89,8 @@ export function registerPhotoUploads(platform, { album, changeStore, photoFiles 
   }
 
   uploadQueue.registerHandler('photo', { sendItem, isItemReady });
+  for (const { id, kind, refusalReason } of uploadQueue.store.getState().items) {
+    if (kind === 'photo' && refusalReason === RETRIED_REASON) uploadQueue.retryItem(id);
+  }
   return syncQueue;
 }

@@ -158,6 +158,18 @@ describe('photos on a device', () => {
     );
   });
 
+  test('a photo that a mismatched server could not read uploads at the next launch', async () => {
+    await discoverMuseum();
+    device.server.handlers = { savePhoto: () => Promise.reject(new Refusal('invalid-input')) };
+    await addPhoto(FIRST_JPEG);
+
+    device.server.handlers = {};
+    await device.launchApp();
+
+    assert.ok(getEntry(device).photoId);
+    assert.deepEqual(getQueueItems(device), []);
+  });
+
   test('the photo of a refused discovery uploads when the place is discovered again', async () => {
     const refuseCall = () => Promise.reject(new Refusal('too-old'));
     device.server.handlers = { confirmDiscovery: refuseCall, submitActivity: refuseCall };
