@@ -135,9 +135,10 @@ test('a walk during a window earns its multiplier on a phone that is an hour slo
 
 test('a track dated after its own sentAt is from the future', async () => {
   const { device, explorer } = await launchWithClockError(0);
+  const track = createWalk(device, 1250);
 
-  const submission = explorer.submit(createWalk(device, 1250), {
-    sentAt: MORNING - HOUR_MS,
+  const submission = explorer.submit(track, {
+    sentAt: track.at(-1).t - HOUR_MS,
     clockErrorMs: HOUR_MS,
   });
 

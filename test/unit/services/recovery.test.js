@@ -116,6 +116,22 @@ test('the route of a recovered recording omits a stray fix', async () => {
   assert.ok(vertices.every((vertex) => distanceM(vertex, CITY_CENTER) < 2010));
 });
 
+test('the route of a recovered recording keeps the end of each segment', async () => {
+  const device = await launchDevice();
+  const fixes = createWalk(device, 2000);
+  await startRecording(device, fixes.slice(0, 103));
+  await device.account.recorder.pauseActivity();
+  await device.deliverFixes(fixes.slice(103, 200));
+  await device.account.recorder.resumeActivity();
+  await device.deliverFixes(fixes.slice(200));
+
+  await device.launchApp();
+
+  const [firstPolyline, secondPolyline] = getRecorderState(device).route;
+  assert.ok(distanceM(firstPolyline.at(-1), fixes[102]) < 6);
+  assert.equal(secondPolyline[0].t, fixes[200].t);
+});
+
 test('a recording recovered days later is finished and uploaded automatically', async () => {
   const { device, fixes, activityId } = await killDuringWalk();
   await device.advanceTime(3 * DAY_MS);
