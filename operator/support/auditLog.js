@@ -1,5 +1,3 @@
-import { userInfo } from 'node:os';
-
 import { InvalidArgumentError, Option } from 'commander';
 
 import { oneLine } from '../textFile.js';
@@ -17,7 +15,8 @@ export const createReasonOption = () =>
 
 /** Records `{ action, reason, at, details }` under `subjectRef`, a profile or a partner. */
 export function addAuditEntry(transaction, subjectRef, { reason = '', details = {}, ...entry }) {
-  const record = { ...entry, reason, details, operator: userInfo().username };
+  const operator = process.env.USER ?? process.env.USERNAME ?? 'unknown';
+  const record = { ...entry, reason, details, operator };
   transaction.create(subjectRef.collection('auditLog').doc(), record);
 }
 

@@ -1,5 +1,5 @@
 import { groupBy } from '../../functions/game/groupBy.js';
-import { CLOCK_ERROR_MS, DAY_MS, HOUR_MS, MODES } from '../../functions/game/rules.js';
+import { DAY_MS, HOUR_MS, MODES } from '../../functions/game/rules.js';
 import { profileRef, readAll } from '../../functions/platform/paths.js';
 import { localDate } from '../../functions/profiles/localDate.js';
 import { filterByMode, listActivities, sumField } from './activities.js';
@@ -82,7 +82,7 @@ export function findOutliers(activities) {
 
 /** The outliers of the last `dayCount` days, in `cityId` or else everywhere. */
 export async function listOutliers(db, { cityId, dayCount, now }) {
-  const period = { startMs: now - dayCount * DAY_MS, endMs: now + CLOCK_ERROR_MS };
+  const period = { startMs: now - dayCount * DAY_MS, endMs: Infinity };
   const outliers = findOutliers(await listActivities(db, { cityId, ...period }));
   const profiles = await readAll(
     db,

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useAccount, useProfile } from '../../services/hooks/context.js';
 import { getOfferPreviewOptions } from '../../services/hooks/shops.js';
@@ -25,10 +24,6 @@ export function useRedemption() {
       setSelection(null);
       navigation.navigate('Voucher', { voucher });
     },
-    onError(failure) {
-      const isDialogClosed = selection === null;
-      if (isDialogClosed) uiEvents.showToast(formatError(failure), 'danger');
-    },
     onSettled(result, failure, { partnerId }) {
       queryClient.invalidateQueries({ queryKey: getShopOffersQueryKey(partnerId) });
       queryClient.invalidateQueries({
@@ -39,8 +34,7 @@ export function useRedemption() {
 
   return {
     selectOffer(offer) {
-      // While a request is in flight the dialog shows it, so that Spend cannot be pressed again.
-      if (!isPending) reset();
+      reset();
       setSelection({ offer, spendablePoints });
     },
     dialogProps: selection && {
