@@ -38,7 +38,7 @@ function ShopDetails({ shop, mode, onPlanOuting }) {
         subtitle={
           leg &&
           (leg.isReachable
-            ? capitalizeText(formatWay(leg, units.formatDistance))
+            ? capitalizeText(formatWay(leg, units.formatApproximateDistance))
             : formatLegAway(leg, units))
         }
       />
