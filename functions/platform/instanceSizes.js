@@ -5,9 +5,11 @@ const VCPU_QUOTA = 20;
 const DEFAULT_SIZE = { cpu: 0.25, memory: '512MiB', concurrency: 1 };
 const LOW_LATENCY_SIZE = { cpu: 1, memory: '512MiB', concurrency: 40 };
 const LARGE_PAYLOAD_SIZE = { cpu: 1, memory: '1GiB', concurrency: 8 };
+// Four 430 km tracks of MAX_FIXES, scored at once in one process, peak at about 660 MiB resident.
+const SCORING_SIZE = { cpu: 1, memory: '1GiB', concurrency: 4 };
 
 const SIZES_BY_FUNCTION = {
-  submitActivity: LARGE_PAYLOAD_SIZE,
+  submitActivity: SCORING_SIZE,
   savePhoto: LARGE_PAYLOAD_SIZE,
   exportAccountPage: LARGE_PAYLOAD_SIZE,
   createProfile: LOW_LATENCY_SIZE,
