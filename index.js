@@ -25,6 +25,7 @@ import { socialAuth } from './drivers/socialAuth.js';
 import { speech } from './drivers/speech.js';
 import { storage } from './drivers/storage.js';
 import { uptime } from './drivers/uptime.js';
+import { viewCapture } from './drivers/viewCapture.js';
 import { watch } from './drivers/watch.js';
 import { startApp } from './shell/startApp.js';
 
@@ -52,6 +53,7 @@ const drivers = {
   speech,
   storage,
   uptime,
+  viewCapture,
   watch,
 };
 

@@ -18,15 +18,15 @@ async function shareStreamedFile({ fileName, mimeType, writeContent }) {
 
   const file = new File(getExportDirectory(), fileName);
   file.create();
-  await writeContent((text) => file.write(text, { append: true }));
+  await writeContent((content) => file.write(content, { append: true }));
   await shareAsync(file.uri, { mimeType });
 }
 
 export const sharing = {
   copyText: (text) => setStringAsync(text),
   shareText: (text) => Share.share({ message: text }),
-  shareFile: ({ fileName, mimeType, text }) =>
-    shareStreamedFile({ fileName, mimeType, writeContent: (appendText) => appendText(text) }),
+  shareFile: ({ fileName, mimeType, text, bytes }) =>
+    shareStreamedFile({ fileName, mimeType, writeContent: (append) => append(bytes ?? text) }),
   shareStreamedFile,
   deleteSharedFiles,
 };

@@ -1,10 +1,14 @@
 /**
- * Sorts leaderboard `entries` by their points in the week of `monday`, and adds `points` and `rank`.
- * Ties share a rank and the following ranks are skipped: 1, 2, 2, 4.
+ * Sorts leaderboard `entries` by their points in the week of `monday`, and adds `points`, `rank`
+ * and, if it is shared, `metChallengeCount`. Ties share a rank and the following ranks are skipped.
  */
 export function rankEntries(entries, monday) {
   const sortedEntries = entries
-    .map((entry) => ({ ...entry, points: entry.weekPoints[monday] ?? 0 }))
+    .map((entry) => ({
+      ...entry,
+      points: entry.weekPoints[monday] ?? 0,
+      metChallengeCount: entry.metChallengeCounts?.[monday],
+    }))
     .sort(
       (first, second) =>
         second.points - first.points || first.displayName.localeCompare(second.displayName),

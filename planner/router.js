@@ -4,6 +4,7 @@ import { distanceM } from '../functions/game/geo.js';
 //   isRough                   true when it estimates from the straight line
 //   minDetourFactor           no leg is shorter than the straight line times this
 //   isNearPath(place)         whether a path passes close enough to discover the place
+//   snapPosition(position)    the nearest position on a path, or null when none is near
 //   measureLeg(from, to)      the length, or Infinity when there is no way
 //   measureMatrix(positions)  `{ getRow(a), getColumn(b) }`: the lengths from a, and those to b
 
@@ -28,6 +29,7 @@ export const ROUGH_ROUTER = {
   isRough: true,
   minDetourFactor: STREET_FACTOR,
   isNearPath: () => true,
+  snapPosition: (position) => position,
   measureLeg: estimateLegM,
   measureMatrix: estimateMatrix,
 };

@@ -1,8 +1,4 @@
 import { BADGES } from '../functions/game/badges.js';
-import { formatNumber } from '../i18n/format.js';
-import { t } from '../i18n/index.js';
-
-const isDistanceStat = (stat) => stat.endsWith('M');
 
 /**
  * Adds `value`, `fraction` and `earnedAt` to each badge. `earned` is ordered newest first, and
@@ -20,14 +16,4 @@ export function groupBadges({ stats, badges }, streakDays = 0) {
     earned: allBadges.filter(({ earnedAt }) => earnedAt).sort((a, b) => b.earnedAt - a.earnedAt),
     locked: allBadges.filter(({ earnedAt }) => !earnedAt).sort((a, b) => b.fraction - a.fraction),
   };
-}
-
-/** '3 of 10' or '42.5 of 100 km'. */
-export function formatBadgeProgress({ stat, value, target }, units) {
-  if (!isDistanceStat(stat))
-    return t('{value} of {total}', { value: formatNumber(value), total: formatNumber(target) });
-  return t('{value} of {total}', {
-    value: formatNumber(units.roundLongDistance(value, 1)),
-    total: units.formatRequiredDistance(target),
-  });
 }

@@ -5,6 +5,13 @@ const COLORS_BY_STAT = {
   walkM: colors.link,
   bikeM: colors.link,
   longestWalkM: colors.link,
+  cobbles: colors.ground,
+  activeDays: colors.caution,
+  weekendDays: colors.caution,
+  distanceM: colors.link,
+  longestM: colors.link,
+  places: colors.link,
+  parks: categories.park.color,
   multipliersCaught: colors.points,
 };
 

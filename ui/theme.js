@@ -16,6 +16,7 @@ export const colors = {
   dangerText: '#FCA5A5',
   caution: '#FB923C',
   points: '#F5B942',
+  ground: '#A78BFA',
   undiscovered: '#5B6070',
   scrim: 'rgba(5, 6, 9, 0.72)',
   clear: 'transparent',
@@ -32,8 +33,14 @@ export const mapColors = {
   water: '#12283F',
 };
 
+/** A `joint` is opaque, because its path covers each edge twice. */
+export const cobbleColors = {
+  explored: { fill: '#8B5CF62E', joint: '#43386B', outline: '#7C66C4' },
+  new: { fill: '#A78BFA66', joint: '#8F7AD6', outline: '#D6CCFF' },
+};
+
 /** A stamp is printed on `stampPaper` with one of `stampInks`. */
-export const stampPaper = { sheet: '#F6EFDF', text: '#23201B', muted: '#655D4F' };
+export const stampPaper = { sheet: '#F6EFDF', text: '#23201B', muted: '#655D4F', rule: '#D9CFB8' };
 
 export const stampInks = {
   carmine: {

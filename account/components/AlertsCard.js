@@ -14,8 +14,10 @@ export function AlertsCard() {
   const permissionStatus = useStore(notificationPermission.store, (state) => state.status);
   const hasArrivalAlerts = useSetting('arrivalAlerts');
   const hasMultiplierAlerts = useSetting('multiplierAlerts');
+  const hasStreakReminder = useSetting('streakReminder');
   const needsPermission =
-    permissionStatus !== 'granted' && (hasArrivalAlerts || hasMultiplierAlerts);
+    permissionStatus !== 'granted' &&
+    (hasArrivalAlerts || hasMultiplierAlerts || hasStreakReminder);
 
   return (
     <Card title={t('Alerts')} isList>
@@ -48,6 +50,11 @@ export function AlertsCard() {
           onPress={() => drivers.notifications.openExactAlarmSettings()}
         />
       )}
+      <SettingSwitchRow
+        settingName="streakReminder"
+        title={t('Streak reminder')}
+        subtitle={t('Once in the evening, if your streak is about to end')}
+      />
       <SettingSwitchRow
         settingName="voice"
         title={t('Spoken guidance')}

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { formatNumber, formatStopwatch } from '../../i18n/format.js';
+import { formatNewCobbleCount } from '../../i18n/ground.js';
 import { t } from '../../i18n/index.js';
 import {
   useAccount,
@@ -9,6 +10,7 @@ import {
   useRecorder,
   useUnits,
 } from '../../services/hooks/context.js';
+import { useGround } from '../../services/hooks/ground.js';
 import { useClock } from '../../services/hooks/time.js';
 import { isStalled } from '../../services/recorder/problems.js';
 import { getElapsedMs } from '../../services/recorder/reducer.js';
@@ -31,9 +33,15 @@ function StatusTag({ recording }) {
 // Being offline is shown here, because a notice would cover the map for a whole activity.
 function RecordingStatus({ recording }) {
   const isOnline = useIsOnline();
+  const cobbleCount = useGround((state) => state.liveIds.length);
   return (
     <View style={styles.status}>
       <StatusTag recording={recording} />
+      {cobbleCount > 0 && (
+        <Text variant="label" color="ground">
+          {formatNewCobbleCount(cobbleCount)}
+        </Text>
+      )}
       {!isOnline && (
         <Row gap={space.hair}>
           <Icon name="cloud-off" size={14} color={colors.muted} />

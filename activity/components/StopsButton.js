@@ -19,7 +19,8 @@ function formatOutingProgress(outing) {
 export function StopsButton({ mode }) {
   const outing = useOuting();
   const [isSheetOpen, openSheet, closeSheet] = useSheet();
-  if (!outing || countStops(outing) === 0) return null;
+  if (!outing || (outing.remainingStops.length === 0 && outing.reachedStops.every(isWaypoint)))
+    return null;
 
   const title = formatOutingProgress(outing);
   return (

@@ -7,6 +7,7 @@ import { useAccount } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { ListRow } from '../../ui/ListRow.js';
+import { Notice } from '../../ui/Notice.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors } from '../../ui/theme.js';
 import { useGpxExport } from '../hooks/useGpxExport.js';
@@ -55,7 +56,14 @@ function DeleteTrackDialog({ activity, onDismiss }) {
       ]}
       dismissTitle={t('Keep it')}
       onDismiss={onDismiss}
-    />
+    >
+      <Notice
+        icon="hive"
+        text={t(
+          'The cobbles it turned over stay too, and show roughly where you went. You can clear them all in Progress, under Explored ground.',
+        )}
+      />
+    </Dialog>
   );
 }
 

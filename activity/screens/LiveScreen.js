@@ -20,6 +20,7 @@ import { LiveNotice } from '../components/LiveNotice.js';
 import { LiveStats } from '../components/LiveStats.js';
 import { StopsButton } from '../components/StopsButton.js';
 import { TargetBanner } from '../components/TargetBanner.js';
+import { LiveGroundLayer } from '../layers/LiveGroundLayer.js';
 import { LiveRouteLayer } from '../layers/LiveRouteLayer.js';
 import { OutingLayer } from '../layers/OutingLayer.js';
 import { TargetLayer } from '../layers/TargetLayer.js';
@@ -44,6 +45,7 @@ function LiveActivity({ activityId, mode, onMinimize }) {
             insets={insets}
             onUserPan={stopFollowing}
           >
+            <LiveGroundLayer />
             <LiveRouteLayer />
             <PlacesLayer onPlacePress={openPlaceSheet} onClusterPress={showBounds} />
             <OutingLayer onPlacePress={openPlaceSheet} />

@@ -5,16 +5,19 @@ import { useEffect } from 'react';
 import { formatDateTime } from '../../i18n/format.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
+import { ButtonRow } from '../../ui/ButtonRow.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { Notice } from '../../ui/Notice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
 import { AchievementsCard } from '../components/AchievementsCard.js';
+import { GainsCard } from '../components/GainsCard.js';
 import { NearbyRewardCard } from '../components/NearbyRewardCard.js';
 import { PointLinesCard } from '../components/PointLinesCard.js';
 import { RouteMap } from '../components/RouteMap.js';
 import { ScoreCard } from '../components/ScoreCard.js';
+import { ShareOutingButton } from '../components/ShareOutingButton.js';
 import { TrackActionsCard } from '../components/TrackActionsCard.js';
 import { UncountedCard } from '../components/UncountedCard.js';
 import { useActivity } from '../hooks/useActivity.js';
@@ -39,6 +42,7 @@ function SummaryContent({ activity, queueItem, onExpandMap }) {
       {isTrackDeleted(activity) && (
         <Notice icon="location-off" text={t('You deleted this track, so it has no map.')} />
       )}
+      {!queueItem?.refusalReason && <GainsCard activity={activity} />}
       {!queueItem?.refusalReason && <PointLinesCard activity={activity} />}
       <UncountedCard activity={activity} />
       {!queueItem && <NearbyRewardCard activity={activity} />}
@@ -74,7 +78,14 @@ export function SummaryScreen({ navigation, route }) {
           </Text>
         )
       }
-      footer={<Button title={t('Done')} onPress={navigation.goBack} />}
+      footer={
+        <ButtonRow>
+          {activity?.points > 0 && !queueItem?.refusalReason && (
+            <ShareOutingButton activity={activity} />
+          )}
+          <Button title={t('Done')} onPress={navigation.goBack} />
+        </ButtonRow>
+      }
     >
       <QueryBoundary query={query}>
         {() => (

@@ -25,6 +25,7 @@ import { space } from '../../ui/theme.js';
 import { AlbumCell } from '../components/AlbumCell.js';
 import { CollectionStatus } from '../components/CollectionStatus.js';
 import { EmptySlot } from '../components/EmptySlot.js';
+import { PostcardButton } from '../components/PostcardButton.js';
 import { useStampGrid } from '../hooks/useStampGrid.js';
 
 const OUTING_MINUTES = 90;
@@ -103,6 +104,11 @@ export function CollectionScreen({ navigation, route }) {
   return (
     <Screen
       title={t('Collection')}
+      headerRight={
+        collection?.foundCount > 0 && (
+          <PostcardButton screen="CollectionPostcard" params={{ collection }} />
+        )
+      }
       footer={canPlan && <Button title={t('Plan an outing')} icon="route" onPress={planOuting} />}
     >
       <QueryBoundary query={query}>

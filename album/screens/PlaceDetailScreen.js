@@ -22,6 +22,7 @@ import { PhotoControls } from '../components/PhotoControls.js';
 import { PlaceCollections } from '../components/PlaceCollections.js';
 import { PlacePhoto } from '../components/PlacePhoto.js';
 import { PlaceStory } from '../components/PlaceStory.js';
+import { PostcardButton } from '../components/PostcardButton.js';
 import { usePhoto } from '../hooks/usePhoto.js';
 
 const STAMP_WIDTH = 216;
@@ -52,7 +53,10 @@ function PlaceDetail({ entry, onReport }) {
   const positions = useMemo(() => [entry], [entry]);
 
   return (
-    <Screen title={formatCategory(entry.category)}>
+    <Screen
+      title={formatCategory(entry.category)}
+      headerRight={<PostcardButton screen="PlacePostcard" params={{ placeId: entry.placeId }} />}
+    >
       {photo ? (
         <PlacePhoto entry={entry} photo={photo} />
       ) : (

@@ -45,13 +45,15 @@ export async function loadExtract(file, options = {}) {
     timeZone = new Intl.DateTimeFormat().resolvedOptions().timeZone,
     cacheDirectory = CACHE_DIRECTORY,
   } = options;
-  const { bounds, places, network } = await placesFromFile(file, { recall: () => DEMO_EDITS });
+  const { bounds, places, network, districts } = await placesFromFile(file, {
+    recall: () => DEMO_EDITS,
+  });
   if (places.length === 0) throw new InputError(`${file} contains no places.`);
   const cityOptions = parseCityOptions({ name, timeZone });
 
   const backdrop = await loadBackdrop(file, cacheDirectory);
   return {
-    city: { ...cityOptions, bounds, places, networkTiles: network.tiles },
+    city: { ...cityOptions, bounds, places, districts, networkTiles: network.tiles },
     ...planSampleRoutes(places, network),
     backdrop,
   };

@@ -1,5 +1,6 @@
 import { publishCity } from '../../functions/cities/publish.js';
 import { backdrop } from '../munich/backdrop.js';
+import { buildMunichDistricts } from '../munich/districts.js';
 import { munich } from '../munich/index.js';
 import { buildMunichNetwork } from '../munich/network.js';
 import { home, routes } from '../munich/routes.js';
@@ -13,6 +14,8 @@ export async function seedWorld({ db, now }, { city, ...simulation }) {
 
 export function seedMunich(backend) {
   const places = munich.places.map((place) => ({ ...place, stamp: drawDemoStamp(place) }));
-  const city = { ...munich, places, networkTiles: buildMunichNetwork().tiles };
+  const network = buildMunichNetwork();
+  const districts = buildMunichDistricts(network, munich.bounds);
+  const city = { ...munich, places, districts, networkTiles: network.tiles };
   return seedWorld(backend, { city, home, routes, backdrop });
 }

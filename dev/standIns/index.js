@@ -18,6 +18,7 @@ import {
   createLocaleStandIn,
   createNetworkStandIn,
 } from './system.js';
+import { viewCapture } from './viewCapture.js';
 import { createWatchStandIn } from './watch.js';
 
 /** Implements drivers/README.md for a browser. `simulator` is `{ world, device, clock, gps, outputLog }`. */
@@ -45,5 +46,6 @@ export const createStandInDrivers = (simulator) => ({
   sharing: createSharingStandIn(simulator),
   socialAuth: createSocialAuthStandIn(simulator),
   speech: createSpeechStandIn(simulator),
+  viewCapture,
   watch: createWatchStandIn(simulator),
 });

@@ -11,8 +11,8 @@ export const createSpeechStandIn = ({ device, outputLog }) => ({
   stopSpeech: async () => outputLog.addEntry({ kind: 'system', text: 'Stopped speech' }),
 });
 
-async function downloadFile({ fileName, mimeType, text }) {
-  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+async function downloadFile({ fileName, mimeType, text, bytes }) {
+  const href = URL.createObjectURL(new Blob([bytes ?? text], { type: mimeType }));
   Object.assign(document.createElement('a'), { href, download: fileName }).click();
   URL.revokeObjectURL(href);
 }

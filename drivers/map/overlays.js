@@ -12,7 +12,6 @@ import { toCoordinate } from './coordinates.js';
 
 // Android only. Apple Maps centres a marker by default.
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
-const POLYGON_STROKE_WIDTH = 2;
 
 // On iOS the `image` prop draws nothing: it loads through `RCTBridge.currentBridge`, which is nil
 // under the New Architecture. Apple Maps shows a child view directly, without rasterising it.
@@ -97,15 +96,22 @@ function groupRings(rings) {
     }));
 }
 
-export const Polygon = memo(function Polygon({ rings, fillColor, strokeColor }) {
-  return groupRings(rings).map(({ outerRing, holes }, index) => (
+export const Polygon = memo(function Polygon({
+  rings,
+  isOneArea,
+  fillColor,
+  strokeColor,
+  strokeWidth = 2,
+}) {
+  const areas = isOneArea ? [{ outerRing: rings[0], holes: rings.slice(1) }] : groupRings(rings);
+  return areas.map(({ outerRing, holes }, index) => (
     <NativePolygon
       key={index}
       coordinates={outerRing.map(toCoordinate)}
       holes={holes.map((hole) => hole.map(toCoordinate))}
       fillColor={fillColor}
       strokeColor={strokeColor}
-      strokeWidth={POLYGON_STROKE_WIDTH}
+      strokeWidth={strokeWidth}
     />
   ));
 });

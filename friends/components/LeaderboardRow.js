@@ -2,6 +2,7 @@ import { t } from '../../i18n/index.js';
 import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
+import { CHALLENGES_PER_WEEK } from '../../functions/game/challenges.js';
 import { formatNumber, formatPoints } from '../../i18n/format.js';
 import { Avatar } from '../../ui/Avatar.js';
 import { Card } from '../../ui/Card.js';
@@ -11,7 +12,7 @@ import { colors, radius, space, tint } from '../../ui/theme.js';
 
 /** `entry` comes from `rankEntries`. */
 export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
-  const { rank, displayName, level, points } = entry;
+  const { rank, displayName, level, points, metChallengeCount } = entry;
   const hasPoints = points > 0;
   const isStacked = hasLargeText();
   const pointsText = (
@@ -51,6 +52,17 @@ export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
         <Text variant="caption" color={isOwnEntry ? 'link' : 'muted'}>
           {isOwnEntry ? t('You · Level {level}', { level }) : t('Level {level}', { level })}
         </Text>
+        {metChallengeCount !== undefined && (
+          <Text
+            variant="caption"
+            color={metChallengeCount === CHALLENGES_PER_WEEK ? 'goText' : 'muted'}
+          >
+            {t('{count, number} of {total, plural, one {# challenge} other {# challenges}}', {
+              count: metChallengeCount,
+              total: CHALLENGES_PER_WEEK,
+            })}
+          </Text>
+        )}
         {isStacked && pointsText}
       </View>
       {!isStacked && pointsText}

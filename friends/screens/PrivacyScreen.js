@@ -21,7 +21,11 @@ import { getAlwaysSharedText } from '../sharingText.js';
 const getShareLevelOptions = () => [
   { value: 'level', title: t('Level only'), subtitle: t('No badges or statistics') },
   { value: 'badges', title: t('Level and badges'), subtitle: t('Adds the badges you’ve earned') },
-  { value: 'full', title: t('Full statistics'), subtitle: t('Adds your totals and streaks') },
+  {
+    value: 'full',
+    title: t('Full statistics'),
+    subtitle: t('Adds your totals, streaks and weekly challenges'),
+  },
 ];
 
 export function PrivacyScreen({ navigation }) {

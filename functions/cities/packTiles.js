@@ -88,10 +88,15 @@ export function packTiles(places, cityId) {
   ];
 }
 
-export const packNetworkTile = ({ bounds, text }) => ({
-  id: digest(text),
-  kind: 'network',
-  bounds,
-  bytes: text.length,
-  text,
-});
+const createTilePacker =
+  (kind) =>
+  ({ bounds, text }) => ({
+    id: digest(text),
+    kind,
+    bounds,
+    bytes: Buffer.byteLength(text),
+    text,
+  });
+
+export const packNetworkTile = createTilePacker('network');
+export const packGroundTile = createTilePacker('ground');

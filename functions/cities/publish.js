@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { encodeGroundTiles } from '../game/ground/districts.js';
 import { findByName } from '../game/text.js';
 import { createWindows } from '../multipliers/windows.js';
 import { cityRef, placeRef } from '../platform/paths.js';
 import { writeAll } from '../platform/writeAll.js';
 import { identify } from './identify.js';
+import { packGroundTile, packNetworkTile } from './packTiles.js';
 import { publishMap } from './publishMap.js';
 
 /** The readable id of a new city. Use `findCityId` for a name that may be stored. */
@@ -46,7 +48,7 @@ export async function republish(db, cityIds) {
  */
 export async function publishCity(
   db,
-  { name, names, timeZone, bounds, places, networkTiles },
+  { name, names, timeZone, bounds, places, networkTiles, districts = [] },
   now,
 ) {
   const city = { id: await findCityId(db, name), name, names, timeZone, bounds };
@@ -72,7 +74,11 @@ export async function publishCity(
     writes.map(([id, doc]) => [placeRef(db, id), doc]),
   );
 
-  const { version } = await publishMap(db, city, current, networkTiles);
+  const pathTiles = networkTiles && [
+    ...networkTiles.map(packNetworkTile),
+    ...encodeGroundTiles(districts).map(packGroundTile),
+  ];
+  const { version } = await publishMap(db, city, current, pathTiles);
   const neighbours = new Set(current.flatMap((place) => place.cityIds));
   neighbours.delete(city.id);
   await republish(db, neighbours);

@@ -3,7 +3,7 @@ import { CATEGORIES } from '../game/rules.js';
 import { createCityDocument, readTileList } from '../game/tiles.js';
 import { cityRef, directoryRef } from '../platform/paths.js';
 import { writeAll } from '../platform/writeAll.js';
-import { digest, packNetworkTile, packTiles } from './packTiles.js';
+import { digest, packTiles } from './packTiles.js';
 
 const median = (values) => values.sort((a, b) => a - b)[values.length >> 1];
 
@@ -14,10 +14,10 @@ const heartOf = (places) => ({
 });
 
 /**
- * Packs a city's places and switches phones and the server to them in one write. `networkTiles`,
- * each `{ bounds, text }`, replace its path network. Without them, it keeps the one it has.
+ * Packs a city's places and switches phones and the server to them in one write. The packed
+ * `pathTiles` replace its path network and reachable cobbles. Without them, it keeps those it has.
  */
-export async function publishMap(db, { id, name, names, timeZone, bounds }, stored, networkTiles) {
+export async function publishMap(db, { id, name, names, timeZone, bounds }, stored, pathTiles) {
   const places = stored.filter((place) => !place.retiredAt);
   const ref = cityRef(db, id);
   const [previous, present] = await Promise.all([
@@ -25,7 +25,7 @@ export async function publishMap(db, { id, name, names, timeZone, bounds }, stor
     ref.collection('tiles').listDocuments(),
   ]);
 
-  const packed = [...packTiles(places, id), ...(networkTiles ?? []).map(packNetworkTile)];
+  const packed = [...packTiles(places, id), ...(pathTiles ?? [])];
   await writeAll(
     db,
     packed
@@ -33,10 +33,10 @@ export async function publishMap(db, { id, name, names, timeZone, bounds }, stor
       .map((tile) => [ref.collection('tiles').doc(tile.id), { format: 1, text: tile.text }]),
   );
 
-  const keptTiles = previous && !networkTiles ? readTileList(previous) : [];
+  const keptTiles = previous && !pathTiles ? readTileList(previous) : [];
   const tiles = [
     ...packed.map(({ text, ...tile }) => tile),
-    ...keptTiles.filter(({ kind }) => kind === 'network'),
+    ...keptTiles.filter(({ kind }) => kind === 'network' || kind === 'ground'),
   ];
   const listing = {
     id,

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 
+import { formatCobbleCount } from '../../i18n/ground.js';
 import { t } from '../../i18n/index.js';
 import { usePlaces, useSetting } from '../../services/hooks/context.js';
+import { useCobbleCount } from '../../services/hooks/ground.js';
 import { useAllRouteLines } from '../../services/hooks/useAllRouteLines.js';
 import { CityProgress } from '../../ui/CityProgress.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -43,6 +45,7 @@ function AllRoutesSwitch() {
 /** `progress` is the result of useCityProgress. */
 export function CitySheet({ progress, onDismiss }) {
   const navigation = useNavigation();
+  const cobbleCount = useCobbleCount();
   const isSaved = usePlaces((state) => state.cachedFractions[progress.city.id] === 1);
 
   function openCities() {
@@ -54,6 +57,12 @@ export function CitySheet({ progress, onDismiss }) {
     <Sheet title={t('Your city')} onDismiss={onDismiss}>
       <CityProgress progress={progress} />
       <View>
+        <SettingSwitchRow
+          settingName="showGround"
+          icon="hive"
+          title={t('Show my cobbles')}
+          subtitle={formatCobbleCount(cobbleCount)}
+        />
         <AllRoutesSwitch />
         <ListRow
           icon={isSaved ? 'offline-pin' : 'download'}

@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { boundsOf, overlaps } from '../../functions/game/geo.js';
 import { CITY_MARGIN_M } from '../../functions/game/rules.js';
 import { t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import {
   useAccount,
   useIsOnline,
@@ -13,11 +14,13 @@ import {
   useSetting,
   useUploadQueue,
 } from '../../services/hooks/context.js';
+import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
 import { canReadPosition } from '../../services/platform/locationTracker.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
 import { Notice } from '../../ui/Notice.js';
 import { UpdateNotice } from '../../ui/UpdateNotice.js';
+import { StreakNotice } from './StreakNotice.js';
 
 function LocationNotice() {
   const { locationTracker } = useServices();
@@ -38,6 +41,7 @@ function CoverageNotice() {
   const navigation = useNavigation();
   const { locationTracker } = useServices();
   const cities = usePlaces((state) => state.cities);
+  const nearestCity = useCurrentCity();
   const isOutsideCoverage = useStore(locationTracker.store, ({ position }) => {
     if (!position || !cities) return false;
     const surroundings = boundsOf([position], CITY_MARGIN_M);
@@ -45,10 +49,16 @@ function CoverageNotice() {
   });
   if (!isOutsideCoverage) return null;
 
+  const sentences = [
+    t(
+      'There are no hidden places around here yet. Cobbles, challenges and points for distance work everywhere.',
+    ),
+    nearestCity && t('Our nearest city is {city}.', { city: getPlaceName(nearestCity) }),
+  ];
   return (
     <Notice
       icon="travel-explore"
-      text={t('There are no hidden places around here yet. Distance still earns points.')}
+      text={sentences.filter(Boolean).join(' ')}
       actionTitle={t('See our cities')}
       onPress={() => navigation.navigate('Cities')}
     />
@@ -153,6 +163,7 @@ export function MapNotices() {
     <>
       <MultiplierBanner />
       <LocationNotice />
+      <StreakNotice />
       <CoverageNotice />
       <UpdateNotice>
         <SyncNotice />

@@ -16,17 +16,29 @@ const getTimeOptions = () => [
 ];
 const getGoalOption = () => ({ value: GOAL_LENGTH, title: t('Today’s goal') });
 
-/** An empty `value` selects all categories. */
-function CategoryChips({ value, onChange }) {
+/** An empty `value` selects all categories. New ground replaces them. */
+function CategoryChips({ value, isNewGround, onChange }) {
+  const selectCategories = (selected) => onChange({ categories: selected, isNewGround: false });
   const toggleCategory = (category) =>
-    onChange(
+    selectCategories(
       value.includes(category) ? value.filter((other) => other !== category) : [...value, category],
     );
 
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chipScroller}>
       <Row role="group" aria-label={t('Kinds of place')} gap={space.tight} style={styles.chips}>
-        <Chip title={t('Anything')} isSelected={value.length === 0} onPress={() => onChange([])} />
+        <Chip
+          title={t('Anything')}
+          isSelected={value.length === 0 && !isNewGround}
+          onPress={() => selectCategories([])}
+        />
+        <Chip
+          title={t('New ground')}
+          icon="hive"
+          iconColor={colors.ground}
+          isSelected={isNewGround}
+          onPress={() => onChange({ categories: [], isNewGround: !isNewGround })}
+        />
         {Object.entries(categories).map(([category, { icon, color }]) => (
           <Chip
             key={category}
@@ -63,13 +75,15 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
             onPress={() => onChange({ end: null })}
           />
         ) : (
-          <Chip
-            title={t('End where I began')}
-            icon={options.loop ? 'check' : 'loop'}
-            iconColor={colors.muted}
-            isSelected={options.loop}
-            onPress={() => onChange({ loop: !options.loop })}
-          />
+          !options.isNewGround && (
+            <Chip
+              title={t('End where I began')}
+              icon={options.loop ? 'check' : 'loop'}
+              iconColor={colors.muted}
+              isSelected={options.loop}
+              onPress={() => onChange({ loop: !options.loop })}
+            />
+          )
         )}
         {!options.end && <ShopEndChip onSelect={(end) => onChange({ end })} />}
       </Row>
@@ -85,7 +99,8 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
       ) : (
         <CategoryChips
           value={options.categories}
-          onChange={(selectedCategories) => onChange({ categories: selectedCategories })}
+          isNewGround={options.isNewGround}
+          onChange={onChange}
         />
       )}
     </View>

@@ -4,15 +4,18 @@ import { formatDecimal, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useDrivers, usePlaces, useUnits } from '../../services/hooks/context.js';
 import { ListRow } from '../../ui/ListRow.js';
+import { GroundLayer } from '../../ui/map/GroundLayer.js';
 import { pins } from '../../ui/map/markerImages.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { StopsLayer } from '../../ui/map/StopsLayer.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
+import { isNewGroundPlan, selectArePlacesMissing } from '../hooks/useOutingPlanner.js';
 import { useRemainingGoalM } from '../hooks/useRemainingGoalM.js';
 
-function PlanMap({ plan: { start, stops, end } }) {
+function PlanMap({ plan }) {
+  const { start, stops, end } = plan;
   const { Marker } = useDrivers().map;
   const positions = end ? [start, ...stops, end] : [start, ...stops];
   return (
@@ -22,6 +25,7 @@ function PlanMap({ plan: { start, stops, end } }) {
         label={t('Map of {count, plural, one {# stop} other {# stops}}', { count: stops.length })}
         height="100%"
       >
+        {isNewGroundPlan(plan) && <GroundLayer />}
         <StopsLayer start={start} stops={stops} end={end} />
         {end?.name && <Marker position={end} image={pins.finish} label={end.name} zIndex={6} />}
         <Marker position={start} image={pins.start} label={t('Your start')} zIndex={6} />
@@ -59,9 +63,7 @@ function PlanEstimate({ plan }) {
 }
 
 function NoStopsMessage({ isSaved }) {
-  const arePlacesMissing = usePlaces(
-    ({ cities, hasLoadError, markers }) => !cities || (hasLoadError && markers.length === 0),
-  );
+  const arePlacesMissing = usePlaces(selectArePlacesMissing);
   if (isSaved && !arePlacesMissing) {
     return (
       <ListRow

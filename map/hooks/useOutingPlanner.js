@@ -1,11 +1,14 @@
 import { useMemo, useState } from 'react';
 
+import { boundsOf } from '../../functions/game/geo.js';
 import { idsOf } from '../../functions/game/reach.js';
 import { estimateOuting } from '../../planner/estimate.js';
+import { planNewGround } from '../../planner/newGround.js';
 import { planOuting } from '../../planner/plan.js';
 import { dropStop } from '../../planner/reorder.js';
 import { findAlbumEntry } from '../../services/discoveries/album.js';
 import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
+import { useExploredIds } from '../../services/hooks/ground.js';
 import { useRemainingGoalM } from './useRemainingGoalM.js';
 
 // The `length` option is a number of minutes or one of these.
@@ -14,11 +17,13 @@ export const AFTERNOON_LENGTH = 'afternoon';
 export const SAVED_LENGTH = 'saved';
 
 const AFTERNOON_MINUTES = 180;
+const MAX_LOOP_RADIUS_M = 20_000;
 // `aim` is `{ title, placeIds }` and limits the stops. `end` is `{ lat, lon, name }` and overrides `loop`.
 const DEFAULT_OPTIONS = {
   mode: 'walk',
   length: 45,
   categories: [],
+  isNewGround: false,
   loop: true,
   aim: null,
   end: null,
@@ -33,13 +38,27 @@ function getBudget(length, remainingGoalM) {
   return { minutes: length };
 }
 
+export const selectArePlacesMissing = ({ cities, hasLoadError, markers }) =>
+  !cities || (hasLoadError && markers.length === 0);
+
+export const isNewGroundPlan = (plan) => 'newCobbleCount' in plan;
+
+/** New ground is also proposed when no place of any kind is left within reach. */
+function proposePlan(request) {
+  const { isNewGround, categories, aim, arePlacesMissing } = request;
+  if (isNewGround) return planNewGround(request);
+  const plan = planOuting(request);
+  const isOutOfPlaces = plan.stops.length === 0 && categories.length === 0 && !aim;
+  return isOutOfPlaces && !arePlacesMissing ? planNewGround(request) : plan;
+}
+
 function computePlan(context, options, { seed, selection, excludedIds }) {
   const { start, places, isDiscovered, remainingGoalM } = context;
   const { length, loop, end, aim } = options;
   const request = { ...context, ...options, end: end ?? (loop ? start : null) };
   if (!selection) {
     const budget = getBudget(length, remainingGoalM);
-    return planOuting({
+    return proposePlan({
       ...request,
       ...budget,
       seed,
@@ -68,6 +87,8 @@ function computePlan(context, options, { seed, selection, excludedIds }) {
 export function useOutingPlanner(start, initialOptions) {
   const places = usePlaces((state) => state.markers);
   const network = usePlaces((state) => state.network);
+  const arePlacesMissing = usePlaces(selectArePlacesMissing);
+  const { exploredIds } = useExploredIds(boundsOf([start], MAX_LOOP_RADIUS_M));
   const albumEntries = useAlbumEntries();
   const remainingGoalM = useRemainingGoalM();
   const [chosenOptions, setOptions] = useState({ ...DEFAULT_OPTIONS, ...initialOptions });
@@ -81,8 +102,19 @@ export function useOutingPlanner(start, initialOptions) {
 
   const plan = useMemo(() => {
     const isDiscovered = (place) => Boolean(findAlbumEntry(albumEntries, place));
-    return computePlan({ start, places, network, isDiscovered, remainingGoalM }, options, edits);
-  }, [start, places, network, albumEntries, remainingGoalM, options, edits]);
+    const context = { start, places, network, isDiscovered, remainingGoalM };
+    return computePlan({ ...context, exploredIds, arePlacesMissing }, options, edits);
+  }, [
+    start,
+    places,
+    network,
+    exploredIds,
+    arePlacesMissing,
+    albumEntries,
+    remainingGoalM,
+    options,
+    edits,
+  ]);
 
   const createSelection = (stops, hasFixedOrder) => ({
     stopIds: stops.map(({ id }) => id),

@@ -25,6 +25,7 @@ import { StartBar } from '../components/StartBar.js';
 import { StartPromptDialog } from '../../ui/StartPromptDialog.js';
 import { useActivityStarter } from '../../ui/useActivityStarter.js';
 import { AllRoutesLayer } from '../layers/AllRoutesLayer.js';
+import { ExploredGroundLayer } from '../layers/ExploredGroundLayer.js';
 import { ShopsLayer } from '../layers/ShopsLayer.js';
 
 const STREET_VIEW_RADIUS_M = 320;
@@ -72,6 +73,7 @@ export function MapScreen({ navigation, route }) {
             insets={insets}
             onUserPan={stopFollowing}
           >
+            <ExploredGroundLayer />
             <AllRoutesLayer />
             {shops && (!category || showsOnlyShops) && (
               <ShopsLayer shops={shops} isOnlyLayer={showsOnlyShops} onShopPress={openShop} />

@@ -15,6 +15,7 @@ import { EmptyState } from '../../ui/EmptyState.js';
 import { Notice } from '../../ui/Notice.js';
 import { Screen } from '../../ui/Screen.js';
 import { modes } from '../../ui/theme.js';
+import { NewGroundCard } from '../components/NewGroundCard.js';
 import { OutingOptions } from '../components/OutingOptions.js';
 import { OutingPreview } from '../components/OutingPreview.js';
 import { SavedOutingsCard, SaveOutingButton } from '../components/SavedOutings.js';
@@ -24,6 +25,7 @@ import { useActivityStarter } from '../../ui/useActivityStarter.js';
 import {
   AFTERNOON_LENGTH,
   GOAL_LENGTH,
+  isNewGroundPlan,
   SAVED_LENGTH,
   useOutingPlanner,
 } from '../hooks/useOutingPlanner.js';
@@ -75,6 +77,8 @@ function OutingPlanner({ start, initialOptions }) {
   const planner = useOutingPlanner(start, initialOptions);
   const { plan, options, remainingGoalM } = planner;
   const hasStops = plan.stops.length > 0;
+  const isNewGround = isNewGroundPlan(plan);
+  const hasPlaces = hasStops && !isNewGround;
 
   const footer = (
     <ButtonRow>
@@ -98,20 +102,21 @@ function OutingPlanner({ start, initialOptions }) {
   return (
     <Screen
       title={t('Plan an outing')}
-      headerRight={hasStops && <SaveOutingButton plan={plan} />}
+      headerRight={hasPlaces && <SaveOutingButton plan={plan} />}
       footer={footer}
     >
       <OutingPreview plan={plan} isSaved={options.length === SAVED_LENGTH} />
       <OutingOptions
-        options={options}
+        options={{ ...options, isNewGround }}
         hasGoalOption={remainingGoalM > 0}
         onChange={planner.changeOptions}
       />
+      {hasStops && isNewGround && <NewGroundCard plan={plan} />}
       <SavedOutingsCard onOpen={planner.openSavedOuting} />
       {hasStops && options.length === GOAL_LENGTH && (
         <GoalNotice plan={plan} remainingGoalM={remainingGoalM} />
       )}
-      {hasStops && options.length === AFTERNOON_LENGTH && (
+      {hasPlaces && options.length === AFTERNOON_LENGTH && (
         <Notice
           icon="wb-sunny"
           text={t('The best sights within 3 hours, with {minutes, number} minutes at each.', {
@@ -119,7 +124,7 @@ function OutingPlanner({ start, initialOptions }) {
           })}
         />
       )}
-      {hasStops && (
+      {hasPlaces && (
         <StopList plan={plan} onRemoveStop={planner.removeStop} onMoveStop={planner.moveStop} />
       )}
       <StartPromptDialog starter={starter} />

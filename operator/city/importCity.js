@@ -34,7 +34,7 @@ export async function importCity(
 ) {
   const recall = (keys) => recallRecords(db, keys);
   const found = await placesFromFile(file, { stories, tables, encoding, recall, onProgress });
-  const { bounds, places, records } = found;
+  const { bounds, places, districts, records } = found;
   if (places.length === 0) {
     throw new InputError(`${file} holds no places, so nothing was changed. --dry-run shows why.`);
   }
@@ -49,7 +49,7 @@ export async function importCity(
     ...found,
     published: await publishCity(
       db,
-      { name, names, timeZone, bounds, places, networkTiles: found.network.tiles },
+      { name, names, timeZone, bounds, places, districts, networkTiles: found.network.tiles },
       now,
     ),
   };

@@ -5,6 +5,9 @@ import { groupBy } from '../../functions/game/groupBy.js';
 import { indexByBounds } from './places/geometry.js';
 import { nameIn } from './places/names.js';
 
+/** Boroughs, then quarters. */
+export const DISTRICT_ADMIN_LEVELS = ['9', '10'];
+
 const GREEN = { layer: 'green' };
 const COAST = { layer: 'coast' };
 const MIN_GREEN_DIAGONAL_M = 50;
@@ -38,10 +41,15 @@ function pickLandscape(tags, type) {
     : undefined;
 }
 
+const pickBoundary = (tags, type) =>
+  type === 'relation' && DISTRICT_ADMIN_LEVELS.includes(tags.admin_level)
+    ? { layer: 'boundary', adminLevel: tags.admin_level, name: nameIn(tags) }
+    : undefined;
+
 /** Extends the `pick` function of readOsm to keep the landscape too. */
 export const withLandscape = (pick) => (tags, type) => {
   const picked = pick(tags, type);
-  const landscape = pickLandscape(tags, type);
+  const landscape = pickLandscape(tags, type) ?? pickBoundary(tags, type);
   return landscape ? { ...picked, landscape } : picked;
 };
 

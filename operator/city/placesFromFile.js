@@ -3,6 +3,7 @@ import { COLLECTION_SIZE, groupByTheme } from '../../functions/game/collections.
 import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 import { describePlaces } from './facts/describePlaces.js';
+import { buildDistricts } from './ground.js';
 import { indexLandscape, withLandscape } from './landscape.js';
 import { startNetworkBuild } from './network/background.js';
 import { readOsm } from './osm/read.js';
@@ -58,7 +59,7 @@ const listSmallCollectionWarnings = (places) =>
 
 /**
  * Turns an extract, the story files or folders in `stories` and the --table options in `tables`
- * into `{ bounds, places, network, skipped }` with no database.
+ * into `{ bounds, places, network, districts, skipped }` with no database.
  * Also gives the `downloads` that would add stories, `warnings`, and the
  * `records` read from the story files, which a later run's `recall(keys)` may hand back.
  */
@@ -106,11 +107,14 @@ export async function placesFromFile(
     outline,
   }));
 
-  const network = await networkPromise;
+  const builtNetwork = await networkPromise;
+  const network = hasStreetCoverage(chosen) ? builtNetwork : NO_NETWORK;
+  const bounds = places.length > 0 ? boundsOf(places, CITY_MARGIN_M) : null;
   return {
-    bounds: places.length > 0 ? boundsOf(places, CITY_MARGIN_M) : null,
+    bounds,
     places: places.sort(listOrder),
-    network: hasStreetCoverage(chosen) ? network : NO_NETWORK,
+    network,
+    districts: bounds ? buildDistricts(network, bounds, landscape) : [],
     skipped: skipped.sort((a, b) => compare(a.reason, b.reason) || compare(a.osmRef, b.osmRef)),
     downloads: downloadAddresses(told.map(({ wanted }) => wanted)),
     warnings: [

@@ -80,6 +80,7 @@ function createNetworkRouter(tiles, computeLabel, mode) {
     minDetourFactor: 1,
     coversPosition: (position) => getSnaps(position).length > 0,
     isNearPath,
+    snapPosition: (position) => getSnaps(position).map(({ lat, lon }) => ({ lat, lon }))[0] ?? null,
     measureMatrix,
     measureLeg: (from, to) =>
       distanceM(from, to) === 0

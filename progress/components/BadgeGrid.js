@@ -4,13 +4,13 @@ import { getBadgeColor } from '../../ui/getBadgeColor.js';
 import { useState } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 
+import { formatStatProgress } from '../../i18n/challenges.js';
 import { formatDate } from '../../i18n/format.js';
 import { useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
-import { formatBadgeProgress } from '../badgeProgress.js';
 import { ProgressRing } from './ProgressRing.js';
 
 const MIN_CELL_WIDTH = 88;
@@ -22,7 +22,7 @@ function BadgeCell({ badge, width }) {
   const title = formatBadgeTitle(badge);
   const color = earnedAt ? getBadgeColor(badge) : colors.outline;
   const rule = formatBadgeRule(badge, units);
-  const status = earnedAt ? formatDate(earnedAt) : formatBadgeProgress(badge, units);
+  const status = earnedAt ? formatDate(earnedAt) : formatStatProgress(badge, units);
 
   return (
     <View

@@ -1,11 +1,10 @@
 import { t } from '../../i18n/index.js';
 import { useProfile } from '../../services/hooks/context.js';
-import { useStreak } from '../../services/hooks/useStreak.js';
 import { Screen } from '../../ui/Screen.js';
-import { groupBadges } from '../badgeProgress.js';
 import { BadgeGrid } from '../components/BadgeGrid.js';
 import { CollectionBadges } from '../components/CollectionBadges.js';
 import { SectionHeader } from '../components/SectionHeader.js';
+import { useBadges } from '../hooks/useBadges.js';
 
 function BadgeSection({ title, badges }) {
   if (badges.length === 0) return null;
@@ -19,7 +18,7 @@ function BadgeSection({ title, badges }) {
 
 export function BadgesScreen() {
   const profile = useProfile();
-  const { earned, locked } = groupBadges(profile, useStreak().streakDays);
+  const { earned, locked } = useBadges();
   return (
     <Screen title={t('Badges')}>
       <BadgeSection title={t('Earned')} badges={earned} />

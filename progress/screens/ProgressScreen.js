@@ -1,22 +1,23 @@
 import { t } from '../../i18n/index.js';
-import { useProfile, useUploadQueue } from '../../services/hooks/context.js';
+import { useUploadQueue } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
-import { useStreak } from '../../services/hooks/useStreak.js';
 import { isPendingUpload } from '../../services/platform/uploadQueue.js';
 import { Card } from '../../ui/Card.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
-import { groupBadges } from '../badgeProgress.js';
 import { BadgeGrid } from '../components/BadgeGrid.js';
+import { ChallengesCard } from '../components/ChallengesCard.js';
 import { GoalCard } from '../components/GoalCard.js';
+import { GroundCard } from '../components/GroundCard.js';
 import { LevelCard } from '../components/LevelCard.js';
 import { NoRoutesState } from '../components/NoRoutesState.js';
 import { RouteRow } from '../components/RouteRow.js';
 import { SectionHeader } from '../components/SectionHeader.js';
 import { StreakCard } from '../components/StreakCard.js';
 import { WeekCard } from '../components/WeekCard.js';
+import { useBadges } from '../hooks/useBadges.js';
 import { useRecentRoutes } from '../hooks/useRouteHistory.js';
 
 const PREVIEW_COUNT = 3;
@@ -39,7 +40,7 @@ function SyncNotice() {
 
 /** The newest badges, followed by the locked ones that are closest to completion. */
 function BadgesPreview({ onSeeAll }) {
-  const { earned, locked } = groupBadges(useProfile(), useStreak().streakDays);
+  const { earned, locked } = useBadges();
   return (
     <>
       <SectionHeader
@@ -95,6 +96,8 @@ export function ProgressScreen({ navigation }) {
       <SyncNotice />
       <GoalCard today={today} />
       <StreakCard onPress={() => navigation.navigate('Streak')} />
+      <GroundCard onPress={() => navigation.navigate('Ground')} />
+      <ChallengesCard today={today} />
       <LevelCard />
       <WeekCard today={today} />
       <RoutesPreview onSeeAll={() => navigation.navigate('RouteHistory')} />

@@ -89,13 +89,13 @@ export function useProfileFieldMutation(fieldName) {
   });
 }
 
-export function useStory(albumEntry) {
-  const { discoveries } = useAccount();
-  return useQuery({
-    queryKey: [MEMORY_ONLY, 'story', albumEntry.placeId],
-    queryFn: () => discoveries.loadStory(albumEntry),
-    // An inline selector runs on every render, so it follows a change of language.
-    select: (story) => localizeStory(story),
-    gcTime: MINUTE_MS,
-  });
-}
+export const getStoryQuery = (discoveries, albumEntry) => ({
+  queryKey: [MEMORY_ONLY, 'story', albumEntry.placeId],
+  queryFn: () => discoveries.loadStory(albumEntry),
+  // An inline selector runs on every render, so it follows a change of language.
+  select: (story) => localizeStory(story),
+  gcTime: MINUTE_MS,
+});
+
+export const useStory = (albumEntry) =>
+  useQuery(getStoryQuery(useAccount().discoveries, albumEntry));

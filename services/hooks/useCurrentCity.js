@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { distanceM } from '../../functions/game/geo.js';
+import { distanceM, holds } from '../../functions/game/geo.js';
 import { cityAt } from '../../functions/game/points.js';
 import { useAccount, usePlaces } from './context.js';
 
@@ -20,4 +20,12 @@ export function useCurrentCity() {
     if (position) return cityAt(cities, position) ?? findNearestCity(cities, position);
     return cities.find(({ id }) => id === lastCityId) ?? cities[0];
   });
+}
+
+/** The current city, or null while the user is known to be outside it. */
+export function useEnclosingCity() {
+  const city = useCurrentCity();
+  return useStore(useAccount().locationTracker.store, ({ position }) =>
+    city && (!position || holds(city.bounds, position)) ? city : null,
+  );
 }

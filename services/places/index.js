@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { boundsOf, centreOf, distanceM } from '../../functions/game/geo.js';
+import { readGroundTile } from '../../functions/game/ground/districts.js';
 import { indexPlaces } from '../../functions/game/reach.js';
 import { createScopedStorage, STORAGE_ROOT } from '../platform/scopedStorage.js';
 import { createMarkerLoader } from './markerLoader.js';
@@ -11,6 +12,7 @@ import {
   findListedTiles,
   findStory,
   findTiles,
+  loadCityRows,
   loadCollections,
 } from './tileLookup.js';
 
@@ -155,6 +157,7 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
     loadViewport: (bounds) => loadRegion('viewport', bounds),
     findCachedStory: (place) => findCachedStory(tileCache, place),
     loadCollections: (cityIds) => loadCollections(tileCache, cityIds),
+    loadDistricts: (cityId) => loadCityRows(tileCache, cityId, 'ground', readGroundTile),
     findStory: (place) => findStory(tileCache, place),
   };
 }

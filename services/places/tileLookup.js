@@ -86,12 +86,16 @@ export async function findStory(tileCache, place) {
   return searchStoryTiles(tileCache, tiles, place.id);
 }
 
+/** Returns the rows of all of a city's tiles of `kind`. */
+export async function loadCityRows(tileCache, cityId, kind, parseTile) {
+  const tiles = (await tileCache.listTiles(cityId)).filter((tile) => tile.kind === kind);
+  const parts = await Promise.all(tiles.map((tile) => tileCache.readTile(cityId, tile, parseTile)));
+  return parts.flat();
+}
+
 async function loadCityCollections(tileCache, cityId) {
-  const tiles = (await tileCache.listTiles(cityId)).filter(({ kind }) => kind === 'collections');
-  const parts = await Promise.all(
-    tiles.map((tile) => tileCache.readTile(cityId, tile, JSON.parse)),
-  );
-  return parts.flat().map((collection) => ({ ...collection, cityId }));
+  const collections = await loadCityRows(tileCache, cityId, 'collections', JSON.parse);
+  return collections.map((collection) => ({ ...collection, cityId }));
 }
 
 /** Returns the collections of those of `cityIds` that are available. Rejects if none is. */

@@ -129,7 +129,13 @@ if (Platform.OS === 'android') {
 
     await notifications.requestPermission();
 
-    expect(channelsAtPrompt).toEqual(['recording', 'discoveries', 'multipliers', 'guide']);
+    expect(channelsAtPrompt).toEqual([
+      'recording',
+      'discoveries',
+      'multipliers',
+      'guide',
+      'streak',
+    ]);
   });
 
   test("openExactAlarmSettings opens this app's page", async () => {

@@ -32,6 +32,15 @@ test('shareFile shares a file with the given name, type and content', async () =
   expect(await file.text()).toBe('<gpx/>');
 });
 
+test('shareFile shares `bytes` unchanged', async () => {
+  const bytes = Uint8Array.of(0x89, 0x50, 0, 0xff);
+
+  await sharing.shareFile({ fileName: 'a.png', mimeType: 'image/png', bytes });
+
+  const [uri] = getNativeModule('ExpoSharing').shareAsync.mock.lastCall;
+  expect([...(await new File(uri).bytes())]).toEqual([...bytes]);
+});
+
 test('shareFile deletes the previous export', async () => {
   const { file } = await shareGpxFile('first.gpx');
   await shareGpxFile('second.gpx');

@@ -17,7 +17,7 @@ const INK_BY_CATEGORY = {
 // Most places are hidden corners, so their ink varies with the place.
 const VARIED_INKS = ['rose', 'rust', 'ochre', 'indigo'];
 
-function getInk({ placeId, category, isQuiet }) {
+export function getInk({ placeId, category, isQuiet }) {
   if (isQuiet) return stampInks.slate;
   const variedInk = VARIED_INKS[parseInt(placeId.slice(-2), 16) % VARIED_INKS.length];
   return stampInks[INK_BY_CATEGORY[category] ?? variedInk];

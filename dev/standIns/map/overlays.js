@@ -71,10 +71,13 @@ export function Polylines({ lines, color, width, isDashed }) {
   return null;
 }
 
-export function Polygon({ rings, fillColor, strokeColor }) {
-  useGeoJsonLayer(
-    { type: 'Polygon', coordinates: rings.map((ring) => [...ring, ring[0]].map(toPair)) },
-    { type: 'fill', paint: { 'fill-color': fillColor, 'fill-outline-color': strokeColor } },
-  );
+export function Polygon({ rings, fillColor, strokeColor, strokeWidth = 2 }) {
+  const coordinates = rings.map((ring) => [...ring, ring[0]].map(toPair));
+  const geometry = { type: 'Polygon', coordinates };
+  useGeoJsonLayer(geometry, { type: 'fill', paint: { 'fill-color': fillColor } });
+  useGeoJsonLayer(geometry, {
+    type: 'line',
+    paint: { 'line-color': strokeColor, 'line-width': strokeWidth },
+  });
   return null;
 }

@@ -21,6 +21,7 @@ expoModulesCore.requireNativeModule = getNativeModule;
 
 // These modules are required on import and have no published mock.
 NativeModules.RNMapsAirModule = {};
+NativeModules.RNViewShot = { captureRef: jest.fn() };
 mocksByName.set('ExpoIntentLauncher', { startActivity: jest.fn() });
 mocksByName.set('ExpoNotificationChannelManager', { setNotificationChannelAsync: jest.fn() });
 mocksByName.set('ExpoNotificationChannelGroupManager', {});

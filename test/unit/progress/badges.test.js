@@ -3,7 +3,8 @@ import { test } from 'node:test';
 
 import { BADGES, badgesDue, EMPTY_STATS } from '../../../functions/game/badges.js';
 import { UNIT_SYSTEMS } from '../../../i18n/units.js';
-import { formatBadgeProgress, groupBadges } from '../../../progress/badgeProgress.js';
+import { formatStatProgress } from '../../../i18n/challenges.js';
+import { groupBadges } from '../../../progress/badgeProgress.js';
 
 const listIds = (badges) => badges.map(({ id }) => id);
 
@@ -39,12 +40,12 @@ test('locked badges are ordered by descending progress', () => {
 
 test('distance progress just below the target is not rounded up to it', () => {
   const badge = { stat: 'bikeM', value: 99_990, target: 100_000 };
-  assert.equal(formatBadgeProgress(badge, UNIT_SYSTEMS.km), '99.9 of 100 km');
+  assert.equal(formatStatProgress(badge, UNIT_SYSTEMS.km), '99.9 of 100 km');
 });
 
 test('distance progress uses the selected unit system', () => {
   const badge = { stat: 'bikeM', value: 50_000, target: 100_000 };
-  assert.equal(formatBadgeProgress(badge, UNIT_SYSTEMS.mi), '31 of 62.2 mi');
+  assert.equal(formatStatProgress(badge, UNIT_SYSTEMS.mi), '31 of 62.2 mi');
 });
 
 test('a streak badge counts the current streak, not the best one', () => {

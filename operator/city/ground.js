@@ -1,0 +1,68 @@
+import { holds } from '../../functions/game/geo.js';
+import { getCobbleCenter, visitCobblesBetween } from '../../functions/game/ground/grid.js';
+import { groupBy } from '../../functions/game/groupBy.js';
+import { DISTRICT_ADMIN_LEVELS, listDistrictNames } from './landscape.js';
+
+const MIN_DISTRICT_COUNT = 2;
+
+/** The ids of the cobbles within `bounds` that a path of `network` passes through. */
+export function listReachableCobbles(network, bounds) {
+  const ids = new Set();
+  const addId = (id) => ids.add(id);
+  network.forEachPath(({ positions }) => {
+    for (let index = 1; index < positions.length; index++)
+      visitCobblesBetween(positions[index - 1], positions[index], addId);
+  });
+  return [...ids].filter((id) => holds(bounds, getCobbleCenter(id)));
+}
+
+/** Groups `ids` by `findName(center)` into the districts of functions/game/ground/districts.js. */
+export const groupIntoDistricts = (ids, findName) =>
+  [...groupBy(ids, (id) => findName(getCobbleCenter(id)) ?? '')].map(([name, cobbleIds]) => ({
+    name,
+    cobbleIds,
+  }));
+
+/** The cobbles of a row share a latitude, so the crossings of `rings` are computed once for each. */
+function createInsideTest(rings) {
+  const edges = rings.flatMap((ring) => ring.slice(1).map((end, index) => [ring[index], end]));
+  const crossingsByLat = new Map();
+  const listCrossings = (lat) =>
+    edges
+      .filter(([a, b]) => a.lat > lat !== b.lat > lat)
+      .map(([a, b]) => a.lon + ((lat - a.lat) / (b.lat - a.lat)) * (b.lon - a.lon));
+
+  return function isInside({ lat, lon }) {
+    if (!crossingsByLat.has(lat)) crossingsByLat.set(lat, listCrossings(lat));
+    return crossingsByLat.get(lat).filter((crossing) => crossing > lon).length % 2 === 1;
+  };
+}
+
+function createBoundaryLookup(boundaries) {
+  const areas = boundaries
+    .map((boundary) => ({ ...boundary, ...boundary.getShape() }))
+    .filter(({ isArea, isPartial }) => isArea && !isPartial)
+    .map(({ name, bounds, parts }) => ({ name, bounds, isInside: createInsideTest(parts) }));
+  return (center) =>
+    areas.find(({ bounds, isInside }) => holds(bounds, center) && isInside(center))?.name;
+}
+
+/**
+ * Divides the reachable cobbles by the first source that gives several districts: complete
+ * boundaries of each level, then the nearest named suburb.
+ */
+export function buildDistricts(network, bounds, landscape) {
+  const ids = listReachableCobbles(network, bounds);
+  const boundaries = landscape.findFeatures('boundary', bounds);
+  const lookups = [
+    ...DISTRICT_ADMIN_LEVELS.map((level) =>
+      createBoundaryLookup(boundaries.filter(({ adminLevel }) => adminLevel === level)),
+    ),
+    (center) => listDistrictNames(landscape, center)[0],
+  ];
+  for (const findName of lookups) {
+    const districts = groupIntoDistricts(ids, findName);
+    if (districts.filter(({ name }) => name).length >= MIN_DISTRICT_COUNT) return districts;
+  }
+  return groupIntoDistricts(ids, () => '');
+}

@@ -1,0 +1,60 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import { formatError } from '../../i18n/format.js';
+import { t } from '../../i18n/index.js';
+import { useAccount } from '../../services/hooks/context.js';
+import { Card } from '../../ui/Card.js';
+import { Dialog } from '../../ui/Dialog.js';
+import { ListRow } from '../../ui/ListRow.js';
+import { colors } from '../../ui/theme.js';
+
+function ClearGroundDialog({ onDismiss }) {
+  const { ground, uiEvents } = useAccount();
+  const clearing = useMutation({
+    mutationFn: ground.clearGround,
+    onSuccess() {
+      uiEvents.showToast(t('Your ground is cleared.'), 'success');
+      onDismiss();
+    },
+  });
+
+  return (
+    <Dialog
+      icon="delete-outline"
+      iconColor={colors.dangerText}
+      title={t('Clear your explored ground?')}
+      text={t(
+        'Every cobble, everywhere, turns back for good. Your routes, points and badges stay.',
+      )}
+      errorText={formatError(clearing.error)}
+      actions={[
+        {
+          title: t('Clear ground'),
+          variant: 'danger',
+          isLoading: clearing.isPending,
+          onPress: clearing.mutate,
+        },
+      ]}
+      dismissTitle={t('Keep it')}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
+export function ClearGroundCard() {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Card isList>
+      <ListRow
+        icon="delete-outline"
+        iconColor={colors.dangerText}
+        title={t('Clear my ground')}
+        subtitle={t('Only you can see it')}
+        hasChevron={false}
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && <ClearGroundDialog onDismiss={() => setIsConfirming(false)} />}
+    </Card>
+  );
+}
