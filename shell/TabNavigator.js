@@ -7,6 +7,7 @@ import { useRelations } from '../friends/hooks/useRelations.js';
 import { friendsTabScreens } from '../friends/screens/index.js';
 import { t } from '../i18n/index.js';
 import { mapTabScreens } from '../map/screens/index.js';
+import { AchievementAnnouncer } from '../progress/components/AchievementAnnouncer.js';
 import { progressTabScreens } from '../progress/screens/index.js';
 import { rewardsTabScreens } from '../rewards/screens/index.js';
 import { Icon } from '../ui/Icon.js';
@@ -39,21 +40,24 @@ export function TabNavigator() {
   };
 
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
-      {getTabs().map(({ name, title, icon, screens }) => (
-        <Tab.Screen
-          key={name}
-          name={name}
-          options={{
-            title,
-            tabBarBadge: badgeCountByTab[name] || undefined,
-            tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
-          }}
-        >
-          {() => <StackNavigator screens={screens} />}
-        </Tab.Screen>
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator screenOptions={screenOptions}>
+        {getTabs().map(({ name, title, icon, screens }) => (
+          <Tab.Screen
+            key={name}
+            name={name}
+            options={{
+              title,
+              tabBarBadge: badgeCountByTab[name] || undefined,
+              tabBarIcon: ({ color }) => <Icon name={icon} size={24} color={color} />,
+            }}
+          >
+            {() => <StackNavigator screens={screens} />}
+          </Tab.Screen>
+        ))}
+      </Tab.Navigator>
+      <AchievementAnnouncer />
+    </>
   );
 }
 

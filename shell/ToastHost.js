@@ -29,6 +29,7 @@ function UndoToast({ toast, onHide }) {
 export function ToastHost() {
   const { uiEvents, drivers } = useServices();
   const toast = useStore(uiEvents.store, (state) => state.toast);
+  const toastOffset = useStore(uiEvents.store, (state) => state.toastOffset);
   const insets = useSafeAreaInsets();
 
   useEffect(() => {
@@ -39,7 +40,7 @@ export function ToastHost() {
 
   if (!toast) return null;
   return (
-    <View style={[styles.host, { top: insets.top + space.tight }]}>
+    <View style={[styles.host, { top: insets.top + space.tight + toastOffset }]}>
       {toast.onUndo ? (
         <UndoToast toast={toast} onHide={uiEvents.hideToast} />
       ) : (
@@ -60,6 +61,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: colors.outline,
     backgroundColor: colors.raised,
+    pointerEvents: 'box-none',
   },
-  undoText: { flex: 1, borderWidth: 0, backgroundColor: colors.clear },
+  undoText: { flex: 1, borderWidth: 0, backgroundColor: colors.clear, pointerEvents: 'none' },
 });

@@ -1,10 +1,9 @@
-import { useCallback } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { formatStopwatch } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
-import { useAccount } from '../services/hooks/context.js';
-import { useClock, useTimeMs } from '../services/hooks/time.js';
+import { useTimeMs } from '../services/hooks/time.js';
+import { useOpenWindow } from '../services/hooks/useOpenWindow.js';
 import { Icon } from './Icon.js';
 import { Row } from './Row.js';
 import { Text } from './Text.js';
@@ -21,15 +20,7 @@ function Countdown({ endsAt }) {
 
 /** Renders only while a multiplier window is open at the user's position. */
 export function MultiplierBanner() {
-  const { multipliers, locationTracker } = useAccount();
-  const findOpenWindow = useCallback(
-    (timeMs) => {
-      const { position } = locationTracker.store.getState();
-      return position && multipliers.findWindow(position, timeMs);
-    },
-    [multipliers, locationTracker],
-  );
-  const openWindow = useClock(findOpenWindow);
+  const openWindow = useOpenWindow();
   if (!openWindow) return null;
 
   return (

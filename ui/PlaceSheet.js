@@ -2,8 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DISCOVERY_POINTS, DISCOVERY_RADIUS_M } from '../functions/game/rules.js';
-import { formatDate } from '../i18n/format.js';
+import { discoveryPoints } from '../functions/game/points.js';
+import { DISCOVERY_RADIUS_M } from '../functions/game/rules.js';
+import { formatDate, formatTimeOfDay } from '../i18n/format.js';
 import { t } from '../i18n/index.js';
 import { formatLegAway } from '../i18n/legs.js';
 import { getPlaceName } from '../i18n/places.js';
@@ -16,12 +17,14 @@ import {
   useUnits,
 } from '../services/hooks/context.js';
 import { useLeg } from '../services/hooks/guide.js';
+import { useOpenWindow } from '../services/hooks/useOpenWindow.js';
 import { Button } from './Button.js';
 import { CategoryIcon } from './IconTile.js';
 import { getUndiscoveredTitle } from './map/PlaceMarker.js';
 import { ModeControl } from './ModeControl.js';
 import { Notice } from './Notice.js';
 import { Sheet } from './Sheet.js';
+import { Tag } from './Tag.js';
 import { Text } from './Text.js';
 import { space, TOUCH } from './theme.js';
 import { Touchable } from './Touchable.js';
@@ -42,6 +45,7 @@ function DiscoveredContent({ entry, onOpenStory }) {
 function UndiscoveredContent({ place, leg, isIdle, mode, onModeChange, onGoThere }) {
   const units = useUnits();
   const network = usePlaces((state) => state.network);
+  const openWindow = useOpenWindow(place);
   // A place beyond the loaded part of the network may well have a way to it.
   const hasNoWay = leg?.isReachable === false && network[mode].coversPosition(place);
   return (
@@ -49,9 +53,23 @@ function UndiscoveredContent({ place, leg, isIdle, mode, onModeChange, onGoThere
       <Text color="muted">
         {t(
           'Get within {distance} to reveal its name and story, and earn {points, plural, one {# point} other {# points}}.',
-          { distance: units.formatDistance(DISCOVERY_RADIUS_M), points: DISCOVERY_POINTS },
+          {
+            distance: units.formatDistance(DISCOVERY_RADIUS_M),
+            points: discoveryPoints(openWindow?.factor ?? 1),
+          },
         )}
       </Text>
+      {openWindow && (
+        <Tag
+          icon="bolt"
+          color="points"
+          title={t('Includes ×{factor, number} until {time}', {
+            factor: openWindow.factor,
+            time: formatTimeOfDay(openWindow.endsAt),
+          })}
+          style={styles.multiplier}
+        />
+      )}
       {isIdle && <ModeControl value={mode} onChange={onModeChange} />}
       {hasNoWay && (
         <Notice
@@ -124,6 +142,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
+  multiplier: { alignSelf: 'flex-start' },
   reportLink: {
     minHeight: TOUCH,
     alignSelf: 'center',

@@ -2,17 +2,31 @@ import { formatBadgeRule, formatBadgeTitle } from '../../i18n/badges.js';
 import { formatCollectionTitle } from '../../i18n/collections.js';
 import { t } from '../../i18n/index.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
 import { BADGES } from '../../functions/game/badges.js';
-import { useUnits } from '../../services/hooks/context.js';
+import { useAccount, useIsAppActive, useUnits } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
+function useMarkAchievementSeen(activityId) {
+  const { store, markSeen } = useAccount().unseenAchievements;
+  const isUnseen = useStore(store, ({ achievements }) =>
+    achievements.some((achievement) => achievement.activityId === activityId),
+  );
+  const isAppActive = useIsAppActive();
+  useEffect(() => {
+    if (isUnseen && isAppActive) markSeen(activityId);
+  }, [isUnseen, isAppActive, markSeen, activityId]);
+}
+
 /** The level, badges and daily goal that an activity completed, if any. */
 export function AchievementsCard({ activity }) {
   const units = useUnits();
+  useMarkAchievementSeen(activity.id);
   const badges = BADGES.filter(({ id }) => activity.newBadges.includes(id));
   const { newCollectionBadges = [] } = activity;
   const hasMetGoal = activity.lines.some(({ kind }) => kind === 'goal');

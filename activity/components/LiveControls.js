@@ -5,17 +5,51 @@ import { useState } from 'react';
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useAccount, useRecorder } from '../../services/hooks/context.js';
+import { countRemainingStops } from '../../services/guide/outing.js';
+import { useOuting } from '../../services/hooks/guide.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { colors, modes } from '../../ui/theme.js';
 
+/** `reason` is 'cycled' or 'ran'. `onChoose` receives the mode to score. */
+function RideOfferDialog({ reason, onChoose, onDismiss }) {
+  return (
+    <Dialog
+      icon={modes.bike.icon}
+      title={reason === 'ran' ? t('Were you running?') : t('Were you cycling?')}
+      text={
+        reason === 'ran'
+          ? t(
+              'Much of this is too fast for a walk. It can count as a ride, which earns half as much for the distance.',
+            )
+          : t('This was recorded as a walk, but most of it is too fast to count as one.')
+      }
+      actions={[
+        {
+          title: t('Score it as a ride'),
+          icon: modes.bike.icon,
+          onPress: () => onChoose('bike'),
+        },
+        {
+          title: t('Keep it as a walk'),
+          icon: modes.walk.icon,
+          variant: 'secondary',
+          onPress: () => onChoose('walk'),
+        },
+      ]}
+      dismissTitle={null}
+      onDismiss={onDismiss}
+    />
+  );
+}
+
 export function LiveControls({ activityId, mode }) {
   const navigation = useNavigation();
   const { recorder, discoveries, uiEvents } = useAccount();
   const isPaused = useRecorder((state) => state.status === 'paused' || state.isInterrupted);
+  const remainingStopCount = countRemainingStops(useOuting());
   const [openDialog, setOpenDialog] = useState(null);
-  const { icon } = modes[mode];
   const closeDialog = () => setOpenDialog(null);
 
   function showFailure(error) {
@@ -68,7 +102,7 @@ export function LiveControls({ activityId, mode }) {
           title={t('Finish')}
           icon="flag"
           isLoading={finishMutation.isPending}
-          onPress={finishMutation.mutate}
+          onPress={remainingStopCount > 0 ? () => setOpenDialog('finish') : finishMutation.mutate}
         />
       </ButtonRow>
       {canDiscard && (
@@ -81,6 +115,19 @@ export function LiveControls({ activityId, mode }) {
         />
       )}
 
+      {openDialog === 'finish' && (
+        <Dialog
+          icon="flag"
+          title={t('Finish your outing?')}
+          text={t(
+            '{count, plural, one {# stop is} other {# stops are}} left. What you’ve done so far counts.',
+            { count: remainingStopCount },
+          )}
+          actions={[{ title: t('Finish outing'), icon: 'flag', onPress: finishMutation.mutate }]}
+          dismissTitle={t('Keep going')}
+          onDismiss={closeDialog}
+        />
+      )}
       {openDialog === 'discard' && canDiscard && (
         <Dialog
           icon="delete-outline"
@@ -99,30 +146,9 @@ export function LiveControls({ activityId, mode }) {
         />
       )}
       {['cycled', 'ran'].includes(openDialog) && (
-        <Dialog
-          icon={modes.bike.icon}
-          title={openDialog === 'ran' ? t('Were you running?') : t('Were you cycling?')}
-          text={
-            openDialog === 'ran'
-              ? t(
-                  'Much of this is too fast for a walk. It can count as a ride, which earns half as much for the distance.',
-                )
-              : t('This was recorded as a walk, but most of it is too fast to count as one.')
-          }
-          actions={[
-            {
-              title: t('Score it as a ride'),
-              icon: modes.bike.icon,
-              onPress: () => finishMutation.mutate('bike'),
-            },
-            {
-              title: t('Keep it as a walk'),
-              icon,
-              variant: 'secondary',
-              onPress: () => finishMutation.mutate('walk'),
-            },
-          ]}
-          dismissTitle={null}
+        <RideOfferDialog
+          reason={openDialog}
+          onChoose={finishMutation.mutate}
           onDismiss={closeDialog}
         />
       )}

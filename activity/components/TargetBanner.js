@@ -1,16 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 
+import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
 import { t } from '../../i18n/index.js';
 import { formatCategory } from '../../i18n/labels.js';
 import { formatDestination, formatLegDirection, formatLegDistance } from '../../i18n/legs.js';
 import { isWaypoint } from '../../planner/estimate.js';
-import { useAccount, useHasPosition, useSetting, useUnits } from '../../services/hooks/context.js';
+import {
+  useAccount,
+  useHasPosition,
+  useRecorder,
+  useSetting,
+  useUnits,
+} from '../../services/hooks/context.js';
 import { useGuide } from '../../services/hooks/guide.js';
 import { Card } from '../../ui/Card.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { IconTile } from '../../ui/IconTile.js';
 import { Text } from '../../ui/Text.js';
 import { categories, colors, space } from '../../ui/theme.js';
+import { useToastOffset } from '../hooks/useToastOffset.js';
 import { ARROW_SIZE, DirectionArrow } from './DirectionArrow.js';
 import { SkipButton } from './SkipButton.js';
 
@@ -41,24 +49,29 @@ function Direction({ leg, title, color, skipLabel, onSkip }) {
   );
 }
 
-function NoDirection() {
-  const hasPosition = useHasPosition();
+function Message({ icon, color = colors.muted, title, text }) {
   return (
     <>
-      <IconTile
-        icon={hasPosition ? 'explore' : 'location-searching'}
-        color={colors.muted}
-        size={ARROW_SIZE}
-      />
+      <IconTile icon={icon} color={color} size={ARROW_SIZE} />
       <View accessible style={styles.texts}>
-        <Text variant="strong">
-          {hasPosition ? t('No more places nearby') : t('Finding your position')}
-        </Text>
+        <Text variant="strong">{title}</Text>
         <Text variant="caption" color="muted">
-          {hasPosition ? t('Distance still counts.') : t('It’s quicker outdoors.')}
+          {text}
         </Text>
       </View>
     </>
+  );
+}
+
+function NoDirection() {
+  return useHasPosition() ? (
+    <Message icon="explore" title={t('No more places nearby')} text={t('Distance still counts.')} />
+  ) : (
+    <Message
+      icon="location-searching"
+      title={t('Finding your position')}
+      text={t('It’s quicker outdoors.')}
+    />
   );
 }
 
@@ -66,7 +79,17 @@ function CurrentDirection() {
   const { itinerary } = useAccount().guide;
   const target = useGuide((state) => state.target);
   const destinationLeg = useGuide((state) => state.destinationLeg);
+  const isPaused = useRecorder((state) => state.status === 'paused');
 
+  if (isPaused && target?.lineM <= DISCOVERY_RADIUS_M)
+    return (
+      <Message
+        icon="pause"
+        color={colors.caution}
+        title={t('You’re there')}
+        text={t('Resume to discover this place.')}
+      />
+    );
   if (target) {
     const { color } = categories[target.place.category];
     return (
@@ -98,9 +121,10 @@ function CurrentDirection() {
 export function TargetBanner() {
   const { settings } = useAccount();
   const isVoiceOn = useSetting('voice');
+  const handleLayout = useToastOffset();
 
   return (
-    <Card role="region" aria-label={t('Next target')} style={styles.banner}>
+    <Card role="region" aria-label={t('Next target')} onLayout={handleLayout} style={styles.banner}>
       <CurrentDirection />
       <IconButton
         icon={isVoiceOn ? 'volume-up' : 'volume-off'}

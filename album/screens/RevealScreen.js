@@ -15,6 +15,9 @@ import { RevealHeading } from '../components/RevealHeading.js';
 import { RevealStamp } from '../components/RevealStamp.js';
 import { usePhoto } from '../hooks/usePhoto.js';
 
+// A new Album route has no filter and starts at the top, where the newest stamp is.
+const createAlbumResetParams = () => ({ state: { routes: [{ name: 'Album' }] } });
+
 function RevealPhoto({ entry }) {
   const photo = usePhoto(entry);
   return (
@@ -63,7 +66,9 @@ function Reveal({ entry, remainingCount, onNext, navigation }) {
           title={t('See it in your album')}
           icon="photo-library"
           variant="link"
-          onPress={() => navigation.popTo('Tabs', { screen: 'AlbumTab' })}
+          onPress={() =>
+            navigation.popTo('Tabs', { screen: 'AlbumTab', params: createAlbumResetParams() })
+          }
         />
       )}
     </Screen>

@@ -1,24 +1,64 @@
 import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { distanceM } from '../../functions/game/geo.js';
 import { formatBytes, formatError, formatPlaceCount } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
-import { usePlaces, useServices, useUnits } from '../../services/hooks/context.js';
+import { useIsOnline, usePlaces, useServices, useUnits } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
+import { Dialog } from '../../ui/Dialog.js';
 import { Notice } from '../../ui/Notice.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
+import { colors } from '../../ui/theme.js';
+
+function RemoveCityDialog({ city, onDismiss }) {
+  const { places } = useServices();
+  const isOnline = useIsOnline();
+  const removal = useMutation({
+    mutationFn: () => places.evictCity(city.id),
+    onSuccess: onDismiss,
+  });
+
+  return (
+    <Dialog
+      icon="delete-outline"
+      iconColor={colors.dangerText}
+      title={t('Remove {city}?', { city: getPlaceName(city) })}
+      text={t('Its places will need a connection again. Your discoveries and points stay.')}
+      errorText={formatError(removal.error)}
+      actions={[
+        {
+          title: t('Remove city'),
+          variant: 'danger',
+          isLoading: removal.isPending,
+          onPress: removal.mutate,
+        },
+      ]}
+      dismissTitle={t('Keep it')}
+      onDismiss={onDismiss}
+    >
+      {!isOnline && (
+        <Notice
+          tone="caution"
+          text={t('You’re offline, so you can’t discover anything there until you reconnect.')}
+        />
+      )}
+    </Dialog>
+  );
+}
 
 export function CityCard({ city, position, onShowOnMap }) {
   const { places } = useServices();
   const units = useUnits();
   const cachedFraction = usePlaces((state) => state.cachedFractions[city.id] ?? 0);
   const download = useMutation({ mutationFn: () => places.downloadCity(city.id) });
+  const [isConfirmingRemoval, setIsConfirmingRemoval] = useState(false);
   const isSaved = cachedFraction === 1;
 
   const placeCount = Object.values(city.counts).reduce((sum, count) => sum + count, 0);
@@ -67,7 +107,7 @@ export function CityCard({ city, position, onShowOnMap }) {
             label={t('Remove {city} from this phone', { city: getPlaceName(city) })}
             variant="secondary"
             isCompact
-            onPress={() => places.evictCity(city.id)}
+            onPress={() => setIsConfirmingRemoval(true)}
           />
         ) : (
           <Button
@@ -80,6 +120,9 @@ export function CityCard({ city, position, onShowOnMap }) {
           />
         )}
       </ButtonRow>
+      {isConfirmingRemoval && (
+        <RemoveCityDialog city={city} onDismiss={() => setIsConfirmingRemoval(false)} />
+      )}
     </Card>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatDecimal, formatNumber } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useDrivers, usePlaces, useUnits } from '../../services/hooks/context.js';
+import { useOpenWindow } from '../../services/hooks/useOpenWindow.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { GroundLayer } from '../../ui/map/GroundLayer.js';
 import { pins } from '../../ui/map/markerImages.js';
@@ -44,6 +45,8 @@ function roundPlanDistance(metres, remainingGoalM, units) {
 function PlanEstimate({ plan }) {
   const units = useUnits();
   const distance = roundPlanDistance(plan.metres, useRemainingGoalM(), units);
+  // The window may close on the way, so the plan's points are a minimum.
+  const pointsSuffix = useOpenWindow() ? '+' : '';
   return (
     <>
       <Text variant="caption" color="muted">
@@ -56,7 +59,7 @@ function PlanEstimate({ plan }) {
       <StatRow>
         <Stat label={t('Distance')} value={formatDecimal(distance, 1)} unit={units.symbol} />
         <Stat label={t('Time')} value={plan.minutes} unit={t('min')} />
-        <Stat label={t('Points')} value={formatNumber(plan.points)} color="points" />
+        <Stat label={t('Points')} value={formatNumber(plan.points) + pointsSuffix} color="points" />
       </StatRow>
     </>
   );

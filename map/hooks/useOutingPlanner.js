@@ -1,13 +1,14 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import { boundsOf } from '../../functions/game/geo.js';
 import { idsOf } from '../../functions/game/reach.js';
+import { t } from '../../i18n/index.js';
 import { estimateOuting } from '../../planner/estimate.js';
 import { planNewGround } from '../../planner/newGround.js';
 import { planOuting } from '../../planner/plan.js';
 import { dropStop } from '../../planner/reorder.js';
 import { findAlbumEntry } from '../../services/discoveries/album.js';
-import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
+import { useAlbumEntries, usePlaces, useServices } from '../../services/hooks/context.js';
 import { useExploredIds } from '../../services/hooks/ground.js';
 import { useRemainingGoalM } from './useRemainingGoalM.js';
 
@@ -85,6 +86,7 @@ function computePlan(context, options, { seed, selection, excludedIds }) {
  * with `hasFixedOrder` once the user has ordered it.
  */
 export function useOutingPlanner(start, initialOptions) {
+  const { uiEvents } = useServices();
   const places = usePlaces((state) => state.markers);
   const network = usePlaces((state) => state.network);
   const arePlacesMissing = usePlaces(selectArePlacesMissing);
@@ -93,6 +95,7 @@ export function useOutingPlanner(start, initialOptions) {
   const remainingGoalM = useRemainingGoalM();
   const [chosenOptions, setOptions] = useState({ ...DEFAULT_OPTIONS, ...initialOptions });
   const [edits, setEdits] = useState(DEFAULT_EDITS);
+  const [lastDrop, setLastDrop] = useState(null);
   // An upload can meet the goal while it is selected.
   const isGoalObsolete = chosenOptions.length === GOAL_LENGTH && remainingGoalM === 0;
   const options = useMemo(
@@ -115,6 +118,12 @@ export function useOutingPlanner(start, initialOptions) {
     options,
     edits,
   ]);
+
+  // Undo is offered until the next edit.
+  useEffect(() => {
+    if (lastDrop?.nextEdits !== edits) return undefined;
+    return uiEvents.showUndoToast(t('Stop dropped.'), () => setEdits(lastDrop.previousEdits));
+  }, [lastDrop, edits, uiEvents]);
 
   const createSelection = (stops, hasFixedOrder) => ({
     stopIds: stops.map(({ id }) => id),
@@ -148,7 +157,9 @@ export function useOutingPlanner(start, initialOptions) {
         ? plan.stops.filter(({ id }) => id !== stopId)
         : dropStop({ ...plan, network }, stopId).stops;
       const selection = createSelection(stops, plan.hasFixedOrder);
-      setEdits({ ...edits, selection, droppedIds: [...edits.droppedIds, stopId] });
+      const nextEdits = { ...edits, selection, droppedIds: [...edits.droppedIds, stopId] };
+      setEdits(nextEdits);
+      setLastDrop({ previousEdits: edits, nextEdits });
     },
     moveStop(fromIndex, toIndex) {
       const stops = [...plan.stops];

@@ -1,4 +1,5 @@
 import { createGroundService } from '../ground/index.js';
+import { createUnseenAchievements } from '../scoring/unseenAchievements.js';
 import { createWaitingActivities } from '../scoring/waitingActivities.js';
 import { createDayService } from '../streak/days.js';
 import { startStreakReminder } from '../streak/reminder.js';
@@ -47,12 +48,13 @@ async function createGameServices(platform, places) {
     multipliers,
     history,
   });
+  const unseenAchievements = await createUnseenAchievements(platform, { recorder });
   const days = createDayService(platform, { profile, discoveries, waitingActivities });
   const ground = createGroundService(platform, { profile, recorder, waitingActivities });
   const vouchers = createVoucherService(platform);
   const guide = await createGuide(platform, { places, album, recorder });
   startCues(platform, { multipliers, recorder, discoveries, guide });
-  await startMultiplierAlerts(platform, { multipliers });
+  await startMultiplierAlerts(platform, { places, multipliers });
   startStreakReminder(platform, { recorder, waitingActivities, days });
   scheduleBackgroundUploads(platform);
   uploadQueue.startProcessing();
@@ -68,6 +70,7 @@ async function createGameServices(platform, places) {
     discoveries,
     photos,
     history,
+    unseenAchievements,
     days,
     ground,
     vouchers,

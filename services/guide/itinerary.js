@@ -1,5 +1,6 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../../functions/game/rules.js';
+import { t } from '../../i18n/index.js';
 import { isWaypoint } from '../../planner/estimate.js';
 import { logErrorAs } from '../diagnostics/log.js';
 import { createEventEmitter } from '../platform/eventEmitter.js';
@@ -13,9 +14,10 @@ const WAYPOINT_RADIUS_M = 75;
 
 /** Persists the user's choices for the current activity, and clears them when it ends. */
 export async function createItinerary(platform, { places, album, recorder }) {
-  const { locationTracker, addCleanup } = platform;
+  const { locationTracker, uiEvents, addCleanup } = platform;
   const store = await createPersistedStore(platform, 'itinerary', EMPTY_ITINERARY);
   const commandEvents = createEventEmitter();
+  let hideUndoToast = null;
 
   const getTraveller = () => ({
     network: places.store.getState().network,
@@ -60,30 +62,42 @@ export async function createItinerary(platform, { places, album, recorder }) {
     commandEvents.emit().catch(logErrorAs('cue-failed'));
   }
 
+  /** Undo is offered until the itinerary changes again. */
+  function applySkip(text, changes) {
+    const previousState = store.getState();
+    applyCommand(changes);
+    if (store.getState() !== previousState)
+      hideUndoToast = uiEvents.showUndoToast(text, () => {
+        applyCommand(previousState);
+        applyDiscoveries();
+      });
+  }
+
   function skipPlace(placeId) {
     const { chosenPlace, skippedIds, outing } = store.getState();
-    applyCommand({
+    applySkip(t('Place skipped.'), {
       chosenPlace: chosenPlace?.id === placeId ? null : chosenPlace,
       skippedIds: [...skippedIds, placeId],
       outing: outing && removeStop(outing, placeId, getTraveller()),
     });
   }
 
-  function changeOuting(changes) {
+  function skipOutingPart(text, changes) {
     const { outing } = store.getState();
-    if (outing) applyCommand({ outing: { ...outing, ...changes } });
+    if (outing) applySkip(text, { outing: { ...outing, ...changes } });
   }
 
   /** Gives up what the guide's `destinationLeg` leads to. */
   function skipDestination() {
     const { chosenDestination, outing } = store.getState();
-    if (chosenDestination) applyCommand(NO_CHOICE);
+    if (chosenDestination) applySkip(t('Place skipped.'), NO_CHOICE);
     else if (outing?.remainingStops.length > 0) skipPlace(outing.remainingStops[0].id);
-    else changeOuting({ end: null });
+    else skipOutingPart(t('Last part skipped.'), { end: null });
   }
 
   clearIfActivityEnded();
   applyDiscoveries();
+  addCleanup(store.subscribe(() => hideUndoToast?.()));
   addCleanup(recorder.store.subscribe(clearIfActivityEnded));
   addCleanup(album.store.subscribe(applyDiscoveries));
   addCleanup(locationTracker.store.subscribe(applyPosition));
@@ -98,7 +112,7 @@ export async function createItinerary(platform, { places, album, recorder }) {
       applyCommand({ ...NO_CHOICE, chosenDestination: createDestination(destination) }),
     startOuting: (plan) => applyCommand({ ...NO_CHOICE, outing: createOuting(plan) }),
     skipPlace,
-    skipRemainingStops: () => changeOuting({ remainingStops: [] }),
+    skipRemainingStops: () => skipOutingPart(t('Remaining stops skipped.'), { remainingStops: [] }),
     skipDestination,
     onCommand: commandEvents.subscribe,
   };

@@ -24,6 +24,8 @@ export const createOuting = ({
 export const countStops = ({ reachedStops, remainingStops }) =>
   reachedStops.length + remainingStops.length;
 
+export const countRemainingStops = (outing) => outing?.remainingStops.length ?? 0;
+
 export const isOutingComplete = (outing) => outing?.remainingStops.length === 0 && !outing.end;
 
 /** The shortest order of `stops` from the traveller, unless the outing's order is fixed. */

@@ -1,8 +1,10 @@
 import pLimit from 'p-limit';
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { cityAt } from '../../functions/game/points.js';
 import { formatTimeOfDay } from '../../i18n/format.js';
 import { getLocale, localeStore, t } from '../../i18n/index.js';
+import { getPlaceName } from '../../i18n/places.js';
 import { logErrorAs } from '../diagnostics/log.js';
 import { createPersistedStore } from '../platform/persistedStore.js';
 
@@ -11,12 +13,13 @@ const MAX_SCHEDULED_COUNT = 42;
 
 const listIds = (windows) => windows.map(({ id }) => id);
 
-const buildNotification = ({ id, factor, endsAt }) => ({
+const buildNotification = ({ id, factor, endsAt, city }) => ({
   id,
   channel: 'multipliers',
   title: t('×{factor, number} points are on', { factor }),
-  // The body includes the end time because Android can deliver an inexact alarm late.
-  body: t('Everything you walk, ride or discover until {time} earns more.', {
+  // Android can deliver an inexact alarm late, and a closed app cannot know that the user has left.
+  body: t('Everything you walk, ride or discover in {city} until {time} earns more.', {
+    city: getPlaceName(city),
     time: formatTimeOfDay(endsAt),
   }),
   route: { screen: 'Tabs', params: { screen: 'MapTab' } },
@@ -26,8 +29,8 @@ const buildNotification = ({ id, factor, endsAt }) => ({
  * Delivers exactly one notification per window. It is scheduled in advance for a closed or offline
  * app, and shown on the server's announcement if the scheduled one has not fired yet.
  */
-export async function startMultiplierAlerts(platform, { multipliers }) {
-  const { drivers, settings, notificationPermission, addCleanup } = platform;
+export async function startMultiplierAlerts(platform, { places, multipliers }) {
+  const { drivers, settings, locationTracker, notificationPermission, addCleanup } = platform;
   const { notifications, clock } = drivers;
   // `handledWindows` lists the windows, of any city, whose notification was scheduled or shown.
   // An alert's exactness and wording are fixed when it is scheduled: `isExact` and `locale`.
@@ -37,6 +40,14 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     locale: null,
   });
   const runExclusive = pLimit(1);
+
+  /** The city of the windows, unless the user is known to be outside it. */
+  function findAlertCity() {
+    const cities = places.store.getState().cities ?? [];
+    const { position } = locationTracker.store.getState();
+    const city = cities.find(({ id }) => id === multipliers.store.getState().cityId);
+    return !position || cityAt(cities, position) === city ? city : undefined;
+  }
 
   /** Resolves to true when the notification for `window` is now scheduled or shown. */
   async function deliverAlert(window, isScheduled, isOutdated) {
@@ -51,7 +62,8 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     return true;
   }
 
-  async function syncAlerts(isEnabled) {
+  /** Without a `city`, cancels every alert. */
+  async function syncAlerts(city) {
     const scheduledIds = await notifications.listScheduledIds('multipliers');
     const { handledWindows: previousWindows, ...previousOptions } = alertStore.getState();
     const nowMs = clock.getTimeMs();
@@ -61,7 +73,7 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
       .getState()
       .windows.filter(({ endsAt }) => endsAt > nowMs)
       .sort((a, b) => a.startsAt - b.startsAt);
-    const alertWindows = isEnabled ? unexpiredWindows.slice(0, MAX_SCHEDULED_COUNT) : [];
+    const alertWindows = city ? unexpiredWindows.slice(0, MAX_SCHEDULED_COUNT) : [];
 
     for (const id of scheduledIds) {
       if (!alertWindows.some((window) => window.id === id))
@@ -74,7 +86,7 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     const firedIds = listIds(handledWindows);
     for (const window of alertWindows.filter(({ id }) => !firedIds.includes(id))) {
       const { id, startsAt, endsAt } = window;
-      if (await deliverAlert(window, scheduledIds.includes(id), isOutdated))
+      if (await deliverAlert({ ...window, city }, scheduledIds.includes(id), isOutdated))
         handledWindows.push({ id, startsAt, endsAt });
     }
     if (!shallow(listIds(handledWindows), listIds(previousWindows)))
@@ -86,9 +98,16 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
     settings.getState().multiplierAlerts &&
     notificationPermission.store.getState().status === 'granted';
   const requestSync = () =>
-    runExclusive(() => syncAlerts(areAlertsEnabled())).catch(
+    runExclusive(() => syncAlerts(areAlertsEnabled() ? findAlertCity() : null)).catch(
       logErrorAs('multiplier-alerts-failed'),
     );
+
+  let alertCityId = findAlertCity()?.id;
+  function syncIfCityChanged() {
+    const previousCityId = alertCityId;
+    alertCityId = findAlertCity()?.id;
+    if (alertCityId !== previousCityId) requestSync();
+  }
 
   // Android 14 denies exact alarms by default.
   function handlePermissionChange({ status }, previousState) {
@@ -99,6 +118,8 @@ export async function startMultiplierAlerts(platform, { multipliers }) {
   addCleanup(notificationPermission.store.subscribe(handlePermissionChange));
   for (const store of [multipliers.store, settings, notificationPermission.store, localeStore])
     addCleanup(store.subscribe(requestSync));
-  addCleanup(() => runExclusive(() => syncAlerts(false)));
+  for (const store of [places.store, locationTracker.store])
+    addCleanup(store.subscribe(syncIfCityChanged));
+  addCleanup(() => runExclusive(() => syncAlerts(null)));
   requestSync();
 }

@@ -40,6 +40,11 @@ const currentRecording = z.object({
 });
 
 export const recorderRecords = {
+  'accounts/*/unseen-achievements': z.object({
+    achievements: z.array(
+      z.object({ activityId: z.string(), level: z.int().nullable(), badgeCount: z.int() }),
+    ),
+  }),
   'accounts/*/recording': currentRecording,
   'accounts/*/last-activity-end': z.object({
     end: position.extend({ t: timeMs, remainingM: z.int(), unrecordedM: z.int() }),

@@ -14,9 +14,11 @@ import { createStore } from 'zustand/vanilla';
 import { AccountContext } from '../../services/hooks/context.js';
 import { StackNavigator } from '../../shell/StackNavigator.js';
 import { Dialog } from '../../ui/Dialog.js';
+import { DoubleTapGuard } from '../../ui/DoubleTapGuard.js';
 import { Notice } from '../../ui/Notice.js';
 import { Screen } from '../../ui/Screen.js';
 import { SettingSwitchRow } from '../../ui/SettingSwitchRow.js';
+import { Touchable } from '../../ui/Touchable.js';
 
 jest.useFakeTimers();
 
@@ -91,4 +93,54 @@ test('a setting switch has a native accessibility label', () => {
   );
 
   expect(screen.UNSAFE_getByType(Switch).props.accessibilityLabel).toBe('Spoken guidance');
+});
+
+test('a dialog ignores the back button while its action is loading', () => {
+  const onDismiss = jest.fn();
+  render(
+    <Dialog
+      title="Delete?"
+      actions={[{ title: 'Delete', isLoading: true }]}
+      onDismiss={onDismiss}
+    />,
+  );
+
+  fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+
+  expect(onDismiss).not.toHaveBeenCalled();
+});
+
+describe('Touchable', () => {
+  function countPresses({ delayMs = 300, offsetX = 10, isRepeatable }) {
+    const onPress = jest.fn();
+    render(
+      <>
+        <Touchable isRepeatable={isRepeatable} onPress={onPress} />
+        <DoubleTapGuard />
+      </>,
+    );
+    const pressAt = (pageX) =>
+      fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX, pageY: 100 } });
+    pressAt(100);
+    act(() => jest.advanceTimersByTime(delayMs));
+    pressAt(100 + offsetX);
+    act(() => jest.runOnlyPendingTimers());
+    return onPress.mock.calls.length;
+  }
+
+  test('ignores the second tap of a double tap', () => {
+    expect(countPresses({})).toBe(1);
+  });
+
+  test('accepts a later tap', () => {
+    expect(countPresses({ delayMs: 500 })).toBe(2);
+  });
+
+  test('accepts a quick tap at another position', () => {
+    expect(countPresses({ offsetX: 44 })).toBe(2);
+  });
+
+  test('accepts every tap when it is repeatable', () => {
+    expect(countPresses({ isRepeatable: true })).toBe(2);
+  });
 });

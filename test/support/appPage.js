@@ -109,6 +109,14 @@ class AppPage {
     return this.getByRole('tab', new RegExp(name)).click();
   }
 
+  /** Opens a screen of the root stack, as a notification does. */
+  navigateTo(screen, params) {
+    return this.page.evaluate(
+      (route) => window.cobblehop.services.uiEvents.requestNavigation(route),
+      { screen, params },
+    );
+  }
+
   fillField(label, value) {
     return this.page
       .getByLabel(label, { exact: true })

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 
 import { logError, logErrorAs } from '../../services/diagnostics/log.js';
+import { countRemainingStops } from '../../services/guide/outing.js';
 import { COMMAND_HANDLERS } from './commands.js';
 import { getWatchState } from './snapshot.js';
 
@@ -21,6 +22,10 @@ export function createCommandDispatcher({ drivers: { clock }, session }) {
       (result) =>
         result.type === 'finish' && !result.reason && sentAt - result.sentAt < DOUBLE_TAP_MS,
     );
+  const isConfirmation = ({ sentAt }) =>
+    recentResults.some(
+      (result) => result.reason === 'stops-left' && sentAt - result.sentAt >= DOUBLE_TAP_MS,
+    );
 
   async function executeCommand(command) {
     const { account } = session.store.getState();
@@ -29,6 +34,8 @@ export function createCommandDispatcher({ drivers: { clock }, session }) {
     if (isExpired(command) || isOutOfOrder(command) || command.activityId !== activityId)
       return 'stale';
     if (!activityId && isDoubleTap(command)) return null;
+    const hasStopsLeft = countRemainingStops(account.guide.itinerary.store.getState().outing) > 0;
+    if (command.type === 'finish' && hasStopsLeft && !isConfirmation(command)) return 'stops-left';
 
     try {
       return await COMMAND_HANDLERS[command.type](account);

@@ -16,6 +16,7 @@ export const getRefusalTexts = () => ({
   'looks-like-ride': t(
     'Were you cycling or running? Finish on your phone to choose how this is scored.',
   ),
+  'stops-left': t('Your outing has stops left. Tap Finish again to end it.'),
   stale: t('That didn’t reach your phone in time. Try again.'),
   'unsupported-version': t('Update Cobblehop on your phone and your watch.'),
   malformed: t('Your phone didn’t understand that. Try again.'),

@@ -134,3 +134,24 @@ test('finishing the activity deletes the stored outing', async () => {
 
   assert.equal(getOuting(device), null);
 });
+
+const getToast = (device) => device.services.uiEvents.store.getState().toast;
+
+test('undoing a skip restores the stop in its place', async () => {
+  const device = await launchOuting(STOPS);
+  await skipPlace(device, firstStop);
+
+  getToast(device).onUndo();
+
+  assert.deepEqual(listIds(getOuting(device).remainingStops), listIds(STOPS));
+  assert.equal(getTargetId(device), firstStop.id);
+});
+
+test('Undo is withdrawn when the activity ends', async () => {
+  const device = await launchOuting(STOPS);
+  await skipPlace(device, firstStop);
+
+  await finishRecording(device);
+
+  assert.equal(getToast(device), null);
+});

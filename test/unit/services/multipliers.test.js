@@ -100,6 +100,30 @@ test('leaving and re-entering the city does not repeat an alert', async () => {
   assert.deepEqual(listShownIds(device), [WINDOW_ID]);
 });
 
+test('an alert names its city, because a closed app cannot know that the user has left', async () => {
+  const { device } = await launchWithWindow();
+
+  assert.match(device.notifications.scheduled.get(WINDOW_ID).body, / in Testwick until /);
+});
+
+test('no alert is shown outside the city', async () => {
+  const { device, openAndAnnounceWindow } = await launchWithWindow();
+
+  await device.deliverFixes(createWalk(device, 0, moveBy(CITY_CENTER, 50_000, 90)));
+  await openAndAnnounceWindow();
+
+  assert.deepEqual(listShownIds(device), []);
+});
+
+test('returning to the city schedules its alerts again', async () => {
+  const { device } = await launchWithWindow();
+  await device.deliverFixes(createWalk(device, 0, moveBy(CITY_CENTER, 50_000, 90)));
+
+  await device.deliverFixes(createWalk(device, 0, CITY_CENTER));
+
+  assert.deepEqual(listScheduledIds(device), [WINDOW_ID]);
+});
+
 test('disabling alerts cancels the scheduled notifications', async () => {
   const { device, openAndAnnounceWindow } = await launchWithWindow();
 
