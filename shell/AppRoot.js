@@ -2,6 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Inter_800ExtraBold } from '@expo-google-fonts/inter/800ExtraBold';
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, useState } from 'react';
@@ -40,7 +41,9 @@ function AppContent({ getServices }) {
   if (!services || !(areFontsLoaded || fontError)) return <LaunchScreen />;
   return (
     <ServiceProviders services={services}>
-      <RootNavigator />
+      <BottomSheetModalProvider>
+        <RootNavigator />
+      </BottomSheetModalProvider>
       <ToastHost />
     </ServiceProviders>
   );

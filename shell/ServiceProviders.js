@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
@@ -15,7 +14,7 @@ export function ServiceProviders({ services, children }) {
     <ServicesContext value={services}>
       <AccountContext key={account?.uid} value={account}>
         <QueryClientProvider client={account?.queryCache.queryClient ?? signedOutQueryClient}>
-          <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+          {children}
         </QueryClientProvider>
       </AccountContext>
     </ServicesContext>

@@ -79,7 +79,6 @@ function SavedOutingsList({ outings, onOpen }) {
   const [isSheetOpen, openSheet, closeSheet] = useSheet();
 
   function deleteOuting(outing) {
-    closeSheet();
     uiEvents.showUndoToast(t('Outing deleted.'), guide.savedOutings.deleteOuting(outing));
   }
 

@@ -31,7 +31,7 @@ function SyncNotice() {
     <Notice
       icon="cloud-upload"
       text={t(
-        'Provisional: {count, plural, one {# route is} other {# routes are}} waiting to upload. Your level and badges follow then.',
+        '{count, plural, one {# route is} other {# routes are}} waiting to upload, so these figures are provisional.',
         { count: pendingCount },
       )}
     />

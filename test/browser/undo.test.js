@@ -27,16 +27,19 @@ test('a removal from an outing can be undone, and its end is confirmed', async (
 
   await t.test('Undo restores a deleted saved outing', async () => {
     await app.pressButton('Save for later');
-    await app.pressButton('Remove from saved outings');
+    await app.pressButton(/^Saved outings/);
+    await app.pressButton(/^Delete the saved outing/);
     await app.pressButton('Undo');
 
     await app.waitForText('1 on this phone');
   });
 
-  await t.test('Undo restores a skipped stop', async () => {
+  await t.test('Undo restores a stop that was skipped in the sheet', async () => {
     await app.pressButton('Start');
-    await app.pressButton('Skip this place');
+    await app.pressButton(/Show all stops$/);
+    await app.pressButton('Skip stop 2');
     await app.pressButton('Undo');
+    await app.pressButton('Close');
 
     await app.waitForText(`Stop 1 of ${stopCount}`);
   });
