@@ -47,9 +47,10 @@ export function createLocationTracker({ location, appState }) {
     }
   }
 
+  /** Resolves to null if the last known position has already been delivered. */
   async function getLastFix() {
     const fix = await location.getLastFix().catch(logErrorAs('last-fix-failed'));
-    return fix && isFix(fix) ? fix : null;
+    return fix && isFix(fix) && fix.t !== store.getState().position?.t ? fix : null;
   }
 
   async function syncWatcher() {

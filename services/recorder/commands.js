@@ -95,8 +95,13 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
     if (intake.hasReachedLimit()) await finishActivity();
   }
 
-  const checkRecording = () =>
-    intake.hasReachedLimit() ? finishActivity() : watchdog.checkTracking();
+  async function checkRecording() {
+    if (intake.hasReachedLimit()) return finishActivity();
+    const isOverdue = watchdog.isFixOverdue();
+    await watchdog.checkTracking();
+    // After the clock is set back, iOS's task defers every fix until the timestamps catch up.
+    return isOverdue ? intake.addLastFix() : undefined;
+  }
 
   /** Android's task drops every fix that is dated before the last one it delivered. */
   const handleClockChange = () => watchdog.ensureTracking({ isTaskSilent: true });

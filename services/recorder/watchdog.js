@@ -25,22 +25,24 @@ export function createWatchdog({ locationTracker }, recording) {
     await logEvent('location-source-changed', { source, blocker });
   }
 
+  const getSilentMs = () =>
+    getState().status === 'recording' ? recording.getTimeMs() - getLastProgressAt(getState()) : 0;
+  const isFixOverdue = () => getSilentMs() >= RESTART_AFTER_MS;
+
   async function checkTracking() {
     const state = getState();
     if (state.isInterrupted) return;
     const nowMs = recording.getTimeMs();
-    const silentMs = state.status === 'recording' ? nowMs - getLastProgressAt(state) : 0;
-    const isTaskSilent =
-      silentMs >= RESTART_AFTER_MS && Math.abs(nowMs - lastRestartAt) >= RESTART_INTERVAL_MS;
+    const isTaskSilent = isFixOverdue() && Math.abs(nowMs - lastRestartAt) >= RESTART_INTERVAL_MS;
     if (isTaskSilent) lastRestartAt = nowMs;
-    if (silentMs >= WARN_AFTER_MS && !state.isSilent) {
+    if (getSilentMs() >= WARN_AFTER_MS && !state.isSilent) {
       recording.dispatch({ type: 'silence-detected' });
       await logEvent('location-silent', { source: state.source });
     }
     await ensureTracking({ isTaskSilent });
   }
 
-  return { ensureTracking, checkTracking };
+  return { ensureTracking, checkTracking, isFixOverdue };
 }
 
 /**
