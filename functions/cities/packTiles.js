@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 
-import { buildCollections, getThemeKey } from '../game/collections.js';
 import { boundsOf, measureSidesM, splitAcrossLongerSide } from '../game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../game/rules.js';
 import { markerOf, markerRow, storyRow } from '../game/tiles.js';
+import { buildCollections, getThemeKey } from './collections.js';
 
 // About 2,500 markers or 300 stories: a quarter of Firestore's limit, and quick on a weak signal.
 const MAX_TILE_BYTES = 240_000;

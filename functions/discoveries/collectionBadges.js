@@ -1,5 +1,5 @@
 import { loadCollections } from '../cities/area.js';
-import { COLLECTION_SIZE } from '../game/collections.js';
+import { COLLECTION_SIZE } from '../cities/collections.js';
 import { idsOf } from '../game/reach.js';
 import { ownedRef } from '../platform/paths.js';
 import { albumRef } from './records.js';

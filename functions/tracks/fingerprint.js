@@ -54,7 +54,7 @@ export function createFingerprint(judgedFixes) {
 export const truncateFingerprint = (hashes) => hashes.slice(0, QUERIED_HASH_COUNT);
 
 /** Whether most positions of one track are also in the other. */
-export function isSameRecording(hashes, otherHashes) {
+function isSameRecording(hashes, otherHashes) {
   // A full fingerprint says nothing about the hashes above its last one.
   const maxHash = Math.min(
     ...[hashes, otherHashes].map((list) => list[HASH_COUNT - 1] ?? Infinity),

@@ -1,4 +1,4 @@
-import { buildCollections } from '../../functions/game/collections.js';
+import { buildCollections } from '../../functions/cities/collections.js';
 import { groupBy } from '../../functions/game/groupBy.js';
 import { formatCollectionTitle } from '../../i18n/collections.js';
 import { listFacts } from '../../i18n/facts/index.js';

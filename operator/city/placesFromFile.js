@@ -1,5 +1,5 @@
+import { COLLECTION_SIZE, groupByTheme } from '../../functions/cities/collections.js';
 import { placeIdOf } from '../../functions/cities/placeId.js';
-import { COLLECTION_SIZE, groupByTheme } from '../../functions/game/collections.js';
 import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 import { describePlaces } from './facts/describePlaces.js';

@@ -1,4 +1,4 @@
-import { buildCollections } from '../../functions/game/collections.js';
+import { buildCollections } from '../../functions/cities/collections.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
 
 const EXAMPLES = 3;

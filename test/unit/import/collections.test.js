@@ -4,7 +4,7 @@ import { test } from 'node:test';
 import fc from 'fast-check';
 
 import { munich } from '../../../dev/munich/index.js';
-import { buildCollections, getThemeKey } from '../../../functions/game/collections.js';
+import { buildCollections, getThemeKey } from '../../../functions/cities/collections.js';
 import { formatPlacesForJson } from '../../../operator/city/importJson.js';
 import { at, imported, node, saved, statue } from './town.js';
 

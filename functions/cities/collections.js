@@ -1,9 +1,15 @@
 // Collections derive from the `themes` of a city's places. A collection tile lists them as
 // `{ id, theme, members }`, where a member is `{ id, category, lat, lon, formerIds }`.
 
-import { bearingDeg, boundsOf, centreOf, getDiagonalM, splitAcrossLongerSide } from './geo.js';
-import { groupBy } from './groupBy.js';
-import { getNameKey } from './text.js';
+import {
+  bearingDeg,
+  boundsOf,
+  centreOf,
+  getDiagonalM,
+  splitAcrossLongerSide,
+} from '../game/geo.js';
+import { groupBy } from '../game/groupBy.js';
+import { getNameKey } from '../game/text.js';
 
 export const COLLECTION_SIZE = { min: 4, max: 12 };
 
