@@ -27,7 +27,10 @@ function usePlaceContent(entries, title) {
   const shownEntries = entries.slice(0, MAX_STAMP_COUNT);
   const places = useQueries({
     queries: shownEntries.map((entry) => getStoryQuery(discoveries, entry)),
-  }).map(({ data }, index) => ({ ...data, ...shownEntries[index] }));
+  })
+    .map(({ data }, index) => ({ ...data, ...shownEntries[index] }))
+    // A quiet place appears only on its own postcard, which shows no points.
+    .filter((place) => !place.isQuiet || getPlaceName(place) === title);
 
   // The shortest fact leaves the most room for the stamps.
   const [shortest] = places

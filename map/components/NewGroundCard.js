@@ -5,8 +5,8 @@ import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
-/** Describes a `plan` from planNewGround. */
-export function NewGroundCard({ plan: { newCobbleCount, stops } }) {
+/** Describes a `plan` from planNewGround. `isFallback` is true when the explorer asked for places. */
+export function NewGroundCard({ plan: { newCobbleCount, stops }, isFallback }) {
   const cityProgress = useCityProgress();
   return (
     <Card isList>
@@ -28,6 +28,13 @@ export function NewGroundCard({ plan: { newCobbleCount, stops } }) {
           iconColor={colors.ground}
           title={t('You know every cobble around here')}
           subtitle={t('More time or a bike reaches farther.')}
+        />
+      )}
+      {isFallback && cityProgress?.fraction !== 1 && (
+        <ListRow
+          icon="travel-explore"
+          title={t('No hidden place within reach')}
+          subtitle={t('So here is a loop through new ground.')}
         />
       )}
       {cityProgress?.fraction === 1 && (

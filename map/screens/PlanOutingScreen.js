@@ -111,7 +111,7 @@ function OutingPlanner({ start, initialOptions }) {
         hasGoalOption={remainingGoalM > 0}
         onChange={planner.changeOptions}
       />
-      {hasStops && isNewGround && <NewGroundCard plan={plan} />}
+      {hasStops && isNewGround && <NewGroundCard plan={plan} isFallback={!options.isNewGround} />}
       <SavedOutingsCard onOpen={planner.openSavedOuting} />
       {hasStops && options.length === GOAL_LENGTH && (
         <GoalNotice plan={plan} remainingGoalM={remainingGoalM} />

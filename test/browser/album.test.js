@@ -129,6 +129,20 @@ test('a rotated, geotagged photo is stored upright at 1600 px without Exif', asy
   assert.equal(Buffer.from(base64, 'base64').includes('Exif'), false);
 });
 
+test('a postcard shows the photo, or the stamp on request', async (t) => {
+  const { app } = await openMuseumDetail(t);
+  await addPhoto(app, await createPicture(app));
+  const stamp = app.page.getByTestId('category-artwork').filter({ visible: true });
+
+  await app.pressButton('Share');
+  await app.waitForRole('checkbox', 'Use my photo');
+  assert.equal(await stamp.count(), 0);
+  await app.checkScreen('postcard photo');
+
+  await app.getByRole('checkbox', 'Use my photo').uncheck();
+  await stamp.waitFor();
+});
+
 test('a file that is not a picture gets a clear message', async (t) => {
   const { app } = await openMuseumDetail(t);
   await app.pressButton('Add photo');

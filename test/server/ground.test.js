@@ -2,17 +2,20 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 
+import { republish } from '../../functions/cities/publish.js';
 import { boundsOf, moveBy } from '../../functions/game/geo.js';
+import { readGroundTile } from '../../functions/game/ground/districts.js';
 import { findCobble, listCobblesAlong } from '../../functions/game/ground/grid.js';
 import { decodeLine } from '../../functions/game/lines.js';
 import { HOUR_MS } from '../../functions/game/rules.js';
+import { readTileList } from '../../functions/game/tiles.js';
 import { listChunkCobbles } from '../../functions/ground/chunks.js';
 import { createWalkTrack } from '../support/accounts.js';
 import { createWalk } from '../support/device.js';
 import { finishRecording, launchDevice, startRecording } from '../support/device/scenarios.js';
 import { openMigratedServer } from '../support/format1Server.js';
 import { listPhoneViolations } from '../support/recordSchemas.js';
-import { openServer, TOWN_SQUARE } from '../support/server.js';
+import { openServer, placeAt, TOWN_SQUARE } from '../support/server.js';
 import { trackOf } from '../support/tracks.js';
 
 let server, explorer;
@@ -139,6 +142,19 @@ describe('on a phone that has 1 km of cobbles', () => {
     assert.equal(getState().exploredIds.size, 0);
     assert.deepEqual(await device.account.files.listDirectory('ground'), []);
   });
+});
+
+test('republishing a city keeps its reachable cobbles', async () => {
+  const { db, addCity } = openServer();
+  const districts = [{ name: 'Old Town', cobbleIds: [findCobble(TOWN_SQUARE)] }];
+  const { id } = await addCity([placeAt(TOWN_SQUARE)], { networkTiles: [], districts });
+
+  await republish(db, [id]);
+
+  const tiles = readTileList((await db.doc(`cities/${id}`).get()).data());
+  const tileId = tiles.find(({ kind }) => kind === 'ground').id;
+  const tile = await db.doc(`cities/${id}/tiles/${tileId}`).get();
+  assert.deepEqual(readGroundTile(tile.get('text')), districts);
 });
 
 test('the migration turns over the cobbles of every stored counted stretch', async () => {
