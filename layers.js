@@ -13,7 +13,7 @@ export const APP_LAYERS = [
   ['services/discoveries'],
   ['services/recorder'],
   ['services/multipliers'],
-  ['services/places'],
+  ['services/places', 'services/profile'],
   ['services/platform'],
   ['services/diagnostics', 'services/records'],
 ];

@@ -12,3 +12,11 @@ export const signUpForm = z.object({
 export const resetForm = z.object({ email });
 
 export const passwordForm = signInForm.pick({ password: true });
+
+export const passwordChangeForm = passwordForm.extend({ newPassword: signUpForm.shape.password });
+
+export const createEmailChangeForm = (currentEmail) =>
+  passwordForm.extend({
+    // Auth stores addresses in lower case.
+    newEmail: email.toLowerCase().refine((value) => value !== currentEmail, 'email-unchanged'),
+  });

@@ -15,6 +15,7 @@ export const {
   removeFriend,
   blockExplorer,
   unblockExplorer,
+  changeFriendCode,
   getFriendProfile,
   getLeaderboard,
   deleteTrack,

@@ -9,6 +9,7 @@ import { t } from './index.js';
 
 const SENTENCES = {
   'email-format': () => t('Enter an e-mail address, like name@example.com.'),
+  'email-unchanged': () => t('That is your address already.'),
   'password-required': () => t('Enter your password.'),
   'password-length': () => t('Use at least 8 characters.'),
   'name-length': () => t('Use 3 to 20 characters.'),

@@ -1,4 +1,4 @@
-import { DECLINE_COOLDOWN_DAYS, MAX_RELATIONS } from '../functions/game/relations.js';
+import { MAX_RELATIONS, REQUEST_COOLDOWN_DAYS } from '../functions/game/relations.js';
 import { MAX_DAILY_REDEMPTIONS } from '../functions/game/vouchers.js';
 import { t } from './index.js';
 
@@ -17,6 +17,7 @@ const SENTENCES = {
   unreachable: () => t('Cobblehop can’t be reached. Check your connection and try again.'),
 
   'wrong-credentials': () => t('That e-mail address and password don’t match.'),
+  'wrong-password': () => t('That isn’t your current password.'),
   'invalid-email': () => t('That doesn’t look like an e-mail address.'),
   'email-in-use': () => t('There is already an account with this address. Sign in instead.'),
   'weak-password': () => t('Choose a stronger password.'),
@@ -27,8 +28,7 @@ const SENTENCES = {
   'listener-failed': () => t('Cobblehop couldn’t load this. Try again.'),
   'storage-full': () => t('Your phone’s storage is full. Free some space so that nothing is lost.'),
 
-  'recent-sign-in-required': () =>
-    t('Your account was not deleted, because too much time had passed. Please try again.'),
+  'recent-sign-in-required': () => t('Too much time has passed since you confirmed it’s you.'),
   'export-failed': () =>
     t('The file couldn’t be saved. Check that your phone has free space, then try again.'),
 
@@ -63,8 +63,8 @@ const SENTENCES = {
     t('You’ve already asked this explorer. They haven’t answered yet.'),
   'friend-request-cooldown': () =>
     t(
-      'This explorer declined your request. You can ask again {days, plural, one {# day} other {# days}} after their answer.',
-      { days: DECLINE_COOLDOWN_DAYS },
+      'You can ask this explorer again {days, plural, one {# day} other {# days}} after your last request or friendship ended. Until then, they can enter your code.',
+      { days: REQUEST_COOLDOWN_DAYS },
     ),
   'friend-request-closed': () => t('That request is no longer open.'),
   'already-friends': () => t('You two are already friends.'),

@@ -23,6 +23,7 @@ import { CategoryIcon } from './IconTile.js';
 import { getUndiscoveredTitle } from './map/PlaceMarker.js';
 import { ModeControl } from './ModeControl.js';
 import { Notice } from './Notice.js';
+import { ReportedNotice } from './ReportedNotice.js';
 import { Sheet } from './Sheet.js';
 import { Tag } from './Tag.js';
 import { Text } from './Text.js';
@@ -97,10 +98,11 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
   const leg = useLeg(place, mode);
   const albumEntries = useAlbumEntries();
   const entry = findAlbumEntry(albumEntries, place);
+  const placeId = entry?.placeId ?? place.id;
 
   function openPlaceRoute(routeName) {
     onDismiss();
-    navigation.navigate(routeName, { placeId: entry?.placeId ?? place.id });
+    navigation.navigate(routeName, { placeId });
   }
 
   function goToPlace() {
@@ -132,6 +134,7 @@ export function PlaceSheet({ place, onStartActivity, onDismiss }) {
           onGoThere={goToPlace}
         />
       )}
+      <ReportedNotice placeId={placeId} />
       <Touchable onPress={() => openPlaceRoute('ReportPlace')} style={styles.reportLink}>
         <Text variant="label" color="muted">
           {t('Report a problem')}

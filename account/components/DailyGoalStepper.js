@@ -1,10 +1,9 @@
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { GOAL_BONUS } from '../../functions/game/rules.js';
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { useIsOnline, useProfile, useUnits } from '../../services/hooks/context.js';
-import { useProfileFieldMutation } from '../../services/hooks/serverData.js';
+import { useIsOnline, useUnits } from '../../services/hooks/context.js';
+import { useProfileField } from '../../services/hooks/useProfileField.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { Notice } from '../../ui/Notice.js';
 import { Row } from '../../ui/Row.js';
@@ -12,17 +11,22 @@ import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
 import { findAdjacentGoals, formatGoal } from '../goalSteps.js';
 
+function describeGoalState({ isOnline, isPending }) {
+  if (!isOnline) return t('Connect to change it');
+  if (isPending) return t('Saving');
+  return t('Earns {points, plural, one {# bonus point} other {# bonus points}}', {
+    points: GOAL_BONUS,
+  });
+}
+
 export function DailyGoalStepper() {
-  const savedGoalKm = useProfile().dailyGoalKm;
   const units = useUnits();
   const isOnline = useIsOnline();
-
-  const goalUpdate = useProfileFieldMutation('dailyGoalKm');
-  const goalKm = goalUpdate.isPending ? goalUpdate.variables : savedGoalKm;
+  const { value: goalKm, isPending, hasFailed, saveValue } = useProfileField('dailyGoalKm');
   const { lowerGoalKm, higherGoalKm } = findAdjacentGoals(goalKm, units);
 
   function changeGoal(nextGoalKm) {
-    goalUpdate.mutate(nextGoalKm);
+    saveValue(nextGoalKm);
     AccessibilityInfo.announceForAccessibility(formatGoal(nextGoalKm, units));
   }
 
@@ -42,11 +46,7 @@ export function DailyGoalStepper() {
             {formatGoal(goalKm, units)}
           </Text>
           <Text variant="caption" color="muted" isCentered>
-            {isOnline
-              ? t('Earns {points, plural, one {# bonus point} other {# bonus points}}', {
-                  points: GOAL_BONUS,
-                })
-              : t('Connect to change it')}
+            {describeGoalState({ isOnline, isPending })}
           </Text>
         </View>
         <IconButton
@@ -58,12 +58,11 @@ export function DailyGoalStepper() {
           style={styles.stepButton}
         />
       </Row>
-      {goalUpdate.isError && (
+      {hasFailed && (
         <Notice
-          tone="danger"
-          text={t('Your goal wasn’t saved. {explanation}', {
-            explanation: formatError(goalUpdate.error),
-          })}
+          tone="caution"
+          text={t('Your goal isn’t saved yet. Cobblehop keeps trying.')}
+          isAnnounced
         />
       )}
     </>

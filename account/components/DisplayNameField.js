@@ -7,7 +7,7 @@ export function DisplayNameField({ form, ...inputProps }) {
       control={form.control}
       name="displayName"
       label={t('Display name')}
-      hint={t('3 to 20 characters. Only friends see it.')}
+      hint={t('3 to 20 characters. Friends see it, and so does anyone you send a request to.')}
       autoCapitalize="words"
       autoComplete="nickname"
       enterKeyHint="done"

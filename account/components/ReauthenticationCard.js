@@ -14,7 +14,7 @@ import { ProviderButtons } from './ProviderButtons.js';
 // Apple is first because its token can be revoked only with a new authorization code.
 const PROVIDER_PRIORITY = ['apple.com', 'google.com', 'password'];
 
-function PasswordForm({ onReauthenticated }) {
+function PasswordForm({ isFinalStep, onReauthenticated }) {
   const { auth } = useDrivers();
 
   async function submitPassword({ password }) {
@@ -40,13 +40,21 @@ function PasswordForm({ onReauthenticated }) {
         onSubmitEditing={form.submitForm}
       />
       <Notice tone="danger" text={form.submitError} />
-      <Button title={t('Continue')} isLoading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        title={isFinalStep ? t('Delete for good') : t('Continue')}
+        variant={isFinalStep ? 'danger' : 'primary'}
+        isLoading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
     </>
   );
 }
 
-/** Signs `user` in again, then calls `onReauthenticated({ appleAuthorizationCode? })`. */
-export function ReauthenticationCard({ user, onReauthenticated }) {
+/**
+ * Signs `user` in again, then calls `onReauthenticated({ appleAuthorizationCode? })`. Pass
+ * `isFinalStep` when the deletion follows with no further confirmation.
+ */
+export function ReauthenticationCard({ user, isFinalStep, onReauthenticated }) {
   const { auth, socialAuth } = useDrivers();
   const availableIds = [...socialAuth.providerIds, 'password'];
   const providerId = PROVIDER_PRIORITY.find(
@@ -72,7 +80,7 @@ export function ReauthenticationCard({ user, onReauthenticated }) {
     <Card title={t('Confirm it’s you')}>
       {user.email ? <Text color="muted">{user.email}</Text> : null}
       {providerId === 'password' ? (
-        <PasswordForm onReauthenticated={onReauthenticated} />
+        <PasswordForm isFinalStep={isFinalStep} onReauthenticated={onReauthenticated} />
       ) : (
         <ProviderButtons providerIds={[providerId]} onCredential={submitCredential} />
       )}

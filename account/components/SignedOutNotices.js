@@ -34,6 +34,27 @@ function DeleteUnsentDialog({ onDismiss }) {
   );
 }
 
+function describeRevocation(pendingChange) {
+  if (!pendingChange)
+    return t('You were signed out because your password or account was changed somewhere else.');
+  return pendingChange.newEmail
+    ? t(
+        'If you’ve opened the link, sign in with your new address. Everything on this phone is still here.',
+      )
+    : t('Sign in with your new password. Everything on this phone is still here.');
+}
+
+function RevocationNotice({ pendingChange }) {
+  return (
+    <Notice
+      tone={pendingChange ? 'info' : 'caution'}
+      icon="lock-reset"
+      text={describeRevocation(pendingChange)}
+      isAnnounced
+    />
+  );
+}
+
 /** Says why the user is signed out, and what is left on the phone. */
 export function SignedOutNotices() {
   const { session } = useServices();
@@ -43,16 +64,7 @@ export function SignedOutNotices() {
 
   return (
     <>
-      {isRevoked && (
-        <Notice
-          tone="caution"
-          icon="lock-reset"
-          text={t(
-            'You were signed out because your password or account was changed somewhere else.',
-          )}
-          isAnnounced
-        />
-      )}
+      {isRevoked && <RevocationNotice pendingChange={session.credentials.getPendingChange()} />}
       {unsentCount > 0 && (
         <Notice
           icon="cloud-upload"

@@ -9,6 +9,7 @@ import { ListRow } from '../../ui/ListRow.js';
 import { Screen } from '../../ui/Screen.js';
 import { SegmentedControl } from '../../ui/SegmentedControl.js';
 import { colors } from '../../ui/theme.js';
+import { UnsavedPrivacyNotice } from '../../ui/UnsavedPrivacyNotice.js';
 import { AlertsCard } from '../components/AlertsCard.js';
 import { DailyGoalStepper } from '../components/DailyGoalStepper.js';
 import { DiagnosticsRow } from '../components/DiagnosticsRow.js';
@@ -57,6 +58,7 @@ export function SettingsScreen({ navigation }) {
         />
       </Card>
       <AlertsCard />
+      <UnsavedPrivacyNotice />
       <Card isList>
         <ListRow
           icon="visibility"
@@ -96,6 +98,14 @@ export function SettingsScreen({ navigation }) {
         <DiagnosticsRow />
       </Card>
       <Card title={t('Account')} isList>
+        {user?.providerIds.includes('password') && (
+          <ListRow
+            icon="alternate-email"
+            title={t('E-mail and password')}
+            subtitle={user.isEmailVerified ? null : t('Your address isn’t verified yet')}
+            onPress={() => navigation.navigate('Credentials')}
+          />
+        )}
         <ListRow
           icon="file-download"
           title={t('Export my data')}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { t } from '../../i18n/index.js';
-import { useDrivers } from '../../services/hooks/context.js';
+import { useDrivers, useServices } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
 import { FormField } from '../../ui/FormField.js';
@@ -27,19 +27,26 @@ const getFormModes = () => [
 
 export function SignInScreen({ navigation }) {
   const { auth, socialAuth } = useDrivers();
+  const { credentials } = useServices().session;
   const [formMode, setFormMode] = useState('sign-in');
   const isSignUp = formMode === 'sign-up';
   const authenticate = isSignUp ? auth.signUpWithEmail : auth.signInWithEmail;
 
   const form = useSchemaForm({
     schema: isSignUp ? signUpForm : signInForm,
-    defaultValues: { email: '', password: '' },
+    defaultValues: { email: credentials.getPendingChange()?.newEmail ?? '', password: '' },
     onSubmit: ({ email, password }) => authenticate(email, password),
   });
 
   function changeFormMode(nextMode) {
     form.clearErrors();
     setFormMode(nextMode);
+  }
+
+  function openResetPassword() {
+    const email = form.getValues('email');
+    form.reset({ email, password: '' });
+    navigation.navigate('ResetPassword', { email });
   }
 
   return (
@@ -92,7 +99,7 @@ export function SignInScreen({ navigation }) {
             title={t('Forgot your password?')}
             variant="link"
             isCompact
-            onPress={() => navigation.navigate('ResetPassword', { email: form.getValues('email') })}
+            onPress={openResetPassword}
           />
         )}
       </Card>

@@ -1,5 +1,6 @@
 import { AboutScreen } from './AboutScreen.js';
 import { ChooseNameScreen } from './ChooseNameScreen.js';
+import { CredentialsScreen } from './CredentialsScreen.js';
 import { DeleteAccountScreen } from './DeleteAccountScreen.js';
 import { ExportDataScreen } from './ExportDataScreen.js';
 import { ResetPasswordScreen } from './ResetPasswordScreen.js';
@@ -16,6 +17,7 @@ export const onboardingScreens = {
 export const accountScreens = {
   Settings: SettingsScreen,
   About: AboutScreen,
+  Credentials: CredentialsScreen,
   ExportData: ExportDataScreen,
   DeleteAccount: DeleteAccountScreen,
 };

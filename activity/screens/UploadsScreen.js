@@ -20,6 +20,7 @@ const REASONS_WITH_NOTICE = ['unreachable', 'app-outdated'];
 
 function getItemIcon({ kind, payload }) {
   if (kind === 'activity') return modes[payload.mode].icon;
+  if (kind === 'profile') return 'settings';
   return kind === 'discovery' ? 'place' : 'photo-camera';
 }
 

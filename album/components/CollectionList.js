@@ -8,6 +8,7 @@ import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { useCollections } from '../../services/hooks/album.js';
 import { useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
+import { useCities } from '../../services/hooks/useCities.js';
 import { useCurrentCity } from '../../services/hooks/useCurrentCity.js';
 import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
@@ -80,7 +81,9 @@ function useAlbumCities() {
 export function CollectionList({ header }) {
   const listRef = useRef(null);
   const cities = useAlbumCities();
-  const query = useCollections(cities);
+  const citiesQuery = useCities();
+  const collectionsQuery = useCollections(cities);
+  const query = citiesQuery.data ? collectionsQuery : citiesQuery;
   useScrollToTop(listRef);
 
   const getCityName = (cityId) =>

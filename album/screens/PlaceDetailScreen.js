@@ -11,6 +11,7 @@ import { Button } from '../../ui/Button.js';
 import { FittedText } from '../../ui/FittedText.js';
 import { MiniMap } from '../../ui/map/MiniMap.js';
 import { PlaceMarker } from '../../ui/map/PlaceMarker.js';
+import { ReportedNotice } from '../../ui/ReportedNotice.js';
 import { Row } from '../../ui/Row.js';
 import { Screen } from '../../ui/Screen.js';
 import { Stamp } from '../../ui/stamp/Stamp.js';
@@ -81,6 +82,7 @@ function PlaceDetail({ entry, onReport }) {
       >
         <PlaceMarker place={entry} state="found" />
       </MiniMap>
+      <ReportedNotice placeId={entry.placeId} />
       <Button
         title={t('Report a problem')}
         icon="outlined-flag"

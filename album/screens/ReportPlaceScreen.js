@@ -15,6 +15,7 @@ import { FormField } from '../../ui/FormField.js';
 import { FittedText } from '../../ui/FittedText.js';
 import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { ReportedNotice } from '../../ui/ReportedNotice.js';
 import { Screen } from '../../ui/Screen.js';
 import { colors, space } from '../../ui/theme.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
@@ -81,6 +82,7 @@ export function ReportPlaceScreen({ navigation, route }) {
   return (
     <Screen title={t('Report a problem')} footer={footer}>
       {!submitError && <OfflineNotice text={t('You’re offline. A report needs a connection.')} />}
+      <ReportedNotice placeId={placeId} />
       <FittedText variant="section">
         {placeName
           ? t('What’s the matter with {name}?', { name: placeName })

@@ -1,29 +1,15 @@
 import { useState } from 'react';
 
-import { PROJECT, urlOf } from '../addresses.js';
 import { logins } from '../logins.js';
+import { followResetLink, followVerificationLink } from '../mailLinks.js';
 import { samplePartners } from '../partners.js';
 import { Section, useActionRunner } from './controls.js';
-
-/** Follows the latest password reset link from the Auth emulator. Returns the account's address. */
-async function followResetLink(newPassword) {
-  const { oobCodes } = await (
-    await fetch(`${urlOf('auth')}/emulator/v1/projects/${PROJECT}/oobCodes`)
-  ).json();
-  const resetRequest = oobCodes.findLast(({ requestType }) => requestType === 'PASSWORD_RESET');
-  if (!resetRequest) throw new Error('No password reset has been requested.');
-
-  const resetUrl = new URL(resetRequest.oobLink);
-  resetUrl.searchParams.set('newPassword', newPassword);
-  const response = await fetch(resetUrl);
-  if (!response.ok)
-    throw new Error(`The Auth emulator refused the reset with status ${response.status}.`);
-  return resetRequest.email;
-}
 
 export function AccountsSection({ drivers }) {
   const { runAction, errorText } = useActionRunner();
   const [resetEmail, setResetEmail] = useState(null);
+  const [verifiedEmail, setVerifiedEmail] = useState(null);
+  const verifyEmail = () => runAction(async () => setVerifiedEmail(await followVerificationLink()));
   const submitReset = (formData) =>
     runAction(async () => setResetEmail(await followResetLink(formData.get('password'))));
 
@@ -51,6 +37,10 @@ export function AccountsSection({ drivers }) {
         <button>Open the reset link</button>
       </form>
       {resetEmail && <p>The password of {resetEmail} was changed.</p>}
+      <div className="buttons">
+        <button onClick={verifyEmail}>Open the verification link</button>
+      </div>
+      {verifiedEmail && <p>{verifiedEmail} is verified.</p>}
       <p>
         Shop PINs:{' '}
         {samplePartners

@@ -1,3 +1,4 @@
+import { REQUEST_COOLDOWN_DAYS } from '../../functions/game/relations.js';
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
@@ -13,7 +14,8 @@ const describeChanges = (name) => ({
     title: t('Remove {name}?', { name }),
     successText: t('You removed {name}.', { name }),
     text: t(
-      'You’ll leave each other’s leaderboards. They won’t be told, and either of you can ask again.',
+      'You’ll leave each other’s leaderboards. They won’t be told, and can ask you again after {days, plural, one {# day} other {# days}}.',
+      { days: REQUEST_COOLDOWN_DAYS },
     ),
   },
   block: {

@@ -1,8 +1,10 @@
 import { spacedCode } from '../../functions/game/codes.js';
+import { REQUEST_COOLDOWN_DAYS } from '../../functions/game/relations.js';
 import { formatDate } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
+import { Text } from '../../ui/Text.js';
 import { useRelations } from '../hooks/useRelations.js';
 import { RelationActionButton } from './RelationActionButton.js';
 
@@ -13,6 +15,11 @@ export function SentRequestsCard() {
 
   return (
     <Card title={t('Waiting for an answer')} isList>
+      <Text variant="caption" color="muted">
+        {t('If you cancel, you can ask again after {days, plural, one {# day} other {# days}}.', {
+          days: REQUEST_COOLDOWN_DAYS,
+        })}
+      </Text>
       {requests.map(({ profileId, friendCode, createdAt }) => (
         <ListRow
           key={profileId}

@@ -5,7 +5,7 @@ import {
   buildLeaderboardEntry,
   getLeaderboardMondays,
 } from '../../functions/game/sharedProfile.js';
-import { useDrivers, useProfile } from '../../services/hooks/context.js';
+import { useDrivers, useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { useFunctionQuery } from '../../services/hooks/serverData.js';
 import { useToday } from '../../services/hooks/time.js';
 import { rankEntries } from '../rankEntries.js';
@@ -19,9 +19,11 @@ const QUERY_KEY = ['leaderboard'];
 export function useLeaderboard(week) {
   const { clock } = useDrivers();
   const queryClient = useQueryClient();
+  const isOnline = useIsOnline();
   const profile = useProfile();
   const today = useToday();
-  const friendIds = useRelations('friend').data?.map(({ profileId }) => profileId);
+  const friendsQuery = useRelations('friend');
+  const friendIds = friendsQuery.data?.map(({ profileId }) => profileId);
   const {
     data: response,
     error,
@@ -40,15 +42,21 @@ export function useLeaderboard(week) {
   }, [queryClient, refetch]);
   useRefreshOnFocus(refreshLeaderboard, [today, ...(friendIds ?? [])].join());
 
-  const monday = getLeaderboardMondays(today)[week];
-  const result = { monday, error, refetch: refreshLeaderboard };
-  const hasNoFriends = friendIds?.length === 0;
-  if (!response && !hasNoFriends) return result;
+  function refetchAll() {
+    if (friendsQuery.error) friendsQuery.refetch();
+    return refreshLeaderboard();
+  }
 
   // The persisted response may list a former friend, and the user's own profile is more recent.
   const friendEntries = (response?.entries ?? []).filter(({ profileId }) =>
     friendIds ? friendIds.includes(profileId) : profileId !== profile.id,
   );
+  const monday = getLeaderboardMondays(today)[week];
+  const hasNoFriends = friendIds?.length === 0;
+  const result = { monday, error: error ?? friendsQuery.error, refetch: refetchAll };
+  // An empty `friendEntries` may come from a response that predates the first friend, or from none.
+  if (friendEntries.length === 0 && (!hasNoFriends || (isOnline && error))) return result;
+
   const ownEntry = buildLeaderboardEntry(profile, today);
   return { ...result, data: rankEntries([ownEntry, ...friendEntries], monday) };
 }

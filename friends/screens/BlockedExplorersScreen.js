@@ -8,8 +8,11 @@ import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
+import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
+import { FormerRelationsCard } from '../components/FormerRelationsCard.js';
 import { RelationActionButton } from '../components/RelationActionButton.js';
+import { useFormerRelations } from '../hooks/useFormerRelations.js';
 import { useRelations } from '../hooks/useRelations.js';
 
 /** A relation has neither field when the other user ended it just before the block. */
@@ -38,6 +41,7 @@ function renderRelation({ item: relation }) {
 
 export function BlockedExplorersScreen() {
   const blockedQuery = useRelations('blocked');
+  const formerRelations = useFormerRelations();
 
   return (
     <Screen title={t('Blocked explorers')} isScrollable={false}>
@@ -51,15 +55,21 @@ export function BlockedExplorersScreen() {
               <OfflineNotice text={t('You’re offline. Unblocking needs a connection.')} />
             }
             ListEmptyComponent={
-              <EmptyState
-                icon="block"
-                iconColor={colors.muted}
-                title={t('Nobody is blocked')}
-                text={t(
-                  'You can block someone from their request or their profile. They won’t be told.',
-                )}
-              />
+              formerRelations.length > 0 ? (
+                <Text color="muted">{t('Nobody is blocked')}</Text>
+              ) : (
+                <EmptyState
+                  icon="block"
+                  iconColor={colors.muted}
+                  title={t('Nobody is blocked')}
+                  text={t(
+                    'You can block someone from their request or their profile. They won’t be told.',
+                  )}
+                />
+              )
             }
+            ListFooterComponent={<FormerRelationsCard relations={formerRelations} />}
+            ListFooterComponentStyle={styles.footer}
             contentContainerStyle={styles.list}
           />
         )}
@@ -70,4 +80,5 @@ export function BlockedExplorersScreen() {
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, padding: space.pad, paddingTop: space.hair },
+  footer: { marginTop: space.tight },
 });

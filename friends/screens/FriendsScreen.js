@@ -12,6 +12,7 @@ import { QueryBoundary } from '../../ui/QueryBoundary.js';
 import { Screen } from '../../ui/Screen.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
+import { UnsavedPrivacyNotice } from '../../ui/UnsavedPrivacyNotice.js';
 import { FriendCodeCard } from '../components/FriendCodeCard.js';
 import { FriendCodePanel } from '../components/FriendCodePanel.js';
 import { IncomingRequestsCard } from '../components/IncomingRequestsCard.js';
@@ -19,6 +20,7 @@ import { LeaderboardHeader } from '../components/LeaderboardHeader.js';
 import { LeaderboardRow } from '../components/LeaderboardRow.js';
 import { SentRequestsCard } from '../components/SentRequestsCard.js';
 import { describeStanding } from '../describeStanding.js';
+import { useFormerRelations } from '../hooks/useFormerRelations.js';
 import { useLeaderboard } from '../hooks/useLeaderboard.js';
 
 function NoFriendsCard({ onAddFriend }) {
@@ -42,6 +44,7 @@ export function FriendsScreen({ navigation }) {
   const [week, setWeek] = useState('thisWeek');
   const [isRefreshing, setIsRefreshing] = useState(false);
   const leaderboard = useLeaderboard(week);
+  const hasFormerRelations = useFormerRelations().length > 0;
   // The entries always include the user's own. Both flags are false until they have loaded.
   const hasFriends = leaderboard.data?.length > 1;
   const hasNoFriends = leaderboard.data?.length === 1;
@@ -72,6 +75,7 @@ export function FriendsScreen({ navigation }) {
       <OfflineNotice
         text={t('You’re offline. This is what your phone last saw, and changes need a connection.')}
       />
+      <UnsavedPrivacyNotice />
       {isOnline && leaderboard.data && leaderboard.error && (
         <Notice
           tone="caution"
@@ -104,6 +108,14 @@ export function FriendsScreen({ navigation }) {
     <View style={styles.section}>
       <SentRequestsCard />
       {hasNoFriends && <NoFriendsCard onAddFriend={openAddFriend} />}
+      {hasFormerRelations && (
+        <Button
+          title={t('Past requests and friends')}
+          variant="link"
+          isCompact
+          onPress={() => navigation.navigate('BlockedExplorers')}
+        />
+      )}
     </View>
   );
 

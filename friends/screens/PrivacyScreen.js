@@ -1,20 +1,22 @@
-import { formatError } from '../../i18n/format.js';
-import { t } from '../../i18n/index.js';
-import { useProfileFieldMutation } from '../../services/hooks/serverData.js';
-import { RadioRow } from '../../ui/RadioRow.js';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { spacedCode } from '../../functions/game/codes.js';
 import { buildSharedProfile } from '../../functions/game/sharedProfile.js';
+import { t } from '../../i18n/index.js';
 import { useIsOnline, useProfile } from '../../services/hooks/context.js';
 import { useToday } from '../../services/hooks/time.js';
+import { useProfileField } from '../../services/hooks/useProfileField.js';
 import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
-import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
+import { RadioRow } from '../../ui/RadioRow.js';
 import { Screen } from '../../ui/Screen.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radius, space } from '../../ui/theme.js';
+import { UnsavedPrivacyNotice } from '../../ui/UnsavedPrivacyNotice.js';
+import { ChangeFriendCodeDialog } from '../components/ChangeFriendCodeDialog.js';
 import { SharedProfile } from '../components/SharedProfile.js';
 import { getAlwaysSharedText } from '../sharingText.js';
 
@@ -32,23 +34,13 @@ export function PrivacyScreen({ navigation }) {
   const profile = useProfile();
   const today = useToday();
   const isOnline = useIsOnline();
-  const {
-    mutate,
-    isPending,
-    variables: pendingShareLevel,
-    error,
-  } = useProfileFieldMutation('shareLevel');
-  const shareLevel = isPending ? pendingShareLevel : profile.shareLevel;
+  const { value: shareLevel, isPending, hasFailed, saveValue } = useProfileField('shareLevel');
+  const [isChangingCode, setIsChangingCode] = useState(false);
 
   return (
     <Screen title={t('Privacy')}>
       <OfflineNotice text={t('You’re offline. Changing what you share needs a connection.')} />
-      <Notice
-        tone="danger"
-        text={
-          error && t('Your choice wasn’t saved. {explanation}', { explanation: formatError(error) })
-        }
-      />
+      {hasFailed && <UnsavedPrivacyNotice />}
       <Card title={t('Share with friends')} isList>
         <View role="radiogroup" aria-label={t('Share with friends')}>
           {getShareLevelOptions().map(({ value, title, subtitle }) => (
@@ -59,7 +51,7 @@ export function PrivacyScreen({ navigation }) {
               subtitle={subtitle}
               trailing={isPending && value === shareLevel && <Spinner label={t('Saving')} />}
               disabled={!isOnline}
-              onPress={() => mutate(value)}
+              onPress={() => saveValue(value)}
             />
           ))}
         </View>
@@ -71,7 +63,7 @@ export function PrivacyScreen({ navigation }) {
         <Text role="heading" aria-level={2} variant="label" color="muted" isCentered>
           {t('What a friend sees')}
         </Text>
-        <SharedProfile sharedProfile={buildSharedProfile({ ...profile, shareLevel }, today)} />
+        <SharedProfile sharedProfile={buildSharedProfile(profile, today)} />
       </View>
       <Card isList>
         <ListRow
@@ -80,7 +72,16 @@ export function PrivacyScreen({ navigation }) {
           title={t('Blocked explorers')}
           onPress={() => navigation.navigate('BlockedExplorers')}
         />
+        <ListRow
+          icon="autorenew"
+          iconColor={colors.muted}
+          title={t('Change your friend code')}
+          subtitle={spacedCode(profile.friendCode)}
+          hasChevron={false}
+          onPress={() => setIsChangingCode(true)}
+        />
       </Card>
+      {isChangingCode && <ChangeFriendCodeDialog onDismiss={() => setIsChangingCode(false)} />}
     </Screen>
   );
 }

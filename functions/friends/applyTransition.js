@@ -1,30 +1,24 @@
 import { Refusal } from '../game/refusals/index.js';
 import { profileRef } from '../platform/paths.js';
-import { createClosedFriendship, getRelationType, isDeletable } from './friendship.js';
+import { createClosedFriendship, getRelationType, hasCooldown } from './friendship.js';
 import { getFriendshipRef, getRelationsRef } from './paths.js';
+import { buildRelation, listEvictedIds } from './relation.js';
 
-/** The field of `otherProfile` that identifies it to a user whose relation to it is of `type`. */
-function getVisibleIdentity(type, otherProfile) {
-  if (type === 'friend' || type === 'incoming') return { displayName: otherProfile.displayName };
-  if (type === 'sent') return { friendCode: otherProfile.friendCode };
-  return {};
-}
-
-/** Writes nothing unless the owner's view changes, because any write would reveal a block. */
+/**
+ * Returns the owner's relation to `other` after the change, if any. Writes nothing unless the
+ * owner's view changes, because any write would reveal a block.
+ */
 function saveRelation({ db, now }, tx, { owner, other, previous, next }) {
-  const previousType = getRelationType(previous, owner.uid);
+  const previousRelation = owner.relations?.byProfileId[other.uid];
   const type = getRelationType(next, owner.uid);
-  if (type === previousType) return;
+  if (type === getRelationType(previous, owner.uid)) return previousRelation;
 
-  const byProfileId = { ...owner.relations?.byProfileId };
-  if (type) {
-    // Blocking reveals no more than the relation that it replaces.
-    const identity = getVisibleIdentity(type === 'blocked' ? previousType : type, other.profile);
-    byProfileId[other.uid] = { type, createdAt: now, ...identity };
-  } else {
-    delete byProfileId[other.uid];
-  }
+  const relation = buildRelation(type, { previousRelation, otherProfile: other.profile, now });
+  const byProfileId = { ...owner.relations?.byProfileId, [other.uid]: relation };
+  if (!relation) delete byProfileId[other.uid];
+  for (const profileId of listEvictedIds({ byProfileId }, now)) delete byProfileId[profileId];
   tx.set(getRelationsRef({ db, uid: owner.uid }), { byProfileId });
+  return relation;
 }
 
 /**
@@ -49,9 +43,10 @@ export async function applyTransition(call, tx, { profile, otherId, transition }
   const previous = storedFriendship ?? createClosedFriendship(friendshipRef.id, uid, otherId, now);
   const next = transition(previous, { caller, other, now });
 
-  if (isDeletable(next, now)) tx.delete(friendshipRef);
+  const callerRelation = saveRelation(call, tx, { owner: caller, other, previous, next });
+  const otherRelation = saveRelation(call, tx, { owner: other, other: caller, previous, next });
+  // Account deletion finds each relation through its friendship.
+  if (!callerRelation && !otherRelation && !hasCooldown(next, now)) tx.delete(friendshipRef);
   else tx.set(friendshipRef, next);
-  saveRelation(call, tx, { owner: caller, other, previous, next });
-  saveRelation(call, tx, { owner: other, other: caller, previous, next });
   return { relationType: getRelationType(next, uid) };
 }

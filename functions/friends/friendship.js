@@ -17,8 +17,5 @@ export function getRelationType(friendship, uid) {
   return null;
 }
 
-/** A closed friendship is stored only for its blocks and unexpired cooldowns. */
-export const isDeletable = (friendship, now) =>
-  friendship.state === 'declined' &&
-  friendship.blockerIds.length === 0 &&
-  Object.values(friendship.cooldownEnds).every((endTime) => endTime <= now);
+export const hasCooldown = (friendship, now) =>
+  Object.values(friendship.cooldownEnds).some((endTime) => endTime > now);

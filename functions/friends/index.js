@@ -1,3 +1,4 @@
+import { changeFriendCode } from './changeFriendCode.js';
 import {
   blockExplorer,
   cancelFriendRequest,
@@ -17,6 +18,7 @@ export const friends = {
     removeFriend,
     blockExplorer,
     unblockExplorer,
+    changeFriendCode,
     getFriendProfile,
     getLeaderboard,
   },

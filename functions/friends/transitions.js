@@ -1,5 +1,5 @@
 import { Refusal } from '../game/refusals/index.js';
-import { DECLINE_COOLDOWN_DAYS, listRelations, MAX_RELATIONS } from '../game/relations.js';
+import { listRelations, MAX_RELATIONS, REQUEST_COOLDOWN_DAYS } from '../game/relations.js';
 import { DAY_MS } from '../game/rules.js';
 import { getRelationType } from './friendship.js';
 
@@ -7,7 +7,12 @@ import { getRelationType } from './friendship.js';
 // Refusal. `caller` and `other` are `{ uid, relations }`. No transition reads a block by `other`,
 // so a blocked caller gets the same responses as anyone else.
 
-const closeFriendship = (friendship) => ({ ...friendship, state: 'declined' });
+/** Starts a cooldown, during which `waitingMember` cannot send a request. */
+function closeFriendship(friendship, waitingMember, now) {
+  const endTime = now + REQUEST_COOLDOWN_DAYS * DAY_MS;
+  const cooldownEnds = { ...friendship.cooldownEnds, [waitingMember.uid]: endTime };
+  return { ...friendship, state: 'declined', cooldownEnds };
+}
 
 function assertBelowLimit(member, type, refusalReason) {
   if (listRelations(member.relations, type).length >= MAX_RELATIONS[type])
@@ -41,30 +46,30 @@ export function sendRequest(friendship, { caller, other, now }) {
 export function declineRequest(friendship, { caller, other, now }) {
   if (getRelationType(friendship, caller.uid) !== 'incoming')
     throw new Refusal('friend-request-closed');
-  const endTime = now + DECLINE_COOLDOWN_DAYS * DAY_MS;
-  const cooldownEnds = { ...friendship.cooldownEnds, [other.uid]: endTime };
-  return { ...closeFriendship(friendship), cooldownEnds };
+  return closeFriendship(friendship, other, now);
 }
 
-export function cancelRequest(friendship, { caller }) {
+export function cancelRequest(friendship, { caller, now }) {
   if (getRelationType(friendship, caller.uid) !== 'sent')
     throw new Refusal('friend-request-closed');
-  return closeFriendship(friendship);
+  return closeFriendship(friendship, caller, now);
 }
 
-export function endFriendship(friendship, { caller }) {
+export function endFriendship(friendship, { caller, other, now }) {
   const isFriend = getRelationType(friendship, caller.uid) === 'friend';
-  return isFriend ? closeFriendship(friendship) : friendship;
+  return isFriend ? closeFriendship(friendship, other, now) : friendship;
 }
 
-export function addBlock(friendship, { caller }) {
+export function addBlock(friendship, { caller, other, now }) {
   const type = getRelationType(friendship, caller.uid);
   if (type === 'blocked') return friendship;
   assertBelowLimit(caller, 'blocked', 'block-limit');
 
   const blocked = { ...friendship, blockerIds: [...friendship.blockerIds, caller.uid] };
+  if (type === 'friend') return closeFriendship(blocked, other, now);
+  if (type === 'sent') return closeFriendship(blocked, caller, now);
   // An incoming request stays pending, so that its sender sees no change.
-  return type === 'incoming' ? blocked : closeFriendship(blocked);
+  return blocked;
 }
 
 export function removeBlock(friendship, { caller }) {

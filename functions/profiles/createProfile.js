@@ -1,18 +1,10 @@
 import { EMPTY_STATS } from '../game/badges.js';
-import { FRIEND_CODE_LENGTH } from '../game/codes.js';
 import { newProfile } from '../game/inputs/profile.js';
 import { Refusal } from '../game/refusals/index.js';
 import { GOAL_KM } from '../game/rules.js';
 import { DATA_FORMAT } from '../platform/dataFormat.js';
 import { deletionRef, friendCodeRef, profileRef, readAll } from '../platform/paths.js';
-import { randomCode } from '../platform/randomCode.js';
-
-async function unusedFriendCode(db, transaction) {
-  for (;;) {
-    const code = randomCode(FRIEND_CODE_LENGTH);
-    if (!(await transaction.get(friendCodeRef(db, code))).exists) return code;
-  }
-}
+import { findUnusedFriendCode } from './friendCode.js';
 
 /** An account has one profile, so a repeat gives the one that exists. */
 export const createProfile = {
@@ -29,7 +21,7 @@ export const createProfile = {
         id: uid,
         authSubject: uid,
         displayName: input.displayName,
-        friendCode: await unusedFriendCode(db, transaction),
+        friendCode: await findUnusedFriendCode(db, (...refs) => readAll(transaction, refs)),
         shareLevel: 'level',
         dailyGoalKm: GOAL_KM.initial,
         totalPoints: 0,

@@ -51,6 +51,8 @@ const profile = z.object({
   stats: z.record(z.string(), z.number()),
   // By badge id, when it was earned.
   badges: z.record(z.string(), timeMs),
+  // By place id, when the explorer last reported that place.
+  reportTimes: z.record(z.string(), timeMs).optional(),
   // By collection id.
   collectionBadges: z.record(z.string(), collectionBadge).optional(),
   // The city versions for which every collection was last checked.

@@ -3,7 +3,8 @@ import { useState } from 'react';
 import { distanceM } from '../../functions/game/geo.js';
 import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
-import { usePlaces, useServices } from '../../services/hooks/context.js';
+import { useServices } from '../../services/hooks/context.js';
+import { useCities } from '../../services/hooks/useCities.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
@@ -47,7 +48,7 @@ function CityList({ cities, onShowCity }) {
 }
 
 export function CitiesScreen({ navigation }) {
-  const cities = usePlaces((state) => state.cities);
+  const citiesQuery = useCities();
 
   function showCity(city) {
     navigation.popTo('Tabs', {
@@ -58,8 +59,8 @@ export function CitiesScreen({ navigation }) {
 
   return (
     <Screen title={t('Cities')}>
-      <QueryBoundary query={{ data: cities ?? undefined }}>
-        {() => <CityList cities={cities} onShowCity={showCity} />}
+      <QueryBoundary query={citiesQuery}>
+        {(cities) => <CityList cities={cities} onShowCity={showCity} />}
       </QueryBoundary>
     </Screen>
   );

@@ -15,32 +15,57 @@ async function reportsQuery(db, city) {
   return all.where('cityIds', 'array-contains', cityId);
 }
 
-/** Reported places, those still on the map and most reported first. It never says who reported. */
+function groupByField(records, field) {
+  const groups = new Map(records.map((record) => [record[field], []]));
+  for (const record of records) groups.get(record[field]).push(record);
+  return [...groups.values()];
+}
+
+const isSameReport = (a, b) => a.problem === b.problem && a.note === b.note;
+
+/** Merges one explorer's reports of one place into the latest. `earlier` has those that differ. */
+function mergeRepeats(newestFirst) {
+  const [latest, ...earlier] = newestFirst
+    .map(({ problem, note, createdAt }) => ({ problem, note: oneLine(note ?? ''), createdAt }))
+    .filter(
+      (report, index, all) => all.findIndex((other) => isSameReport(other, report)) === index,
+    );
+  return earlier.length > 0 ? { ...latest, earlier } : latest;
+}
+
+function summarizePlace(newestFirst) {
+  const [{ placeId, placeName, osmRef }] = newestFirst;
+  const reports = groupByField(newestFirst, 'profileId').map(mergeRepeats);
+  return { placeId, name: oneLine(placeName), osmRef, reports };
+}
+
+/**
+ * Reported places, those still on the map and most reported first. `reports` has one entry for each
+ * explorer, and never says who.
+ */
 export async function reportedPlaces(db, city) {
   const { docs } = await (await reportsQuery(db, city)).get();
   const newestFirst = docs.map((doc) => doc.data()).sort((a, b) => b.createdAt - a.createdAt);
-  const places = new Map();
-  for (const { placeId, placeName, osmRef, problem, note, createdAt } of newestFirst) {
-    if (!places.has(placeId)) {
-      places.set(placeId, { placeId, name: oneLine(placeName), osmRef, reports: [] });
-    }
-    places.get(placeId).reports.push({ problem, note: oneLine(note ?? ''), createdAt });
-  }
+  const places = groupByField(newestFirst, 'placeId').map(summarizePlace);
   const stored = await readAll(
     db,
-    [...places.keys()].map((id) => placeRef(db, id)),
+    places.map(({ placeId }) => placeRef(db, placeId)),
   );
-  return [...places.values()]
+  return places
     .map((place, at) => ({ ...place, isRetired: Boolean(stored[at]?.retiredAt) }))
     .sort((a, b) => a.isRetired - b.isRetired || b.reports.length - a.reports.length);
 }
 
+const formatReport = ({ createdAt, problem, note }) =>
+  `${new Date(createdAt).toISOString().slice(0, 10)}  ${problem.padEnd(11)}  ${note}`.trimEnd();
+
 export function reportsText(places) {
   const lines = places.flatMap(({ name, osmRef, isRetired, reports }) => [
     `${name}${isRetired ? ' (retired)' : ''}  ${osmRef}  ${isTableRef(osmRef) ? '' : osmUrl(osmRef)}`.trimEnd(),
-    ...reports.map(({ createdAt, problem, note }) =>
-      `  ${new Date(createdAt).toISOString().slice(0, 10)}  ${problem.padEnd(11)}  ${note}`.trimEnd(),
-    ),
+    ...reports.flatMap(({ earlier = [], ...latest }) => [
+      `  ${formatReport(latest)}`,
+      ...earlier.map((report) => `    earlier: ${formatReport(report)}`),
+    ]),
   ]);
   return lines.join('\n') || 'No place has been reported.';
 }

@@ -2,7 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, useQueries, useQueryClient } from '@tanstack/react-query';
 import { useCallback, useMemo, useState } from 'react';
 
-import { useAccount, useDrivers, useHasPosition, usePlaces } from '../../services/hooks/context.js';
+import { useAccount, useDrivers, useHasPosition } from '../../services/hooks/context.js';
 import {
   fetchOffers,
   getOfferPreviewOptions,
@@ -10,6 +10,7 @@ import {
   sortShops,
   useShops,
 } from '../../services/hooks/shops.js';
+import { useCities } from '../../services/hooks/useCities.js';
 import { MEMORY_ONLY } from '../../services/platform/queryCache.js';
 
 // Every page costs fewer than 30 reads. The first is shorter, because most visits end on it.
@@ -37,7 +38,7 @@ function usePositionOnFocus() {
 /** The nearest shops as `sections` of `{ shop, offersQuery }`. `showMore` adds a page of shops. */
 export function useShopSections() {
   const drivers = useDrivers();
-  const hasNoCities = usePlaces((state) => state.cities?.length === 0);
+  const citiesQuery = useCities();
   const shopsQuery = useShops();
   const position = usePositionOnFocus();
   const [shopCount, setShopCount] = useState(FIRST_SHOP_PAGE_SIZE);
@@ -52,7 +53,8 @@ export function useShopSections() {
   });
 
   return {
-    shopsQuery: hasNoCities ? { data: [] } : shopsQuery,
+    // Without a city, the list has the directory's loading, error or empty state.
+    shopsQuery: citiesQuery.data?.length > 0 ? shopsQuery : citiesQuery,
     sections: shops.map((shop, index) => ({ shop, offersQuery: offersQueries[index] })),
     hasMore: sortedShops.length > shopCount,
     showMore: () => setShopCount(shopCount + SHOP_PAGE_SIZE),

@@ -25,9 +25,11 @@ export function useVouchers() {
   });
 
   const loadedLists = [unused.data, latest.data, ...(olderPages.data?.pages ?? [])].filter(Boolean);
+  const loadedVouchers = deduplicateVouchers(loadedLists.flat());
   return {
     ...latest,
-    data: loadedLists.length > 0 ? deduplicateVouchers(loadedLists.flat()) : undefined,
+    // Only `latest` can show that there are no vouchers at all.
+    data: loadedVouchers.length > 0 ? loadedVouchers : latest.data,
     hasOlder: olderPages.data ? olderPages.hasNextPage : firstCursor !== null,
     olderPages,
   };

@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
-import { formatError } from '../../i18n/format.js';
 import { logError, logErrorAs } from '../diagnostics/log.js';
 import { createAccountStorage, createDeviceStorage } from '../platform/scopedStorage.js';
 
@@ -21,22 +20,24 @@ async function isProfileDeleted(callFunction) {
 /**
  * Deletes an account on the server, then on the device. `pendingRequest` is persisted before it is
  * sent and removed last, so the deletion resumes after a lost response or a terminated process.
- * `outcome` is then 'deleted', 'deleted-without-apple-revocation' or 'unconfirmed'.
+ * `outcome` is then 'deleted', 'deleted-without-apple-revocation' or 'unconfirmed'. A request that
+ * the server refuses stays pending with a `refusalReason`, until the user repeats or cancels it.
  */
-export async function createAccountDeletion({ drivers, connectivity, uiEvents }, session) {
+export async function createAccountDeletion({ drivers, connectivity }, session) {
   const { server, ids } = drivers;
   const { storage } = createDeviceStorage(drivers);
   const savedRequest = await storage.readRecord(PENDING_REQUEST_KEY);
   const store = createStore(() => ({
     pendingRequest: savedRequest,
     hasFailed: false,
+    refusalReason: null,
     outcome: null,
   }));
   const runExclusive = pLimit(1);
 
   async function clearRequest(outcome) {
     await storage.removeItems([PENDING_REQUEST_KEY]);
-    store.setState({ pendingRequest: null, outcome });
+    store.setState({ pendingRequest: null, refusalReason: null, outcome });
   }
 
   /** Resolves to the outcome of `request`. */
@@ -56,16 +57,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
 
   async function processRequest(request) {
     await session.syncAccountServices();
-    let outcome;
-    try {
-      outcome = await sendRequest(request);
-    } catch (error) {
-      if (!(error instanceof Refusal) || error.passing) throw error;
-      await clearRequest(null);
-      await session.syncAccountServices();
-      uiEvents.showToast(formatError(error), 'danger');
-      return;
-    }
+    const outcome = await sendRequest(request);
     await createAccountStorage(drivers, request.uid).deleteAllData();
     if (session.store.getState().user?.uid === request.uid) await session.signOut();
     await clearRequest(outcome);
@@ -73,14 +65,18 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
 
   const resumeDeletion = () =>
     runExclusive(async () => {
-      const { pendingRequest } = store.getState();
-      if (!pendingRequest || !session.store.getState().isAuthResolved) return;
+      const { pendingRequest, refusalReason } = store.getState();
+      const { isAuthResolved, user } = session.store.getState();
+      if (!pendingRequest || !isAuthResolved) return;
+      // A refused request fails again until its user has reauthenticated.
+      if (refusalReason && user?.uid === pendingRequest.uid) return;
       store.setState({ hasFailed: false });
       try {
         await processRequest(pendingRequest);
       } catch (error) {
         if (!(error instanceof Refusal)) logError('account-deletion-failed', error);
-        store.setState({ hasFailed: true });
+        const isFinal = error instanceof Refusal && !error.passing;
+        store.setState(isFinal ? { refusalReason: error.reason } : { hasFailed: true });
       }
     });
 
@@ -90,7 +86,7 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
     } catch {
       throw new Refusal('storage-full');
     }
-    store.setState({ pendingRequest: request });
+    store.setState({ pendingRequest: request, refusalReason: null });
     await resumeDeletion();
   }
 
@@ -102,6 +98,17 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
       input: { requestId: ids.createUuid(), appleAuthorizationCode },
       hasAppleProvider: providerIds.includes('apple.com'),
     });
+  }
+
+  /** Replaces a refused request. Does nothing if it was cancelled during the reauthentication. */
+  async function repeatDeletion(reauthentication) {
+    if (store.getState().refusalReason) await requestDeletion(reauthentication);
+  }
+
+  /** Withdraws a refused request, and restarts the account's services. */
+  async function cancelDeletion() {
+    await clearRequest(null);
+    await session.syncAccountServices();
   }
 
   /** Deletes this device's copy of `account` when another device deletes the account. */
@@ -132,6 +139,8 @@ export async function createAccountDeletion({ drivers, connectivity, uiEvents },
     store,
     requestDeletion,
     resumeDeletion,
+    repeatDeletion,
+    cancelDeletion,
     watchRemoteDeletion,
     isDeleting: (uid) => store.getState().pendingRequest?.uid === uid,
     dismissOutcome: () => store.setState({ outcome: null }),

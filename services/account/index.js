@@ -17,6 +17,7 @@ import { createPhotoService } from '../photos/index.js';
 import { createAccountPlatform } from '../platform/accountPlatform.js';
 import { deleteQueryCache } from '../platform/queryCache.js';
 import { createAccountStorage } from '../platform/scopedStorage.js';
+import { createProfileChanges } from '../profile/changes.js';
 import { createRecorder } from '../recorder/index.js';
 import { createVoucherService } from '../vouchers/index.js';
 import { scheduleBackgroundUploads } from './backgroundUploads.js';
@@ -28,6 +29,7 @@ async function createGameServices(platform, places) {
   addCleanup(profile.startSync());
   addCleanup(places.startSync(queryCache.createDocumentSource('directory/cities')));
 
+  const profileChanges = createProfileChanges(platform, { profile });
   const albumPages = createAlbumPages(platform);
   const pendingDiscoveries = await createPendingDiscoveries(platform, { albumPages });
   const album = createAlbum(platform, { albumPages, pendingDiscoveries });
@@ -64,6 +66,7 @@ async function createGameServices(platform, places) {
     ...platform,
     places,
     profile,
+    profileChanges,
     album,
     multipliers,
     recorder,

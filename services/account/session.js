@@ -3,6 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import { logErrorAs } from '../diagnostics/log.js';
 import { createDeviceStorage } from '../platform/scopedStorage.js';
+import { createCredentialService } from './credentials.js';
 import { createAccountDeletion } from './deletion.js';
 import { createAccountServices } from './index.js';
 import { createRevocationState } from './revocation.js';
@@ -30,6 +31,7 @@ export async function createSession(appServices) {
   const runExclusive = pLimit(1);
   let isSignOutRequested = false;
   const revocation = await createRevocationState(drivers);
+  const credentials = await createCredentialService(appServices, store);
   const deletion = await createAccountDeletion(appServices, {
     store,
     signOut,
@@ -60,7 +62,7 @@ export async function createSession(appServices) {
   }
 
   async function purgeAccounts(options) {
-    const signedInUid = store.getState().user?.uid;
+    const signedInUid = store.getState().user?.uid ?? credentials.getPendingChange()?.uid;
     const unsentCount = await purgeSignedOutAccounts(drivers, { ...options, signedInUid });
     store.setState({ unsentCount });
   }
@@ -68,6 +70,9 @@ export async function createSession(appServices) {
   const setUser = (user) =>
     runExclusive(async () => {
       const { account } = store.getState();
+      const previousUid = account?.uid ?? credentials.getPendingChange()?.uid;
+      const isNewSignIn = user && user.uid !== account?.uid;
+      if (isNewSignIn || isSignOutRequested) credentials.clearPendingChange();
       if (user || isSignOutRequested) await revocation.clearRevocation();
       else if (account) await revocation.markRevoked({ isRecording: hasActivity(account) });
       // Recording needs no session, so a revoked account stays open until its activity ends.
@@ -76,14 +81,15 @@ export async function createSession(appServices) {
         return;
       }
 
-      if (!user || (account && account.uid !== user.uid)) {
+      if (!user || (previousUid && previousUid !== user.uid)) {
         await switchAccount(null);
-        await purgeSharedData(appServices).catch(logErrorAs('purge-failed'));
+        if (!credentials.getPendingChange())
+          await purgeSharedData(appServices).catch(logErrorAs('purge-failed'));
       }
       await switchAccount(user?.uid ?? null);
       store.setState({ isAuthResolved: true, user });
       // Also runs at launch, which completes a purge that a kill interrupted.
-      const options = { previousUid: account?.uid, shouldKeepUnsent: true };
+      const options = { previousUid, shouldKeepUnsent: true };
       await purgeAccounts(options).catch(logErrorAs('purge-failed'));
     });
 
@@ -120,5 +126,12 @@ export async function createSession(appServices) {
     await locationTracker.stopTracking().catch(logErrorAs('location-stop-failed'));
   auth.onUserChange(handleUserChange);
 
-  return { store, revocationStore: revocation.store, signOut, deleteUnsentData, deletion };
+  return {
+    store,
+    revocationStore: revocation.store,
+    signOut,
+    deleteUnsentData,
+    deletion,
+    credentials,
+  };
 }

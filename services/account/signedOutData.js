@@ -7,6 +7,7 @@ const PHOTO_CHANGES_KEY = 'photo-changes';
 // What an upload needs. Any other key or file is a copy of server data, and is deleted.
 const UNSENT_KEY_PATTERN =
   /^((activities|tracks|uploads)\/|(recording|pending-discoveries|photo-changes)$)/;
+const PROFILE_CHANGE_PREFIX = 'uploads/profile-';
 
 const listIds = (keys) => [...new Set(keys.map((key) => key.split('/')[1]))];
 
@@ -41,7 +42,9 @@ async function purgeAccount(drivers, uid, shouldKeepUnsent) {
     ? await findUnsentData(storage, keys, paths)
     : { count: 0, photoPaths: [] };
   const isRetained = (key) =>
-    PERMANENT_KEYS.includes(key) || (count > 0 && UNSENT_KEY_PATTERN.test(key));
+    PERMANENT_KEYS.includes(key) ||
+    (shouldKeepUnsent && key.startsWith(PROFILE_CHANGE_PREFIX)) ||
+    (count > 0 && UNSENT_KEY_PATTERN.test(key));
 
   // Files go first, because a purge that was interrupted finds the account again by its keys.
   for (const path of paths) {

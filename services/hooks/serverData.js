@@ -77,18 +77,6 @@ export function useFunctionMutation(name, options = {}) {
   return useMutation({ mutationFn, ...options });
 }
 
-/** A mutation for a profile field that its owner may write: 'dailyGoalKm' or 'shareLevel'. */
-export function useProfileFieldMutation(fieldName) {
-  const { uid, drivers, profile } = useAccount();
-  return useMutation({
-    // Mutations in one scope run in order, so the last value is the one that is stored.
-    scope: { id: fieldName },
-    mutationFn: (value) =>
-      drivers.database.updateDocument(`profiles/${uid}`, { [fieldName]: value }),
-    onSuccess: (_, value) => profile.patchDocument({ [fieldName]: value }),
-  });
-}
-
 export const getStoryQuery = (discoveries, albumEntry) => ({
   queryKey: [MEMORY_ONLY, 'story', albumEntry.placeId],
   queryFn: () => discoveries.loadStory(albumEntry),

@@ -39,6 +39,12 @@ export const accountRecords = {
   'last-uid': z.string().regex(/^[\w-]+$/),
   // Present from a sign-out that the user did not ask for until the next sign-in.
   revocation: z.object({ isRevoked: z.literal(true) }),
+  // A change of the address or, with a null `newEmail`, the password that may end the session.
+  'credential-change': z.object({
+    change: z
+      .object({ uid: z.string(), newEmail: z.string().nullable(), expiresAt: timeMs })
+      .nullable(),
+  }),
   'pending-deletion': z.union([
     z.object({
       uid: z.string(),

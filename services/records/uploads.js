@@ -14,6 +14,11 @@ const arrival = z.object({
   track: z.string(),
 });
 
+const profileChange = z.discriminatedUnion('field', [
+  z.object({ field: z.literal('shareLevel'), value: z.enum(['level', 'badges', 'full']) }),
+  z.object({ field: z.literal('dailyGoalKm'), value: z.number() }),
+]);
+
 const createItemSchema = (kind, payload) =>
   z.object({
     // Also the `requestId` of the call.
@@ -29,5 +34,6 @@ export const uploadRecords = {
     createItemSchema('activity', activityMetadata.omit({ id: true })),
     createItemSchema('discovery', arrival).extend({ place: placeName }),
     createItemSchema('photo', photoChange).extend({ place: placeName }),
+    createItemSchema('profile', profileChange),
   ]),
 };

@@ -250,6 +250,8 @@ test('a report typed offline is kept and can be sent after reconnecting', async 
   await app.checkScreen('report sent');
   await app.pressButton('Done');
   await app.waitForText(MUSEUM.history);
+  await app.getByText(/^You reported this place on/).scrollIntoViewIfNeeded();
+  await app.checkScreen('place reported');
   const [{ problem, note }] = await exportReportData({ db: backend.db, uid: user.uid });
   assert.deepEqual([problem, note], ['unreachable', 'The gate is locked.']);
 });

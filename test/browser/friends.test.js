@@ -2,11 +2,19 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { formatQrText } from '../../friends/friendCodeText.js';
+import { spacedCode } from '../../functions/game/codes.js';
 import { getLeaderboardMondays } from '../../functions/game/sharedProfile.js';
 import { localDate } from '../../functions/profiles/localDate.js';
 import { formatRefusal } from '../../i18n/refusals.js';
 import { backend, createUser, openApp } from '../support/browser.js';
-import { createFriendship, getFriendCode, getRelation, removeFriend } from '../support/friends.js';
+import {
+  cancelRequest,
+  createFriendship,
+  getFriendCode,
+  getRelation,
+  removeFriend,
+  sendRequest,
+} from '../support/friends.js';
 
 const RIVAL_ROW = /^Rank \d+ Rival /;
 
@@ -169,4 +177,68 @@ test('a friend who is blocked from their profile can be unblocked in Privacy', a
   await app.pressButton('Unblock Rival');
   await app.waitForText('Nobody is blocked');
   assert.equal(await getRelation(walker, rival), undefined);
+});
+
+test('the sender of a cancelled request can be blocked', async (t) => {
+  const [walker, rival] = await createUsers();
+  await sendRequest(rival, walker);
+  await cancelRequest(rival, walker);
+  const app = await openFriendsTab(t, walker);
+  await app.pressButton('Past requests and friends');
+  await app.checkScreen('former relations');
+  await app.pressButton('Block Rival');
+  await app.pressButton('Block');
+
+  await app.waitForRole('button', 'Unblock Rival');
+  assert.equal((await getRelation(walker, rival)).type, 'blocked');
+});
+
+test('Privacy shows the new friend code after a change', async (t) => {
+  const user = await createUser();
+  const oldCode = await getFriendCode(user);
+  const app = await openFriendsTab(t, user);
+  await app.pressButton('Privacy');
+  await app.pressButton(/^Change your friend code/);
+  await app.checkScreen('friend code change');
+  await app.pressButton('Get a new code');
+  await app.waitForText(/^Your new code is/);
+
+  const newCode = await getFriendCode(user);
+  assert.notEqual(newCode, oldCode);
+  await app.waitForText(spacedCode(newCode));
+});
+
+test('a share level whose write stalls is shown as unsaved until a retry stores it', async (t) => {
+  const user = await createUser();
+  await user.ref.update({ shareLevel: 'full' });
+  const app = await openFriendsTab(t, user);
+  const notice = app.getByRole('button', /Friends still see your badges and statistics/);
+  const stalledRoute = new Promise((resolve) => {
+    app.page.route(/documents:commit/, resolve, { times: 1 });
+  });
+  await app.pressButton('Privacy');
+  await app.getByRole('radio', /^Level only/).click();
+  await app.pressButton('Back');
+  await notice.waitFor();
+  await app.checkScreen('privacy unsaved');
+
+  await (await stalledRoute).abort();
+
+  await notice.waitFor({ state: 'hidden' });
+  assert.equal((await user.profile()).shareLevel, 'level');
+});
+
+test('a leaderboard that fails after the first friend is added shows an error', async (t) => {
+  const [walker, rival] = await createUsers();
+  const app = await openApp(t, { user: walker });
+  await Promise.all([app.page.waitForResponse('**/getLeaderboard'), app.openTab('Friends')]);
+  await app.page.route('**/getLeaderboard', (route) => route.abort());
+  await createFriendship(walker, rival);
+
+  await app.waitForText('This didn’t load');
+  assert.equal(await app.getByText('Better with company').count(), 0);
+  await app.checkScreen('leaderboard failed');
+  await app.page.unroute('**/getLeaderboard');
+  await app.pressButton('Try again');
+  await app.waitForRole('button', RIVAL_ROW);
 });

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { formatRefusal } from '../../i18n/refusals.js';
 import { createCredentials, createUser, openApp } from '../support/browser.js';
 
 test('acceptance 1: a first sign-in shows the Map with 0 points and a 0-day streak', async (t) => {
@@ -13,6 +14,7 @@ test('acceptance 1: a first sign-in shows the Map with 0 points and a 0-day stre
   await app.fillField('Password', password);
   await app.pressButton('Create account');
   await app.fillField('Display name', '散歩する人');
+  await app.waitForText(/anyone you send a request to/);
   await app.checkScreen('choose name');
   await app.pressButton('Start exploring');
 
@@ -68,4 +70,20 @@ test('sign-in links to the privacy policy and the support contact', async (t) =>
 
   await app.waitForOutput('system', 'mailto:support@example.com');
   await app.checkScreen('sign-in links');
+});
+
+test('going back from Reset password clears the password and its error', async (t) => {
+  const { email } = await createUser();
+  const app = await openApp(t);
+  await app.fillField('E-mail', email);
+  await app.fillField('Password', 'not the password');
+  await app.pressButton('Sign in');
+  await app.waitForText(formatRefusal('wrong-credentials'));
+  await app.pressButton('Forgot your password?');
+
+  await app.pressButton('Back');
+
+  assert.equal(await app.getByRole('textbox', 'E-mail').inputValue(), email);
+  assert.equal(await app.getByRole('textbox', 'Password').inputValue(), '');
+  assert.equal(await app.page.getByRole('alert').count(), 0);
 });

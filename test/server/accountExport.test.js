@@ -68,7 +68,7 @@ describe('the export of an account with every kind of record', () => {
     assert.equal(ledgerTotal, exportedData.profile.totalPoints);
   });
 
-  const expectedCounts = { discoveries: 1, days: 1, friends: 4, vouchers: 2, reports: 1 };
+  const expectedCounts = { discoveries: 1, days: 1, friends: 5, vouchers: 2, reports: 1 };
   for (const [section, expectedCount] of Object.entries(expectedCounts)) {
     test(`contains the ${section}`, () => {
       assert.equal(exportedData[section].length, expectedCount);

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, test } from 'node:test';
 
+import { deleteFriendData } from '../../functions/friends/userData.js';
 import { MAX_RELATIONS } from '../../functions/game/relations.js';
 import { DAY_MS, HOUR_MS } from '../../functions/game/rules.js';
 import {
@@ -40,10 +41,10 @@ async function getRelationTypes() {
   return relations.map((relation) => relation?.type ?? null);
 }
 
-function fillRelations(user, type) {
+function fillRelations(user, type, createdAt = 0) {
   const entries = Array.from({ length: MAX_RELATIONS[type] }, () => [
     randomUUID(),
-    { type, createdAt: 0 },
+    { type, createdAt },
   ]);
   return getUserRelationsRef(user).set(
     { byProfileId: Object.fromEntries(entries) },
@@ -119,11 +120,11 @@ describe('friend requests', () => {
     await assertRefused(cancelRequest(sender, recipient), 'friend-request-closed');
   });
 
-  test('removing a friend deletes the friendship on both sides', async () => {
+  test('removing a friend ends the friendship on both sides', async () => {
     await createFriendship(sender, recipient);
     await removeFriend(recipient, sender);
-    assert.deepEqual(await listFriendshipStates(), []);
-    assert.deepEqual(await getRelationTypes(), [null, null]);
+    assert.deepEqual(await listFriendshipStates(), ['declined']);
+    assert.deepEqual(await getRelationTypes(), ['former', 'former']);
   });
 });
 
@@ -165,8 +166,86 @@ describe('the cooldown after a decline', () => {
   });
 });
 
+const CLOSE_ACTIONS = {
+  cancel: () => cancelRequest(sender, recipient),
+  decline: () => declineRequest(recipient, sender),
+  async removal() {
+    await acceptRequest(recipient, sender);
+    await removeFriend(recipient, sender);
+  },
+};
+
+for (const [actionName, closeRequest] of Object.entries(CLOSE_ACTIONS)) {
+  describe(`after a ${actionName}`, () => {
+    beforeEach(async () => {
+      await createUsers();
+      await sendRequest(sender, recipient);
+      await closeRequest();
+    });
+
+    test('the sender must wait', () =>
+      assertRefused(sendRequest(sender, recipient), 'friend-request-cooldown'));
+
+    test('the recipient keeps a former relation', async () => {
+      const expected = { type: 'former', displayName: 'Sender', createdAt: server.time };
+      assert.deepEqual(await getRelation(recipient, sender), expected);
+    });
+
+    test('a block shows the name that the recipient last saw', async () => {
+      await sender.call('updateDisplayName', { requestId: randomUUID(), displayName: 'Renamed' });
+      await blockUser(recipient, sender);
+      const expected = { type: 'blocked', displayName: 'Sender', createdAt: server.time };
+      assert.deepEqual(await getRelation(recipient, sender), expected);
+    });
+
+    test('deleting the sender’s data removes the former relation', async () => {
+      await deleteFriendData({ db: server.db, uid: sender.uid });
+      assert.equal(await getRelation(recipient, sender), undefined);
+    });
+  });
+}
+
+describe('former relations', () => {
+  beforeEach(async () => {
+    await createUsers();
+    await sendRequest(sender, recipient);
+    await cancelRequest(sender, recipient);
+  });
+
+  test('the first write after 30 days removes one', async () => {
+    server.time += 30 * DAY_MS;
+    await sendRequest(await server.addExplorer(), recipient);
+    assert.equal(await getRelation(recipient, sender), undefined);
+  });
+
+  test('the oldest is removed above the limit', async () => {
+    await fillRelations(recipient, 'former', server.time + 1);
+    await sendRequest(await server.addExplorer(), recipient);
+    assert.equal(await getRelation(recipient, sender), undefined);
+  });
+
+  test('one keeps its friendship document after the cooldown', async () => {
+    server.time += 8 * DAY_MS;
+    await unblockUser(sender, recipient);
+    assert.deepEqual(await listFriendshipStates(), ['declined']);
+  });
+});
+
 describe('blocking', () => {
   beforeEach(createUsers);
+
+  test('withdrawing a request by a block starts the cooldown', async () => {
+    await sendRequest(sender, recipient);
+    await blockUser(sender, recipient);
+    await unblockUser(sender, recipient);
+    await assertRefused(sendRequest(sender, recipient), 'friend-request-cooldown');
+  });
+
+  test('a blocked friend has the same cooldown as a removed friend', async () => {
+    await createFriendship(sender, recipient);
+    await blockUser(recipient, sender);
+    await assertRefused(sendRequest(sender, recipient), 'friend-request-cooldown');
+  });
 
   test('blocking a sender does not write the sender’s relations document', async () => {
     await sendRequest(sender, recipient);
@@ -179,7 +258,7 @@ describe('blocking', () => {
   test('a blocked friend sees the same as a removed friend', async () => {
     await createFriendship(sender, recipient);
     await blockUser(recipient, sender);
-    assert.deepEqual(await getRelationTypes(), [null, 'blocked']);
+    assert.deepEqual(await getRelationTypes(), ['former', 'blocked']);
   });
 
   test('a blocked user’s request appears sent and is not delivered', async () => {
@@ -216,7 +295,7 @@ describe('blocking', () => {
     await createFriendship(sender, recipient);
     await blockUser(recipient, sender);
     await unblockUser(recipient, sender);
-    assert.deepEqual(await getRelationTypes(), [null, null]);
+    assert.deepEqual(await getRelationTypes(), ['former', null]);
   });
 
   test('unblocking delivers a request that is still pending', async () => {

@@ -4,7 +4,7 @@ import { beforeEach, describe, test } from 'node:test';
 
 import { placeRef } from '../../functions/platform/paths.js';
 import { deleteReportData, exportReportData } from '../../functions/reports/userData.js';
-import { reportedPlaces } from '../../operator/city/reports.js';
+import { reportedPlaces, reportsText } from '../../operator/city/reports.js';
 import { assertRefused, MORNING, openServer, placeAt, TOWN_SQUARE } from '../support/server.js';
 
 const MUSEUM = placeAt(TOWN_SQUARE);
@@ -32,6 +32,40 @@ describe('place reports', () => {
     await sendReport(explorer);
     const [{ name, reports }] = await reportedPlaces(server.db, 'Testwick');
     assert.deepEqual([name, reports], [MUSEUM.name, [{ ...REPORT, createdAt: MORNING }]]);
+  });
+
+  test("one explorer's repeats are listed once", async () => {
+    await sendReport(explorer);
+    server.time += 1;
+    await sendReport(explorer);
+    const [{ reports }] = await reportedPlaces(server.db);
+    assert.deepEqual(reports, [{ ...REPORT, createdAt: server.time }]);
+  });
+
+  test('the same report from two explorers is listed twice', async () => {
+    await sendReport(explorer);
+    await sendReport(await server.addExplorer());
+    const [{ reports }] = await reportedPlaces(server.db);
+    assert.equal(reports.length, 2);
+  });
+
+  test('a repeat with other content counts once and keeps the earlier content', async () => {
+    await sendReport(explorer);
+    server.time += 1;
+    await sendReport(explorer, { problem: 'wrong', note: '' });
+    const places = await reportedPlaces(server.db);
+    assert.equal(places[0].reports.length, 1);
+    assert.match(reportsText(places), /wrong\n {4}earlier: 2027-02-03 {2}unsafe +No pavement\.$/);
+  });
+
+  test('the profile keeps the times of the latest 100 reported places', async () => {
+    const entries = Array.from({ length: 100 }, (_, index) => [`place-${index}`, index]);
+    await explorer.ref.update({ reportTimes: Object.fromEntries(entries) });
+    await sendReport(explorer);
+    assert.deepEqual(
+      (await explorer.profile()).reportTimes,
+      Object.fromEntries([...entries.slice(1), [MUSEUM.id, MORNING]]),
+    );
   });
 
   test('a repeated requestId stores one report', async () => {

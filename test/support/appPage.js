@@ -159,6 +159,12 @@ class AppPage {
     if (!isOnline) await this.page.route(isBackendUrl, (route) => route.abort());
   }
 
+  /** Responds to the next request that matches `urlPattern` with the JSON body `{ error }`. */
+  failNextRequest(urlPattern, status, error) {
+    const response = { status, json: { error }, headers: { 'Access-Control-Allow-Origin': '*' } };
+    return this.page.route(urlPattern, (route) => route.fulfill(response), { times: 1 });
+  }
+
   /** `buttonName` is 'Walk' or 'Bike'. */
   async startActivity(buttonName) {
     await this.pressButton(buttonName);

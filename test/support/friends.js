@@ -12,6 +12,9 @@ export const sendRequestToCode = (sender, code) =>
 export const sendRequest = async (sender, recipient) =>
   sendRequestToCode(sender, await getFriendCode(recipient));
 
+export const changeFriendCode = (user) =>
+  user.call('changeFriendCode', { requestId: randomUUID() });
+
 const createChangeCaller = (functionName, input) => (caller, other) =>
   caller.call(functionName, { requestId: randomUUID(), profileId: other.uid, ...input });
 

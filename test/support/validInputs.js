@@ -52,6 +52,7 @@ async function createFriendInputs(server, user) {
     removeFriend: addRequestId({ profileId: friend.uid }),
     blockExplorer: addRequestId({ profileId: stranger.uid }),
     unblockExplorer: addRequestId({ profileId: blocked.uid }),
+    changeFriendCode: addRequestId(),
   };
 }
 

@@ -11,6 +11,8 @@ export const friendResponseInput = change({ profileId: accountId, accept: z.bool
 
 export const friendshipChangeInput = change({ profileId: accountId });
 
+export const friendCodeChangeInput = change({});
+
 export const friendProfileInput = z.strictObject({ profileId: accountId });
 
 export const leaderboardInput = z.strictObject({ timeZone });

@@ -1,6 +1,7 @@
 /** Reasons that only the app raises, so they have no HTTPS error `code`. */
 export const device = {
   'wrong-credentials': {},
+  'wrong-password': {},
   'invalid-email': {},
   'email-in-use': {},
   'weak-password': {},

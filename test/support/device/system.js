@@ -64,6 +64,7 @@ export function createFakeAuth({ uid }) {
   const auth = {
     uid,
     isStalled: false,
+    passwordUpdateError: null,
     setUid(value) {
       auth.uid = value;
       callListeners(listeners, getUser());
@@ -73,7 +74,14 @@ export function createFakeAuth({ uid }) {
         if (!auth.isStalled) queueMicrotask(() => listener(getUser()));
         return appProcess.addListener(listeners, listener);
       },
-      ...appProcess.wrapMethods({ signOut: () => auth.setUid(null) }),
+      ...appProcess.wrapMethods({
+        signOut: () => auth.setUid(null),
+        reauthenticateWithPassword() {},
+        sendEmailChangeLink() {},
+        updatePassword() {
+          if (auth.passwordUpdateError) throw auth.passwordUpdateError;
+        },
+      }),
     }),
   };
   return auth;

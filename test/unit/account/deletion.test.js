@@ -4,7 +4,6 @@ import { test } from 'node:test';
 import { moveBy } from '../../../functions/game/geo.js';
 import { Refusal } from '../../../functions/game/refusals/index.js';
 import { DAY_MS, HOUR_MS } from '../../../functions/game/rules.js';
-import { formatRefusal } from '../../../i18n/refusals.js';
 import { CITY_CENTER, createPlace, createWalk, saveWindow } from '../../support/device.js';
 import {
   getRecorderState,
@@ -52,8 +51,14 @@ async function requestDeletionWithLostResponse(device) {
   device.server.getFault = () => null;
 }
 
-function refuseDeletion() {
-  throw new Refusal('recent-sign-in-required');
+/** The server accepts the request after this one. */
+async function requestRefusedDeletion(device) {
+  const { deleteAccount } = device.server.handlers;
+  device.server.handlers.deleteAccount = () => {
+    throw new Refusal('recent-sign-in-required');
+  };
+  await requestDeletion(device);
+  device.server.handlers.deleteAccount = deleteAccount;
 }
 
 test('a deletion removes every key, file and scheduled notification of the account', async () => {
@@ -137,25 +142,45 @@ test('a deletion completes on the next launch after a kill at any driver call', 
   }
 });
 
-test('a refused deletion restores the account with its recording', async () => {
+test('a refused deletion stays pending with its reason after a return to the app', async () => {
+  const device = await launchRecordingDevice();
+  await requestRefusedDeletion(device);
+
+  await device.setActive(false);
+  await device.setActive(true);
+
+  const { pendingRequest, refusalReason } = getDeletion(device).store.getState();
+  assert.deepEqual([pendingRequest.uid, refusalReason], [UID, 'recent-sign-in-required']);
+});
+
+test('a refused deletion completes when it is repeated', async () => {
+  const device = await launchRecordingDevice();
+  await requestRefusedDeletion(device);
+
+  await getDeletion(device).repeatDeletion();
+
+  assert.deepEqual(listAccountData(device), []);
+});
+
+test('cancelling a refused deletion restores the account with its recording', async () => {
   const device = await launchRecordingDevice();
   const { id, fixCount } = getRecorderState(device);
-  device.server.handlers.deleteAccount = refuseDeletion;
+  await requestRefusedDeletion(device);
 
-  await requestDeletion(device);
+  await getDeletion(device).cancelDeletion();
 
   assert.equal(getRecorderState(device).id, id);
   assert.equal(getRecorderState(device).fixCount, fixCount);
 });
 
-test('a refused deletion shows its reason', async () => {
+test('a reauthentication that ends after the cancellation deletes nothing', async () => {
   const device = await launchRecordingDevice();
-  device.server.handlers.deleteAccount = refuseDeletion;
+  await requestRefusedDeletion(device);
+  await getDeletion(device).cancelDeletion();
 
-  await requestDeletion(device);
+  await getDeletion(device).repeatDeletion();
 
-  const { toast } = device.services.uiEvents.store.getState();
-  assert.equal(toast.text, formatRefusal('recent-sign-in-required'));
+  assert.equal(device.account.uid, UID);
 });
 
 test('a deletion that cannot be persisted is not sent', async () => {

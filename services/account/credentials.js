@@ -1,0 +1,82 @@
+import { Refusal } from '../../functions/game/refusals/index.js';
+import { DAY_MS } from '../../functions/game/rules.js';
+import { getLanguage } from '../../i18n/index.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
+import { createDeviceStorage } from '../platform/scopedStorage.js';
+
+const PENDING_CHANGE_MS = 7 * DAY_MS;
+
+/**
+ * Changes the password or the e-mail address. Auth ends the session when the link to a new address
+ * is opened, or if the response to a password change is lost. The pending change tells the session
+ * that this device caused that, so the account's data is kept for the next sign-in.
+ */
+export async function createCredentialService({ drivers, uiEvents }, sessionStore) {
+  const { auth, clock } = drivers;
+  const { storage } = createDeviceStorage(drivers);
+  const store = await createPersistedStore({ storage, uiEvents }, 'credential-change', {
+    change: null,
+  });
+
+  /** Returns `{ uid, newEmail, expiresAt }` or null. `newEmail` is null for a password change. */
+  function getPendingChange() {
+    const { change } = store.getState();
+    return change?.expiresAt > clock.getTimeMs() ? change : null;
+  }
+
+  function setPendingChange(newEmail) {
+    const { uid } = sessionStore.getState().user;
+    store.setState({ change: { uid, newEmail, expiresAt: clock.getTimeMs() + PENDING_CHANGE_MS } });
+  }
+
+  function clearPendingChange() {
+    if (store.getState().change) store.setState({ change: null });
+  }
+
+  async function verifyPassword(password) {
+    try {
+      await auth.reauthenticateWithPassword(password);
+    } catch (error) {
+      throw error.reason === 'wrong-credentials' ? new Refusal('wrong-password') : error;
+    }
+  }
+
+  async function changePassword({ password, newPassword }) {
+    await verifyPassword(password);
+    const hasPendingEmail = Boolean(getPendingChange()?.newEmail);
+    if (!hasPendingEmail) setPendingChange(null);
+    try {
+      await auth.updatePassword(newPassword);
+    } catch (error) {
+      // After a passing error, the password may have changed.
+      if (!error.passing && !hasPendingEmail) clearPendingChange();
+      throw error;
+    }
+    if (!hasPendingEmail) clearPendingChange();
+  }
+
+  async function requestEmailChange({ password, newEmail }) {
+    await verifyPassword(password);
+    await auth.sendEmailChangeLink(newEmail, getLanguage());
+    setPendingChange(newEmail);
+  }
+
+  /** Detects that a link in a mail has been opened. Auth sends no event for it. */
+  async function reloadUser() {
+    if (!sessionStore.getState().user) return;
+    const user = await auth.reloadUser();
+    if (sessionStore.getState().user?.uid === user.uid) sessionStore.setState({ user });
+  }
+
+  // An expired change must not leave its address on the device.
+  if (!getPendingChange()) clearPendingChange();
+
+  return {
+    store,
+    getPendingChange,
+    clearPendingChange,
+    changePassword,
+    requestEmailChange,
+    reloadUser,
+  };
+}
