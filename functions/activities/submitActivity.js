@@ -96,6 +96,7 @@ export const submitActivity = {
         trackRevision: incrementTrackRevision(profile),
       };
       tx.create(ref, activity);
+      profile.submittedUntil = Math.max(profile.submittedUntil ?? 0, span.endedAt, call.now);
       saveTrack(tx, ref, points);
       const hasEarned = scored || figures.lines.length > 0;
       if (neighbor && !fault)

@@ -23,20 +23,19 @@ export const confirmDiscovery = {
     const span = timeSpanOf(track);
     const stored = (await placeRef(db, placeId).get()).data();
 
-    const knownAs = [placeId, ...(stored?.formerIds ?? [])].map((id) => discoveryRef(call, id));
-    const reading = [
-      ownedRef(call, 'activities', activityId),
-      ...knownAs,
-      ...coverageRefs(call, span),
-    ];
+    const reading = [placeId, ...(stored?.formerIds ?? [])].map((id) => discoveryRef(call, id));
 
-    return transact(call, { limit, reading }, async (tx, profile, [scored, ...docs]) => {
-      const known = docs.slice(0, knownAs.length).find(Boolean);
+    return transact(call, { limit, reading }, async (tx, profile, discoveries) => {
+      const known = discoveries.find(Boolean);
       if (known) return known;
 
-      const coverageDocs = docs.slice(knownAs.length);
       // A longer track may be only the end of the activity, far from where it started.
       const isWholeTrack = track.length < MIN_RECENT_FIXES;
+      // A track that follows every submission belongs to no scored activity and overlaps none.
+      const needsActivities = isWholeTrack || !(span.startedAt > profile.submittedUntil);
+      const [scored, ...coverageDocs] = needsActivities
+        ? await tx.read(ownedRef(call, 'activities', activityId), ...coverageRefs(call, span))
+        : [];
       const previousEnd =
         isWholeTrack && findPreviousEnd(listNeighbors(coverageDocs), span.startedAt);
       const { fixes, validM } = judgeTrack(track, mode, { previousEnd });

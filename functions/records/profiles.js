@@ -66,6 +66,8 @@ const profile = z.object({
   dailyRedemptions: dailyCounter.extend({ date: localDate, timeZone: z.string() }).optional(),
   isRedeemingSuspended: z.boolean().optional(),
   trackRevision: z.int().optional(),
+  // No activity ends, or was submitted, after this time.
+  submittedUntil: timeMs.optional(),
   // See game/revisions.js.
   revisions: z.record(z.string(), z.int()),
 });

@@ -41,10 +41,11 @@ export async function createQueryPersister(platform, queryClient, isPersistable)
   async function restoreEntries() {
     const entryFiles = await readEntryFiles(files);
     for (const saved of entryFiles.sort((a, b) => a.entry.savedAt - b.entry.savedAt)) {
-      const { queryKey, data, revision, savedAt } = saved.entry;
+      const { queryKey, data, revision } = saved.entry;
       if (savedFiles.has(hashKey(queryKey))) await deleteEntry(hashKey(queryKey));
       savedFiles.set(hashKey(queryKey), saved);
-      setServerData(queryKey, data, revision, { updatedAt: savedAt });
+      // `savedAt` is not the time of the last response, so a restored query is stale.
+      setServerData(queryKey, data, revision, { updatedAt: 0 });
     }
   }
 

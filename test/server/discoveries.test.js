@@ -66,6 +66,20 @@ describe('discoveries', () => {
     assert.deepEqual(await totals(), [60, 60]);
   });
 
+  const createLongWalk = (t) => along(t, [{ metres: 500, kmh: 5 }]);
+  const createWalkAway = (t) => along(t, [{ metres: 500, kmh: 5, bearing: 270 }]);
+
+  test('a long recent track after an earlier activity confirms a place', async () => {
+    await explorer.submit(createWalkAway(MORNING));
+    const track = createLongWalk(MORNING + HOUR_MS);
+    assert.equal((await explorer.confirm(activityId, museum, track)).points, 50);
+  });
+
+  test('a long recent track during a scored activity confirms nothing', async () => {
+    await explorer.submit(createWalkAway(MORNING));
+    await assertRefused(explorer.confirm(activityId, museum, createLongWalk(MORNING)), 'overlap');
+  });
+
   test('the whole track adds a place that the phone missed', async () => {
     assert.deepEqual(found(await explorer.submit(walk(MORNING, 500))), [museum.id]);
     assert.deepEqual(await album(), [museum.id]);
