@@ -73,6 +73,6 @@ export async function writeEntryFiles(files, { name, base }, entry) {
 
   const newBase = { ...header, baseId: (base?.baseId ?? 0) + 1, queryKey, data };
   await files.writeText(getBasePath(name), JSON.stringify(newBase));
-  if (base) await files.deletePath(getPatchPath(name));
+  await files.deletePath(getPatchPath(name));
   return newBase;
 }

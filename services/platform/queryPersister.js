@@ -49,9 +49,14 @@ export async function createQueryPersister(platform, queryClient, isPersistable)
     }
   }
 
+  function findFreeName() {
+    const numbers = [...savedFiles.values()].map(({ name }) => Number(name) || 0);
+    return String(Math.max(0, ...numbers) + 1);
+  }
+
   async function saveQuery({ queryKey, queryHash, state: { data } }) {
     const revision = getRevision(queryKey);
-    const saved = savedFiles.get(queryHash) ?? { name: drivers.ids.createUuid() };
+    const saved = savedFiles.get(queryHash) ?? { name: findFreeName() };
     const isUnchanged = saved.entry?.data === data && shallow(saved.entry?.revision, revision);
     if (isUnchanged || data === undefined) return;
 
