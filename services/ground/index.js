@@ -9,15 +9,18 @@ import { createLiveCobbles } from './liveCobbles.js';
 const PREFETCH_RADIUS_M = 5000;
 const PREFETCH_STEP_M = 1000;
 
-/** Keeps the chunks around the user on the phone, so that new cobbles are recognised offline. */
-function prefetchNearbyChunks({ locationTracker, connectivity, addCleanup }, profile, chunkCache) {
+/**
+ * Keeps the chunk at the user's position on the phone, so that new cobbles are recognised offline.
+ * Its neighbours follow once there is an activity, so that a launch costs one read at most.
+ */
+function prefetchNearbyChunks(platform, { profile, recorder, waitingActivities, chunkCache }) {
+  const { locationTracker, connectivity, addCleanup } = platform;
   let center = null;
+  let radiusM = 0;
 
   function loadNearbyChunks() {
     if (!center) return;
-    chunkCache
-      .loadChunks(boundsOf([center], PREFETCH_RADIUS_M))
-      .catch(logErrorAs('ground-prefetch-failed'));
+    chunkCache.loadChunks(boundsOf([center], radiusM)).catch(logErrorAs('ground-prefetch-failed'));
   }
 
   function followPosition({ position }) {
@@ -26,6 +29,17 @@ function prefetchNearbyChunks({ locationTracker, connectivity, addCleanup }, pro
     loadNearbyChunks();
   }
 
+  function widenForActivity() {
+    const hasActivity =
+      recorder.store.getState().status !== 'idle' ||
+      waitingActivities.store.getState().activities.length > 0;
+    if (radiusM > 0 || !hasActivity) return;
+    radiusM = PREFETCH_RADIUS_M;
+    loadNearbyChunks();
+  }
+
+  addCleanup(recorder.store.subscribe(widenForActivity));
+  addCleanup(waitingActivities.store.subscribe(widenForActivity));
   addCleanup(locationTracker.store.subscribe(followPosition));
   addCleanup(profile.subscribe(loadNearbyChunks));
   addCleanup(connectivity.onRetryTrigger(loadNearbyChunks));
@@ -83,7 +97,7 @@ export function createGroundService(platform, { profile, recorder, waitingActivi
   addCleanup(waitingActivities.store.subscribe(publishExploredIds));
   addCleanup(liveCobbles.store.subscribe(publishLiveIds));
   publishExploredIds();
-  prefetchNearbyChunks(platform, profile, chunkCache);
+  prefetchNearbyChunks(platform, { profile, recorder, waitingActivities, chunkCache });
 
   return {
     store,
