@@ -56,7 +56,10 @@ export async function createPlaceService({ drivers, connectivity, locationTracke
   /** Downloads the nearest tile first. Resolves to false when a retry is needed. */
   async function cacheStories(bounds) {
     const { tiles: storyTiles } = await findTiles(tileCache, bounds, 'stories');
-    const tiles = [...storyTiles, ...findListedTiles(tileCache, bounds, 'collections')];
+    const tiles = [
+      ...storyTiles,
+      ...['collections', 'ground'].flatMap((kind) => findListedTiles(tileCache, bounds, kind)),
+    ];
     try {
       for (const tile of tiles) await tileCache.cacheTile(tile.cityId, tile);
       return true;
