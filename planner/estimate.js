@@ -10,10 +10,23 @@ export const HALT_MINUTES = 2;
 /** A stop is a place's marker, or a waypoint `{ kind: 'waypoint', id, lat, lon }` to pass through. */
 export const isWaypoint = (stop) => stop.kind === 'waypoint';
 
+/** Falls back to the rough router when `router` knows no way. */
+function estimateLeg(router, from, to, isToPlace) {
+  const metres = router.measureLeg(from, to);
+  if (metres === Infinity) return estimateLeg(ROUGH_ROUTER, from, to, isToPlace);
+  const allowanceM = isToPlace ? router.stopAllowanceM : 0;
+  return {
+    metres: metres + allowanceM,
+    cost: router.measureLeg(from, to, 'cost') + allowanceM,
+    isRough: router.isRough,
+  };
+}
+
 /**
  * The plan for visiting `stops` in the order given, then going to `end` if there is one:
- * `{ start, stops, end, mode, haltMinutes, legsM, metres, minutes, points, isRough }`. Its points are
- * before multipliers and the goal bonus. It is rough if `network` could not measure every leg.
+ * `{ start, stops, end, mode, haltMinutes, legsM, metres, cost, minutes, points, isRough }`. For
+ * `cost`, see router.js. Its points are before multipliers and the goal bonus. It is rough if
+ * `network` could not measure every leg.
  */
 export function estimateOuting({
   network,
@@ -25,11 +38,13 @@ export function estimateOuting({
 }) {
   const router = selectRouter(network, mode, start);
   const path = end ? [start, ...stops, end] : [start, ...stops];
-  const routedLegsM = path.slice(1).map((to, leg) => router.measureLeg(path[leg], to));
-  const legsM = routedLegsM.map((legM, leg) =>
-    legM < Infinity ? legM : ROUGH_ROUTER.measureLeg(path[leg], path[leg + 1]),
-  );
-  const metres = legsM.reduce((sum, legM) => sum + legM, 0);
+  const legs = path.slice(1).map((to, index) => {
+    const isToPlace = index < stops.length && !isWaypoint(to);
+    return estimateLeg(router, path[index], to, isToPlace);
+  });
+  const sumLegs = (metric) => legs.reduce((sum, leg) => sum + leg[metric], 0);
+  const metres = sumLegs('metres');
+  const cost = sumLegs('cost');
   const placeCount = stops.filter((stop) => !isWaypoint(stop)).length;
   return {
     start,
@@ -37,10 +52,11 @@ export function estimateOuting({
     end,
     mode,
     haltMinutes,
-    legsM,
+    legsM: legs.map((leg) => leg.metres),
     metres,
-    minutes: Math.ceil(metres / METRES_PER_MINUTE[mode]) + placeCount * haltMinutes,
+    cost,
+    minutes: Math.ceil(cost / METRES_PER_MINUTE[mode]) + placeCount * haltMinutes,
     points: Math.floor((metres * POINTS_PER_KM[mode]) / 1000) + placeCount * DISCOVERY_POINTS,
-    isRough: router.isRough || routedLegsM.includes(Infinity),
+    isRough: router.isRough || legs.some((leg) => leg.isRough),
   };
 }

@@ -69,6 +69,7 @@ const estimateLengthM = ({ budget }, { widthRatio }) =>
 /** Resizes `candidate` towards the budget. Returns its longest plan within it, or null. */
 function fitCandidate(trip, candidate) {
   const { router, start, budget } = trip;
+  const { metric } = budget;
   let lengthM = estimateLengthM(trip, candidate);
   let bestPlan = null;
   for (let attempt = 0; attempt < MAX_FIT_ATTEMPTS; attempt++) {
@@ -77,9 +78,9 @@ function fitCandidate(trip, candidate) {
     );
     if (stops.length === 0) break;
     const plan = estimateOuting({ ...trip, stops });
-    if (plan.metres <= budget.limitM && plan.metres > (bestPlan?.metres ?? 0)) bestPlan = plan;
-    if (bestPlan?.metres >= budget.enoughM) break;
-    lengthM *= (budget.limitM + budget.enoughM) / 2 / plan.metres;
+    if (plan[metric] <= budget.limitM && plan[metric] > (bestPlan?.[metric] ?? 0)) bestPlan = plan;
+    if (bestPlan?.[metric] >= budget.enoughM) break;
+    lengthM *= (budget.limitM + budget.enoughM) / 2 / plan[metric];
   }
   return bestPlan && { ...bestPlan, newCobbleCount: countNewCobbles(trip, bestPlan.stops) };
 }
@@ -111,7 +112,7 @@ export function planNewGround(request) {
     .slice(0, ROUTED_CANDIDATE_COUNT)
     .map(({ candidate }) => fitCandidate(trip, candidate))
     .filter(Boolean);
-  const fullPlans = plans.filter((plan) => plan.metres >= budget.enoughM);
+  const fullPlans = plans.filter((plan) => plan[budget.metric] >= budget.enoughM);
   const alternatives = (fullPlans.length > 0 ? fullPlans : plans)
     .sort((a, b) => b.newCobbleCount - a.newCobbleCount || b.metres - a.metres)
     .filter(

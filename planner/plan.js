@@ -63,9 +63,10 @@ function selectCandidates(request, trip) {
   const isWanted = createPlaceFilter(request);
   const entries = listPlacesInRange({ ...trip, places: request.places, isWanted });
   const places = entries.map(({ place }) => place);
+  const measureSpending = (from, to) => router.measureLeg(from, to, budget.metric);
   const fitsBudget = (place) =>
     router.isNearPath(place) &&
-    router.measureLeg(start, place) + (end ? router.measureLeg(place, end) : 0) <=
+    measureSpending(start, place) + (end ? measureSpending(place, end) : 0) <=
       budget.limitM - budget.haltM;
   const isPrized = request.isHighlights
     ? createHighlightFilter(places)
@@ -73,7 +74,8 @@ function selectCandidates(request, trip) {
 
   const roughStops = listNearestFirst({ ...trip, router: ROUGH_ROUTER, places }).filter(fitsBudget);
   const shortlist = shortlistPlaces(entries, { isPrized, fitsBudget });
-  const table = createLegTable({ ...trip, places: [...new Set([...roughStops, ...shortlist])] });
+  const candidates = [...new Set([...roughStops, ...shortlist])];
+  const table = createLegTable({ ...trip, places: candidates }, budget.metric);
   if (router.isRough) return { table, baselineStops: roughStops };
 
   const nodes = new Map([...table.places, start, end].map((position, node) => [position, node]));
@@ -120,8 +122,9 @@ export function planOuting(request) {
   const end = request.end ?? (loop ? start : null);
   const style = isHighlights ? HIGHLIGHTS_STYLE : STANDARD_STYLE;
   const { getWorth, haltMinutes } = style;
-  const budget = minutes ? timeBudget(mode, minutes, style) : distanceBudget(mode, metres);
   const router = selectRouter(network, mode, start);
+  const baseBudget = minutes ? timeBudget(mode, minutes, style) : distanceBudget(mode, metres);
+  const budget = { ...baseBudget, haltM: baseBudget.haltM + router.stopAllowanceM };
   const createPlan = (stops) => estimateOuting({ network, start, stops, end, mode, haltMinutes });
 
   const { table, baselineStops } = selectCandidates(request, { router, start, end, budget });

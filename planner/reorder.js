@@ -6,13 +6,13 @@ import { ROUGH_ROUTER } from './router.js';
 const ROUNDS = 100;
 
 /**
- * The plan that visits all of `stops` from `start` by the shortest way found, then goes to `end`
- * if there is one. The order changes only for a shorter one. It takes what `estimateOuting` takes.
+ * The plan that visits all of `stops` from `start` by the quickest way found, then goes to `end`
+ * if there is one. The order changes only for a quicker one. It takes what `estimateOuting` takes.
  */
 export function reorderStops(outing) {
   const { network, start, stops, end, mode } = outing;
   const router = estimateOuting(outing).isRough ? ROUGH_ROUTER : network[mode];
-  const table = createLegTable({ router, start, places: stops, end });
+  const table = createLegTable({ router, start, places: stops, end }, 'cost');
   const random = seededRandom(0);
   let best = table.createRoute(stops);
   for (let round = 0; round < ROUNDS; round++) {

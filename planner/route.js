@@ -5,21 +5,27 @@
 const LONGEST_MOVED_RUN = 3;
 
 /**
- * `getLegsFrom(a)[b]` and `getLegsTo(b)[a]` are the metres from node a to node b. With no `end`,
- * the finish is no distance from anywhere, so an open route needs no case of its own.
+ * `getLegsFrom(a)[b]` and `getLegsTo(b)[a]` are the `metric` (see router.js) from node a to node b.
+ * With no `end`, the finish is no distance from anywhere, so an open route needs no case of its own.
  */
-export function createLegTable({ router, start, places, end }) {
-  const matrix = router.measureMatrix(end ? [...places, start, end] : [...places, start]);
+export function createLegTable({ router, start, places, end }, metric) {
+  const matrices = router.measureMatrix(end ? [...places, start, end] : [...places, start]);
   const finish = places.length + 1;
   const withOpenFinish = (getLegs) => {
     const legsByNode = new Array(finish).fill(null);
     legsByNode.push(new Array(finish + 1).fill(0));
     return (node) => (legsByNode[node] ??= getLegs(node).concat(0));
   };
+  const createLegs = ({ getRow, getColumn }) => ({
+    getLegsFrom: end ? getRow : withOpenFinish(getRow),
+    getLegsTo: end ? getColumn : withOpenFinish(getColumn),
+  });
+  const legs = { cost: createLegs(matrices.cost), metres: createLegs(matrices.metres) };
   return {
+    ...legs[metric],
     places,
-    getLegsFrom: end ? matrix.getRow : withOpenFinish(matrix.getRow),
-    getLegsTo: end ? matrix.getColumn : withOpenFinish(matrix.getColumn),
+    /** The mean speed along `route` over the full speed. It is below 1 if a bike is pushed. */
+    getSpeedRatio: (route) => (routeM(legs.metres, route) + 1) / (routeM(legs.cost, route) + 1),
     createRoute: (stops) => [places.length, ...stops.map((stop) => places.indexOf(stop)), finish],
     listStops: (route) => route.slice(1, -1).map((node) => places[node]),
   };

@@ -1,12 +1,15 @@
 import { distanceM } from '../functions/game/geo.js';
 
-// A router measures the way between positions for one mode, in whole metres:
+// A router measures the quickest way between positions for one mode, in two integer metrics:
+// `metres` is its length, and `cost` is its duration as the metres covered in that time at full
+// speed. They differ only where a bike is pushed.
 //   isRough                   true when it estimates from the straight line
 //   minDetourFactor           no leg is shorter than the straight line times this
+//   stopAllowanceM            what a plan adds to both metrics for each place
 //   isNearPath(place)         whether a path passes close enough to discover the place
 //   snapPosition(position)    the nearest position on a path, or null when none is near
-//   measureLeg(from, to)      the length, or Infinity when there is no way
-//   measureMatrix(positions)  `{ getRow(a), getColumn(b) }`: the lengths from a, and those to b
+//   measureLeg(from, to)      `metres`, or the metric passed third; Infinity when there is no way
+//   measureMatrix(positions)  by metric, `{ getRow(a), getColumn(b) }`: the legs from a, and to b
 
 /** How much longer city streets usually are than the straight line. */
 const STREET_FACTOR = 1.3;
@@ -22,12 +25,14 @@ function estimateMatrix(positions) {
     return row;
   }
   const getRow = (index) => (rows[index] ??= estimateRow(index));
-  return { getRow, getColumn: getRow };
+  const matrix = { getRow, getColumn: getRow };
+  return { cost: matrix, metres: matrix };
 }
 
 export const ROUGH_ROUTER = {
   isRough: true,
   minDetourFactor: STREET_FACTOR,
+  stopAllowanceM: 0,
   isNearPath: () => true,
   snapPosition: (position) => position,
   measureLeg: estimateLegM,

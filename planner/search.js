@@ -14,10 +14,11 @@ const TOLERANCE = 0.96;
 const SHORTFALL_STEP = 0.05;
 
 function judge(task, route) {
-  const { enoughM, firmness } = task.budget;
+  const { enoughM, firmness, pushPenalty } = task.budget;
   const metres = spentM(task, route);
   const fullness = metres >= enoughM ? 1 : ((metres + 1) / (enoughM + 1)) * (1 - SHORTFALL_STEP);
-  return { route, metres, merit: task.taste.tally(route).appeal * fullness ** firmness };
+  const factor = fullness ** firmness * task.table.getSpeedRatio(route) ** pushPenalty;
+  return { route, metres, merit: task.taste.tally(route).appeal * factor };
 }
 
 const beats = (a, b) => a.merit > b.merit || (a.merit === b.merit && a.metres < b.metres);

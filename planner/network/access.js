@@ -12,8 +12,11 @@ export const RIDE_ACCESS = ACCESS.rideForward | ACCESS.rideBackward;
 export const MODE_ACCESS = { walk: ACCESS.walk, bike: RIDE_ACCESS | ACCESS.push };
 export const ANY_MODE_ACCESS = MODE_ACCESS.walk | MODE_ACCESS.bike;
 
-// Pushing a bike takes about three times as long as riding it.
+// A bike is ridden at 15 km/h and pushed at 5 km/h. The costs in published tiles include this.
 const PUSH_COST_FACTOR = 3;
+
+/** The cost of one metre between a position and its nearest path. */
+export const OFF_PATH_COST_FACTORS = { walk: 1, bike: PUSH_COST_FACTOR };
 
 /** The routing cost of one metre of an edge, or Infinity when it is closed in that direction. */
 export function getCostFactor(access, mode, isForward) {

@@ -9,6 +9,8 @@ import { decodeNetworkTile } from './tileCodec.js';
 const MAX_SNAP_OFFSET_M = 500;
 // A fix can belong to any path that is at most this much farther than the nearest one.
 const FIX_TOLERANCE_M = 10;
+// Merged junctions cut corners, and a search favours the legs that they underestimate.
+const STOP_ALLOWANCE_M = 6;
 const MIN_OUTLINE_STEP_M = 40;
 const MAX_RING_SAMPLE_COUNT = 60;
 
@@ -29,6 +31,14 @@ function sampleRing(ring) {
   return Array.from({ length: count }, (_, index) =>
     fromPair(ruler.along(line, (lengthM * index) / count)),
   );
+}
+
+function createMatrix(rows, isSymmetric) {
+  const columns = isSymmetric ? rows : [];
+  return {
+    getRow: (index) => rows[index],
+    getColumn: (index) => (columns[index] ??= rows.map((row) => row[index])),
+  };
 }
 
 function createNetworkRouter(tiles, computeLabel, mode) {
@@ -68,27 +78,33 @@ function createNetworkRouter(tiles, computeLabel, mode) {
     const outwardLabels = positions.map(getOutwardLabel);
     const inwardLabels = isSymmetric ? outwardLabels : positions.map(getInwardLabel);
     const rows = measureLabelMatrix(outwardLabels, inwardLabels);
-    const columns = isSymmetric ? rows : [];
     return {
-      getRow: (index) => rows[index],
-      getColumn: (index) => (columns[index] ??= rows.map((row) => row[index])),
+      cost: createMatrix(
+        rows.map(({ cost }) => cost),
+        isSymmetric,
+      ),
+      metres: createMatrix(
+        rows.map(({ metres }) => metres),
+        isSymmetric,
+      ),
     };
   }
 
   return {
     isRough: false,
     minDetourFactor: 1,
+    stopAllowanceM: STOP_ALLOWANCE_M,
     coversPosition: (position) => getSnaps(position).length > 0,
     isNearPath,
     snapPosition: (position) => getSnaps(position).map(({ lat, lon }) => ({ lat, lon }))[0] ?? null,
     measureMatrix,
-    measureLeg: (from, to) =>
+    measureLeg: (from, to, metric = 'metres') =>
       distanceM(from, to) === 0
         ? 0
-        : measureBetweenLabels(getOutwardLabel(from), getInwardLabel(to)),
+        : measureBetweenLabels(getOutwardLabel(from), getInwardLabel(to))[metric],
     /** The metres from a fix to a place's nearest point of discovery, or to any other position. */
     measureApproach: (fix, destination) =>
-      measureBetweenLabels(getFixLabel(fix), getArrivalLabel(destination)),
+      measureBetweenLabels(getFixLabel(fix), getArrivalLabel(destination)).metres,
   };
 }
 

@@ -1,6 +1,6 @@
 import FlatQueue from 'flatqueue';
 
-import { getCostFactor } from './access.js';
+import { getCostFactor, OFF_PATH_COST_FACTORS } from './access.js';
 import { MAX_TILE_NODE_COUNT, NODE_INDEX_BITS } from './tileCodec.js';
 
 // A label is the result of searching the contraction hierarchy upward from some snaps:
@@ -9,7 +9,7 @@ import { MAX_TILE_NODE_COUNT, NODE_INDEX_BITS } from './tileCodec.js';
 // the destination's inward label share. The loops are plain because the phone's engine has no JIT.
 
 /** Stands for an unreachable pair in a matrix. It exceeds every budget, and sums of it stay exact. */
-export const UNREACHABLE_M = 10_000_000;
+const UNREACHABLE_M = 10_000_000;
 
 /** Returns `computeLabel(snaps, mode, isOutward)` for decoded `tiles` of one network. */
 export function createLabelSearch(tiles) {
@@ -103,12 +103,15 @@ function isStalled(cost, nodeCosts, targets, reverseCosts, start, end) {
 function measureAlongEdge({ edges, edge }, { mode, share, isForward, offsetM }) {
   const alongM = edges.lengthsM[edge] * share;
   const costFactor = getCostFactor(edges.accessFlags[edge], mode, isForward);
-  return { cost: Math.round(offsetM + alongM * costFactor), lengthM: Math.round(offsetM + alongM) };
+  return {
+    cost: Math.round(offsetM * OFF_PATH_COST_FACTORS[mode] + alongM * costFactor),
+    lengthM: Math.round(offsetM + alongM),
+  };
 }
 
 /**
- * The whole metres of the cheapest path from an outward to an inward label, or Infinity. Among
- * equally cheap paths, the shortest counts.
+ * Returns `{ cost, metres }` of the cheapest path from an outward to an inward label. Both are
+ * Infinity when there is none. Among equally cheap paths, the shortest counts.
  */
 export function measureBetweenLabels(origin, destination) {
   let minCost = Infinity;
@@ -141,7 +144,7 @@ export function measureBetweenLabels(origin, destination) {
       offerPath(cost, lengthM);
     }
   }
-  return minLengthM;
+  return { cost: minCost, metres: minLengthM };
 }
 
 /** Appends `column, cost, lengthM` to the bucket of each hub of an inward label. */
@@ -169,34 +172,41 @@ function computeRow(buckets, { hubs, costs, lengthsM }, columnCount) {
       rowCosts[column] = cost;
     }
   }
-  return row;
+  return { cost: rowCosts, metres: row };
 }
 
 /**
- * Returns `matrix[a][b]`, the metres between positions whose labels have at most one snap each.
- * Pass the same array twice for a symmetric mode, which halves the work.
+ * Returns `rows[a][metric][b]` between positions whose labels have at most one snap each. Pass the
+ * same array twice for a symmetric mode, which halves the work.
  */
 export function measureLabelMatrix(outwardLabels, inwardLabels) {
   const isSymmetric = outwardLabels === inwardLabels;
   const buckets = new Map();
   if (!isSymmetric) inwardLabels.forEach((label, column) => addToBuckets(buckets, label, column));
-  const matrix = outwardLabels.map((label, index) => {
+  const rows = outwardLabels.map((label, index) => {
     const row = computeRow(buckets, label, inwardLabels.length);
     if (isSymmetric) addToBuckets(buckets, label, index);
     return row;
   });
 
-  const measurePair = (a, b) =>
-    Math.min(measureBetweenLabels(outwardLabels[a], inwardLabels[b]), UNREACHABLE_M);
+  function remeasurePair(a, b) {
+    const { cost, metres } = measureBetweenLabels(outwardLabels[a], inwardLabels[b]);
+    rows[a].cost[b] = Math.min(cost, UNREACHABLE_M);
+    rows[a].metres[b] = Math.min(metres, UNREACHABLE_M);
+  }
   const snappedEdges = outwardLabels.map(({ snaps }) => snaps[0]?.edge);
-  matrix.forEach((row, a) => {
-    row[a] = 0;
+  rows.forEach(({ cost, metres }, a) => {
+    cost[a] = 0;
+    metres[a] = 0;
     for (let b = 0; b < a; b++) {
-      if (isSymmetric) matrix[b][a] = row[b];
+      if (isSymmetric) {
+        rows[b].cost[a] = cost[b];
+        rows[b].metres[a] = metres[b];
+      }
       if (snappedEdges[a] !== snappedEdges[b]) continue;
-      row[b] = measurePair(a, b);
-      matrix[b][a] = measurePair(b, a);
+      remeasurePair(a, b);
+      remeasurePair(b, a);
     }
   });
-  return matrix;
+  return rows;
 }

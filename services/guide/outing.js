@@ -28,7 +28,7 @@ export const countRemainingStops = (outing) => outing?.remainingStops.length ?? 
 
 export const isOutingComplete = (outing) => outing?.remainingStops.length === 0 && !outing.end;
 
-/** The shortest order of `stops` from the traveller, unless the outing's order is fixed. */
+/** The quickest order of `stops` from the traveller, unless the outing's order is fixed. */
 function orderStops({ end, hasFixedOrder }, stops, { network, mode, position }) {
   if (hasFixedOrder || !position) return stops;
   return reorderStops({ network, start: position, stops, end, mode }).stops;

@@ -61,7 +61,7 @@ test('planning beside a river with one bridge', async (t) => {
 
     await app.waitForRole('heading', '4 mystery stops');
     await waitForDistance(app, '2.4 km');
-    await app.waitForRole('group', 'Time: 38 min');
+    await app.waitForRole('group', 'Time: 39 min');
   });
 
   await t.test('dragging a stop changes the order and the distance', async () => {

@@ -69,29 +69,51 @@ const checkTowns = (predicate) =>
     { seed: 3, numRuns: 16 },
   );
 
-test('a leg between junctions is as long as on the full paths', () =>
-  checkTowns(async ({ streets, junctions, mode, network }) => {
-    const reference = createReferenceRouter(await readFullPaths(extract(streets)), mode);
-    for (const to of junctions)
-      assertMetres(
-        network[mode].measureLeg(junctions[0], to),
-        reference.measureLeg(junctions[0], to),
-        10,
-      );
-  }));
+for (const metric of ['metres', 'cost']) {
+  test(`a leg between junctions has the same ${metric} as on the full paths`, () =>
+    checkTowns(async ({ streets, junctions, mode, network }) => {
+      const reference = createReferenceRouter(await readFullPaths(extract(streets)), mode);
+      for (const to of junctions)
+        assertMetres(
+          network[mode].measureLeg(junctions[0], to, metric),
+          reference.measureLeg(junctions[0], to)[metric],
+          10,
+        );
+    }));
 
-test('a matrix holds the length of every leg', () =>
-  checkTowns(({ places, mode, network }) => {
-    const { getRow, getColumn } = network[mode].measureMatrix(places);
-    places.forEach((from, a) => {
-      const expectedLegsM = places.map((to) => network[mode].measureLeg(from, to));
-      assert.deepEqual(getRow(a), expectedLegsM);
-      assert.deepEqual(
-        places.map((_, b) => getColumn(b)[a]),
-        expectedLegsM,
-      );
-    });
-  }));
+  test(`a matrix holds the ${metric} of every leg`, () =>
+    checkTowns(({ places, mode, network }) => {
+      const { getRow, getColumn } = network[mode].measureMatrix(places)[metric];
+      places.forEach((from, a) => {
+        const expectedLegsM = places.map((to) => network[mode].measureLeg(from, to, metric));
+        assert.deepEqual(getRow(a), expectedLegsM);
+        assert.deepEqual(
+          places.map((_, b) => getColumn(b)[a]),
+          expectedLegsM,
+        );
+      });
+    }));
+}
+
+test('the reference router does not snap to a path that has no way out', async () => {
+  const createLine = (id, fromM, toM, tags) =>
+    createStreet(
+      id,
+      [
+        [fromM, 0],
+        [toM, 0],
+      ],
+      tags,
+    );
+  const streets = [
+    createLine(1, -100, 0),
+    createLine(2, 0, 100),
+    createLine(3, 100, 200, { highway: 'primary', foot: 'no', oneway: 'yes' }),
+    createLine(4, 200, 300),
+  ];
+  const reference = createReferenceRouter(await readFullPaths(extract(streets)), 'bike');
+  assertMetres(reference.measureLeg(at([300, 0]), at([0, 0])).metres, 100);
+});
 
 const planInTown = ({ junctions: [start], ...town }, options) =>
   planOuting({ ...town, start, isDiscovered: () => false, minutes: 25, ...options });
@@ -104,10 +126,10 @@ test('a plan on the network keeps to its time, wherever it ends', () =>
     }
   }));
 
-test('reordering never lengthens a plan', () =>
+test('reordering never makes a plan slower', () =>
   checkTowns((town) => {
     const plan = planInTown(town);
-    assert.ok(reorderStops({ ...plan, network: town.network }).metres <= plan.metres);
+    assert.ok(reorderStops({ ...plan, network: town.network }).cost <= plan.cost);
   }));
 
 const GRID_OFFSETS_M = Array.from({ length: 95 }, (_, index) => index * 40);
