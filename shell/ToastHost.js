@@ -51,7 +51,7 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
-  host: { position: 'absolute', left: space.gap, right: space.gap, pointerEvents: 'box-none' },
+  host: { position: 'absolute', left: space.pad, right: space.pad, pointerEvents: 'box-none' },
   toast: { minHeight: 52, backgroundColor: colors.raised, pointerEvents: 'none' },
   undoToast: {
     minHeight: 52,

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '../i18n/index.js';
 import { Button } from './Button.js';
 import { Card } from './Card.js';
-import { DoubleTapGuard } from './DoubleTapGuard.js';
+import { DoubleTapGuard, useBlockTouchesOnMount } from './DoubleTapGuard.js';
 import { IconTile } from './IconTile.js';
 import { FittedText } from './FittedText.js';
 import { Notice } from './Notice.js';
@@ -30,6 +30,7 @@ export function Dialog({
 }) {
   const insets = useSafeAreaInsets();
   const isScreenCovered = useIsScreenCovered();
+  useBlockTouchesOnMount();
   // A native modal would stay above a screen that an event opens, such as a reveal.
   if (isScreenCovered) return null;
 

@@ -15,9 +15,12 @@ export function blockTouches({ pageX, pageY }, radius = GUARD_RADIUS) {
   guardStore.setState({ area: { pageX, pageY, radius } });
 }
 
-export function blockAllTouches() {
-  const { width, height } = Dimensions.get('window');
-  blockTouches({ pageX: width / 2, pageY: height / 2 }, Math.max(width, height));
+/** Blocks the whole window, for content that a map marker or an event can open under a finger. */
+export function useBlockTouchesOnMount() {
+  useLayoutEffect(() => {
+    const { width, height } = Dimensions.get('window');
+    blockTouches({ pageX: width / 2, pageY: height / 2 }, Math.max(width, height));
+  }, []);
 }
 
 export function isTouchBlocked({ pageX, pageY }) {

@@ -4,6 +4,7 @@ import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { t } from '../i18n/index.js';
+import { useBlockTouchesOnMount } from './DoubleTapGuard.js';
 import { FittedText } from './FittedText.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Row.js';
@@ -38,6 +39,7 @@ function Handle() {
 export function Sheet({ leading, title, subtitle, onDismiss, children }) {
   const sheetRef = useRef(null);
   const insets = useSafeAreaInsets();
+  useBlockTouchesOnMount();
   // The ref is null during the closing animation that follows an unmount.
   const dismissSheet = () => sheetRef.current?.dismiss();
 

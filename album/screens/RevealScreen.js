@@ -5,7 +5,7 @@ import { t } from '../../i18n/index.js';
 import { useAccount, useAlbumEntries, usePlaces } from '../../services/hooks/context.js';
 import { useStory } from '../../services/hooks/serverData.js';
 import { Button } from '../../ui/Button.js';
-import { blockAllTouches } from '../../ui/DoubleTapGuard.js';
+import { useBlockTouchesOnMount } from '../../ui/DoubleTapGuard.js';
 import { Screen } from '../../ui/Screen.js';
 import { MissingEntryScreen } from '../components/MissingEntryScreen.js';
 import { PhotoControls } from '../components/PhotoControls.js';
@@ -86,8 +86,7 @@ export function RevealScreen({ navigation, route }) {
   // Runs on unmount so that every way of leaving, including Android's back button, is covered.
   useEffect(() => () => discoveries.markRevealsSeen([placeId]), [discoveries, placeId]);
 
-  // An arrival opens this screen, so a tap at that moment was aimed at the previous screen.
-  useEffect(() => blockAllTouches(), []);
+  useBlockTouchesOnMount();
 
   if (!entry) return <MissingEntryScreen />;
   return (

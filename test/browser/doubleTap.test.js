@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { backend, createUser, openApp } from '../support/browser.js';
 import { blockUser, sendRequest } from '../support/friends.js';
 import { createEastwardLegs, EMPTY_AREA, LEGS_TO_MUSEUM } from '../support/munich.js';
+import { createScenario, startShift } from '../support/rewardPages.js';
 import { grantPoints } from '../support/rewards.js';
 
 // The right half of a footer button, where the live screen has Finish.
@@ -106,7 +107,10 @@ test('a double tap changes one row of each list whose rows can move', async (t) 
   const getButtons = (name) => app.getByRole('button', name);
   let callCount = 0;
   app.page.on('request', (request) => {
-    if (request.method() === 'POST' && /(FriendRequest|blockExplorer)$/.test(request.url()))
+    if (
+      request.method() === 'POST' &&
+      /(FriendRequest|blockExplorer|setOfferStatus)$/.test(request.url())
+    )
       callCount += 1;
   });
 
@@ -137,6 +141,11 @@ test('a double tap changes one row of each list whose rows can move', async (t) 
   await app.pressButton('Privacy');
   await app.pressButton(/^Blocked explorers/);
   await t.test('Unblock', () => assertOneCall(/^Unblock /));
+
+  await app.navigateTo('VoucherCheck');
+  await startShift(app, (await createScenario(t)).partner);
+  await app.pressButton('Your offers');
+  await t.test('Sold out today', () => assertOneCall('Sold out today'));
 
   await app.navigateTo('Uploads');
   await app.page.evaluate(addRefusedUploads);

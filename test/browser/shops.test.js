@@ -13,18 +13,12 @@ import {
   dropNextResponse,
   openCashierApp,
   SPACED_CODE_PATTERN,
+  startShift,
   submitCode,
 } from '../support/rewardPages.js';
 import { getWrongPin, openTill, redeemOffer } from '../support/rewards.js';
 
 const getAuditOptions = () => ({ reason: 'Test', now: backend.now() });
-
-async function startShift(cashierApp, { shopCode, pin }) {
-  await cashierApp.getByRole('radio', 'With shop code').click();
-  await cashierApp.fillField('Shop code', shopCode.toLowerCase());
-  await cashierApp.fillField('Shop PIN', pin);
-  await cashierApp.pressButton('Start shift');
-}
 
 async function openRewardsTab(t, user) {
   const app = await openApp(t, { user });

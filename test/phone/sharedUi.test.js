@@ -121,10 +121,10 @@ describe('Touchable', () => {
     );
     const pressAt = (pageX) =>
       fireEvent.press(screen.getByRole('button'), { nativeEvent: { pageX, pageY: 100 } });
+    act(() => jest.runOnlyPendingTimers());
     pressAt(100);
     act(() => jest.advanceTimersByTime(delayMs));
     pressAt(100 + offsetX);
-    act(() => jest.runOnlyPendingTimers());
     return onPress.mock.calls.length;
   }
 

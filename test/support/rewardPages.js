@@ -52,3 +52,10 @@ export function dropNextResponse(app, functionName) {
   const discardResponse = (route) => route.fetch().then(() => route.abort());
   return app.page.route(`**/${functionName}`, discardResponse, { times: 1 });
 }
+
+export async function startShift(cashierApp, { shopCode, pin }) {
+  await cashierApp.getByRole('radio', 'With shop code').click();
+  await cashierApp.fillField('Shop code', shopCode.toLowerCase());
+  await cashierApp.fillField('Shop PIN', pin);
+  await cashierApp.pressButton('Start shift');
+}
