@@ -5,7 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { GOAL_BONUS } from '../../functions/game/rules.js';
 import { dayMetres } from '../../functions/game/streak.js';
-import { useProfile, useUnits } from '../../services/hooks/context.js';
+import { useUnits } from '../../services/hooks/context.js';
+import { useProfileField } from '../../services/hooks/useProfileField.js';
 import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
 import { QueryBoundary } from '../../ui/QueryBoundary.js';
@@ -60,7 +61,7 @@ function GoalDistance({ day, goalM }) {
 
 function GoalProgress({ day }) {
   const units = useUnits();
-  const goalM = Math.round(useProfile().dailyGoalKm * 1000);
+  const goalM = Math.round(useProfileField('dailyGoalKm').value * 1000);
   const distanceM = dayMetres(day);
   const fraction = day.goalMet ? 1 : Math.min(1, distanceM / goalM);
   const percent = Math.floor(fraction * 100);

@@ -2,6 +2,7 @@ import { Refusal } from '../../functions/game/refusals/index.js';
 import { GOAL_KM } from '../../functions/game/rules.js';
 import { logError, logEvent } from '../diagnostics/log.js';
 import { createClockAnchor } from '../platform/activityClock.js';
+import { findProfileChange } from '../profile/changes.js';
 import { enqueueActivity } from './activityUploads.js';
 import { createFixIntake } from './fixIntake.js';
 import { getElapsedMs, listSegmentEnds } from './reducer.js';
@@ -14,7 +15,10 @@ export function createCommands(platform, { profile, recording, trackStore, onJud
   const { getState } = recording.store;
   const watchdog = createWatchdog(platform, recording);
   const intake = createFixIntake(platform, { recording, watchdog, onJudged });
-  const getGoalKm = () => profile.getData()?.dailyGoalKm ?? GOAL_KM.initial;
+  const getGoalKm = () =>
+    findProfileChange(uploadQueue.store.getState().items, 'dailyGoalKm')?.payload.value ??
+    profile.getData()?.dailyGoalKm ??
+    GOAL_KM.initial;
 
   /** Returns null, or 'no-permission', 'location-off', 'approximate', 'open-app' or 'storage-full'. */
   async function startActivity(mode) {

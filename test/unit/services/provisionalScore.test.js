@@ -86,7 +86,7 @@ test('a walk is scored with the daily goal at Finish', async () => {
   const activityId = await startRecording(device, createWalk(device, WALK_M));
   await device.setOnline(false);
 
-  device.account.profile.patchDocument({ dailyGoalKm: 1 });
+  await device.account.profileChanges.saveField('dailyGoalKm', 1);
   await finishRecording(device);
 
   assert.equal(await getSummaryPoints(device, activityId), 32);
