@@ -1,7 +1,7 @@
 import { distanceM } from '../functions/game/geo.js';
 import { pickOne, seededRandom } from './random.js';
 
-const NEAREST = { places: 25, prized: 50, ofEachCategory: 4 };
+const NEAREST = { places: 25, preferred: 50, ofEachCategory: 4 };
 const RINGS = 18;
 // Bounds the work beside a river with a crowded far bank.
 const MAX_REJECTION_COUNT = 150;
@@ -62,21 +62,21 @@ export function listNearestFirst({ router, start, end, places, budget }) {
 
 /**
  * The few places worth searching among, however large the city: the nearest, the nearest that
- * `isPrized`, the nearest of each category, and some at every distance to draw a long outing out.
+ * `isPreferred`, the nearest of each category, and some at every distance to draw a long outing out.
  * Only they are tested with `fitsBudget`, which is costly.
  */
-export function shortlistPlaces(entries, { isPrized, fitsBudget }) {
+export function shortlistPlaces(entries, { isPreferred, fitsBudget }) {
   const farthestM = entries.reduce((most, { awayM }) => Math.max(most, awayM), 1);
   const rings = Array.from({ length: RINGS + 1 }, () => []);
   for (const entry of entries) rings[Math.floor((entry.awayM / farthestM) * RINGS)].push(entry);
 
   const random = seededRandom(0);
   const chosen = new Set();
-  const taken = { places: 0, prized: 0 };
+  const taken = { places: 0, preferred: 0 };
   let rejectionCount = 0;
   const isNeeded = ({ place }) =>
     taken.places < NEAREST.places ||
-    (taken.prized < NEAREST.prized && isPrized(place)) ||
+    (taken.preferred < NEAREST.preferred && isPreferred(place)) ||
     (taken[place.category] ?? 0) < NEAREST.ofEachCategory;
   for (const ring of rings) {
     for (const entry of ring.filter(isNeeded).sort((a, b) => a.awayM - b.awayM)) {
@@ -88,10 +88,10 @@ export function shortlistPlaces(entries, { isPrized, fitsBudget }) {
       }
       chosen.add(place);
       taken.places += 1;
-      taken.prized += isPrized(place) ? 1 : 0;
+      taken.preferred += isPreferred(place) ? 1 : 0;
       taken[place.category] = (taken[place.category] ?? 0) + 1;
     }
-    for (const pool of [ring, ring.filter(({ place }) => isPrized(place))]) {
+    for (const pool of [ring, ring.filter(({ place }) => isPreferred(place))]) {
       const entry = pool.length > 0 && pickOne(pool, random);
       if (entry && fitsBudget(entry.place)) chosen.add(entry.place);
     }

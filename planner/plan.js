@@ -63,17 +63,17 @@ function selectCandidates(request, trip) {
   const isWanted = createPlaceFilter(request);
   const entries = listPlacesInRange({ ...trip, places: request.places, isWanted });
   const places = entries.map(({ place }) => place);
-  const measureSpending = (from, to) => router.measureLeg(from, to, budget.metric);
+  const measureBudgetedLeg = (from, to) => router.measureLeg(from, to, budget.metric);
   const fitsBudget = (place) =>
     router.isNearPath(place) &&
-    measureSpending(start, place) + (end ? measureSpending(place, end) : 0) <=
+    measureBudgetedLeg(start, place) + (end ? measureBudgetedLeg(place, end) : 0) <=
       budget.limitM - budget.haltM;
-  const isPrized = request.isHighlights
+  const isPreferred = request.isHighlights
     ? createHighlightFilter(places)
     : ({ hasStory }) => hasStory;
 
   const roughStops = listNearestFirst({ ...trip, router: ROUGH_ROUTER, places }).filter(fitsBudget);
-  const shortlist = shortlistPlaces(entries, { isPrized, fitsBudget });
+  const shortlist = shortlistPlaces(entries, { isPreferred, fitsBudget });
   const candidates = [...new Set([...roughStops, ...shortlist])];
   const table = createLegTable({ ...trip, places: candidates }, budget.metric);
   if (router.isRough) return { table, baselineStops: roughStops };

@@ -11,14 +11,14 @@ const LONGEST_MOVED_RUN = 3;
 export function createLegTable({ router, start, places, end }, metric) {
   const matrices = router.measureMatrix(end ? [...places, start, end] : [...places, start]);
   const finish = places.length + 1;
-  const withOpenFinish = (getLegs) => {
+  const appendOpenFinish = (getLegs) => {
     const legsByNode = new Array(finish).fill(null);
     legsByNode.push(new Array(finish + 1).fill(0));
     return (node) => (legsByNode[node] ??= getLegs(node).concat(0));
   };
   const createLegs = ({ getRow, getColumn }) => ({
-    getLegsFrom: end ? getRow : withOpenFinish(getRow),
-    getLegsTo: end ? getColumn : withOpenFinish(getColumn),
+    getLegsFrom: end ? getRow : appendOpenFinish(getRow),
+    getLegsTo: end ? getColumn : appendOpenFinish(getColumn),
   });
   const legs = { cost: createLegs(matrices.cost), metres: createLegs(matrices.metres) };
   return {
