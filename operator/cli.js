@@ -2,14 +2,17 @@ import { existsSync } from 'node:fs';
 
 import { Command } from 'commander';
 
-import { addCityCommands } from './city/commands.js';
 import { InputError } from './InputError.js';
-import { addMigrateCommand } from './migrations/command.js';
 import { connectToProject, describeProjectError, PROJECT_ID_VARIABLE } from './project.js';
-import { addOfferCommands } from './rewards/offerCommands.js';
-import { addPartnerCommands } from './rewards/partnerCommands.js';
-import { addCheckSetupCommand } from './setup/command.js';
-import { addSupportCommands } from './support/commands.js';
+
+const COMMAND_LOADERS = [
+  async () => (await import('./city/commands.js')).addCityCommands,
+  async () => (await import('./rewards/partnerCommands.js')).addPartnerCommands,
+  async () => (await import('./rewards/offerCommands.js')).addOfferCommands,
+  async () => (await import('./support/commands.js')).addSupportCommands,
+  async () => (await import('./migrations/command.js')).addMigrateCommand,
+  async () => (await import('./setup/command.js')).addCheckSetupCommand,
+];
 
 const envFile = new URL('../.env', import.meta.url);
 if (existsSync(envFile)) process.loadEnvFile(envFile);
@@ -25,12 +28,12 @@ const program = new Command('npm run operator --')
 
 const openDatabase = async () => (await connectToProject()).db;
 const dependencies = { connectToProject, openDatabase, now: Date.now };
-addCityCommands(program, dependencies);
-addPartnerCommands(program, dependencies);
-addOfferCommands(program, dependencies);
-addSupportCommands(program, dependencies);
-addMigrateCommand(program, dependencies);
-addCheckSetupCommand(program, dependencies);
+// Loading stops at the module of the requested command. --help and an unknown name load them all.
+for (const loadCommands of COMMAND_LOADERS) {
+  const addCommands = await loadCommands();
+  addCommands(program, dependencies);
+  if (program.commands.some((command) => command.name() === process.argv[2])) break;
+}
 
 try {
   await program.parseAsync();

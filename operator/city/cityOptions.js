@@ -1,4 +1,4 @@
-import { timeZone as timeZoneSchema } from '../../functions/game/inputs/fields.js';
+import { isTimeZone, TIME_ZONE_HINT } from '../../functions/game/inputs/timeZones.js';
 import { InputError } from '../InputError.js';
 import { oneLine } from '../textFile.js';
 
@@ -27,8 +27,8 @@ function parseTranslatedName(text) {
 export function parseCityOptions(options) {
   const name = parseName(options.name, '--name');
   const names = options.names && Object.fromEntries(options.names.map(parseTranslatedName));
-  const { data: timeZone, error } = timeZoneSchema.safeParse(options.timeZone);
-  if (error) throw new InputError(`--time-zone ${options.timeZone}: ${error.issues[0].message}`);
+  const { timeZone } = options;
+  if (!isTimeZone(timeZone)) throw new InputError(`--time-zone ${timeZone}: ${TIME_ZONE_HINT}`);
   return { name, names, timeZone };
 }
 

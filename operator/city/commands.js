@@ -5,7 +5,6 @@ import { parseCityOptions, parseTableOptions } from './cityOptions.js';
 import { formatPlacesForJson } from './importJson.js';
 import { placesFromFile } from './placesFromFile.js';
 import { importSummary, worksheetSummary } from './summary.js';
-import { writeWorksheets } from './worksheets.js';
 
 function progressPrinter(file) {
   let shown = 0;
@@ -70,6 +69,7 @@ export function addCityCommands(program, { openDatabase, now }) {
       if (dryRun && json && !out) return;
       const folder = out ?? join('imports', basename(file).split('.')[0]);
       const say = json ? console.error : console.log;
+      const { writeWorksheets } = await import('./worksheets.js');
       const paths = await writeWorksheets(folder, result);
       if (result.tableReport) say(formatTableReport(result.tableReport, paths.sheet));
       say(worksheetSummary(paths, result));

@@ -1,7 +1,13 @@
 import { holds } from '../../functions/game/geo.js';
 import { getCobbleCenter, visitCobblesBetween } from '../../functions/game/ground/grid.js';
 import { groupBy } from '../../functions/game/groupBy.js';
-import { DISTRICT_ADMIN_LEVELS, listDistrictNames } from './landscape.js';
+import {
+  DISTRICT_ADMIN_LEVELS,
+  indexFeatures,
+  listDistrictNames,
+  MAX_DISTRICT_DISTANCE_M,
+} from './landscape.js';
+import { widen } from './places/geometry.js';
 
 const MIN_DISTRICT_COUNT = 2;
 
@@ -39,21 +45,36 @@ function createInsideTest(rings) {
 }
 
 function createBoundaryLookup(boundaries) {
-  const areas = boundaries
-    .map((boundary) => ({ ...boundary, ...boundary.getShape() }))
-    .filter(({ isArea, isPartial }) => isArea && !isPartial)
-    .map(({ name, bounds, parts }) => ({ name, bounds, isInside: createInsideTest(parts) }));
+  const areas = boundaries.map(({ name, bounds, parts }) => ({
+    name,
+    bounds,
+    isInside: createInsideTest(parts),
+  }));
   return (center) =>
     areas.find(({ bounds, isInside }) => holds(bounds, center) && isInside(center))?.name;
+}
+
+/** Returns the complete `boundaries` and the named `suburbs` around `bounds`, as plain data. */
+export function listDistrictSources(landscape, bounds) {
+  const listFeatures = (layer, searchBounds) =>
+    landscape
+      .findFeatures(layer, searchBounds)
+      .map(({ getShape, ...feature }) => ({ ...feature, ...getShape() }));
+  return {
+    boundaries: listFeatures('boundary', bounds).filter(
+      ({ isArea, isPartial }) => isArea && !isPartial,
+    ),
+    suburbs: listFeatures('district', widen(bounds, MAX_DISTRICT_DISTANCE_M)),
+  };
 }
 
 /**
  * Divides the reachable cobbles by the first source that gives several districts: complete
  * boundaries of each level, then the nearest named suburb.
  */
-export function buildDistricts(network, bounds, landscape) {
+export function buildDistricts(network, bounds, { boundaries, suburbs }) {
   const ids = listReachableCobbles(network, bounds);
-  const boundaries = landscape.findFeatures('boundary', bounds);
+  const landscape = indexFeatures(suburbs);
   const lookups = [
     ...DISTRICT_ADMIN_LEVELS.map((level) =>
       createBoundaryLookup(boundaries.filter(({ adminLevel }) => adminLevel === level)),

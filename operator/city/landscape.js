@@ -11,7 +11,7 @@ export const DISTRICT_ADMIN_LEVELS = ['9', '10'];
 const GREEN = { layer: 'green' };
 const COAST = { layer: 'coast' };
 const MIN_GREEN_DIAGONAL_M = 50;
-const MAX_DISTRICT_DISTANCE_M = 1200;
+export const MAX_DISTRICT_DISTANCE_M = 1200;
 // Smaller shapes are rebuilt for each use, which keeps them out of memory.
 const MIN_CACHED_DIAGONAL_M = 400;
 
@@ -64,6 +64,17 @@ function createFeature(osm, osmFeature) {
   return { ...osmFeature.picked.landscape, bounds, getShape };
 }
 
+/** Returns `{ findFeatures(layer, bounds) }` for `features` of `{ layer, bounds }`. */
+export function indexFeatures(features) {
+  const indexes = new Map(
+    [...groupBy(features, ({ layer }) => layer)].map(([layer, group]) => [
+      layer,
+      indexByBounds(group, ({ bounds }) => bounds),
+    ]),
+  );
+  return { findFeatures: (layer, bounds) => indexes.get(layer)?.(bounds) ?? [] };
+}
+
 /** Indexes the landscape of an `osm` that was read `withLandscape`. */
 export function indexLandscape(osm) {
   const features = [...osm.iterateFeatures((picked) => picked.landscape)]
@@ -72,13 +83,7 @@ export function indexLandscape(osm) {
       ({ layer, bounds }) =>
         bounds && (layer !== 'green' || getDiagonalM(bounds) >= MIN_GREEN_DIAGONAL_M),
     );
-  const indexes = new Map(
-    [...groupBy(features, ({ layer }) => layer)].map(([layer, group]) => [
-      layer,
-      indexByBounds(group, ({ bounds }) => bounds),
-    ]),
-  );
-  return { findFeatures: (layer, bounds) => indexes.get(layer)?.(bounds) ?? [] };
+  return indexFeatures(features);
 }
 
 /** Returns the names of the districts around `marker`, the nearest first. */

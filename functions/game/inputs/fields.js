@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { CODE_ALPHABET, tidyCode } from '../codes.js';
 import { GOAL_KM } from '../rules.js';
+import { isTimeZone, TIME_ZONE_HINT } from './timeZones.js';
 
 export const id = z.uuid().toLowerCase();
 
@@ -11,18 +12,7 @@ export const instant = z.int().min(0).max(Date.UTC(9000, 0));
 
 export const goalKm = z.number().min(GOAL_KM.min).max(GOAL_KM.max);
 
-function isTimeZone(name) {
-  try {
-    return Boolean(new Intl.DateTimeFormat('en', { timeZone: name }));
-  } catch {
-    return false;
-  }
-}
-
-export const timeZone = z
-  .string()
-  .max(64, { abort: true })
-  .refine(isTimeZone, 'Give an IANA time zone, such as Europe/Berlin.');
+export const timeZone = z.string().max(64, { abort: true }).refine(isTimeZone, TIME_ZONE_HINT);
 
 /** A friend or voucher code, tidied. */
 export const code = (length, message) =>

@@ -2,10 +2,10 @@
 
 import { boundsOf, distanceM } from '../../../functions/game/geo.js';
 import { groupBy } from '../../../functions/game/groupBy.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { refsOf } from '../osm/reference.js';
 import { fitsAny } from '../places/categories.js';
 import { encloses, indexByBounds } from '../places/geometry.js';
-import { nameKey } from '../places/names.js';
 import { getYearRange } from './dates.js';
 import { findFact, listCreators } from './factLookup.js';
 
@@ -73,7 +73,7 @@ function listCreatorCounts(profiles, role) {
   const works = profiles.flatMap((profile) =>
     listCreators(profile.facts, role).map((name, index) => ({ profile, name, index })),
   );
-  return [...groupBy(works, ({ name }) => nameKey(name)).values()]
+  return [...groupBy(works, ({ name }) => getNameKey(name)).values()]
     .filter((group) => group.length > 1)
     .flatMap((group) =>
       group

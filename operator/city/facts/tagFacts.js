@@ -1,6 +1,6 @@
+import { getNameKey } from '../../../functions/game/text.js';
 import { oneLine } from '../../textFile.js';
 import { fitsAny, isMonument } from '../places/categories.js';
-import { nameKey } from '../places/names.js';
 import { shortened } from '../stories/text.js';
 import { parseDateFact } from './dates.js';
 
@@ -68,10 +68,12 @@ export const createNamesFact = (type, names) => names.length > 0 && { type, name
 
 function listNameFacts({ tags, name, category }) {
   const differsFromName = (other) =>
-    !nameKey(name).includes(nameKey(other)) && !nameKey(other).includes(nameKey(name));
+    !getNameKey(name).includes(getNameKey(other)) && !getNameKey(other).includes(getNameKey(name));
   // An alternative name that repeats the stem of a word in `name` is mostly another spelling.
-  const stems = name.match(/\p{L}{4,}/gu)?.map((word) => nameKey(word).slice(0, 5)) ?? [];
-  const hasNewStems = (other) => !stems.some((stem) => nameKey(other).includes(stem));
+  const hasNewStems = (other) =>
+    !name
+      .match(/\p{L}{4,}/gu)
+      ?.some((word) => getNameKey(other).includes(getNameKey(word).slice(0, 5)));
   const listOtherNames = (key) =>
     listValues(tags, key).filter(differsFromName).filter(hasNewStems).slice(0, MAX_OTHER_NAMES);
   const subjects = listLinkedNames(tags, 'subject')

@@ -1,25 +1,32 @@
 import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
 import { restoreColumns } from '../osm/columns.js';
+import { startWorker, throwWorkerError } from '../workers.js';
 import { createPathVisitor } from './paths.js';
 
 // For fewer ways, starting a thread takes longer than the work.
 const MIN_THREADED_WAY_COUNT = 500;
-// V8 lets less garbage pile up in a heap with a lower limit.
-const WORKER_OPTIONS = { execArgv: [], resourceLimits: { maxOldGenerationSizeMb: 1500 } };
+// About four times the live heap that a way needs.
+const HEAP_MB_PER_WAY = 0.0006;
+
+/** Starts a thread for `startNetworkBuild`. While it waits, it does not keep the process alive. */
+export function startNetworkWorker(wayCount = 0) {
+  const worker = startWorker(new URL('worker.js', import.meta.url), wayCount * HEAP_MB_PER_WAY);
+  worker.unref();
+  return worker;
+}
 
 /**
- * Starts `buildNetwork` on another thread, so that it runs while the places are prepared. Returns
- * `finishNetwork(markers)`, which resolves to the network.
+ * Starts `buildNetwork` on `startedWorker` or a new thread, so that it runs while the places are
+ * prepared. Returns `finishNetwork(markers)`, which resolves to the network.
  */
-export function startNetworkBuild(streets) {
-  if (streets.wayCount < MIN_THREADED_WAY_COUNT)
+export function startNetworkBuild(streets, startedWorker) {
+  if (!startedWorker && streets.wayCount < MIN_THREADED_WAY_COUNT)
     return async (markers) => (await import('./index.js')).buildNetwork(streets, markers);
 
-  const worker = new Worker(new URL('worker.js', import.meta.url), WORKER_OPTIONS);
-  const reply = once(worker, 'message');
+  const worker = startedWorker ?? startNetworkWorker(streets.wayCount);
+  const reply = once(worker, 'message').catch(throwWorkerError);
   worker.postMessage(streets.toMessage());
-  // An import that fails before `finishNetwork` must not be kept alive by the thread.
+  // Adding the listener referenced the worker again.
   worker.unref();
 
   return async function finishNetwork(markers) {

@@ -60,8 +60,11 @@ function pairSegmentEnds({ endRows, degrees, getAccessFrom }) {
     const row = endRows.get(end);
     if (degrees[row] !== 2) continue;
     if (end + 1 < endRows.length && endRows.get(end + 1) === row) pairEnds(end, ++end);
-    else if (unpairedEndByRow.has(row)) pairEnds(unpairedEndByRow.get(row), end);
-    else unpairedEndByRow.set(row, end);
+    else if (!unpairedEndByRow.has(row)) unpairedEndByRow.set(row, end);
+    else {
+      pairEnds(unpairedEndByRow.get(row), end);
+      unpairedEndByRow.delete(row);
+    }
   }
   return pairedEnds;
 }

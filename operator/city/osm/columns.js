@@ -48,11 +48,16 @@ export const restoreColumns = (columns) =>
     Object.entries(columns).map(([name, fields]) => [name, Object.assign(new Column(), fields)]),
   );
 
+const ID_GROWTH_BYTES = 2 ** 20;
+// Reserved address space, enough for 268 million ids.
+const MAX_ID_BYTES = 2 ** 31;
+
 /** A list of OpenStreetMap ids that can be searched. */
 export class IdIndex {
   isSorted = true;
   #isStrictlyAscending = true;
-  #ids = new Column(Float64Array);
+  #ids = new Float64Array(new ArrayBuffer(0, { maxByteLength: MAX_ID_BYTES }));
+  #count = 0;
   #lastId = -Infinity;
   #sortedRows;
   #lastFoundRow = 0;
@@ -61,32 +66,41 @@ export class IdIndex {
     if (id < this.#lastId) this.isSorted = false;
     if (id <= this.#lastId) this.#isStrictlyAscending = false;
     this.#lastId = id;
-    this.#ids.push(id);
+    if (this.#count === this.#ids.length)
+      this.#ids.buffer.resize(this.#ids.byteLength + ID_GROWTH_BYTES);
+    this.#ids[this.#count++] = id;
+  }
+
+  /** Returns the memory to the system at once, which the garbage collector would not. */
+  clear() {
+    this.#ids.buffer.resize(0);
+    this.#count = 0;
+    this.#sortedRows = undefined;
   }
 
   /** Returns the first row of `id`, or -1. Unless `isSorted`, call it only after the last `push`. */
   findRow(id) {
     const ids = this.#ids;
     if (!this.isSorted) {
-      this.#sortedRows ??= new Uint32Array(ids.length)
+      this.#sortedRows ??= new Uint32Array(this.#count)
         .map((_, row) => row)
-        .sort((a, b) => ids.get(a) - ids.get(b) || a - b);
+        .sort((a, b) => ids[a] - ids[b] || a - b);
     }
     const sortedRows = this.#sortedRows;
     let foundRow = -1;
     let low = 0;
-    let high = ids.length - 1;
+    let high = this.#count - 1;
     // Consecutive lookups are mostly for near ids, and distinct sorted ids are at most as many rows
     // apart as they differ.
     if (this.#isStrictlyAscending && high >= 0) {
-      const difference = id - ids.get(this.#lastFoundRow);
+      const difference = id - ids[this.#lastFoundRow];
       low = Math.max(low, this.#lastFoundRow + Math.min(difference, 0)) | 0;
       high = Math.min(high, this.#lastFoundRow + Math.max(difference, 0)) | 0;
     }
     while (low <= high) {
       const middle = (low + high) >>> 1;
       const row = sortedRows ? sortedRows[middle] : middle;
-      const middleId = ids.get(row);
+      const middleId = ids[row];
       if (middleId === id) foundRow = row;
       if (middleId < id) low = middle + 1;
       else high = middle - 1;

@@ -1,6 +1,8 @@
+import { indexByBounds } from '../places/geometry.js';
 import { Column } from './columns.js';
 
 const TYPES = ['node', 'way', 'relation'];
+const NO_BOUNDS = { south: 0, west: 0, north: 0, east: 0 };
 
 class Feature {
   constructor(type, id, picked, details) {
@@ -59,5 +61,14 @@ export class FeatureStore {
     for (let row = 0; row < this.#picks.length; row++) {
       if (this.#picks[row] && predicate(this.#picks[row])) yield this.#getFeature(row);
     }
+  }
+
+  /** Returns a function that finds the features that pass `predicate` and overlap given bounds. */
+  indexFeatures(predicate, getBounds) {
+    const rows = new Int32Array(this.#picks.length)
+      .map((_, row) => row)
+      .filter((row) => this.#picks[row] && predicate(this.#picks[row]));
+    const findRows = indexByBounds(rows, (row) => getBounds(this.#getFeature(row)) ?? NO_BOUNDS);
+    return (bounds) => findRows(bounds).map((row) => this.#getFeature(row));
   }
 }

@@ -1,26 +1,14 @@
-import { createReadStream } from 'node:fs';
-import { buffer } from 'node:stream/consumers';
 import { boundsOf } from '../../../functions/game/geo.js';
-import { InputError } from '../../InputError.js';
-import { sizeOfInput } from '../../textFile.js';
 import { FeatureStore } from './features.js';
+import { inspectExtract } from './inspectExtract.js';
 import { readPbf } from './pbf.js';
 import { assembleShape, isLoop } from './shape.js';
 import { GeometryStore, MISSING_ROW } from './store.js';
 import { StreetStore } from './streets.js';
 
-/** Goes by the content, since a failed download keeps the name of the file that was asked for. */
 async function readElements(path, handlers, onProgress) {
-  const size = await sizeOfInput(path);
-  const start = (await buffer(createReadStream(path, { end: 255 }))).toString('latin1');
-  if (start.startsWith('OSMHeader', 6)) {
-    return readPbf(path, handlers, (bytes) => onProgress?.(bytes / size));
-  }
-  if (!/^[\s\0\xbb\xbf\xef\xfe\xff]*[{[<]/.test(start)) {
-    throw new InputError(
-      `${path} is neither an .osm.pbf extract nor Overpass JSON. If it is compressed, unpack it first.`,
-    );
-  }
+  const { isPbf, byteCount } = await inspectExtract(path);
+  if (isPbf) return readPbf(path, handlers, (offset) => onProgress?.(offset / byteCount));
   const { readOverpass } = await import('./overpass.js');
   return readOverpass(path, (element) => {
     const { type, id, lat, lon, tags } = element;
@@ -80,7 +68,7 @@ function createShapeReader(store, inlineLines) {
 /**
  * Reads an .osm.pbf or Overpass JSON file in one pass. `pick(tags, type)` returns what to keep of
  * an element, or nothing. Returns:
- * - `iterateFeatures(predicate)` (see FeatureStore), and the file's `declaredBounds`;
+ * - `iterateFeatures` and `indexFeatures` (see FeatureStore), and the file's `declaredBounds`;
  * - `shapeOf(feature)`, which builds `{ parts, isArea, isPartial }` on demand, so that a city's
  *   buildings are never in memory all at once, and `getBounds(feature)`, which is cheaper;
  * - `streets`, the StreetStore of the file, and its `findStreets(bounds)`.
@@ -130,10 +118,13 @@ export async function readOsm(path, pick, onProgress) {
   const declaredBounds = await readElements(path, { onNode, onWay, onRelation }, onProgress);
   store.finishReading(features.nodeIds);
   features.removeDuplicates();
+  const { shapeOf, getBounds } = createShapeReader(store, inlineLines);
   return {
     iterateFeatures: (predicate) => features.iterateFeatures(predicate),
+    indexFeatures: (predicate) => features.indexFeatures(predicate, getBounds),
     declaredBounds,
-    ...createShapeReader(store, inlineLines),
+    shapeOf,
+    getBounds,
     streets,
     findStreets: (bounds) => streets.findWithin(bounds),
   };

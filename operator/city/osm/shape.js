@@ -54,3 +54,31 @@ export function assembleShape(origin, lineOf) {
   const lines = centre ? [[centre]] : (members ?? [origin]).map(lineOf);
   return { parts: lines.filter((line) => line.length > 0), isArea: false };
 }
+
+/** The shape of a `feature` of `osm`. It takes no memory until it is first read. */
+export class LazyShape {
+  #osm;
+  #feature;
+  #shape;
+
+  constructor(osm, feature) {
+    this.#osm = osm;
+    this.#feature = feature;
+  }
+
+  #getShape() {
+    return (this.#shape ??= this.#osm.shapeOf(this.#feature));
+  }
+
+  get parts() {
+    return this.#getShape().parts;
+  }
+
+  get isArea() {
+    return this.#getShape().isArea;
+  }
+
+  get isPartial() {
+    return this.#getShape().isPartial;
+  }
+}

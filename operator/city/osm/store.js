@@ -112,7 +112,7 @@ export class GeometryStore extends Geometry {
       this.columns.wayNodeRows.set(this.#unresolvedIndexes.get(index), row);
     }
     this.#keptNodeRows = new Map(keptNodeIds.map((id) => [id, this.#nodeIds.findRow(id)]));
-    this.#nodeIds = null;
+    this.#nodeIds.clear();
   }
 
   /** `id` must be among the `keptNodeIds` of `finishReading`. */

@@ -1,21 +1,30 @@
 import { CATEGORIES } from '../../../functions/game/rules.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { getEditedField, mergeEdits } from '../stories/editRecord.js';
 import { isMonument } from './categories.js';
 import { encloses, indexByBounds, widen } from './geometry.js';
-import { bestKnownName, nameKey } from './names.js';
+import { bestKnownName } from './names.js';
 
 export const SAME_PLACE_WITHIN_M = 150;
 
 const isDistinctFrom = ({ tableEntries }, { osmRef }) =>
   tableEntries?.some(({ place }) => place?.distinctRefs?.includes(osmRef));
 
+// A candidate is compared with each of its neighbours.
+const nameKeys = new WeakMap();
+
+function getCandidateKey(candidate) {
+  if (!nameKeys.has(candidate)) nameKeys.set(candidate, getNameKey(candidate.name));
+  return nameKeys.get(candidate);
+}
+
 export function isSamePlace(a, b) {
   if (isDistinctFrom(a, b) || isDistinctFrom(b, a)) return false;
-  const isSameName = Boolean(a.name) && nameKey(a.name) === nameKey(b.name);
+  const isSameName = Boolean(a.name) && getCandidateKey(a) === getCandidateKey(b);
   if (a.tags.wikidata && b.tags.wikidata) {
+    if (a.tags.wikidata !== b.tags.wikidata) return false;
     // Two different works often carry the item of their artist.
-    const hasWork = isMonument(a.tags) || isMonument(b.tags);
-    return a.tags.wikidata === b.tags.wikidata && (isSameName || !hasWork);
+    return isSameName || !(isMonument(a.tags) || isMonument(b.tags));
   }
   const isKeepAndWalls =
     a.category === 'castle' &&

@@ -1,5 +1,5 @@
 import { boundsOf } from '../../../functions/game/geo.js';
-import { getNameKey as nameKey } from '../../../functions/game/text.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { DISCOVERY_RADIUS_M } from '../../../functions/game/rules.js';
 import { oneLine } from '../../textFile.js';
 import { gapM, indexByBounds } from './geometry.js';
@@ -16,14 +16,12 @@ export function nameIn(tags) {
   return NO_NAME.test(name) ? '' : name;
 }
 
-export { nameKey };
-
 /** Of the names that a place's objects have, the one its article goes by, or else the first. */
 export function bestKnownName(group) {
   const names = group.map(({ name }) => name).filter(Boolean);
   const others = group.flatMap(({ tags }) => tags.alt_name?.split(/[;,]/).map(oneLine) ?? []);
   const titles = group.flatMap(({ tags }) => tags.wikipedia?.replace(/^[a-z]+:|\(.*/g, '') || []);
-  const isTitle = (name) => titles.some((title) => nameKey(title) === nameKey(name));
+  const isTitle = (name) => titles.some((title) => getNameKey(title) === getNameKey(name));
   return [...names, ...others].find(isTitle) ?? names[0] ?? '';
 }
 

@@ -1,5 +1,6 @@
 import { boundsOf } from '../../../functions/game/geo.js';
 import { InputError } from '../../InputError.js';
+import { LazyShape } from '../osm/shape.js';
 import { getEditedField } from '../stories/editRecord.js';
 import { addEntryData } from '../tables/entries.js';
 import { classify, isKnown, listClosedUses } from './categories.js';
@@ -23,13 +24,13 @@ function findRemainingSight(allTags) {
   return row ? { tags, row } : undefined;
 }
 
-const picksByRole = new Map();
+const picksBySetting = new Map();
 
-/** Unnamed buildings and paths are most of a city, so those of one role share an object. */
+/** Buildings and paths are most of a city, so those of one role and name share an object. */
 function getSharedPick(setting) {
-  if (setting.name) return { setting };
-  if (!picksByRole.has(setting.role)) picksByRole.set(setting.role, { setting });
-  return picksByRole.get(setting.role);
+  const key = setting.name ? `${setting.role} ${setting.name}` : setting.role;
+  if (!picksBySetting.has(key)) picksBySetting.set(key, { setting });
+  return picksBySetting.get(key);
 }
 
 /** For `readOsm`: keeps the tags of what may be a place, and the role of what may surround one. */
@@ -53,19 +54,24 @@ const worthOf = (tags, row, shape) =>
 
 /** Returns the objects that may be places in a file that was read with `pickForPlaces`. */
 export const listCandidates = (osm) =>
-  [...osm.iterateFeatures((picked) => picked.tags)].map((feature) => {
-    const { tags, row } = feature.picked;
-    const shape = osm.shapeOf(feature);
-    return {
-      osmRef: feature.osmRef,
-      tags,
-      name: nameIn(tags),
-      category: row?.category,
-      worth: worthOf(tags, row, shape),
-      shape,
-      bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
-    };
-  });
+  Array.from(
+    osm.iterateFeatures((picked) => picked.tags),
+    (feature) => {
+      const { tags, row } = feature.picked;
+      const name = nameIn(tags);
+      const shape = osm.shapeOf(feature);
+      return {
+        osmRef: feature.osmRef,
+        tags,
+        name,
+        category: row?.category,
+        worth: worthOf(tags, row, shape),
+        // Half of the candidates have no name, and few of those become places.
+        shape: name ? shape : new LazyShape(osm, feature),
+        bounds: shape.parts.length > 0 ? boundsOf(shape.parts.flat()) : undefined,
+      };
+    },
+  );
 
 /** Bounds, tiles and the map all assume `west <= east`. */
 function checkLongitudeSpan(sights) {
@@ -79,8 +85,8 @@ function checkLongitudeSpan(sights) {
 }
 
 const addEdit = (candidate, edit) => ({
-  ...candidate,
   edit,
+  ...candidate,
   name: candidate.name || (getEditedField(edit, 'name') ?? ''),
   category: candidate.category ?? edit.category,
 });
@@ -102,10 +108,11 @@ export function selectPlaces(unedited, osm, editOf) {
   const candidates = unedited.map((candidate) => addEdit(candidate, editOf(candidate.osmRef)));
   const sights = sift(candidates, (one) =>
     one.category ? reasonInTags(one) : 'not a place: an ordinary building',
-  ).map((sight) => {
+  );
+  for (const sight of sights) {
     checkLongitudeSpan([sight]);
-    return { ...sight, ...markerAndOutline(sight.shape) };
-  });
+    Object.assign(sight, markerAndOutline(sight.shape));
+  }
   const local = sift(sights, strayReason(sights, osm.declaredBounds));
   checkLongitudeSpan(local);
 

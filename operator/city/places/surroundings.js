@@ -82,8 +82,8 @@ const ROLES = {
 /** Gives the candidates again, each with `around`: the land, buildings, water and names near it. */
 export function withSurroundings(candidates, { iterateFeatures, getBounds, shapeOf }) {
   const surveyed = candidates.map((candidate) => ({
-    ...candidate,
     around: { buildings: [], coast: [], names: [] },
+    ...candidate,
   }));
   const atMarker = ({ marker }) => boundsOf([marker]);
   const markersIn = indexByBounds(surveyed, atMarker);
@@ -98,6 +98,7 @@ export function withSurroundings(candidates, { iterateFeatures, getBounds, shape
     if (!bounds) continue;
     let shape;
     for (const near of role ? markersIn(widen(bounds, ROLES[role].withinM)) : []) {
+      if (role === 'path' && near.around.isByPath) continue;
       shape ??= shapeOf(feature);
       ROLES[role].note(near.around, shape, near.marker, feature.osmRef);
     }

@@ -1,12 +1,11 @@
 import { getDiagonalM } from '../../../functions/game/geo.js';
-import { indexByBounds, widen } from '../places/geometry.js';
+import { widen } from '../places/geometry.js';
 import { seaFromCoast } from './seaFromCoast.js';
 
 // The sea is assembled over a wider area, because seaFromCoast ignores short pieces of coast.
 const SEA_MARGIN_M = 200;
 // A wider frame holds more buildings than fit in a stamp.
 const MAX_BUILDING_FRAME_DIAGONAL_M = 260;
-const NO_BOUNDS = { south: 0, west: 0, north: 0, east: 0 };
 const LAYER_BY_STREET_KIND = { main: 'main', street: 'street', service: 'path', path: 'path' };
 
 /** Returns the `findLayers` function of `drawStamp` for an extract. */
@@ -19,10 +18,7 @@ export function createLayerFinder(osm, landscape) {
       .map(({ getShape }) => getShape())
       .flatMap(({ parts, isArea }) => (isArea ? parts : []));
 
-  const findBuildings = indexByBounds(
-    [...osm.iterateFeatures((picked) => picked.setting?.role === 'building')],
-    (feature) => osm.getBounds(feature) ?? NO_BOUNDS,
-  );
+  const findBuildings = osm.indexFeatures((picked) => picked.setting?.role === 'building');
   const findBuildingRings = (bounds) =>
     getDiagonalM(bounds) > MAX_BUILDING_FRAME_DIAGONAL_M
       ? []

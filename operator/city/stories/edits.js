@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { CATEGORIES } from '../../../functions/game/rules.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { csvText, readCsv } from '../../csv.js';
 import { InputError } from '../../InputError.js';
 import { oneLine } from '../../textFile.js';
 import { getMapUrl, parsePlaceRef } from '../osm/reference.js';
-import { nameKey } from '../places/names.js';
 import { TEXT_FIELDS } from './editRecord.js';
 import { paragraphs } from './text.js';
 
@@ -93,7 +93,7 @@ export async function readEdits(path, encoding) {
       .filter(({ changes }) => Object.keys(changes).some((field) => field !== 'language'))
       .sort((a, b) => Boolean(a.changes.language) - Boolean(b.changes.language)),
     warnings: table.unknownColumns
-      .filter((heading) => !FOR_READING.map(nameKey).includes(nameKey(heading)))
+      .filter((heading) => !FOR_READING.map(getNameKey).includes(getNameKey(heading)))
       .map((heading) => `${path}: the column "${heading}" is unknown and was not read.`),
   };
 }

@@ -4,8 +4,8 @@ import { InputError } from '../../InputError.js';
 import { readText, statInput } from '../../textFile.js';
 import { formatValue, parseReply } from '../savedReply.js';
 import { readEdits } from './edits.js';
-import { itemsInReply } from './wikidata.js';
-import { articlesInReply } from './wikipedia.js';
+import { itemsInReply } from './wikidataReply.js';
+import { articlesInReply } from './wikipediaReply.js';
 
 const LIMIT_MB = 100;
 // Downloaders name a reply after its address, and spreadsheets leave lock files beside a table.

@@ -2,8 +2,8 @@
 // This tells those from articles on the place itself, and says no when in doubt.
 
 import { distanceM } from '../../../functions/game/geo.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { isMonument } from '../places/categories.js';
-import { nameKey } from '../places/names.js';
 
 const SAME_SPOT_M = 3000;
 const OPENING_LENGTH = 250;
@@ -27,7 +27,7 @@ const openingOf = ({ text }) => text.slice(0, OPENING_LENGTH).split(/(?<=\p{Ll}{
 function isBiography(article, name) {
   const opening = openingOf(article);
   if ([BORN, LIFE_DATES, BORN_IN_FRENCH, CALLING].some((sign) => sign.test(opening))) return true;
-  return YEAR_SPAN.test(opening) && nameKey(article.title) !== nameKey(name);
+  return YEAR_SPAN.test(opening) && getNameKey(article.title) !== getNameKey(name);
 }
 
 const isMuseumShip = ({ tags }) => tags.historic === 'ship' || tags.building === 'ship';

@@ -1,7 +1,5 @@
 import { oneLine } from '../../textFile.js';
 
-const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
-
 /** Text with its paragraphs kept, and no other line breaks or control characters. */
 export const paragraphs = (text) =>
   text
@@ -13,6 +11,7 @@ export const paragraphs = (text) =>
 /** The whole sentences that fit in `length` characters. */
 export function shortened(text, length) {
   if (text.length <= length) return text;
+  const sentences = new Intl.Segmenter('en', { granularity: 'sentence' });
   // A full stop after a number or a short form, as in "am 3. Mai" or "St. Olav", ends no sentence.
   const whole = [...sentences.segment(text.slice(0, length + 1))]
     .map(({ index }) => text.slice(0, index).trim())

@@ -1,14 +1,18 @@
-import { nameKey } from '../places/names.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { PREPOSITIONS, splitWords, STOP_WORDS, WORDS_BY_KIND } from './vocabulary.js';
 
 const MIN_STEM_LENGTH = 3;
 const INFLECTIONS = ['s', 'e', 'n', 'es', 'en', 'er', 'em', 'ns', 'et'];
 const NUMERAL = /^(\d+|[ivx]+)$/;
 
-const prepositions = new Set(splitWords(PREPOSITIONS).map(nameKey));
-const stopWords = new Set(splitWords(STOP_WORDS).map(nameKey));
+const prepositions = new Set(splitWords(PREPOSITIONS).map(getNameKey));
+const stopWords = new Set(splitWords(STOP_WORDS).map(getNameKey));
 const kindWords = Object.entries(WORDS_BY_KIND).flatMap(([kind, words]) =>
-  splitWords(words).map((word) => ({ kind, key: nameKey(word), isSuffix: word.startsWith('-') })),
+  splitWords(words).map((word) => ({
+    kind,
+    key: getNameKey(word),
+    isSuffix: word.startsWith('-'),
+  })),
 );
 const kindsByWord = new Map(kindWords.map(({ key, kind }) => [key, kind]));
 const suffixes = kindWords
@@ -17,7 +21,7 @@ const suffixes = kindWords
 
 /** Splits a compound such as "Schillerdenkmal" into its stem and its kind word. */
 function tokenizeWord(word) {
-  const key = nameKey(word);
+  const key = getNameKey(word);
   if (word === 'I') return [{ key }];
   if (prepositions.has(key)) return [{ key, isStopWord: true, isPreposition: true }];
   if (stopWords.has(key)) return [{ key, isStopWord: true }];
@@ -58,7 +62,7 @@ export function parseName(name) {
   const tokens = tokenize(name).filter(({ isStopWord }) => !isStopWord);
   const [headKinds, otherKinds] = splitKinds(tokenize(removeRemarks(name)));
   return {
-    key: tokens.map(({ key }) => key).join('') || nameKey(name),
+    key: tokens.map(({ key }) => key).join('') || getNameKey(name),
     kind: selectHeadKind(headKinds),
     namesOtherObject: otherKinds.length > 0,
     wordCount: tokens.filter(({ isSuffix }) => !isSuffix).length,

@@ -1,8 +1,9 @@
 import { createHash } from 'node:crypto';
 import { CATEGORIES } from '../../../functions/game/rules.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { oneLine } from '../../textFile.js';
 import { parseOsmRef } from '../osm/reference.js';
-import { nameIn, nameKey } from '../places/names.js';
+import { nameIn } from '../places/names.js';
 import { htmlToText } from '../savedReply.js';
 import { MAX_HISTORY_LENGTH, rowSchema } from '../stories/edits.js';
 import { isHistory, paragraphs, shortened } from '../stories/text.js';
@@ -13,9 +14,9 @@ import { AUTHOR_LABELS, HEADINGS_BY_FIELD, splitWords } from './vocabulary.js';
 
 const MAX_CELL_LENGTH = 300;
 
-const textLabels = new Set(splitWords(HEADINGS_BY_FIELD.text).map(nameKey));
+const textLabels = new Set(splitWords(HEADINGS_BY_FIELD.text).map(getNameKey));
 const artistLabels = new Set(
-  splitWords(`${HEADINGS_BY_FIELD.artist} ${AUTHOR_LABELS}`).map(nameKey),
+  splitWords(`${HEADINGS_BY_FIELD.artist} ${AUTHOR_LABELS}`).map(getNameKey),
 );
 
 export const hashValues = (...values) =>
@@ -31,8 +32,8 @@ export function parseText(html) {
     .split(/[\r\n]+/)
     .map((line) => {
       const [, label = '', value] = /^\s*(\p{L}+):(.*)$/u.exec(line) ?? [];
-      if (textLabels.has(nameKey(label))) return value;
-      if (!artistLabels.has(nameKey(label)) || /\p{Ll}{3}\.\s/u.test(value)) return line;
+      if (textLabels.has(getNameKey(label))) return value;
+      if (!artistLabels.has(getNameKey(label)) || /\p{Ll}{3}\.\s/u.test(value)) return line;
       artist = parseCell(value);
       return '';
     });
@@ -56,7 +57,7 @@ export function parseRow({ fields, position }, table) {
   const artist = parseCell(fields.artist) || (getFamily(kind) === 'monument' && labelledArtist);
   const date = parseCell(fields.date);
   return {
-    id: `row-${hashValues(nameKey(name), position.lat.toFixed(5), position.lon.toFixed(5))}`,
+    id: `row-${hashValues(getNameKey(name), position.lat.toFixed(5), position.lon.toFixed(5))}`,
     table,
     fields,
     name,
@@ -70,7 +71,7 @@ export function parseRow({ fields, position }, table) {
     wikidata: /\bQ\d+$/.exec(fields.wikidata ?? '')?.[0],
     osmRef: parseOsmRef(fields.osmRef ?? ''),
     category: CATEGORIES.find(
-      (category) => category === nameKey((fields.category ?? '').normalize('NFKC')),
+      (category) => category === getNameKey((fields.category ?? '').normalize('NFKC')),
     ),
     tags: { ...(artist && { artist_name: artist }), ...(date && { start_date: date }) },
   };

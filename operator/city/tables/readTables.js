@@ -1,7 +1,7 @@
 import { basename } from 'node:path';
+import { getNameKey } from '../../../functions/game/text.js';
 import { InputError } from '../../InputError.js';
 import { oneLine } from '../../textFile.js';
-import { nameKey } from '../places/names.js';
 import { rowSchema } from '../stories/edits.js';
 import { parsePosition } from './position.js';
 import { parseColumnMapping, readRecords } from './records.js';
@@ -55,10 +55,10 @@ export async function readTables({ files, columns = [], encoding, ...options }) 
 
   const headings = tables.flatMap((table) => table.headings);
   const keys = new Set(
-    headings.flatMap((heading) => [heading, heading.split('.').at(-1)]).map(nameKey),
+    headings.flatMap((heading) => [heading, heading.split('.').at(-1)]).map(getNameKey),
   );
   for (const [field, heading] of Object.entries(mapping)) {
-    if (!keys.has(nameKey(heading))) {
+    if (!keys.has(getNameKey(heading))) {
       throw new InputError(`--table-columns ${field}=${heading}: no table has that heading.`);
     }
   }

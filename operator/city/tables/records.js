@@ -1,7 +1,7 @@
+import { getNameKey } from '../../../functions/game/text.js';
 import { checkCellCount, readCsvCells } from '../../csv.js';
 import { InputError } from '../../InputError.js';
 import { oneLine, readText } from '../../textFile.js';
-import { nameKey } from '../places/names.js';
 import { parseReply } from '../savedReply.js';
 import { formatGeometry, isGeometry } from './position.js';
 import { HEADINGS_BY_FIELD, splitWords } from './vocabulary.js';
@@ -33,13 +33,13 @@ function listAcceptedHeadings({ mapping, language }) {
       word + language,
       word,
     ]);
-    return [field, [mapping[field] ?? [], headings].flat().map(nameKey)];
+    return [field, [mapping[field] ?? [], headings].flat().map(getNameKey)];
   });
 }
 
 /** Returns the index in `headings` of each field. A nested JSON key also matches by its last part. */
 function findColumns(headings, acceptedHeadings) {
-  const keys = headings.map((heading) => [heading, heading.split('.').at(-1)].map(nameKey));
+  const keys = headings.map((heading) => [heading, heading.split('.').at(-1)].map(getNameKey));
   const findIndexes = (accepted) =>
     [0, 1].map((part) => keys.findIndex((key) => key[part] === accepted));
   return Object.fromEntries(
@@ -94,7 +94,7 @@ async function readCells(path, acceptedHeadings, encoding) {
     return readJsonCells(path, text);
 
   const knownKeys = new Set(acceptedHeadings.flatMap(([, accepted]) => accepted));
-  const isKnown = (heading) => knownKeys.has(nameKey(heading));
+  const isKnown = (heading) => knownKeys.has(getNameKey(heading));
   const isHeader = (headings) => headings.filter(Boolean).length >= MIN_COLUMN_COUNT;
   const { header, records } = (await readCsvCells(path, { isKnown, isHeader, encoding })) ?? {};
   if (!header)

@@ -1,7 +1,7 @@
 import { distanceM } from '../../../functions/game/geo.js';
+import { getNameKey } from '../../../functions/game/text.js';
 import { isTableRef } from '../osm/reference.js';
 import { SAME_PLACE_WITHIN_M } from '../places/merge.js';
-import { nameKey } from '../places/names.js';
 import { createTableCandidate } from './entries.js';
 import { createMatcher } from './matching.js';
 import { hashValues } from './parseRow.js';
@@ -33,7 +33,7 @@ function createRefGenerator(storedEntries) {
     storedEntries.map(({ ref, formerRef, position }) => [formerRef ?? ref, position]),
   );
   return function generateRef({ id, place, position }) {
-    const ref = `table/${hashValues(nameKey(place.name), position.lat.toFixed(1), position.lon.toFixed(1))}`;
+    const ref = `table/${hashValues(getNameKey(place.name), position.lat.toFixed(1), position.lon.toFixed(1))}`;
     if (!positionsByRef.has(ref)) positionsByRef.set(ref, position);
     const isNamesake = distanceM(positionsByRef.get(ref), position) > SAME_PLACE_WITHIN_M;
     return isNamesake ? `table/${hashValues(id)}` : ref;

@@ -1,5 +1,5 @@
 // The words by which table rows are classified, in the main European languages. Spelling is
-// normalized with `nameKey`. A word that starts with "-" also matches the end of a compound.
+// normalized with `getNameKey`. A word that starts with "-" also matches the end of a compound.
 
 /** Words for each kind of object. Of several matching endings, the longest decides. */
 export const WORDS_BY_KIND = {

@@ -1,0 +1,49 @@
+import { once } from 'node:events';
+import { MessageChannel, receiveMessageOnPort } from 'node:worker_threads';
+import { InputError } from '../InputError.js';
+import { sizeOfInput } from '../textFile.js';
+import { StreetStore } from './osm/streets.js';
+import { isOutOfMemory, startWorker, throwWorkerError } from './workers.js';
+
+const WORKER_URL = new URL('placesWorker.js', import.meta.url);
+// About twice the live heap that a city centre needs.
+const HEAP_MB_PER_FILE_MB = 3;
+// An extract that was filtered to its sights, or a large table, needs more.
+const RETRY_HEAP_MB = 4096;
+
+async function runWorker(file, { recall, onProgress, stories, tables, encoding }, heapMb) {
+  const { port1: receiver, port2: resultPort } = new MessageChannel();
+  const worker = startWorker(WORKER_URL, heapMb, {
+    workerData: { file, options: { stories, tables, encoding }, resultPort },
+    transferList: [resultPort],
+  });
+  let recallError;
+  worker.on('message', async ({ share, keys }) => {
+    if (!keys) return onProgress?.(share);
+    try {
+      worker.postMessage((await recall?.(keys)) ?? new Map());
+    } catch (error) {
+      recallError = error;
+      await worker.terminate();
+    }
+  });
+  await once(worker, 'exit');
+  if (recallError) throw recallError;
+  // Deserialized only now, when the worker's heap is freed.
+  return receiveMessageOnPort(receiver).message;
+}
+
+/** Runs `buildPlaces` on a thread, which ends before `onStreets` and `onMarkers` are called. */
+export async function buildPlacesInWorker(file, { onStreets, onMarkers, ...options }) {
+  const heapMb = (HEAP_MB_PER_FILE_MB * (await sizeOfInput(file))) / 1e6;
+  const { refusal, streets, markers, result } = await runWorker(file, options, heapMb)
+    .catch((error) => {
+      if (!isOutOfMemory(error) || heapMb >= RETRY_HEAP_MB) throw error;
+      return runWorker(file, options, RETRY_HEAP_MB);
+    })
+    .catch(throwWorkerError);
+  if (refusal) throw new InputError(refusal);
+  onStreets(StreetStore.fromMessage(streets));
+  onMarkers(markers);
+  return result;
+}
