@@ -8,6 +8,7 @@ import { createDeviceStore, createOutputLog } from './simulator/device.js';
 import { createGpsSimulator } from './simulator/gps.js';
 import { createRoutePlayer } from './simulator/routePlayer.js';
 import { createClockStandIn } from './standIns/clock.js';
+import { simulateFontScale } from './standIns/fontScale.js';
 import { createStandInDrivers } from './standIns/index.js';
 import { acquireTabLock } from './tabLock.js';
 
@@ -33,6 +34,7 @@ async function startDevApp() {
   const gps = createGpsSimulator({ clock, device, home: world.home });
   const simulator = { world, device, clock, gps, outputLog: createOutputLog() };
 
+  simulateFontScale(device);
   const drivers = createStandInDrivers(simulator);
   const { App, getServices } = startApp(drivers);
   registerRootComponent(App);

@@ -5,6 +5,7 @@ import { Spinner } from './Spinner.js';
 import { Text } from './Text.js';
 import { colors, radius, space, tint, TOUCH } from './theme.js';
 import { Touchable } from './Touchable.js';
+import { useHasLargeText } from './useHasLargeText.js';
 
 const VARIANTS = {
   primary: { backgroundColor: colors.action, textColor: 'text' },
@@ -18,6 +19,7 @@ const VARIANTS = {
 
 /**
  * `label` replaces `title` for screen readers. `leading` is an element to show instead of `icon`.
+ * With large text, the title takes the room of the icon and of half the padding.
  */
 export function Button({
   title,
@@ -32,14 +34,22 @@ export function Button({
   style,
 }) {
   const { backgroundColor, textColor } = VARIANTS[variant];
-  const iconElement = icon ? <Icon name={icon} color={colors[textColor]} /> : leading;
+  const hasLargeText = useHasLargeText();
+  const iconElement =
+    icon && !hasLargeText ? <Icon name={icon} color={colors[textColor]} /> : leading;
   return (
     <Touchable
       label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       onPress={onPress}
-      style={[styles.button, isCompact && styles.compact, { backgroundColor }, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        hasLargeText && styles.narrow,
+        { backgroundColor },
+        style,
+      ]}
     >
       {isLoading ? <Spinner color={colors[textColor]} /> : iconElement}
       <Text variant="strong" color={textColor} isCentered style={styles.title}>
@@ -61,5 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   compact: { minHeight: TOUCH, paddingHorizontal: space.gap },
+  narrow: { paddingHorizontal: space.tight },
   title: { flexShrink: 1 },
 });

@@ -2,17 +2,20 @@ import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { space } from './theme.js';
+import { useHasLargeText } from './useHasLargeText.js';
 
 /** Lays buttons out side by side, and wraps them when their titles do not fit. */
 export function ButtonRow({ children }) {
+  const cellStyle = [styles.cell, !useHasLargeText() && styles.evenCell];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.gap },
-  cell: { flexGrow: 1, minWidth: '46%', maxWidth: '100%' },
+  cell: { flexGrow: 1, maxWidth: '100%' },
+  evenCell: { minWidth: '46%' },
 });

@@ -24,7 +24,7 @@ export function MultiplierBanner() {
   if (!openWindow) return null;
 
   return (
-    <Row accessible role="timer" gap={space.tight} style={styles.banner}>
+    <Row accessible role="timer" isWrapping gap={0} style={styles.banner}>
       <Icon name="bolt" color={colors.ink} />
       <Text variant="strong" color="ink" style={styles.title}>
         {t('×{factor, number} points', { factor: openWindow.factor })}
@@ -36,11 +36,12 @@ export function MultiplierBanner() {
 
 const styles = StyleSheet.create({
   banner: {
+    columnGap: space.tight,
     paddingHorizontal: space.gap,
     paddingVertical: space.tight,
     borderRadius: radius.control,
     backgroundColor: colors.points,
   },
-  title: { flex: 1 },
+  title: { flexGrow: 1 },
   countdown: { fontVariant: ['tabular-nums'] },
 });

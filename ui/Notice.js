@@ -24,6 +24,7 @@ export function Notice({
   text,
   actionTitle,
   isAnnounced = tone === 'danger',
+  numberOfLines,
   onPress,
   style,
 }) {
@@ -31,14 +32,16 @@ export function Notice({
   if (!text) return null;
   const { color, icon: defaultIcon } = TONES[tone];
   const Container = onPress ? Touchable : View;
-  const containerProps = onPress
-    ? { onPress }
-    : { role: 'alert', 'aria-live': 'polite', accessible: true };
+  const containerProps = onPress ? { onPress } : { role: 'alert', accessible: true };
 
   return (
-    <Container {...containerProps} style={[styles.notice, { borderColor: `${color}66` }, style]}>
+    <Container
+      {...containerProps}
+      aria-live="polite"
+      style={[styles.notice, { borderColor: `${color}66` }, style]}
+    >
       <Icon name={icon ?? defaultIcon} size={20} color={color} />
-      <Text variant="caption" style={styles.text}>
+      <Text variant="caption" numberOfLines={numberOfLines} style={styles.text}>
         {text}
         {actionTitle && <Text variant="label" color="link">{` ${actionTitle}`}</Text>}
       </Text>

@@ -8,11 +8,13 @@ const MAX_FONT_SCALE = { hero: 1.2, display: 1.4, figure: 1.4, title: 1.5, secti
 
 export const FONT_SCALE_LIMITS = { scrolling: 2, fixed: 1.3 };
 
-/** A value of FONT_SCALE_LIMITS. Content that cannot scroll, such as a map's controls, is `fixed`. */
+/** A value of FONT_SCALE_LIMITS. Content that cannot scroll, such as a screen's header, is `fixed`. */
 export const FontScaleLimitContext = createContext(FONT_SCALE_LIMITS.scrolling);
 
+export const getMaxFontScale = (variant) => MAX_FONT_SCALE[variant] ?? FONT_SCALE_LIMITS.scrolling;
+
 export const useMaxFontScale = (variant) =>
-  Math.min(useContext(FontScaleLimitContext), MAX_FONT_SCALE[variant] ?? Infinity);
+  Math.min(useContext(FontScaleLimitContext), getMaxFontScale(variant));
 
 /** `variant` is a key of `type` and `color` is a key of `colors` in ui/theme.js. */
 export function Text({ variant = 'body', color = 'text', isCentered, style, ...props }) {

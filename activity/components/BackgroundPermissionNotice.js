@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
-import { Notice } from '../../ui/Notice.js';
+import { MapNotice } from '../../ui/map/MapNotice.js';
 import { PermissionDialog } from '../../ui/PermissionDialog.js';
 
 /** Google Play requires the disclosure before every request for background location. */
@@ -17,7 +17,7 @@ export function BackgroundPermissionNotice() {
 
   return (
     <>
-      <Notice
+      <MapNotice
         text={t('Recording continues only while Cobblehop is open.')}
         actionTitle={t('Record in the background')}
         onPress={() => setIsDialogOpen(true)}

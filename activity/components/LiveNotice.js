@@ -11,8 +11,8 @@ import { useAccount, useRecorder, useUnits } from '../../services/hooks/context.
 import { useOuting } from '../../services/hooks/guide.js';
 import { useClock } from '../../services/hooks/time.js';
 import { getMainProblem } from '../../services/recorder/problems.js';
+import { MapNotice } from '../../ui/map/MapNotice.js';
 import { MultiplierBanner } from '../../ui/MultiplierBanner.js';
-import { Notice } from '../../ui/Notice.js';
 import { BackgroundPermissionNotice } from './BackgroundPermissionNotice.js';
 
 const RESTART_NOTICE_MS = 2 * MINUTE_MS;
@@ -78,18 +78,18 @@ export function LiveNotice({ mode }) {
     ),
   );
 
-  if (problem) return <Notice {...getProblemNotices(mode, locationTracker)[problem]} />;
-  if (waitReason) return <Notice icon="hourglass-top" text={getWaitText(waitReason, units)} />;
+  if (problem) return <MapNotice {...getProblemNotices(mode, locationTracker)[problem]} />;
+  if (waitReason) return <MapNotice icon="hourglass-top" text={getWaitText(waitReason, units)} />;
   if (wasJustRestarted && source === 'background')
     return (
-      <Notice
+      <MapNotice
         tone="caution"
         text={t(
           'Your phone stopped the recording for a while. It’s running again, with a gap in the route.',
         )}
       />
     );
-  if (isOutingComplete(outing)) return <Notice tone="success" text={getOutingCompleteText()} />;
+  if (isOutingComplete(outing)) return <MapNotice tone="success" text={getOutingCompleteText()} />;
   if (source === 'foreground') return <BackgroundPermissionNotice />;
   return <MultiplierBanner />;
 }

@@ -1,7 +1,6 @@
-import { t } from '../../i18n/index.js';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
+import { t } from '../../i18n/index.js';
 import { useRecorder } from '../../services/hooks/context.js';
 import { isStalled } from '../../services/recorder/problems.js';
 import { IconButton } from '../../ui/IconButton.js';
@@ -13,11 +12,10 @@ import { PlacesLayer } from '../../ui/map/PlacesLayer.js';
 import { PositionMarker } from '../../ui/map/PositionMarker.js';
 import { useFollowCamera } from '../../ui/map/useFollowCamera.js';
 import { PlaceSheet } from '../../ui/PlaceSheet.js';
-import { colors, radius, space } from '../../ui/theme.js';
+import { space } from '../../ui/theme.js';
 import { useSheet } from '../../ui/useSheet.js';
-import { LiveControls } from '../components/LiveControls.js';
 import { LiveNotice } from '../components/LiveNotice.js';
-import { LiveStats } from '../components/LiveStats.js';
+import { LivePanel } from '../components/LivePanel.js';
 import { StopsButton } from '../components/StopsButton.js';
 import { TargetBanner } from '../components/TargetBanner.js';
 import { LiveGroundLayer } from '../layers/LiveGroundLayer.js';
@@ -28,7 +26,6 @@ import { TargetLayer } from '../layers/TargetLayer.js';
 const CAMERA_RADIUS_M = { walk: 220, bike: 450 };
 
 function LiveActivity({ activityId, mode, onMinimize }) {
-  const safeArea = useSafeAreaInsets();
   // The banner would contradict a notice that nothing is being recorded.
   const hasDirection = useRecorder((state) => !isStalled(state) && !state.isInterrupted);
   const camera = useFollowCamera(CAMERA_RADIUS_M[mode]);
@@ -73,19 +70,7 @@ function LiveActivity({ activityId, mode, onMinimize }) {
             <LocateButton camera={camera} />
           </MapButtonRow>
         }
-        footer={
-          <View style={[styles.panel, { paddingBottom: safeArea.bottom + space.pad }]}>
-            {/* Scrolls when the screen is too short, so that the controls stay on it. */}
-            <ScrollView
-              tabIndex={0}
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.section}
-            >
-              <LiveStats />
-            </ScrollView>
-            <LiveControls activityId={activityId} mode={mode} />
-          </View>
-        }
+        footer={<LivePanel activityId={activityId} mode={mode} />}
       />
       {selectedPlace && (
         <PlaceSheet key={selectedPlace.id} place={selectedPlace} onDismiss={closePlaceSheet} />
@@ -109,17 +94,4 @@ export function LiveScreen({ navigation }) {
 
 const styles = StyleSheet.create({
   header: { gap: space.tight, marginHorizontal: space.pad },
-  panel: {
-    flexShrink: 1,
-    gap: space.gap,
-    padding: space.pad,
-    paddingTop: space.gap,
-    borderTopLeftRadius: radius.chip,
-    borderTopRightRadius: radius.chip,
-    borderWidth: 1,
-    borderBottomWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  section: { gap: space.gap },
 });

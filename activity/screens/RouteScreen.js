@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { formatDateTime, formatDuration } from '../../i18n/format.js';
@@ -59,16 +59,18 @@ function InteractiveRouteMap({ activity }) {
       }
       footer={
         <View style={[styles.footer, { paddingBottom: safeArea.bottom + space.pad }]}>
-          <Card isList>
-            <ListRow
-              icon={modes[activity.mode].icon}
-              title={formatDateTime(activity.startedAt)}
-              subtitle={t('{distance} counted · {duration}', {
-                distance: countedDistance,
-                duration: formatDuration(activity.durationMs),
-              })}
-            />
-            <RouteLegend decodedRoute={decodedRoute} />
+          <Card isList style={styles.card}>
+            <ScrollView tabIndex={0} alwaysBounceVertical={false}>
+              <ListRow
+                icon={modes[activity.mode].icon}
+                title={formatDateTime(activity.startedAt)}
+                subtitle={t('{distance} counted · {duration}', {
+                  distance: countedDistance,
+                  duration: formatDuration(activity.durationMs),
+                })}
+              />
+              <RouteLegend decodedRoute={decodedRoute} />
+            </ScrollView>
           </Card>
         </View>
       }
@@ -98,5 +100,6 @@ export function RouteScreen({ route }) {
 
 const styles = StyleSheet.create({
   backButton: { marginLeft: space.pad },
-  footer: { paddingHorizontal: space.pad, pointerEvents: 'box-none' },
+  card: { flexShrink: 1 },
+  footer: { flexShrink: 1, paddingHorizontal: space.pad, pointerEvents: 'box-none' },
 });

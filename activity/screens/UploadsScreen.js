@@ -9,11 +9,12 @@ import { Card } from '../../ui/Card.js';
 import { EmptyState } from '../../ui/EmptyState.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ListRow } from '../../ui/ListRow.js';
+import { Notice } from '../../ui/Notice.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
 import { Spinner } from '../../ui/Spinner.js';
 import { colors, modes } from '../../ui/theme.js';
-import { UpdateNotice } from '../../ui/UpdateNotice.js';
+import { useUpdateNotice } from '../../ui/useUpdateNotice.js';
 import { RefusedActivityCard } from '../components/RefusedActivityCard.js';
 
 const REASONS_WITH_NOTICE = ['unreachable', 'app-outdated'];
@@ -30,6 +31,7 @@ function describePendingItem({ createdAt, lastFailureReason }) {
 }
 
 export function UploadsScreen({ navigation }) {
+  const updateNotice = useUpdateNotice();
   const { uploadQueue } = useAccount();
   const { items, sendingId } = useUploadQueue((state) => state);
   const pendingItems = items.filter(isPendingUpload);
@@ -58,7 +60,7 @@ export function UploadsScreen({ navigation }) {
           text={t('Walks, discoveries and photos wait here when there’s no signal.')}
         />
       )}
-      <UpdateNotice />
+      {updateNotice && <Notice {...updateNotice} />}
       {hasPendingItems && (
         <OfflineNotice
           text={t(

@@ -16,6 +16,7 @@ const DEVICE_FIELDS = [
       French: 'fr-FR',
     },
   },
+  { field: 'fontScale', label: 'Text size', options: { '100%': 1, '130%': 1.3, '200%': 2 } },
   { field: 'accuracyM', label: 'GPS signal', options: { Good: 5, Weak: 60 } },
   { field: 'hasGpsFixes', label: 'GPS fixes', options: { Arriving: true, Silent: false } },
   {

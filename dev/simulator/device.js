@@ -10,6 +10,7 @@ export const createDeviceStore = () =>
     isOnline: true,
     isAppActive: true,
     locale: 'en-GB',
+    fontScale: 1,
     locationPermission: 'granted',
     backgroundPermission: 'granted',
     notificationPermission: 'granted',

@@ -1,5 +1,4 @@
 import { t } from '../../i18n/index.js';
-import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { CHALLENGES_PER_WEEK } from '../../functions/game/challenges.js';
@@ -9,12 +8,13 @@ import { Card } from '../../ui/Card.js';
 import { Icon } from '../../ui/Icon.js';
 import { Text } from '../../ui/Text.js';
 import { colors, radius, space, tint } from '../../ui/theme.js';
+import { useHasLargeText } from '../../ui/useHasLargeText.js';
 
 /** `entry` comes from `rankEntries`. */
 export function LeaderboardRow({ entry, isOwnEntry, onPress }) {
   const { rank, displayName, level, points, metChallengeCount } = entry;
   const hasPoints = points > 0;
-  const isStacked = hasLargeText();
+  const isStacked = useHasLargeText();
   const pointsText = (
     <Text
       aria-label={formatPoints(points)}

@@ -1,7 +1,6 @@
 import { formatBadgeTitle } from '../../i18n/badges.js';
 import { t } from '../../i18n/index.js';
 import { getBadgeColor } from '../../ui/getBadgeColor.js';
-import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { BADGES } from '../../functions/game/badges.js';
@@ -15,8 +14,10 @@ import { FittedText } from '../../ui/FittedText.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { space } from '../../ui/theme.js';
+import { useHasLargeText } from '../../ui/useHasLargeText.js';
 
 function BadgesCard({ badgeIds }) {
+  const hasLargeText = useHasLargeText();
   const badges = BADGES.filter(({ id }) => badgeIds.includes(id));
   return (
     <Card title={t('Badges')}>
@@ -25,7 +26,7 @@ function BadgesCard({ badgeIds }) {
       ) : (
         <View style={styles.grid}>
           {badges.map((badge) => (
-            <View key={badge.id} style={[styles.badgeCell, hasLargeText() && styles.fullWidth]}>
+            <View key={badge.id} style={[styles.badgeCell, hasLargeText && styles.fullWidth]}>
               <IconTile icon={badge.icon} color={getBadgeColor(badge)} size={48} />
               <Text variant="caption" isCentered>
                 {formatBadgeTitle(badge)}

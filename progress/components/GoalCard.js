@@ -1,6 +1,5 @@
 import { formatPercent } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
-import { hasLargeText } from '../../ui/hasLargeText.js';
 import { StyleSheet, View } from 'react-native';
 
 import { GOAL_BONUS } from '../../functions/game/rules.js';
@@ -14,6 +13,7 @@ import { Row } from '../../ui/Row.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { colors, space } from '../../ui/theme.js';
+import { useHasLargeText } from '../../ui/useHasLargeText.js';
 import { useDayTotals } from '../../services/hooks/useDayTotals.js';
 import { ProgressRing } from './ProgressRing.js';
 
@@ -60,6 +60,7 @@ function GoalDistance({ day, goalM }) {
 }
 
 function GoalProgress({ day }) {
+  const hasLargeText = useHasLargeText();
   const units = useUnits();
   const goalM = Math.round(useProfileField('dailyGoalKm').value * 1000);
   const distanceM = dayMetres(day);
@@ -88,7 +89,7 @@ function GoalProgress({ day }) {
           </Text>
         )}
       </ProgressRing>
-      <View style={[styles.texts, hasLargeText() && styles.textsBelowRing]}>
+      <View style={[styles.texts, hasLargeText && styles.textsBelowRing]}>
         <Text role="heading" aria-level={2} variant="label" color="muted">
           {t('Today’s goal')}
         </Text>

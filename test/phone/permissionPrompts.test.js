@@ -1,5 +1,5 @@
 import { fireEvent, renderAsync, screen } from '@testing-library/react-native';
-import { Modal, Platform } from 'react-native';
+import { Dimensions, Modal, Platform } from 'react-native';
 import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createStore } from 'zustand/vanilla';
 
@@ -10,6 +10,8 @@ import { PermissionDialog } from '../../ui/PermissionDialog.js';
 import { ScanQrButton } from '../../ui/ScanQrButton.js';
 
 jest.useFakeTimers();
+// React Native's Jest preset has a font scale of 2.
+Dimensions.set({ window: { ...Dimensions.get('window'), fontScale: 1 } });
 
 const IS_IOS = Platform.OS === 'ios';
 const INSETS = { top: 0, right: 0, bottom: 0, left: 0 };

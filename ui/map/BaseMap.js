@@ -5,8 +5,10 @@ import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Text } from '../Text.js';
 import { mapColors, space } from '../theme.js';
+import { useHasLargeText } from '../useHasLargeText.js';
 
 const NO_INSETS = { top: 0, bottom: 0 };
+const SHORT_CREDIT = '© OpenStreetMap';
 const ViewportContext = createContext(null);
 
 /** The enclosing map's `{ bounds, width }`, or null until the map is ready. */
@@ -21,6 +23,7 @@ export function BaseMap({
   ...mapProps
 }) {
   const { MapView } = useDrivers().map;
+  const hasLargeText = useHasLargeText();
   const [bounds, setBounds] = useState(null);
   const [width, setWidth] = useState(0);
   const viewport = useMemo(() => (bounds && width > 0 ? { bounds, width } : null), [bounds, width]);
@@ -46,10 +49,9 @@ export function BaseMap({
       <Text
         variant="caption"
         color="muted"
-        maxFontSizeMultiplier={1.2}
         style={[styles.credit, { bottom: insets.bottom + space.hair }]}
       >
-        {t('© OpenStreetMap contributors')}
+        {hasLargeText ? SHORT_CREDIT : t('© OpenStreetMap contributors')}
       </Text>
     </View>
   );

@@ -1,9 +1,11 @@
 import { useEffect, useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { FONT_SCALE_LIMITS, FontScaleLimitContext } from '../Text.js';
 import { space } from '../theme.js';
+
+// Keeps the position marker, at the centre, clear of the header and the data credit.
+const MIN_MAP_HEIGHT = 100;
 
 const createHeightHandler =
   (setHeight) =>
@@ -14,6 +16,7 @@ const createHeightHandler =
 /**
  * The layout of a full-bleed map screen. `renderMap(insets)` receives the heights that `header` and
  * `footer` cover. `notices` and `buttons` float over the map and do not change the insets.
+ * `footer` shrinks on a short screen, so it must scroll what can overflow.
  */
 export function MapOverlay({ renderMap, header, notices, buttons, footer, onInsetsChange }) {
   const safeArea = useSafeAreaInsets();
@@ -28,19 +31,27 @@ export function MapOverlay({ renderMap, header, notices, buttons, footer, onInse
   return (
     <View style={styles.screen}>
       {renderMap(insets)}
-      <FontScaleLimitContext value={FONT_SCALE_LIMITS.fixed}>
-        <View
-          style={[styles.passThrough, { paddingTop: safeArea.top + space.gap }]}
-          onLayout={createHeightHandler(setTop)}
-        >
-          {header}
-        </View>
-        <View style={[styles.passThrough, styles.notices]}>{notices}</View>
+      <View
+        style={[styles.passThrough, { paddingTop: safeArea.top + space.gap }]}
+        onLayout={createHeightHandler(setTop)}
+      >
+        {header}
+      </View>
+      <View style={[styles.passThrough, styles.mapArea]}>
+        {notices && (
+          <ScrollView
+            alwaysBounceVertical={false}
+            style={styles.noticeScroller}
+            contentContainerStyle={styles.notices}
+          >
+            {notices}
+          </ScrollView>
+        )}
         <View style={[styles.passThrough, styles.buttons]}>{buttons}</View>
-        <View style={[styles.passThrough, styles.footer]} onLayout={createHeightHandler(setBottom)}>
-          {footer}
-        </View>
-      </FontScaleLimitContext>
+      </View>
+      <View style={[styles.passThrough, styles.footer]} onLayout={createHeightHandler(setBottom)}>
+        {footer}
+      </View>
     </View>
   );
 }
@@ -48,18 +59,15 @@ export function MapOverlay({ renderMap, header, notices, buttons, footer, onInse
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   passThrough: { pointerEvents: 'box-none' },
-  notices: {
-    flex: 1,
-    gap: space.tight,
-    paddingHorizontal: space.pad,
-    paddingTop: space.tight,
-    overflow: 'hidden',
-  },
+  mapArea: { flex: 1, minHeight: MIN_MAP_HEIGHT },
+  noticeScroller: { flexGrow: 0, marginHorizontal: space.pad, marginVertical: space.tight },
+  notices: { gap: space.tight },
   buttons: {
-    alignSelf: 'flex-end',
+    alignItems: 'flex-end',
+    marginTop: 'auto',
     gap: space.tight,
     paddingHorizontal: space.pad,
     paddingBottom: space.gap,
   },
-  footer: { flexShrink: 1 },
+  footer: { flexShrink: 1, maxHeight: '50%' },
 });

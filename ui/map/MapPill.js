@@ -1,12 +1,29 @@
 import { StyleSheet } from 'react-native';
 
 import { Icon } from '../Icon.js';
+import { IconButton } from '../IconButton.js';
 import { Text } from '../Text.js';
 import { colors, radius, space, TOUCH } from '../theme.js';
 import { Touchable } from '../Touchable.js';
+import { useHasLargeText } from '../useHasLargeText.js';
 
-/** A one-line button that floats over a map. `label` replaces `title` for screen readers. */
+/**
+ * A one-line button that floats over a map. `label` replaces `title` for screen readers. With large
+ * text it shows only `icon`, so `onPress` must open a sheet with the same information.
+ */
 export function MapPill({ icon, title, label, onPress }) {
+  if (useHasLargeText())
+    return (
+      <IconButton
+        icon={icon}
+        label={label ?? title}
+        color={colors.link}
+        isFloating
+        onPress={onPress}
+        style={styles.iconOnly}
+      />
+    );
+
   return (
     <Touchable label={label} onPress={onPress} style={styles.pill}>
       <Icon name={icon} size={20} color={colors.link} />
@@ -30,5 +47,6 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
+  iconOnly: { marginRight: 'auto' },
   title: { flexShrink: 1 },
 });

@@ -8,14 +8,13 @@ import { formatStreakNeed, formatStreakRisk } from '../../i18n/streak.js';
 import { useAccount, useRecorder, useSetting, useUnits } from '../../services/hooks/context.js';
 import { useClock } from '../../services/hooks/time.js';
 import { getStreakDeadline } from '../../services/streak/reminder.js';
-import { Notice } from '../../ui/Notice.js';
 
 const SHORT_OUTING_MINUTES = 20;
 
 const floorToMinute = (timeMs) => timeMs - (timeMs % MINUTE_MS);
 
-/** Shown from the time of the reminder until the day counts or ends. */
-export function StreakNotice() {
+/** The props of a Notice from the time of the reminder until the day counts or ends, or null. */
+export function useStreakNotice() {
   const navigation = useNavigation();
   const units = useUnits();
   const isEnabled = useSetting('streakReminder');
@@ -26,13 +25,11 @@ export function StreakNotice() {
   if (!isDue || !isEnabled || !isIdle) return null;
 
   const { streakDays, remainingM } = deadline;
-  return (
-    <Notice
-      tone="caution"
-      icon="local-fire-department"
-      text={`${formatStreakRisk(streakDays)}. ${formatStreakNeed(remainingM, units)}`}
-      actionTitle={t('Plan a short walk')}
-      onPress={() => navigation.navigate('PlanOuting', { length: SHORT_OUTING_MINUTES })}
-    />
-  );
+  return {
+    tone: 'caution',
+    icon: 'local-fire-department',
+    text: `${formatStreakRisk(streakDays)}. ${formatStreakNeed(remainingM, units)}`,
+    actionTitle: t('Plan a short walk'),
+    onPress: () => navigation.navigate('PlanOuting', { length: SHORT_OUTING_MINUTES }),
+  };
 }
