@@ -1,8 +1,9 @@
 import { logErrorAs } from '../diagnostics/log.js';
 import { createAccountStorage, createDeviceStorage } from '../platform/scopedStorage.js';
 
-// The user's own choices, of which the server has no copy.
-const PERMANENT_KEYS = ['settings', 'saved-outings'];
+// The user's own choices, of which the server has no copy, and the request ids that keep a retried
+// redemption from being charged twice.
+const PERMANENT_KEY_PATTERN = /^(redemptions\/|(settings|saved-outings)$)/;
 const PHOTO_CHANGES_KEY = 'photo-changes';
 // What an upload needs. Any other key or file is a copy of server data, and is deleted.
 const UNSENT_KEY_PATTERN =
@@ -42,7 +43,7 @@ async function purgeAccount(drivers, uid, shouldKeepUnsent) {
     ? await findUnsentData(storage, keys, paths)
     : { count: 0, photoPaths: [] };
   const isRetained = (key) =>
-    PERMANENT_KEYS.includes(key) ||
+    PERMANENT_KEY_PATTERN.test(key) ||
     (shouldKeepUnsent && key.startsWith(PROFILE_CHANGE_PREFIX)) ||
     (count > 0 && UNSENT_KEY_PATTERN.test(key));
 
@@ -55,7 +56,7 @@ async function purgeAccount(drivers, uid, shouldKeepUnsent) {
 }
 
 /**
- * Deletes the data of every account but `signedInUid`, except PERMANENT_KEYS and, with
+ * Deletes the data of every account but `signedInUid`, except PERMANENT_KEY_PATTERN and, with
  * `shouldKeepUnsent`, what exists only on this phone. Returns the number of unsent items kept.
  * `previousUid` names an account that may have files but no keys.
  */

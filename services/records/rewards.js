@@ -16,6 +16,6 @@ export const rewardRecords = {
   'partner-shift': shift.nullable(),
   // The shop of this device's latest shift.
   'partner-shop': z.object({ shopCode: z.string(), name: z.string() }).nullable(),
-  // By offer id, a request that has not yielded a voucher.
+  // By offer id, a request whose outcome is unknown.
   'accounts/*/redemptions/*': z.object({ requestId: z.string() }),
 };

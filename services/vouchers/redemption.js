@@ -18,20 +18,25 @@ async function repeatRequest(platform, offer, requestId) {
 }
 
 /**
- * Redeems `offer`. The request's id is stored until it yields a voucher, so that a retry after a
+ * Redeems `offer`. The request's id is stored until its outcome is known, so that a retry after a
  * lost response is not charged again, even after a restart. Resolves to `{ voucher, isRepeat }`.
  */
 export async function requestVoucher(platform, offer) {
   const { storage, drivers } = platform;
   const storageKey = `redemptions/${offer.id}`;
+  const removeRequest = () =>
+    storage.removeItems([storageKey]).catch(logErrorAs('redemption-removal-failed'));
   const earlierRequest = await storage.readRecord(storageKey);
   let voucher = earlierRequest && (await repeatRequest(platform, offer, earlierRequest.requestId));
   const isRepeat = Boolean(voucher);
   if (!voucher) {
     const requestId = drivers.ids.createUuid();
     await storage.setItem(storageKey, JSON.stringify({ requestId }));
-    voucher = await sendRequest(platform, offer, requestId);
+    voucher = await sendRequest(platform, offer, requestId).catch(async (error) => {
+      if (!error.passing) await removeRequest();
+      throw error;
+    });
   }
-  await storage.removeItems([storageKey]).catch(logErrorAs('redemption-removal-failed'));
+  await removeRequest();
   return { voucher, isRepeat };
 }

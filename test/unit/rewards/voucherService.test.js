@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { Refusal } from '../../../functions/game/refusals/index.js';
 import { VOUCHER_VALIDITY_MS } from '../../../functions/game/vouchers.js';
 import { deduplicateVouchers } from '../../../rewards/ordering.js';
 import { createTestDevice } from '../../support/device.js';
@@ -51,6 +52,33 @@ test('a voucher that no listener delivered is available after an offline restart
   await device.advanceTime(0);
   await device.launchApp();
   assert.ok(listSyncedIds(device).includes('new'));
+});
+
+async function redeemWithRefusal(device, reason) {
+  device.server.handlers.redeemOffer = () => {
+    throw new Refusal(reason);
+  };
+  await assert.rejects(device.account.vouchers.redeemOffer(OFFER), { reason });
+}
+
+test('a redemption without a response keeps its requestId across a sign-out', async () => {
+  const device = await launchWithHistory(0);
+  await redeemWithRefusal(device, 'unreachable');
+  await device.services.session.signOut();
+  await device.signIn('explorer-1');
+
+  await redeemWithRefusal(device, 'unreachable');
+
+  const [firstCall, secondCall] = device.server.calls.filter(({ name }) => name === 'redeemOffer');
+  assert.equal(secondCall.data.requestId, firstCall.data.requestId);
+});
+
+test('a final refusal removes the stored requestId', async () => {
+  const device = await launchWithHistory(0);
+
+  await redeemWithRefusal(device, 'offer-sold-out');
+
+  assert.deepEqual(await device.account.storage.listKeys('redemptions/'), []);
 });
 
 test('deduplicateVouchers keeps the used copy in either order', () => {
