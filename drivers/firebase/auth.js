@@ -58,7 +58,7 @@ const toUser = ({ uid, email, emailVerified, providerData }) => ({
 
 export function createAuthDriver(auth) {
   const reauthenticateUser = (credential) =>
-    reauthenticateWithCredential(auth.currentUser, credential).catch(throwAsRefusal);
+    reauthenticateWithCredential(auth.currentUser, credential);
 
   /**
    * `ignoredCode` would reveal whether an address has an account. A project with enumeration
@@ -83,9 +83,11 @@ export function createAuthDriver(auth) {
     signInWithProvider: (credential) =>
       signInWithCredential(auth, toFirebaseCredential(credential)).catch(throwAsProviderRefusal),
     reauthenticateWithPassword: (password) =>
-      reauthenticateUser(EmailAuthProvider.credential(auth.currentUser.email, password)),
+      reauthenticateUser(EmailAuthProvider.credential(auth.currentUser.email, password)).catch(
+        throwAsRefusal,
+      ),
     reauthenticateWithProvider: (credential) =>
-      reauthenticateUser(toFirebaseCredential(credential)),
+      reauthenticateUser(toFirebaseCredential(credential)).catch(throwAsProviderRefusal),
     signOut: () => signOut(auth),
     // The response has new tokens, so this device stays signed in.
     updatePassword: (password) => updatePassword(auth.currentUser, password).catch(throwAsRefusal),

@@ -64,3 +64,11 @@ test.each(['INVALID_PASSWORD', 'INVALID_LOGIN_CREDENTIALS'])(
     });
   },
 );
+
+test('a reauthentication with a rejected provider token is not a wrong password', async () => {
+  mockError('INVALID_IDP_RESPONSE');
+
+  await expect(
+    auth.reauthenticateWithProvider({ providerId: 'apple.com', idToken: 'rejected' }),
+  ).rejects.toMatchObject({ reason: 'sign-in-failed' });
+});
