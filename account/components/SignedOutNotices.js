@@ -2,33 +2,22 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useStore } from 'zustand';
 
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { Notice } from '../../ui/Notice.js';
-import { colors } from '../../ui/theme.js';
 
 function DeleteUnsentDialog({ onDismiss }) {
   const { session } = useServices();
   const deletion = useMutation({ mutationFn: session.deleteUnsentData, onSuccess: onDismiss });
   return (
-    <Dialog
-      icon="delete-outline"
-      iconColor={colors.dangerText}
+    <DestructiveDialog
       title={t('Remove what wasn’t uploaded?')}
       text={t(
         'These routes and photos exist only on this phone, and will earn no points. This can’t be undone.',
       )}
-      errorText={formatError(deletion.error)}
-      actions={[
-        {
-          title: t('Remove for good'),
-          variant: 'danger',
-          isLoading: deletion.isPending,
-          onPress: deletion.mutate,
-        },
-      ]}
+      confirmTitle={t('Remove for good')}
+      mutation={deletion}
       onDismiss={onDismiss}
     />
   );

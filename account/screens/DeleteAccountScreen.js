@@ -1,12 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useProfile, useServices } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Card } from '../../ui/Card.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { OfflineNotice } from '../../ui/OfflineNotice.js';
 import { Screen } from '../../ui/Screen.js';
@@ -23,20 +22,12 @@ function ConfirmDeletionDialog({ reauthentication, onDismiss }) {
   });
 
   return (
-    <Dialog
+    <DestructiveDialog
       icon="delete-forever"
-      iconColor={colors.dangerText}
       title={t('Delete your account?')}
       text={t('This can’t be undone.')}
-      errorText={formatError(deletion.error)}
-      actions={[
-        {
-          title: t('Delete for good'),
-          variant: 'danger',
-          isLoading: deletion.isPending,
-          onPress: deletion.mutate,
-        },
-      ]}
+      confirmTitle={t('Delete for good')}
+      mutation={deletion}
       dismissTitle={t('Keep my account')}
       onDismiss={onDismiss}
     />

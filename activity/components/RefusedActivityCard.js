@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { formatDateTime, formatError } from '../../i18n/format.js';
+import { formatDateTime } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
 import { formatUploadTitle } from '../../i18n/uploads.js';
@@ -9,7 +9,7 @@ import { useAccount } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { IconButton } from '../../ui/IconButton.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Text } from '../../ui/Text.js';
@@ -21,22 +21,13 @@ function DeleteActivityDialog({ item, onDismiss }) {
   const deletion = useMutation({ mutationFn: () => uploadQueue.removeItem(item.id) });
 
   return (
-    <Dialog
-      icon="delete-outline"
-      iconColor={colors.dangerText}
+    <DestructiveDialog
       title={t('{mode, select, bike {Delete this ride?} other {Delete this walk?}}', {
         mode: item.payload.mode,
       })}
       text={t('This phone has the only copy. Once it’s deleted, it can’t be sent or exported.')}
-      errorText={formatError(deletion.error)}
-      actions={[
-        {
-          title: t('Delete for good'),
-          variant: 'danger',
-          isLoading: deletion.isPending,
-          onPress: deletion.mutate,
-        },
-      ]}
+      confirmTitle={t('Delete for good')}
+      mutation={deletion}
       dismissTitle={t('Keep it')}
       onDismiss={onDismiss}
     />

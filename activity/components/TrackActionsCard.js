@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { Notice } from '../../ui/Notice.js';
 import { Spinner } from '../../ui/Spinner.js';
@@ -37,23 +36,14 @@ function DeleteTrackDialog({ activity, onDismiss }) {
   });
 
   return (
-    <Dialog
-      icon="delete-outline"
-      iconColor={colors.dangerText}
+    <DestructiveDialog
       title={t('Delete this track?')}
       text={t(
         '{mode, select, bike {The map of this ride} other {The map of this walk}} will be gone for good. Your points, distance and discoveries stay.',
         { mode: activity.mode },
       )}
-      errorText={formatError(deletion.error)}
-      actions={[
-        {
-          title: t('Delete track'),
-          variant: 'danger',
-          isLoading: deletion.isPending,
-          onPress: deletion.mutate,
-        },
-      ]}
+      confirmTitle={t('Delete track')}
+      mutation={deletion}
       dismissTitle={t('Keep it')}
       onDismiss={onDismiss}
     >
@@ -63,7 +53,7 @@ function DeleteTrackDialog({ activity, onDismiss }) {
           'The cobbles it turned over stay too, and show roughly where you went. You can clear them all in Progress, under Explored ground.',
         )}
       />
-    </Dialog>
+    </DestructiveDialog>
   );
 }
 

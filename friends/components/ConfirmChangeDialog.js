@@ -1,10 +1,8 @@
 import { REQUEST_COOLDOWN_DAYS } from '../../functions/game/relations.js';
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
 import { useFunctionMutation } from '../../services/hooks/serverData.js';
-import { Dialog } from '../../ui/Dialog.js';
-import { colors } from '../../ui/theme.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 
 const describeChanges = (name) => ({
   remove: {
@@ -41,20 +39,13 @@ export function ConfirmChangeDialog({ changeType, relation, onSuccess, onDismiss
   });
 
   return (
-    <Dialog
+    <DestructiveDialog
       icon={icon}
-      iconColor={colors.dangerText}
       title={title}
       text={text}
-      errorText={formatError(mutation.error)}
-      actions={[
-        {
-          title: actionTitle,
-          variant: 'danger',
-          isLoading: mutation.isPending,
-          onPress: () => mutation.mutate({ profileId }, { onSuccess }),
-        },
-      ]}
+      confirmTitle={actionTitle}
+      mutation={mutation}
+      onConfirm={() => mutation.mutate({ profileId }, { onSuccess })}
       onDismiss={onDismiss}
     />
   );

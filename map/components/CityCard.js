@@ -9,13 +9,12 @@ import { useIsOnline, usePlaces, useServices, useUnits } from '../../services/ho
 import { Button } from '../../ui/Button.js';
 import { ButtonRow } from '../../ui/ButtonRow.js';
 import { Card } from '../../ui/Card.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { Notice } from '../../ui/Notice.js';
 import { ProgressBar } from '../../ui/ProgressBar.js';
 import { Row } from '../../ui/Row.js';
 import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
-import { colors } from '../../ui/theme.js';
 
 function RemoveCityDialog({ city, onDismiss }) {
   const { places } = useServices();
@@ -26,20 +25,11 @@ function RemoveCityDialog({ city, onDismiss }) {
   });
 
   return (
-    <Dialog
-      icon="delete-outline"
-      iconColor={colors.dangerText}
+    <DestructiveDialog
       title={t('Remove {city}?', { city: getPlaceName(city) })}
       text={t('Its places will need a connection again. Your discoveries and points stay.')}
-      errorText={formatError(removal.error)}
-      actions={[
-        {
-          title: t('Remove city'),
-          variant: 'danger',
-          isLoading: removal.isPending,
-          onPress: removal.mutate,
-        },
-      ]}
+      confirmTitle={t('Remove city')}
+      mutation={removal}
       dismissTitle={t('Keep it')}
       onDismiss={onDismiss}
     >
@@ -49,7 +39,7 @@ function RemoveCityDialog({ city, onDismiss }) {
           text={t('You’re offline, so you can’t discover anything there until you reconnect.')}
         />
       )}
-    </Dialog>
+    </DestructiveDialog>
   );
 }
 

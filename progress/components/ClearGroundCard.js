@@ -1,11 +1,10 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
 import { Card } from '../../ui/Card.js';
-import { Dialog } from '../../ui/Dialog.js';
+import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
@@ -20,22 +19,13 @@ function ClearGroundDialog({ onDismiss }) {
   });
 
   return (
-    <Dialog
-      icon="delete-outline"
-      iconColor={colors.dangerText}
+    <DestructiveDialog
       title={t('Clear your explored ground?')}
       text={t(
         'Every cobble, everywhere, turns back for good. Your routes, points and badges stay.',
       )}
-      errorText={formatError(clearing.error)}
-      actions={[
-        {
-          title: t('Clear ground'),
-          variant: 'danger',
-          isLoading: clearing.isPending,
-          onPress: clearing.mutate,
-        },
-      ]}
+      confirmTitle={t('Clear ground')}
+      mutation={clearing}
       dismissTitle={t('Keep it')}
       onDismiss={onDismiss}
     />
