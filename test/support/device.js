@@ -58,7 +58,7 @@ function createFakes(options, { clock, appState, backend }) {
     files: createFakeFiles(),
     locale: createFakeLocale(options),
     location: createFakeLocation(options, appState),
-    motion: createFakeMotion(),
+    motion: createFakeMotion(appState),
     notifications: createFakeNotifications(options, clock),
     sharing: createFakeSharing(),
     speech: createFakeSpeech(),
