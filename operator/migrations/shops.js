@@ -5,7 +5,7 @@ import { deriveOfferFields } from '../../functions/rewards/offerFields.js';
 import { getOfferRef, getPartnerRef } from '../../functions/rewards/paths.js';
 import { listOffers, listPartners } from '../../functions/rewards/queries.js';
 import { generateShopCode } from '../rewards/partners.js';
-import { writeShopList } from '../rewards/shopList.js';
+import { getShopListRef, writeShopList } from '../rewards/shopList.js';
 
 const CODE_COUNTER_PREFIX = 'code_';
 const OFFER_COUNTER_PREFIX = 'offer_';
@@ -46,6 +46,12 @@ async function migrateOffers(db, writer, partner) {
   }
 }
 
+/** An interrupted run may have written only the list, or only the directory's `shopsRevision`. */
+async function hasShopList(db, cityId, shopsRevision) {
+  const shopList = await getShopListRef(db, cityId).get();
+  return shopList.exists && shopList.get('revision') === shopsRevision;
+}
+
 export const shopsMigration = {
   id: 'shops',
   format: 2,
@@ -67,7 +73,8 @@ export const shopsMigration = {
         }
         await migrateOffers(db, writer, partner);
       }
-      if (cityPartners.length > 0 && !shopsRevision) writeShopList(db, writer, cityId, partners);
+      if (cityPartners.length > 0 && !(await hasShopList(db, cityId, shopsRevision)))
+        writeShopList(db, writer, cityId, partners);
     }
     await migratePinCounters(db, writer, partners);
     await migrateShifts(db, writer);

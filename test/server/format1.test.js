@@ -5,6 +5,7 @@ import { z } from 'zod';
 
 import { placeIdOf } from '../../functions/cities/placeId.js';
 import { migrateDatabase } from '../../operator/migrations/runner.js';
+import { refundVoucher } from '../../operator/support/accountChanges.js';
 import { dumpDatabase, listDatabaseViolations } from '../support/databaseDump.js';
 import { finishRecording, getQueueItems } from '../support/device/scenarios.js';
 import { createFormat1Device, FORMAT_1 } from '../support/format1.js';
@@ -142,6 +143,32 @@ test('a dry run on the format 1 database counts its accounts and changes nothing
   const { migratedCount, failures } = await migrateDatabase(db, { now: time, isDryRun: true });
   assert.deepEqual([migratedCount, failures], [7, []]);
   assert.deepEqual(await dumpDatabase(db), dump);
+});
+
+test('a repeated run writes a shop list that an interrupted run left out', async () => {
+  const { db, time } = await openMigratedServer();
+  const shopListRef = db.doc(`shopLists/${cityId}`);
+  await shopListRef.delete();
+
+  await migrateDatabase(db, { now: time });
+
+  assert.equal((await shopListRef.get()).get('shops').length, Object.keys(pins).length);
+});
+
+test('refunding a format 1 voucher returns its points and its stock', async () => {
+  const { db, time, explorer } = await openMigratedServer();
+  const { cost, offerId } = Object.values(documents).find(
+    ({ code }) => code === voucherCodes.unused,
+  );
+
+  await refundVoucher(db, voucherCodes.unused, { reason: 'Not honoured', now: time });
+
+  const offer = (await db.doc(`offers/${offerId}`).get()).data();
+  assert.equal(offer.stock, documents[`offers/${offerId}`].stock + 1);
+  assert.equal(
+    (await explorer.profile()).spendablePoints,
+    documents[PROFILE_PATH].spendablePoints + cost,
+  );
 });
 
 test('an unmigrated account gets a retryable refusal, and its phone keeps the uploads', async () => {
