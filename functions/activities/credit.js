@@ -4,12 +4,11 @@ import { creditChallengeWeeks, listChallengeGains } from './challengeWeeks.js';
 import { awardCollectionBadges } from '../discoveries/collectionBadges.js';
 import { judgeDiscoveries, settleDiscoveries } from '../discoveries/settle.js';
 import { badgesDue } from '../game/badges.js';
-import { partsOf, priceDistance } from '../game/distanceScore.js';
+import { addDayDistance, partsOf, priceDistance } from '../game/distanceScore.js';
 import { levelFor, settledPoints } from '../game/levels.js';
 import { buildPointLines } from '../game/pointLines.js';
 import { factorAt, findFirstCity } from '../game/points.js';
 import { CATEGORIES, GOAL_BONUS } from '../game/rules.js';
-import { dayMetres } from '../game/streak.js';
 import { ownedRef } from '../platform/paths.js';
 import { post } from '../profiles/ledger.js';
 import { localDates } from '../profiles/localDate.js';
@@ -22,13 +21,9 @@ function creditDistance(call, tx, profile, days, distance) {
     post(call, tx, profile, { ...about, activityId, total: points, spendable: points });
 
   earn({ kind: 'distance' }, distance.points);
-  return distance.days.flatMap(({ date, metres, points }) => {
-    const day = days[date];
-    day[`${mode}M`] += metres;
-    day.points += points;
-    if (day.goalMet || dayMetres(day) < Math.round(goalKm * 1000)) return [];
-    day.goalMet = true;
-    day.points += GOAL_BONUS;
+  return distance.days.flatMap(({ date, ...dayDistance }) => {
+    const didMeetGoal = addDayDistance(days[date], dayDistance, { mode, goalKm });
+    if (!didMeetGoal) return [];
     earn({ kind: 'goal', date }, GOAL_BONUS);
     return [date];
   });
@@ -44,11 +39,11 @@ function updateStats(stats, mode, { validM, discoveries, goals, factor }) {
   stats.categories = CATEGORIES.filter((category) => stats[category] > 0).length;
 }
 
-function awardBadges(call, tx, profile) {
+export function awardBadges(call, tx, profile) {
   return badgesDue(profile.stats, profile.badges).map(({ id }) => {
     profile.badges[id] = call.now;
     const earned = { profileId: call.uid, badgeId: id, earnedAt: call.now };
-    tx.create(ownedRef(call, 'earnedBadges', id), earned);
+    tx.set(ownedRef(call, 'earnedBadges', id), earned);
     return id;
   });
 }

@@ -1,5 +1,6 @@
 import { distancePoints } from './points.js';
-import { DAILY_CAP_M } from './rules.js';
+import { DAILY_CAP_M, GOAL_BONUS } from './rules.js';
+import { dayMetres } from './streak.js';
 
 /** Splits counted distance into whole-metre parts, in order, each with one date and one factor. */
 export function partsOf(fixes, dateAt, factorAt) {
@@ -71,4 +72,14 @@ export function priceDistance(mode, parts, metresBefore) {
       return { date, metres, points: earned };
     }),
   };
+}
+
+/** Adds one of the `days` of priceDistance to the totals `day`. Returns whether that met the goal. */
+export function addDayDistance(day, { metres, points }, { mode, goalKm }) {
+  day[`${mode}M`] += metres;
+  day.points += points;
+  if (day.goalMet || dayMetres(day) < Math.round(goalKm * 1000)) return false;
+  day.goalMet = true;
+  day.points += GOAL_BONUS;
+  return true;
 }

@@ -36,7 +36,7 @@ function workspace(transaction) {
 }
 
 /** Writes the top-level fields of `profile` that differ from `storedProfile`, if there are any. */
-function saveProfileChanges(tx, ref, storedProfile, profile) {
+export function saveProfileChanges(tx, ref, storedProfile, profile) {
   const changes = Object.keys({ ...storedProfile, ...profile })
     .filter((field) => !isDeepStrictEqual(profile[field], storedProfile[field]))
     .map((field) => [field, field in profile ? profile[field] : FieldValue.delete()]);

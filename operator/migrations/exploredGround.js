@@ -1,15 +1,15 @@
-import { isDeepStrictEqual } from 'node:util';
-
 import { creditChallengeWeeks } from '../../functions/activities/challengeWeeks.js';
+import { awardBadges } from '../../functions/activities/credit.js';
 import { computeCityPercent, readSettledEntries } from '../../functions/discoveries/cityPercent.js';
-import { badgesDue, EMPTY_STATS } from '../../functions/game/badges.js';
+import { EMPTY_STATS } from '../../functions/game/badges.js';
 import { getChunkId, listCobblesAlong } from '../../functions/game/ground/grid.js';
 import { groupBy } from '../../functions/game/groupBy.js';
 import { decodeLine } from '../../functions/game/lines.js';
 import { findFirstCity } from '../../functions/game/points.js';
 import { createChunk, getChunkRef, listChunkCobbles } from '../../functions/ground/chunks.js';
 import { listCities } from '../../functions/platform/listCities.js';
-import { ownedRef, readAll } from '../../functions/platform/paths.js';
+import { readAll } from '../../functions/platform/paths.js';
+import { saveProfileChanges } from '../../functions/platform/transact.js';
 import { localDate } from '../../functions/profiles/localDate.js';
 
 /** A stored activity lists no repeat visits, and counts for the week in which it started. */
@@ -57,15 +57,6 @@ function writeChunks(context, profile, cobbleIds) {
   profile.groundRevisions = revisions;
 }
 
-function writeBadges(context, profile) {
-  const { writer, uid, now } = context;
-  for (const { id } of badgesDue(profile.stats, profile.badges)) {
-    profile.badges[id] = now;
-    const badge = { profileId: uid, badgeId: id, earnedAt: now };
-    writer.set(ownedRef(context, 'earnedBadges', id), badge);
-  }
-}
-
 /** Derives cobbles, challenge weeks and their badges, and the city badges, from stored activities. */
 export const exploredGround = {
   id: 'explored-ground',
@@ -91,12 +82,8 @@ export const exploredGround = {
       computeCityPercent(cities, readSettledEntries(album.docs, profile.held)),
     );
     writeChunks(context, profile, cobbleIds);
-    writeBadges(context, profile);
-
-    const changes = Object.entries(profile).filter(
-      ([field, value]) => !isDeepStrictEqual(value, storedProfile[field]),
-    );
+    awardBadges(context, writer, profile);
     await writer.flush();
-    if (changes.length > 0) writer.update(ref, Object.fromEntries(changes));
+    saveProfileChanges(writer, ref, storedProfile, profile);
   },
 };

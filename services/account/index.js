@@ -51,7 +51,7 @@ async function createGameServices(platform, places) {
     history,
   });
   const unseenAchievements = await createUnseenAchievements(platform, { recorder });
-  const days = createDayService(platform, { profile, discoveries, waitingActivities });
+  const days = createDayService(platform, { profile, recorder, discoveries, waitingActivities });
   const ground = createGroundService(platform, { profile, recorder, waitingActivities });
   const vouchers = createVoucherService(platform);
   const guide = await createGuide(platform, { places, album, recorder });

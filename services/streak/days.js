@@ -1,8 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import { addDays, monthOf } from '../../functions/game/calendar.js';
-import { priceDistance } from '../../functions/game/distanceScore.js';
-import { GOAL_BONUS } from '../../functions/game/rules.js';
+import { addDayDistance, priceDistance } from '../../functions/game/distanceScore.js';
 import {
   countsAsActive,
   dayMetres,
@@ -20,14 +19,9 @@ function computeWaitingDays(activities, { getStoredDay, listDiscoveries }) {
 
   for (const { id, mode, goalKm, parts } of activities) {
     const distance = priceDistance(mode, parts, (date) => getDay(date)[`${mode}M`]);
-    for (const { date, metres, points } of distance.days) {
-      const day = getDay(date);
-      day[`${mode}M`] += metres;
-      day.points += points;
-      if (day.goalMet || dayMetres(day) < Math.round(goalKm * 1000)) continue;
-      day.goalMet = true;
-      day.goalActivityId = id;
-      day.points += GOAL_BONUS;
+    for (const { date, ...dayDistance } of distance.days) {
+      const didMeetGoal = addDayDistance(getDay(date), dayDistance, { mode, goalKm });
+      if (didMeetGoal) getDay(date).goalActivityId = id;
     }
     for (const { discoveredAt, points } of listDiscoveries(id)) {
       const day = getDay(formatIsoDate(discoveredAt));
@@ -51,21 +45,21 @@ function computeStreak(storedActiveDays, waitingDays) {
  * and the profile's `activeDays`, `lastActiveDate` and `streakDays`, so `streakOn` accepts its state.
  * `nextDayM` is the distance so far on the day after `lastActiveDate`.
  */
-export function createDayService(platform, { profile, discoveries, waitingActivities }) {
+export function createDayService(platform, { profile, recorder, discoveries, waitingActivities }) {
   const { queryCache, getProfilePath, addCleanup } = platform;
   const store = createStore(() => ({}));
 
   const getMonthSource = (date) =>
     queryCache.createDocumentSource(getProfilePath(`months/${monthOf(date)}`));
   const getStoredDay = (date) => ({ ...EMPTY_DAY, ...getMonthSource(date).getData()?.days[date] });
+  const getStoredActiveDays = () => profile.getData()?.activeDays ?? {};
 
   function publishDays() {
     const waitingDays = computeWaitingDays(waitingActivities.store.getState().activities, {
       getStoredDay,
       listDiscoveries: discoveries.listForActivity,
     });
-    const storedActiveDays = profile.getData()?.activeDays ?? {};
-    const streak = computeStreak(storedActiveDays, waitingDays);
+    const streak = computeStreak(getStoredActiveDays(), waitingDays);
     const nextDate = streak.lastActiveDate && addDays(streak.lastActiveDate, 1);
     const nextDayM = nextDate ? dayMetres(waitingDays[nextDate] ?? getStoredDay(nextDate)) : 0;
     const state = { waitingDays, ...streak, nextDayM };
@@ -80,6 +74,17 @@ export function createDayService(platform, { profile, discoveries, waitingActivi
   );
   addCleanup(waitingActivities.store.subscribe(publishDays));
   publishDays();
+
+  /** After a background upload, the process can end before the profile's snapshot arrives. */
+  async function cacheActiveDays({ id, state }) {
+    await waitingActivities.refreshActivities();
+    const activity = waitingActivities.store.getState().activities.find((other) => other.id === id);
+    if (state !== 'scored' || !activity || !profile.getData()) return;
+    const { waitingDays } = store.getState();
+    const days = Object.fromEntries(activity.parts.map(({ date }) => [date, waitingDays[date]]));
+    profile.patchDocument(computeStreak(getStoredActiveDays(), days));
+  }
+  addCleanup(recorder.onActivityScored(cacheActiveDays));
 
   /** The dates on which the waiting activity `activityId` meets the goal. */
   async function listGoalDates(activityId) {

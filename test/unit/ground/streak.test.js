@@ -137,3 +137,20 @@ test('a scored walk counts as waiting until the profile includes it', async () =
   await setActiveDays(device, 0b111, { trackRevision: 1 });
   assert.equal(device.account.days.getDay(TODAY).isProvisional, undefined);
 });
+
+test('a scored walk that the cached profile lacks counts after an offline relaunch', async () => {
+  const device = await launchWithActiveDays();
+  const id = await recordOffline(device, 1100);
+  device.server.handlers.submitActivity = () => ({
+    id,
+    state: 'scored',
+    lines: [],
+    trackRevision: 1,
+  });
+  await device.setOnline(true);
+  await device.setOnline(false);
+
+  await device.launchApp();
+
+  assert.equal(getStreakDays(device), 3);
+});
