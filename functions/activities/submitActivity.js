@@ -15,7 +15,7 @@ import { timeFault, timeSpanOf } from '../tracks/limits.js';
 import {
   createNeighbor,
   findPreviousEnd,
-  gateByLaterNeighbors,
+  gateByNeighbors,
   listNeighbors,
 } from '../tracks/neighbors.js';
 import { incrementTrackRevision } from '../tracks/trackRevision.js';
@@ -64,7 +64,7 @@ export const submitActivity = {
       const neighbor = createNeighbor(id, judged);
       const fixes = fault
         ? []
-        : gateByLaterNeighbors(withoutCovered(judged.fixes, covered), neighbor, neighbors);
+        : gateByNeighbors(withoutCovered(judged.fixes, covered), neighbor, neighbors);
       const area = await areaOf(db, fixes);
       const timeZone = resolveTimeZone(call.input.timeZone, span, { profile, neighbors, area });
       const presentFixes = fixes.filter(({ present }) => present);
@@ -100,7 +100,7 @@ export const submitActivity = {
       saveTrack(tx, ref, points);
       const hasEarned = scored || figures.lines.length > 0;
       if (neighbor && !fault)
-        cover(tx, days, covered, hasEarned ? spans : [], { ...neighbor, timeZone });
+        cover(tx, days, covered, hasEarned ? spans : [], { ...neighbor, hasEarned, timeZone });
       if (scored && fingerprint.hashes.length > 0) {
         tx.create(ownedRef(call, 'trackFingerprints', id), fingerprint);
       }

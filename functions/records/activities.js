@@ -49,6 +49,7 @@ const neighbor = z.object({
   // With the state of the arrival gate.
   end: endpoint.extend({ remainingM: z.int(), unrecordedM: z.int() }),
   isShort: z.boolean(),
+  hasEarned: z.boolean(),
   timeZone: z.string(),
 });
 

@@ -4,7 +4,6 @@ import { shallow } from 'zustand/vanilla/shallow';
 import { boundsOf, distanceM } from '../../functions/game/geo.js';
 import { logErrorAs } from '../diagnostics/log.js';
 import { createChunkCache } from './chunkCache.js';
-import { createLiveCobbles } from './liveCobbles.js';
 
 const PREFETCH_RADIUS_M = 5000;
 const PREFETCH_STEP_M = 1000;
@@ -56,12 +55,12 @@ function prefetchNearbyChunks(platform, { profile, recorder, waitingActivities, 
 export function createGroundService(platform, { profile, recorder, waitingActivities }) {
   const { drivers, callFunction, addCleanup } = platform;
   const chunkCache = createChunkCache(platform, { profile });
-  const liveCobbles = createLiveCobbles(platform, { recorder });
   const store = createStore(() => ({ newIdsByActivityId: {}, liveIds: [] }));
 
   function publishLiveIds() {
     const { exploredIds, liveIds: previousIds } = store.getState();
-    const liveIds = liveCobbles.store.getState().ids.filter((id) => !exploredIds.has(id));
+    const { cobbleIds = [] } = recorder.store.getState();
+    const liveIds = cobbleIds.filter((id) => !exploredIds.has(id));
     if (!shallow(liveIds, previousIds)) store.setState({ liveIds });
   }
 
@@ -95,14 +94,13 @@ export function createGroundService(platform, { profile, recorder, waitingActivi
 
   addCleanup(chunkCache.store.subscribe(publishExploredIds));
   addCleanup(waitingActivities.store.subscribe(publishExploredIds));
-  addCleanup(liveCobbles.store.subscribe(publishLiveIds));
+  addCleanup(
+    recorder.store.subscribe((state, previousState) => {
+      if (state.cobbleIds !== previousState.cobbleIds) publishLiveIds();
+    }),
+  );
   publishExploredIds();
   prefetchNearbyChunks(platform, { profile, recorder, waitingActivities, chunkCache });
 
-  return {
-    store,
-    clearGround,
-    loadBounds: chunkCache.loadChunks,
-    restoreLiveCobbles: liveCobbles.restoreCobbles,
-  };
+  return { store, clearGround, loadBounds: chunkCache.loadChunks };
 }

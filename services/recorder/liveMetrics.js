@@ -1,5 +1,6 @@
 import { distanceM } from '../../functions/game/geo.js';
 import { selectReliablePoints } from '../../functions/game/movement/segment.js';
+import { createCobbleTracker } from './liveCobbles.js';
 import { createLiveJudge } from './liveJudge.js';
 
 const MIN_VERTEX_SPACING_M = 6;
@@ -11,7 +12,7 @@ const RESTORED_VERTEX_INTERVAL_MS = { walk: 5000, bike: 3000 };
 const CONTEXT_FIX_COUNT = 600;
 const EMPTY_TOTALS = { validM: 0, totalM: 0, multiplierBonusM: 0 };
 
-export const EMPTY_METRICS = { ...EMPTY_TOTALS, warning: null, route: [] };
+export const EMPTY_METRICS = { ...EMPTY_TOTALS, warning: null, route: [], cobbleIds: [] };
 
 function appendToRoute(route, fix) {
   const polyline = route.at(-1) ?? [];
@@ -35,16 +36,18 @@ function restoreRoute(fixes, mode) {
 
 /**
  * Computes provisional metrics incrementally, in constant time per fix. To continue from a checkpoint
- * without judging the whole track again, pass its `initialTotals` and the `initialFixes` it covers.
+ * without judging the whole track again, pass its `initialTotals`, its `initialCobbleIds` and the
+ * `initialFixes` it covers.
  */
 export function createMetricsCalculator(
   mode,
   getMultiplierFactor,
-  { initialTotals = EMPTY_TOTALS, initialFixes = [], previousEnd } = {},
+  { initialTotals = EMPTY_TOTALS, initialCobbleIds, initialFixes = [], previousEnd } = {},
 ) {
   const isStartInContext = initialFixes.length <= CONTEXT_FIX_COUNT;
   const liveJudge = createLiveJudge(mode, { previousEnd: isStartInContext ? previousEnd : null });
   const contextTotals = liveJudge.add(initialFixes.slice(-CONTEXT_FIX_COUNT));
+  const trackCobbles = createCobbleTracker(initialCobbleIds);
   let route = restoreRoute(initialFixes, mode);
   let { multiplierBonusM } = initialTotals;
 
@@ -69,7 +72,7 @@ export function createMetricsCalculator(
       judgement: { judgedFixes, arrivals, wait },
       end: liveJudge.getEnd(),
       totals,
-      metrics: { ...totals, warning, route },
+      metrics: { ...totals, warning, route, cobbleIds: trackCobbles(judgedFixes, validM) },
     };
   };
 }

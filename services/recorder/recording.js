@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
+import { createPreviousEnd } from '../../functions/game/movement/arrivalGate.js';
 import { MAX_RECENT_FIXES, MINUTE_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
 import { logEvent } from '../diagnostics/log.js';
@@ -67,6 +68,7 @@ export function createRecording(platform, { multipliers, trackStore, lastActivit
     calculateMetrics = createMetricsCalculator(metadata.mode, multipliers.getFactor, {
       previousEnd: lastActivityEnd.getState().end,
       initialTotals: checkpoint?.totals,
+      initialCobbleIds: checkpoint?.cobbleIds,
       initialFixes: savedFixes?.filter(({ t }) => t <= lastCheckpointAt),
     });
     seenTimestamps = new Set(savedFixes?.map(({ t }) => t));
@@ -107,10 +109,10 @@ export function createRecording(platform, { multipliers, trackStore, lastActivit
     await reportWriteResult(trackStore.appendFixes(fixes));
     const { judgement, totals } = applyFixes(fixes);
 
-    const { lastFixAt, isStorageFull } = store.getState();
+    const { lastFixAt, isStorageFull, cobbleIds } = store.getState();
     if (!isStorageFull && lastFixAt - lastCheckpointAt >= CHECKPOINT_INTERVAL_MS) {
       lastCheckpointAt = lastFixAt;
-      await reportWriteResult(trackStore.saveCheckpoint({ lastFixAt, totals }));
+      await reportWriteResult(trackStore.saveCheckpoint({ lastFixAt, totals, cobbleIds }));
     }
     return judgement;
   }
@@ -122,7 +124,10 @@ export function createRecording(platform, { multipliers, trackStore, lastActivit
   }
 
   function saveTrackEnd() {
-    if (trackEnd) lastActivityEnd.setState({ end: trackEnd });
+    if (!trackEnd) return;
+    const { startedAt, validM } = store.getState();
+    const activity = { start: { t: startedAt }, end: trackEnd, hasEarned: validM > 0 };
+    lastActivityEnd.setState({ end: createPreviousEnd(activity) });
   }
 
   return {

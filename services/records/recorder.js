@@ -35,6 +35,8 @@ const currentRecording = z.object({
     .object({
       lastFixAt: timeMs,
       totals: z.object({ validM: z.number(), totalM: z.number(), multiplierBonusM: z.number() }),
+      // Absent in what release 1.0.0 recorded.
+      cobbleIds: z.array(z.int()).optional(),
     })
     .optional(),
 });
@@ -47,7 +49,12 @@ export const recorderRecords = {
   }),
   'accounts/*/recording': currentRecording,
   'accounts/*/last-activity-end': z.object({
-    end: position.extend({ t: timeMs, remainingM: z.int(), unrecordedM: z.int() }),
+    end: position.extend({
+      t: timeMs,
+      remainingM: z.int(),
+      unrecordedM: z.int(),
+      isUnconfirmed: z.boolean(),
+    }),
   }),
   'accounts/*/activities/*': activityMetadata,
   // `tracks/<activity id>/<chunk index>`, encoded by functions/game/trackCodec.js.

@@ -137,6 +137,60 @@ describe('unrecorded moves', () => {
   });
 });
 
+describe('positions that no airliner could connect', () => {
+  beforeEach(addExplorer);
+
+  const DISTANT_CITY = moveBy(TOWN_SQUARE, 2_000_000, 90);
+  const submitTrack = (position, minutes, ...legs) =>
+    explorer.submit(createTrack(position, MORNING + minutes * MINUTE_MS, ...legs));
+
+  async function isPlaceDiscoveredAt(minutes) {
+    const { lines } = await submitTrack(PLACES[1], minutes, createWalkLeg(110));
+    return lines.some(({ kind }) => kind === 'discovery');
+  }
+
+  test('a distant walk blocks a later discovery', async () => {
+    await submitTrack(DISTANT_CITY, 0, createWalkLeg(300));
+    assert.equal(await isPlaceDiscoveredAt(10), false);
+  });
+
+  test('a distant walk blocks an earlier discovery that is uploaded after it', async () => {
+    await submitTrack(DISTANT_CITY, 10, createWalkLeg(300));
+    assert.equal(await isPlaceDiscoveredAt(0), false);
+  });
+
+  test('a distant activity that earned nothing does not block a later discovery', async () => {
+    await submitTrack(DISTANT_CITY, 0, { standS: 60 });
+    assert.equal(await isPlaceDiscoveredAt(10), true);
+  });
+
+  test('a distant activity that earned nothing does not block an earlier discovery', async () => {
+    await submitTrack(DISTANT_CITY, 10, { standS: 60 });
+    assert.equal(await isPlaceDiscoveredAt(0), true);
+  });
+
+  test('a walk whose last segment stands in a distant city does not block a discovery', async () => {
+    const lastSegment = createTrack(DISTANT_CITY, MORNING + 2 * HOUR_MS, { standS: 60 });
+    await explorer.submit([
+      ...createTrack(OUTSKIRTS, MORNING, createWalkLeg(300)),
+      ...lastSegment.map((fix) => ({ ...fix, segment: 1 })),
+    ]);
+    assert.equal(await isPlaceDiscoveredAt(130), true);
+  });
+
+  test('an activity that earned nothing does not lift the block of a distant walk', async () => {
+    await submitTrack(DISTANT_CITY, 0, createWalkLeg(300));
+    await submitTrack(DISTANT_CITY, 5, { standS: 60 });
+    assert.equal(await isPlaceDiscoveredAt(10), false);
+  });
+
+  test('a blocked walk does not lift the block of a distant walk', async () => {
+    await submitTrack(DISTANT_CITY, 0, createWalkLeg(300));
+    await submitTrack(OUTSKIRTS, 5, createWalkLeg(300));
+    assert.equal(await isPlaceDiscoveredAt(10), false);
+  });
+});
+
 describe('motion readings', () => {
   beforeEach(addExplorer);
 

@@ -45,6 +45,7 @@ function isUnrecordedStep(lastFix, fix) {
 /**
  * The gate at `startT`, the time of an activity's first fix. `previousEnd` is the `end` that
  * judgeTrack returned for the activity before it, without `lat` and `lon` if its track was deleted.
+ * If it `isUnconfirmed`, a fix that no airliner could reach from it only closes the gate.
  */
 export function createGate(previousEnd, startT) {
   if (!previousEnd) return OPEN_GATE;
@@ -70,7 +71,7 @@ export function advanceGate(gate, fixes, mode) {
   for (const fix of fixes.filter(hasPosition)) {
     if (lastFix && !isReachableByAir(lastFix, fix)) {
       closeGate();
-      continue;
+      if (!lastFix.isUnconfirmed) continue;
     }
     if (fix.verdict === 'vehicle') closeGate();
     else if (lastFix && !lastFix.isExpired && isUnrecordedStep(lastFix, fix)) {
@@ -102,6 +103,15 @@ export const getTrackEnd = ({ lastFix, remainingM, unrecordedM }) =>
     remainingM: Math.round(remainingM),
     unrecordedM: Math.round(unrecordedM),
   };
+
+/**
+ * The `previousEnd` that an activity leaves. It `isUnconfirmed` if nothing was earned there, because
+ * Wi-Fi can place a phone in another city. An `end` before `start` is inherited, and was confirmed.
+ */
+export const createPreviousEnd = ({ start, end, hasEarned }) => ({
+  ...end,
+  isUnconfirmed: end.t >= start.t && (!hasEarned || end.remainingM > 0),
+});
 
 export function getEndpoints(fixes, gate) {
   const firstFix = fixes.find(hasPosition);

@@ -78,6 +78,18 @@ test('a move between two activities delays the reveal, also after a relaunch', a
   assert.deepEqual(getDiscoveryState(device), { unseenEntries: [], waitReason: 'distance' });
 });
 
+test('a place is revealed after an activity that stood at a distant wrong position', async () => {
+  const device = await launchDeviceInCity([MUSEUM]);
+  const wrongStart = { ...moveBy(CITY_CENTER, 2_000_000, 90), t: device.clock.timeMs + 1000 };
+  await recordActivity(device, trackOf(wrongStart, [{ standS: 30 }]));
+
+  await startRecording(device, createTrack(device, [{ metres: 1000, kmh: 5, bearing: 0 }]), {
+    batchSize: 10,
+  });
+
+  assert.deepEqual(listRevealedIds(device), [MUSEUM.id]);
+});
+
 test('the places at the red lights of a drive are not revealed', async () => {
   const legs = createTownDriveLegs(12);
   const lightPlaces = legs.flatMap(({ standS }, index) =>

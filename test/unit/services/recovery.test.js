@@ -104,6 +104,15 @@ test('a recording recovered from a checkpoint has the distance it had before the
   assert.ok(Math.abs(getRecorderState(device).validM - stateBeforeKill.validM) <= 3);
 });
 
+test('a recording recovered from a checkpoint has the cobbles it had before the kill', async () => {
+  const { device, stateBeforeKill } = await killDuringWalk(3000);
+  assert.ok(stateBeforeKill.cobbleIds.length > 25);
+
+  await device.launchApp();
+
+  assert.deepEqual(device.account.ground.store.getState().liveIds, stateBeforeKill.cobbleIds);
+});
+
 test('the route of a recovered recording omits a stray fix', async () => {
   const device = await launchDevice();
   const fixes = createWalk(device, 2000);
