@@ -3,13 +3,13 @@ import { MessageChannel, receiveMessageOnPort } from 'node:worker_threads';
 import { InputError } from '../InputError.js';
 import { sizeOfInput } from '../textFile.js';
 import { StreetStore } from './osm/streets.js';
-import { isOutOfMemory, startWorker, throwWorkerError } from './workers.js';
+import { isOutOfMemory, MIN_HEAP_MB, startWorker, throwWorkerError } from './workers.js';
 
 const WORKER_URL = new URL('placesWorker.js', import.meta.url);
-// About twice the live heap that a city centre needs.
-const HEAP_MB_PER_FILE_MB = 3;
-// An extract that was filtered to its sights, or a large table, needs more.
-const RETRY_HEAP_MB = 4096;
+// Enough for a city centre. An extract that was filtered to its sights, or a large table, needs more.
+const HEAP_MB_PER_FILE_MB = 2.5;
+const RETRY_HEAP_FACTOR = 3;
+const MAX_RETRY_HEAP_MB = 6000;
 
 async function runWorker(file, { recall, onProgress, stories, tables, encoding }, heapMb) {
   const { port1: receiver, port2: resultPort } = new MessageChannel();
@@ -33,15 +33,17 @@ async function runWorker(file, { recall, onProgress, stories, tables, encoding }
   return receiveMessageOnPort(receiver).message;
 }
 
+const runWithGrowingHeap = (file, options, heapMb) =>
+  runWorker(file, options, heapMb).catch((error) => {
+    const nextHeapMb = heapMb * RETRY_HEAP_FACTOR;
+    if (!isOutOfMemory(error) || nextHeapMb > MAX_RETRY_HEAP_MB) throwWorkerError(error);
+    return runWithGrowingHeap(file, options, nextHeapMb);
+  });
+
 /** Runs `buildPlaces` on a thread, which ends before `onStreets` and `onMarkers` are called. */
 export async function buildPlacesInWorker(file, { onStreets, onMarkers, ...options }) {
-  const heapMb = (HEAP_MB_PER_FILE_MB * (await sizeOfInput(file))) / 1e6;
-  const { refusal, streets, markers, result } = await runWorker(file, options, heapMb)
-    .catch((error) => {
-      if (!isOutOfMemory(error) || heapMb >= RETRY_HEAP_MB) throw error;
-      return runWorker(file, options, RETRY_HEAP_MB);
-    })
-    .catch(throwWorkerError);
+  const heapMb = Math.max(MIN_HEAP_MB, (HEAP_MB_PER_FILE_MB * (await sizeOfInput(file))) / 1e6);
+  const { refusal, streets, markers, result } = await runWithGrowingHeap(file, options, heapMb);
   if (refusal) throw new InputError(refusal);
   onStreets(StreetStore.fromMessage(streets));
   onMarkers(markers);

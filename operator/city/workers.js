@@ -1,12 +1,12 @@
 import { Worker } from 'node:worker_threads';
 import { InputError } from '../InputError.js';
 
-const MIN_HEAP_MB = 256;
+export const MIN_HEAP_MB = 200;
 const YOUNG_GENERATION_MB = 24;
 
 /**
  * Starts the module at `url` on a thread whose heap may grow to `heapMb`. With its default limit,
- * V8 lets a heap grow to four times its live data. With 256 MB, it collects at 1.3 times.
+ * V8 lets a heap grow to four times its live data. Up to 256 MB, it collects at 1.3 times.
  */
 export const startWorker = (url, heapMb, options) =>
   new Worker(url, {

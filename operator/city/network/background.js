@@ -5,8 +5,8 @@ import { createPathVisitor } from './paths.js';
 
 // For fewer ways, starting a thread takes longer than the work.
 const MIN_THREADED_WAY_COUNT = 500;
-// About four times the live heap that a way needs.
-const HEAP_MB_PER_WAY = 0.0006;
+// Enough for the short ways of a city centre, with room for longer ones.
+const HEAP_MB_PER_WAY = 0.001;
 
 /** Starts a thread for `startNetworkBuild`. While it waits, it does not keep the process alive. */
 export function startNetworkWorker(wayCount = 0) {

@@ -71,7 +71,7 @@ function createShapeReader(store, inlineLines) {
  * - `iterateFeatures` and `indexFeatures` (see FeatureStore), and the file's `declaredBounds`;
  * - `shapeOf(feature)`, which builds `{ parts, isArea, isPartial }` on demand, so that a city's
  *   buildings are never in memory all at once, and `getBounds(feature)`, which is cheaper;
- * - `streets`, the StreetStore of the file, and its `findStreets(bounds)`.
+ * - `streets`, the StreetStore of the file, and its `findStreets(bounds, isWantedKind)`.
  */
 export async function readOsm(path, pick, onProgress) {
   const store = new GeometryStore();
@@ -126,6 +126,6 @@ export async function readOsm(path, pick, onProgress) {
     shapeOf,
     getBounds,
     streets,
-    findStreets: (bounds) => streets.findWithin(bounds),
+    findStreets: (bounds, isWantedKind) => streets.findWithin(bounds, isWantedKind),
   };
 }

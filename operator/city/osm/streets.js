@@ -108,11 +108,11 @@ export class StreetStore {
   }
 
   /** Returns `{ kind, positions }` for each street on the surface whose box overlaps the bounds. */
-  findWithin({ west, south, east, north }) {
+  findWithin({ west, south, east, north }, isWantedKind = Boolean) {
     if (this.#wayRows.length === 0) return [];
     this.#index ??= this.#buildIndex();
     return this.#index
-      .search(west, south, east, north, (item) => this.#kinds.get(item) > 0)
+      .search(west, south, east, north, (item) => isWantedKind(KINDS[this.#kinds.get(item)]))
       .sort((a, b) => a - b)
       .map((item) => ({
         kind: KINDS[this.#kinds.get(item)],

@@ -107,7 +107,9 @@ function drawFrame({ bounds, outline }, findLayers) {
   for (const layer of LINE_LAYERS) {
     stamp += encodeLines(layer, layers[layer].map(project), MAX_STAMP_BYTES - stamp.length);
   }
-  return stamp + encodeAreas('block', layers.block.map(project), MAX_STAMP_BYTES - stamp.length);
+  const blocks = encodeAreas('block', layers.block.map(project), MAX_STAMP_BYTES - stamp.length);
+  // Unlike `+`, `join` keeps no reference to the parts, which take several times the memory.
+  return [...stamp, ...blocks].join('');
 }
 
 /**

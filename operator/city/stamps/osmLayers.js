@@ -40,9 +40,8 @@ export function createLayerFinder(osm, landscape) {
       street: [],
       path: [],
     };
-    for (const { kind, positions } of osm.findStreets(bounds)) {
-      layers[LAYER_BY_STREET_KIND[kind]]?.push(positions);
-    }
+    const streets = osm.findStreets(bounds, (kind) => kind in LAYER_BY_STREET_KIND);
+    for (const { kind, positions } of streets) layers[LAYER_BY_STREET_KIND[kind]].push(positions);
     return layers;
   };
 }
