@@ -12,6 +12,7 @@ const TYPES_BY_ICON = {
   leaderboard: ['oldest', 'largest'],
   map: ['works', 'contains'],
   palette: ['artist'],
+  park: ['amenities'],
   schedule: ['openingHours'],
   shield: ['heritage', 'worldHeritage'],
   'square-foot': ['area', 'footprint'],

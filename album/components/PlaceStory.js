@@ -14,13 +14,8 @@ import { Tag } from '../../ui/Tag.js';
 import { Text } from '../../ui/Text.js';
 import { categories, colors, space, TOUCH } from '../../ui/theme.js';
 import { Touchable } from '../../ui/Touchable.js';
+import { listCredits } from '../credits.js';
 import { findFactIcon } from '../factIcons.js';
-
-const MAP_CREDIT = {
-  source: 'OpenStreetMap',
-  sourceUrl: 'https://www.openstreetmap.org/copyright',
-  licence: 'ODbL 1.0',
-};
 
 function Credit({ source, sourceUrl, licence }) {
   const { appState } = useDrivers();
@@ -72,11 +67,7 @@ function StoryCards({ story, category }) {
   const facts = listFacts(story, useUnits());
   const visitDetails = listVisitDetails(story.visit);
   const { history, isQuiet } = story;
-  const usesMapData = visitDetails.length > 0 || facts.some(({ type }) => type !== 'written');
-  const credits = [
-    story.source && story,
-    usesMapData && story.licence !== MAP_CREDIT.licence && MAP_CREDIT,
-  ].filter(Boolean);
+  const credits = listCredits(story, [...facts, ...visitDetails]);
 
   return (
     <>

@@ -46,6 +46,8 @@ const tableEntry = z.object({
   score: z.number(),
   position,
   tags,
+  // The credit of `tags`.
+  credit: story.pick({ source: true, sourceUrl: true, licence: true }),
   story: story
     .pick({ history: true, source: true, sourceUrl: true, licence: true, language: true })
     .optional(),

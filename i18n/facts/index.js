@@ -5,7 +5,12 @@ import { t } from '../index.js';
 import { formatBearing, UNIT_SYSTEMS } from '../units.js';
 import { KIND_SENTENCES } from './kinds.js';
 import { LARGEST_SENTENCES, OLDEST_SENTENCES } from './ranks.js';
-import { formatCenturyNumber, translateMaterials, translateStyles } from './vocabulary.js';
+import {
+  formatCenturyNumber,
+  translateAmenities,
+  translateMaterials,
+  translateStyles,
+} from './vocabulary.js';
 
 const FOOTBALL_PITCH_M2 = 105 * 68;
 const MIN_PITCH_COUNT = 2;
@@ -84,6 +89,7 @@ const FORMATTERS = {
   style: withNames((names) => t('Style: {names}.', { names }), translateStyles),
   material: withNames((names) => t('Made of {names}.', { names }), translateMaterials),
   facade: withNames((names) => t('Its outer walls are of {names}.', { names }), translateMaterials),
+  amenities: withNames((names) => t('In its grounds: {names}.', { names }), translateAmenities),
   oldName: withNames((names) => t('Once called {names}.', { names })),
   localName: withNames((names) => t('Locals call it {names}.', { names })),
   otherName: withNames((names) => t('Also known as {names}.', { names })),

@@ -84,5 +84,16 @@ export const translateMaterials = (materials) =>
 
 export const translateStyles = (styles) => translateWords(styles, STYLES, findStyleKey);
 
+const AMENITIES = {
+  bandstand: () => t('a bandstand'),
+  dogPark: () => t('a dog park'),
+  outdoorGym: () => t('an outdoor gym'),
+  pitch: () => t('a sports area'),
+  playground: () => t('a playground'),
+  pond: () => t('a pond'),
+};
+
+export const translateAmenities = (keys) => keys.flatMap((key) => AMENITIES[key]?.() ?? []);
+
 export const formatCenturyNumber = (century) =>
   t('{century, selectordinal, one {#st} two {#nd} few {#rd} other {#th}}', { century });

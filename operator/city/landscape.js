@@ -1,9 +1,11 @@
-// The greens, waters, summits and districts of an extract, for facts, collections and stamps.
+// The greens, waters, summits, districts and park amenities of an extract, for facts, collections
+// and stamps.
 
 import { boundsOf, centreOf, distanceM, getDiagonalM } from '../../functions/game/geo.js';
 import { groupBy } from '../../functions/game/groupBy.js';
 import { indexByBounds } from './places/geometry.js';
 import { nameIn } from './places/names.js';
+import { isOpen } from './places/surroundings.js';
 
 /** Boroughs, then quarters. */
 export const DISTRICT_ADMIN_LEVELS = ['9', '10'];
@@ -15,6 +17,15 @@ export const MAX_DISTRICT_DISTANCE_M = 1200;
 // Smaller shapes are rebuilt for each use, which keeps them out of memory.
 const MIN_CACHED_DIAGONAL_M = 400;
 
+// The values are worded in i18n/facts/vocabulary.js.
+const AMENITY_BY_LEISURE = new Map([
+  ['playground', 'playground'],
+  ['pitch', 'pitch'],
+  ['fitness_station', 'outdoorGym'],
+  ['dog_park', 'dogPark'],
+  ['bandstand', 'bandstand'],
+]);
+
 function pickNamedPoint(tags) {
   if (tags.natural === 'peak' || tags.natural === 'bay')
     return { layer: tags.natural, name: nameIn(tags) };
@@ -23,15 +34,21 @@ function pickNamedPoint(tags) {
     : undefined;
 }
 
-/** Returns `{ layer, name? }` for an element that is part of the landscape. */
+/** Returns `{ layer, name?, amenity? }` for an element that is part of the landscape. */
 function pickLandscape(tags, type) {
   const { natural, waterway, leisure, landuse, place } = tags;
   if (!(natural || waterway || leisure || landuse || place)) return undefined;
+  const amenity = AMENITY_BY_LEISURE.get(leisure);
+  if (amenity) return tags.access && !isOpen(tags) ? undefined : { layer: 'amenity', amenity };
   if (type === 'node') return tags.name && pickNamedPoint(tags);
   if (tags.tunnel || tags.location === 'underground') return undefined;
   if (natural === 'coastline') return COAST;
   if (natural === 'water' || waterway === 'riverbank') {
-    return { layer: 'water', name: tags.water === 'lake' ? nameIn(tags) : '' };
+    return {
+      layer: 'water',
+      name: tags.water === 'lake' ? nameIn(tags) : '',
+      amenity: tags.water === 'pond' ? 'pond' : undefined,
+    };
   }
   if (type === 'way' && /^(river|stream|canal)$/.test(waterway)) {
     return { layer: 'river', waterway, name: nameIn(tags) };

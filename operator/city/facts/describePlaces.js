@@ -6,6 +6,7 @@ import { getCentury } from './dates.js';
 import { findFact, listCreators } from './factLookup.js';
 import {
   createAreaFact,
+  findAmenitiesFact,
   findWaterwayFact,
   listLandmarkFacts,
   measureAreaM2,
@@ -20,11 +21,20 @@ const FACT_ORDER = [
   ...['kind', 'commemorates', 'depicts', 'conflict', 'namedAfter', 'panorama', 'view', 'elevation'],
   ...['landmark', 'date', 'oldest', 'architect', 'artist', 'works', 'style', 'material', 'facade'],
   ...['height', 'storeys', 'area', 'footprint', 'largest', 'capacity', 'spans', 'waterway'],
-  ...['cobbled', 'drinkingWater', 'worldHeritage', 'heritage', 'oldName', 'localName', 'otherName'],
-  ...['operator', 'contains', 'sharedBuilding', 'museumCluster', 'isolated', 'inscription'],
+  ...['amenities', 'cobbled', 'drinkingWater', 'worldHeritage', 'heritage', 'oldName', 'localName'],
+  ...['otherName', 'operator', 'contains', 'sharedBuilding', 'museumCluster', 'isolated'],
+  'inscription',
 ];
-// These name a person or quote the place itself, so a name in them is not that of another place.
-const SPOILER_FREE_TYPES = ['architect', 'artist', 'works', 'style', 'material', 'facade'];
+// These name a person or a property, so a name in them is not that of another place.
+const SPOILER_FREE_TYPES = [
+  'architect',
+  'artist',
+  'works',
+  'style',
+  'material',
+  'facade',
+  'amenities',
+];
 // Stated only for a place with no history and fewer than MIN_FACT_COUNT other facts.
 const MINOR_TYPES = ['footprint', 'museumCluster', 'isolated', 'sharedBuilding'];
 const OBVIOUS_KINDS = [
@@ -47,7 +57,11 @@ function listGeometryFacts({ place, kind, family, areaM2 }, landscape) {
   if (place.tags.building) return kind === 'ship' ? [] : [createAreaFact('footprint', areaM2)];
   if (OPEN_AIR_GROUPS.includes(family ?? kind)) return [createAreaFact('area', areaM2)];
   if (family !== 'park' && kind !== 'cemetery') return [];
-  return [createAreaFact('area', areaM2), findWaterwayFact('waterway', place, landscape)];
+  return [
+    createAreaFact('area', areaM2),
+    findWaterwayFact('waterway', place, landscape),
+    family === 'park' && findAmenitiesFact(place, landscape),
+  ];
 }
 
 /** What is known of one place before it is compared with the others. */

@@ -1,4 +1,4 @@
-import { bearingDeg, boundsOf, distanceM } from '../../../functions/game/geo.js';
+import { bearingDeg, boundsOf, centreOf, distanceM } from '../../../functions/game/geo.js';
 import { encloses, getSignedArea, planeAround } from '../places/geometry.js';
 
 const MIN_AREA_M2 = 100;
@@ -50,6 +50,15 @@ export function findWaterwayFact(type, place, landscape) {
     .findFeatures('river', place.bounds)
     .find(({ name, getShape }) => name && doShapesCross(getShape(), place.shape));
   return river && { type, waterway: river.waterway, name: river.name };
+}
+
+/** Returns a fact on the ponds, playgrounds and the like that lie inside `place`. */
+export function findAmenitiesFact({ bounds, shape }, landscape) {
+  const names = ['water', 'amenity']
+    .flatMap((layer) => landscape.findFeatures(layer, bounds))
+    .filter((feature) => feature.amenity && encloses(shape, centreOf(feature.bounds)))
+    .map(({ amenity }) => amenity);
+  return names.length > 0 && { type: 'amenities', names: [...new Set(names)] };
 }
 
 function findNearestFeature(layer, marker, landscape) {

@@ -31,6 +31,7 @@ const ATROCITY_WORDS = compileWords(
   'holo[ck]aust olocaust <sho?ah> auschwitz deport(ed|at|as|ier|er|é|ad|ac|az|ow) gedeporteerd',
   'genoc[ií]d völkermord pogrom massa[ck]r massaker masacre <eccidio concentration.camp',
   'konzentrationslager <kz> stolperstein snublestein mahnmal gedenkstätte холокост',
+  '<terror attentat atentado bombenanschlag теракт',
 );
 const VICTIM_WORDS = compileWords(
   'v[ií]c?tim vittim opfern?> <ofre(ne)?> <offren> slachtoffer <ofiar <obět áldozat жертв',
@@ -45,6 +46,12 @@ const GRAVE_WORDS = compileWords(
 );
 // On a memorial of no stated type, these suggest a loss rather than an honour.
 const REMEMBRANCE_WORDS = compileWords('m[eé]morial minnesmerke minnested gedenkstein');
+// A museum or memorial that is named after a day mostly recalls an attack or a disaster.
+const MONTH_STEMS =
+  'jan|ene|gen|feb|fév|m[aä]r|a[pbv]r|ma[iyg]|ju[nli]|giu|lug|aug|ago|aoû|se[pt]|o[ckt]t|nov|d[eéi][csz]';
+const DAY_NAME = new RegExp(
+  String.raw`\b\d\d?(\.|th)? (de |of )?(${MONTH_STEMS})|\b(9/|september )11`,
+);
 
 const TEXT_KEY = /^(inscription|description|note|subject|memorial:|wikipedia)/;
 const NAME_KEY = /^((alt|official)_)?name(:en)?$/;
@@ -63,6 +70,8 @@ export function isQuietPlace({ tags, name }, history) {
 
   const names = `${name}\n${joinValues(tags, NAME_KEY)}`.toLowerCase();
   if ([ATROCITY_WORDS, VICTIM_WORDS, GRAVE_WORDS].some((words) => words.test(names))) return true;
+  const isCommemorative = tags.tourism === 'museum' || tags.historic === 'memorial';
+  if (isCommemorative && DAY_NAME.test(names)) return true;
 
   const texts = joinValues(tags, TEXT_KEY).toLowerCase();
   const textsAndHistory = `${texts}\n${history.toLowerCase()}`;

@@ -2,6 +2,7 @@ import { getNameKey } from '../../../functions/game/text.js';
 import { oneLine } from '../../textFile.js';
 import { fitsAny, isMonument } from '../places/categories.js';
 import { shortened } from '../stories/text.js';
+import { findTagCredit } from '../tables/entries.js';
 import { parseDateFact } from './dates.js';
 
 const METRES_PER_FOOT = 0.3048;
@@ -112,15 +113,19 @@ function listMeasurementFacts({ tags, category }) {
   ];
 }
 
-/** Returns the facts that the OpenStreetMap `tags` of `place` state. */
+const addCredit = (fact, credit) => (fact && credit ? { ...fact, credit } : fact);
+
+/** Returns the facts that the `tags` of `place` state. A fact from a table has its `credit`. */
 export function listTagFacts(place) {
   const { tags, category } = place;
   const inscription = getText(tags, 'inscription:en', 'inscription');
+  const dateKeys = isMonument(tags) ? [...DATE_KEYS, 'year'] : DATE_KEYS;
+  const artists = listValues(tags, 'artist_name', 'artist', 'sculptor');
   const conflict = CONFLICTS[tags['memorial:conflict']];
   return [
-    parseDateFact(getText(tags, ...DATE_KEYS, ...(isMonument(tags) ? ['year'] : []))),
+    addCredit(parseDateFact(getText(tags, ...dateKeys)), findTagCredit(place, 'start_date')),
     createNamesFact('architect', listValues(tags, 'architect')),
-    createNamesFact('artist', listValues(tags, 'artist_name', 'artist', 'sculptor')),
+    addCredit(createNamesFact('artist', artists), findTagCredit(place, 'artist_name')),
     createNamesFact(
       'style',
       listValues(tags, 'building:architecture', 'architecture', 'garden:style'),

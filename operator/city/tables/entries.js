@@ -1,6 +1,7 @@
 // An entry is the stored result of one table row, which later imports apply without the table:
-// `{ tableId, ref, formerRef?, position, story?, tags, place? }`. `ref` is the matched object, or
-// `table/<hash>` for a new place. Every import loads this module, so it imports no table reader.
+// `{ tableId, ref, formerRef?, position, story?, tags, credit, place? }`. `ref` is the matched
+// object, or `table/<hash>` for a new place. Every import loads this module, so it imports no table
+// reader.
 
 import { boundsOf, centreOf, holds, overlaps } from '../../../functions/game/geo.js';
 import { groupBy } from '../../../functions/game/groupBy.js';
@@ -120,6 +121,10 @@ export function addEntryData(place) {
     tableStories: entries.flatMap(({ story }) => story ?? []),
   };
 }
+
+/** Returns the credit of the table that gave a selected `place` its tag `key`, if one did. */
+export const findTagCredit = ({ tags, tableEntries }, key) =>
+  tableEntries?.find((entry) => key in entry.tags && entry.tags[key] === tags[key])?.credit;
 
 export const countTablePlaces = (places) => ({
   matchedCount: places.filter((place) => !place.isFromTable && place.tableEntries.length > 0)

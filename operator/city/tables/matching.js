@@ -7,20 +7,32 @@ import { isSamePlace } from '../places/merge.js';
 import { articleKey, articlesInTags } from '../stories/wikipedia.js';
 import { compareKinds, getFamily, listKinds } from './kinds.js';
 import { compareNames, NAME_SIMILARITY, parseName, removeRemarks } from './parseName.js';
+import { PRESENT_WORDS, splitWords } from './vocabulary.js';
 
 /** Distances from a row's position to the edge of an object. */
-const MAX_DISTANCE_M = { search: 250, sameName: 100, similarName: 30, sameKind: 10 };
+const MAX_DISTANCE_M = {
+  search: 250,
+  sameName: 100,
+  similarName: 30,
+  sameKind: 10,
+  samePosition: 3,
+};
 const AMBIGUITY_MARGIN_M = 15;
 const MIN_MENTION_LENGTH = 10;
 const OPENING_LENGTH = 200;
 const NAME_TAG = /^((alt|official|old|short|loc)_)?name(:[a-z]{2,3})?$/;
 /** Two objects of one of these kinds rarely stand within a few metres of each other. */
-const SOLITARY_KINDS = ['fountain', 'worship', 'bridge'];
+const SOLITARY_KINDS = ['fountain', 'worship', 'monastery', 'bridge'];
 
 const { overlapping, contained, equal } = NAME_SIMILARITY;
 
 const parseNames = (names) =>
   [...new Set(names.filter(Boolean).flatMap((name) => [name, removeRemarks(name)]))].map(parseName);
+
+const getClauseKey = (clause) => parseName(clause).key;
+
+const presentWords = new Set(splitWords(PRESENT_WORDS));
+const isPresentUse = (clause) => presentWords.has(splitWords(clause)[0].toLowerCase());
 
 const getSimilarity = (names, otherNames) =>
   Math.max(0, ...names.flatMap((name) => otherNames.map((other) => compareNames(name, other))));
@@ -38,7 +50,7 @@ function describeCandidate(candidate) {
 }
 
 function collectEvidence(row, candidate, { names, kinds, articleKeys }) {
-  const { rowNames, titles, clauseKeys } = row;
+  const { rowNames, titles, clauseKeys, presentUseKeys } = row;
   const titleSimilarity = getSimilarity(titles, names);
   const nameSimilarity = getSimilarity(rowNames, names);
   const hasSameLink =
@@ -46,6 +58,11 @@ function collectEvidence(row, candidate, { names, kinds, articleKeys }) {
     (row.wikidata && row.wikidata === candidate.tags.wikidata);
   const isListedAsBuilding = isMonument(candidate.tags) && getFamily(row.listedKind) === 'building';
   const distanceM = gapM(candidate.shape, row.position);
+  const hasMention = (clauseKey) =>
+    names.some(
+      ({ key, terms }) =>
+        terms.length > 0 && key.length >= MIN_MENTION_LENGTH && clauseKey.includes(key),
+    );
   return {
     distanceM,
     kindRelation: isListedAsBuilding ? 'different' : compareKinds(row.kind, kinds),
@@ -54,17 +71,15 @@ function collectEvidence(row, candidate, { names, kinds, articleKeys }) {
     isLinked: isMonument(candidate.tags)
       ? Boolean(hasSameLink) && Math.max(nameSimilarity, titleSimilarity) >= contained
       : Boolean(hasSameLink) || titleSimilarity === equal,
-    isNamedInText: names.some(
-      ({ key, terms }) =>
-        terms.length > 0 &&
-        key.length >= MIN_MENTION_LENGTH &&
-        clauseKeys.some((clause) => clause.includes(key)),
-    ),
+    isNamedInText: clauseKeys.some(hasMention),
+    isNamedInFirstClause: hasMention(clauseKeys[0]),
     // A register gives a building's other names as whole clauses: "former Old Mint, built in 1563".
+    // Or it gives its present uses: "now a library and the City Archive".
     isAliasInText:
       row.kind !== 'dwelling' &&
       getFamily(kinds[0]) === 'building' &&
-      names.some(({ key, terms }) => terms.length > 0 && clauseKeys.includes(key)),
+      (names.some(({ key, terms }) => terms.length > 0 && clauseKeys.includes(key)) ||
+        (distanceM === 0 && presentUseKeys.some(hasMention))),
     namesOtherObject: rowNames.some(({ namesOtherObject }) => namesOtherObject),
     isGenericName: rowNames.every(({ terms }) => terms.length === 0),
   };
@@ -83,6 +98,17 @@ function isCertainByKind(row, { distanceM, nameSimilarity, isGenericName }) {
   );
 }
 
+/** Whether a row at a candidate's position opens by naming it: "Statue" + "of Duke Otto, 1911". */
+const isIdentifiedByText = (
+  row,
+  { isNamedInFirstClause, namesOtherObject, distanceM, kindRelation },
+) =>
+  isNamedInFirstClause &&
+  !namesOtherObject &&
+  distanceM <= MAX_DISTANCE_M.samePosition &&
+  kindRelation === 'same' &&
+  getFamily(row.kind) === 'monument';
+
 function isCertain(row, evidence) {
   const { distanceM, kindRelation, nameSimilarity, isLinked, isGenericName } = evidence;
   if (kindRelation === 'different') return false;
@@ -97,6 +123,7 @@ function isCertain(row, evidence) {
   if (isLinked)
     return distanceM <= (hasOtherEvidence ? MAX_DISTANCE_M.sameName : MAX_DISTANCE_M.sameKind);
   if (evidence.isAliasInText && distanceM <= MAX_DISTANCE_M.similarName) return true;
+  if (isIdentifiedByText(row, evidence)) return true;
   return kindRelation === 'same' && !evidence.namesOtherObject && isCertainByKind(row, evidence);
 }
 
@@ -152,15 +179,14 @@ export function createMatcher(candidates) {
   );
 
   return function listMatches(row) {
+    const clauses = row.text.slice(0, OPENING_LENGTH).split(/[,;()]/);
     const parsedRow = {
       ...row,
       articleKey: row.article && articleKey(row.article),
       rowNames: parseNames([row.name]),
       titles: parseNames([row.article?.title]),
-      clauseKeys: row.text
-        .slice(0, OPENING_LENGTH)
-        .split(/[,;()]/)
-        .map((clause) => parseName(clause).key),
+      clauseKeys: clauses.map(getClauseKey),
+      presentUseKeys: clauses.filter(isPresentUse).map(getClauseKey),
     };
     const matches = findCandidates(boundsOf([row.position], MAX_DISTANCE_M.search)).flatMap(
       (candidate) => {

@@ -68,7 +68,7 @@ export function createNotabilityRules(table, rows) {
   }
 
   const hasSubstantialText = (row) =>
-    row.hasHistory && extractProse(row.text).length >= getMinTextLength(row);
+    row.history && extractProse(row.text).length >= getMinTextLength(row);
 
   function findPlaceName(row) {
     if (row.category && row.text) return row.name;

@@ -8,6 +8,7 @@ import { htmlToText } from '../savedReply.js';
 import { MAX_HISTORY_LENGTH, rowSchema } from '../stories/edits.js';
 import { isHistory, paragraphs, shortened } from '../stories/text.js';
 import { articlesInTags } from '../stories/wikipedia.js';
+import { completeOpening } from './completeOpening.js';
 import { getFamily } from './kinds.js';
 import { parseName } from './parseName.js';
 import { AUTHOR_LABELS, HEADINGS_BY_FIELD, splitWords } from './vocabulary.js';
@@ -63,7 +64,7 @@ export function parseRow({ fields, position }, table) {
     name,
     position,
     text,
-    hasHistory: isHistory(text),
+    history: isHistory(text) ? completeOpening(name, text, article?.title) : '',
     kind,
     listedKind,
     article,

@@ -1,4 +1,5 @@
 import { distanceM } from '../../../functions/game/geo.js';
+import { groupBy } from '../../../functions/game/groupBy.js';
 import { getNameKey } from '../../../functions/game/text.js';
 import { isTableRef } from '../osm/reference.js';
 import { SAME_PLACE_WITHIN_M } from '../places/merge.js';
@@ -17,14 +18,16 @@ function createFormerRefFinder(storedEntries) {
     .map((entry) => ({ ...entry, ref: entry.formerRef ?? entry.ref }))
     .filter(({ ref, place }) => isTableRef(ref) && place);
   const listMatches = createMatcher(entries.map(createTableCandidate));
-  const getContentKey = ({ lat, lon }, text) => [lat, lon, text].join();
-  // A renamed row is recognized by its unchanged position and text.
-  const refsByContent = new Map(
-    entries.map(({ position, story, ref }) => [getContentKey(position, story?.history), ref]),
-  );
+  const getPositionKey = ({ position }) => `${position.lat},${position.lon}`;
+  const entriesByPosition = groupBy(entries, getPositionKey);
+  // A renamed row keeps its position and text. `completeOpening` may have changed the first letter.
+  const findRenamedEntry = (row) =>
+    entriesByPosition
+      .get(getPositionKey(row))
+      ?.find(({ story }) => row.history && story?.history.endsWith(row.text.slice(1)));
   return (row) =>
     findCertain(listMatches({ ...row, name: row.place?.name ?? row.name }))?.candidate.osmRef ??
-    refsByContent.get(getContentKey(row.position, row.text));
+    findRenamedEntry(row)?.ref;
 }
 
 /** Returns a function that derives a reference which survives edits of a row's text and position. */
@@ -40,12 +43,14 @@ function createRefGenerator(storedEntries) {
   };
 }
 
-function createEntry({ table, position, text, hasHistory, url, tags, place }, fields) {
+function createEntry({ table, position, history, url, tags, place }, fields) {
+  const { source, licence } = table.credit;
   return {
     tableId: table.id,
     position,
     tags,
-    ...(hasHistory && { story: { history: text, sourceUrl: url, ...table.credit } }),
+    credit: { source, sourceUrl: url, licence },
+    ...(history && { story: { history, sourceUrl: url, ...table.credit } }),
     ...(place && { place }),
     ...fields,
   };
@@ -75,9 +80,7 @@ export function resolveRows(rows, { candidates, storedEntries, decisionsByRow })
 
   const matchesByRow = new Map(rows.map((row) => [row, listAllowedMatches(row)]));
   const candidatesWithStory = new Set(
-    rows
-      .filter((row) => row.hasHistory)
-      .map((row) => findCertain(matchesByRow.get(row))?.candidate),
+    rows.filter((row) => row.history).map((row) => findCertain(matchesByRow.get(row))?.candidate),
   );
   const isOpen = ({ candidate, doubt }) =>
     doubt !== 'rejected' && isPlace(candidate) && !candidatesWithStory.has(candidate);
@@ -94,7 +97,7 @@ export function resolveRows(rows, { candidates, storedEntries, decisionsByRow })
       );
       continue;
     }
-    const openMatches = row.hasHistory || row.place ? matches.filter(isOpen) : [];
+    const openMatches = row.history || row.place ? matches.filter(isOpen) : [];
     doubtfulMatches.push(...openMatches.map((openMatch) => ({ ...openMatch, row })));
     // A doubtful row could duplicate a place, so it waits for the operator unless it is published.
     if (row.place && (openMatches.length === 0 || formerRef)) {

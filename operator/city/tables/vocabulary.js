@@ -51,6 +51,13 @@ export const PREPOSITIONS = `of at to in on by near for with from behind opposit
   von vom am an im auf bei beim vor für zum zur zu mit neben hinter de del du d a à au aux en di
   della dei delle dello degli al alla van aan bij voor ved på til av i da do dos das na przy w`;
 
+/** A text that starts with one of these continues a name with no comma: "Statue of the founder". */
+export const GENITIVE_WORDS = 'of der des eines einer de del du di della dei van av da do dos';
+
+/** A clause that starts with one of these gives the present use of a building. */
+export const PRESENT_WORDS = `now today jetzt heute ahora hoy actualmente actuellement oggi attualmente
+  nu thans nå numera hoje obecnie dnes ныне`;
+
 /** Articles, conjunctions and qualifiers, which do not tell one name from another. */
 export const STOP_WORDS = `the and or s die das dem den und oder el la los las y le les l et il lo e
   het og och st saint sankt sainte san santa santo sant sint são hl heilig heilige św sv former

@@ -186,3 +186,17 @@ describe('comparisons', () => {
     );
   });
 });
+
+test('a park lists the public amenities inside it', async () => {
+  const facts = await importFacts(
+    [
+      createPark(1, 200),
+      square(2, [1000, 50], 20, { natural: 'water', water: 'pond' }),
+      node(3, [1000, 0], { leisure: 'playground' }),
+      node(4, [1020, 0], { leisure: 'pitch', access: 'private' }),
+      node(5, [1200, 0], { leisure: 'bandstand' }),
+    ],
+    'way/1',
+  );
+  assert.equal(facts.at(-1), 'In its grounds: a pond and a playground.');
+});
