@@ -11,7 +11,7 @@ export function listCredits(story, shownFacts) {
     .map(
       ({ type }) => story.composedFacts?.find((fact) => fact.type === type)?.credit ?? MAP_CREDIT,
     )
-    .filter((credit) => credit !== MAP_CREDIT || !story.source?.startsWith(MAP_CREDIT.source));
+    .filter((credit) => credit !== MAP_CREDIT || !story.source?.includes(MAP_CREDIT.source));
   return [story, ...factCredits].filter(
     ({ source }, index, credits) =>
       source && credits.findIndex((credit) => credit.source === source) === index,

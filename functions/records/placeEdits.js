@@ -44,6 +44,8 @@ const tableEntry = z.object({
   ref: z.string(),
   formerRef: z.string().optional(),
   score: z.number(),
+  // Of the row's own text, or 0 if that is no history.
+  textLength: z.int(),
   position,
   tags,
   // The credit of `tags`.

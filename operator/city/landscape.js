@@ -38,8 +38,6 @@ function pickNamedPoint(tags) {
 function pickLandscape(tags, type) {
   const { natural, waterway, leisure, landuse, place } = tags;
   if (!(natural || waterway || leisure || landuse || place)) return undefined;
-  const amenity = AMENITY_BY_LEISURE.get(leisure);
-  if (amenity) return tags.access && !isOpen(tags) ? undefined : { layer: 'amenity', amenity };
   if (type === 'node') return tags.name && pickNamedPoint(tags);
   if (tags.tunnel || tags.location === 'underground') return undefined;
   if (natural === 'coastline') return COAST;
@@ -58,6 +56,11 @@ function pickLandscape(tags, type) {
     : undefined;
 }
 
+function pickAmenity(tags) {
+  const amenity = tags.leisure && AMENITY_BY_LEISURE.get(tags.leisure);
+  return amenity && (!tags.access || isOpen(tags)) ? { layer: 'amenity', amenity } : undefined;
+}
+
 const pickBoundary = (tags, type) =>
   type === 'relation' && DISTRICT_ADMIN_LEVELS.includes(tags.admin_level)
     ? { layer: 'boundary', adminLevel: tags.admin_level, name: nameIn(tags) }
@@ -66,7 +69,7 @@ const pickBoundary = (tags, type) =>
 /** Extends the `pick` function of readOsm to keep the landscape too. */
 export const withLandscape = (pick) => (tags, type) => {
   const picked = pick(tags, type);
-  const landscape = pickLandscape(tags, type) ?? pickBoundary(tags, type);
+  const landscape = pickLandscape(tags, type) ?? pickAmenity(tags) ?? pickBoundary(tags, type);
   return landscape ? { ...picked, landscape } : picked;
 };
 

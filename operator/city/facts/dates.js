@@ -1,6 +1,8 @@
 const CENTURY = /\bC(\d\d?)\b|\b(\d\d?)(?:st|nd|rd|th|\.|e)\s*(?:cent|Jh|Jahrh|siècle)/i;
 const YEAR = /(?<!\d)(\d{3,4})(?!\d)(s\b)?/;
 const BC = /^-|\bBCE?\b|v\. ?Chr/i;
+// Tables write 9999 for an unknown year, and a year such as 2480 is of another calendar.
+const MAX_YEAR = 2100;
 const QUALIFIERS = {
   about: /^(~|c\b|ca\b|circa|about|um\b|vers\b)|\?/i,
   before: /^(before|vor\b|avant|<|\.\.)/i,
@@ -10,7 +12,7 @@ const QUALIFIERS = {
 /** Returns the first date in OpenStreetMap's free `text` as a `date` fact, or undefined. */
 export function parseDateFact(text) {
   const createFact = (precision, digits) =>
-    Number(digits) > 0
+    Number(digits) > 0 && (Number(digits) <= MAX_YEAR || BC.test(text))
       ? { type: 'date', precision, value: BC.test(text) ? -digits : Number(digits) }
       : undefined;
 

@@ -1,7 +1,6 @@
-// An entry is the stored result of one table row, which later imports apply without the table:
-// `{ tableId, ref, formerRef?, position, story?, tags, credit, place? }`. `ref` is the matched
-// object, or `table/<hash>` for a new place. Every import loads this module, so it imports no table
-// reader.
+// An entry is the stored result of one table row, which later imports apply without the table.
+// functions/records/placeEdits.js has its shape. `ref` is the matched object, or `table/<hash>` for
+// a new place. Every import loads this module, so it imports no table reader.
 
 import { boundsOf, centreOf, holds, overlaps } from '../../../functions/game/geo.js';
 import { groupBy } from '../../../functions/game/groupBy.js';
@@ -75,13 +74,11 @@ export const createTableCandidate = ({ ref, position, place, tags }) => ({
 
 /** Orders the entries of one place: the best evidence first, then the longest history. */
 const compareEntries = (a, b) =>
-  b.score - a.score ||
-  (b.story?.history.length ?? 0) - (a.story?.history.length ?? 0) ||
-  a.position.lat - b.position.lat;
+  b.score - a.score || b.textLength - a.textLength || a.position.lat - b.position.lat;
 
 /** Ranks new places against each other: by history, then by article, then by length of text. */
-const getWorth = ({ story, tags }) =>
-  (story ? 4 + story.history.length / 1000 : 0) + (tags.wikipedia ? 2 : 0);
+const getWorth = ({ story, textLength, tags }) =>
+  (story ? 4 + textLength / 1000 : 0) + (tags.wikipedia ? 2 : 0);
 
 /** Returns `candidates` with their `tableEntries`, and a candidate for each new place. */
 export function applyEntries(candidates, entries) {

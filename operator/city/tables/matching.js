@@ -24,7 +24,7 @@ const NAME_TAG = /^((alt|official|old|short|loc)_)?name(:[a-z]{2,3})?$/;
 /** Two objects of one of these kinds rarely stand within a few metres of each other. */
 const SOLITARY_KINDS = ['fountain', 'worship', 'monastery', 'bridge'];
 
-const { overlapping, contained, equal } = NAME_SIMILARITY;
+const { overlapping, contained, sameTerms, equal } = NAME_SIMILARITY;
 
 const parseNames = (names) =>
   [...new Set(names.filter(Boolean).flatMap((name) => [name, removeRemarks(name)]))].map(parseName);
@@ -87,6 +87,8 @@ function collectEvidence(row, candidate, { names, kinds, articleKeys }) {
 
 /** Whether a row of the same kind as a candidate, but with another name, is certainly that one. */
 function isCertainByKind(row, { distanceM, nameSimilarity, isGenericName }) {
+  // Much of what lies in a park or on a square is named after it: "Victoria Park Bandstand".
+  if (getFamily(row.kind) === 'area' && nameSimilarity < sameTerms) return false;
   // "Rectory of St Anne" and "School of St Anne" are both plain buildings.
   const isPlainBuilding = ['building', 'dwelling'].includes(row.kind);
   if (nameSimilarity >= contained) {

@@ -1,7 +1,13 @@
 import { MAX_NAME_LENGTH } from '../stories/edits.js';
 import { extractProse, shortened } from '../stories/text.js';
 import { getFamily, KINDS } from './kinds.js';
-import { compareNames, NAME_SIMILARITY, parseName, removeRemarks } from './parseName.js';
+import {
+  compareNames,
+  convertToTitleCase,
+  NAME_SIMILARITY,
+  parseName,
+  removeRemarks,
+} from './parseName.js';
 
 /** A name or link that occurs this often in a table describes a class of objects, not one. */
 const MIN_GENERIC_COUNT = 4;
@@ -10,11 +16,27 @@ const MIN_REGISTER_ROWS = 10;
 const MIN_TEXT_LENGTH = { sight: 80, registeredBuilding: 250 };
 const ADDRESS =
   /^(nos?\.? )?\d{1,4}[a-z]?([ ,/–-]|$)|\p{L}[.,]? \d{1,3} ?[a-z]?([/–-]\d+[a-z]?)*$/iu;
+/** "Tomb 5 metres south of the church" is a description, not a name. */
+const DISTANCE = /\d ?(m|met(re|er|ro)s?|yards?|feet)\s/i;
+const MAX_PLACEHOLDER_LENGTH = 150;
 
 function countValues(values) {
   const counts = new Map();
   for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
   return counts;
+}
+
+/** Marks the `records` whose short text many share, such as "No description available". */
+export function markPlaceholders(records) {
+  const textCounts = countValues(records.map(({ fields }) => fields.text));
+  const isPlaceholder = (text) =>
+    textCounts.get(text) >= MIN_GENERIC_COUNT &&
+    text.length <= MAX_PLACEHOLDER_LENGTH &&
+    !/\d/.test(text);
+  return records.map((record) => ({
+    ...record,
+    hasPlaceholder: isPlaceholder(record.fields.text),
+  }));
 }
 
 /**
@@ -24,9 +46,12 @@ function countValues(values) {
 export function createNotabilityRules(table, rows) {
   const nameCounts = countValues(table.records.map(({ fields }) => fields.name.toLowerCase()));
   const linkCounts = countValues(table.records.map(({ fields }) => fields.link));
+  const capitalCount = rows.filter(({ name }) => name === name.toUpperCase()).length;
+  const isInCapitals = capitalCount >= Math.max(MIN_GENERIC_COUNT, rows.length / 2);
 
   function isProperName(name, row) {
     const { kind, terms } = parseName(removeRemarks(name));
+    if (DISTANCE.test(name)) return false;
     if (getFamily(row.kind) === 'monument')
       return Boolean(name) && (terms.length > 0 || kind !== row.kind);
     return terms.length > 0 && kind !== 'dwelling' && !ADDRESS.test(removeRemarks(name));
@@ -86,7 +111,8 @@ export function createNotabilityRules(table, rows) {
 
   /** Returns the `{ name, category, tags }` of the place that `row` deserves, or undefined. */
   function describePlace(row) {
-    const name = shortened(findPlaceName(row), MAX_NAME_LENGTH);
+    const listedName = shortened(findPlaceName(row), MAX_NAME_LENGTH);
+    const name = isInCapitals ? convertToTitleCase(listedName, table.credit.language) : listedName;
     const { category = 'hidden', tags, newPlaceTags = tags } = KINDS[row.kind] ?? {};
     return name
       ? { name, category: row.category ?? category, tags: { ...newPlaceTags, name } }

@@ -1,7 +1,7 @@
 import { holds } from '../../../functions/game/geo.js';
 import { InputError } from '../../InputError.js';
 import { saveEntries } from './entries.js';
-import { createNotabilityRules } from './notability.js';
+import { createNotabilityRules, markPlaceholders } from './notability.js';
 import { parseRow } from './parseRow.js';
 import { readTables } from './readTables.js';
 import { resolveRows } from './resolveRows.js';
@@ -11,7 +11,7 @@ const getDecisionKey = (rowId) => `match:${rowId}`;
 
 /** Returns the rows of `table` inside `extent`. A notable row has the `place` that it deserves. */
 function listRows(table, extent) {
-  const rows = table.records
+  const rows = markPlaceholders(table.records)
     .filter(({ position }) => holds(extent, position))
     .map((record) => parseRow(record, table));
   const isSwapped = ({ position }) => holds(extent, { lat: position.lon, lon: position.lat });

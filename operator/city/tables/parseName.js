@@ -1,11 +1,12 @@
 import { getNameKey } from '../../../functions/game/text.js';
-import { PREPOSITIONS, splitWords, STOP_WORDS, WORDS_BY_KIND } from './vocabulary.js';
+import { ARTICLES, PREPOSITIONS, splitWords, STOP_WORDS, WORDS_BY_KIND } from './vocabulary.js';
 
 const MIN_STEM_LENGTH = 3;
 const INFLECTIONS = ['s', 'e', 'n', 'es', 'en', 'er', 'em', 'ns', 'et'];
 const NUMERAL = /^(\d+|[ivx]+)$/;
 
 const prepositions = new Set(splitWords(PREPOSITIONS).map(getNameKey));
+const minorWords = new Set(splitWords(`${PREPOSITIONS} ${ARTICLES}`));
 const stopWords = new Set(splitWords(STOP_WORDS).map(getNameKey));
 const kindWords = Object.entries(WORDS_BY_KIND).flatMap(([kind, words]) =>
   splitWords(words).map((word) => ({
@@ -68,6 +69,16 @@ export function parseName(name) {
     wordCount: tokens.filter(({ isSuffix }) => !isSuffix).length,
     terms: tokens.filter(({ kind }) => !kind).map(({ key }) => key),
   };
+}
+
+/** Converts "CHURCH OF ST MARY" to "Church of St Mary". A name with a lower-case letter stays. */
+export function convertToTitleCase(name, language) {
+  if (name !== name.toUpperCase()) return name;
+  return name.replace(/\p{L}[\p{L}\p{M}]*(['’]S\b)?/gu, (word, _, offset) => {
+    const lowerCase = word.toLocaleLowerCase(language);
+    if (NUMERAL.test(lowerCase)) return word;
+    return offset > 0 && minorWords.has(lowerCase) ? lowerCase : word[0] + lowerCase.slice(1);
+  });
 }
 
 function listStems(term) {

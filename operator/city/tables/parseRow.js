@@ -14,6 +14,7 @@ import { parseName } from './parseName.js';
 import { AUTHOR_LABELS, HEADINGS_BY_FIELD, splitWords } from './vocabulary.js';
 
 const MAX_CELL_LENGTH = 300;
+const FOOTNOTE_MARK = /\[\d\d?\]/g;
 
 const textLabels = new Set(splitWords(HEADINGS_BY_FIELD.text).map(getNameKey));
 const artistLabels = new Set(
@@ -30,6 +31,7 @@ export const parseCell = (html = '') =>
 export function parseText(html) {
   let artist = '';
   const lines = htmlToText(html)
+    .replace(FOOTNOTE_MARK, '')
     .split(/[\r\n]+/)
     .map((line) => {
       const [, label = '', value] = /^\s*(\p{L}+):(.*)$/u.exec(line) ?? [];
@@ -42,7 +44,7 @@ export function parseText(html) {
 }
 
 /** Converts a record of `table` into the row that is matched to places. */
-export function parseRow({ fields, position }, table) {
+export function parseRow({ fields, position, hasPlaceholder }, table) {
   const name = nameIn({ name: parseCell(fields.name) });
   const { text, artist: labelledArtist } = parseText(fields.text);
   const link = oneLine(fields.link ?? '');
@@ -64,7 +66,7 @@ export function parseRow({ fields, position }, table) {
     name,
     position,
     text,
-    history: isHistory(text) ? completeOpening(name, text, article?.title) : '',
+    history: !hasPlaceholder && isHistory(text) ? completeOpening(name, text, article?.title) : '',
     kind,
     listedKind,
     article,

@@ -43,12 +43,13 @@ function createRefGenerator(storedEntries) {
   };
 }
 
-function createEntry({ table, position, history, url, tags, place }, fields) {
+function createEntry({ table, position, text, history, url, tags, place }, fields) {
   const { source, licence } = table.credit;
   return {
     tableId: table.id,
     position,
     tags,
+    textLength: history ? text.length : 0,
     credit: { source, sourceUrl: url, licence },
     ...(history && { story: { history, sourceUrl: url, ...table.credit } }),
     ...(place && { place }),

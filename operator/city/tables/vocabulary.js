@@ -43,13 +43,15 @@ export const WORDS_BY_KIND = {
     -bürgerhaus -eckhaus -doppelhaus -reihenhaus -familienhaus -bauernhaus -häuser -wohngebäude
     -wohnanlage rückgebäude nebengebäude -flügel -teil fassade vivienda viviendas immeuble habitation abitazione -woonhuis
     -woning pand -bolig -bolighus bygård leiegård -bostadshus hyreshus moradia prédio kamienica
-    mieszkalny činžovní lakóház asuintalo жилой доходный`,
+    mieszkalny činžovní lakóház asuintalo жилой доходный lodge railings piers gatepiers kiosk
+    bollards lamp lamps einfriedung pförtnerhaus verja clôture hekwerk`,
 };
 
 /** A kind word after one of these describes another object: "Fountain at the town hall". */
 export const PREPOSITIONS = `of at to in on by near for with from behind opposite adjoining des der
   von vom am an im auf bei beim vor für zum zur zu mit neben hinter de del du d a à au aux en di
-  della dei delle dello degli al alla van aan bij voor ved på til av i da do dos das na przy w`;
+  della dei delle dello degli al alla van aan bij voor ved på til av i da do dos das na przy w around
+  surrounding beside outside within um gegenüber autour près alrededor junto intorno presso rundt`;
 
 /** A text that starts with one of these continues a name with no comma: "Statue of the founder". */
 export const GENITIVE_WORDS = 'of der des eines einer de del du di della dei van av da do dos';
@@ -58,9 +60,13 @@ export const GENITIVE_WORDS = 'of der des eines einer de del du di della dei van
 export const PRESENT_WORDS = `now today jetzt heute ahora hoy actualmente actuellement oggi attualmente
   nu thans nå numera hoje obecnie dnes ныне`;
 
-/** Articles, conjunctions and qualifiers, which do not tell one name from another. */
-export const STOP_WORDS = `the and or s die das dem den und oder el la los las y le les l et il lo e
-  het og och st saint sankt sainte san santa santo sant sint são hl heilig heilige św sv former
+/** Articles and conjunctions. */
+export const ARTICLES = `the and or s die das dem den und oder el la los las y le les l et il lo e
+  het og och`;
+
+/** Words that do not tell one name from another. */
+export const STOP_WORDS = `${ARTICLES}
+  st saint sankt sainte san santa santo sant sint são hl heilig heilige św sv former
   ehem ehemalige ehemaliger ehemaliges ehemaligen ehemals jetzt sog sogenannte sogenannter
   sogenanntes ancien ancienne tidligere voormalig voormalige kath katholische evang evangelisch
   evangelische luth lutherische catholic parish parroquial paroissiale`;

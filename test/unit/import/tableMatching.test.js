@@ -46,6 +46,14 @@ describe('matching', () => {
   }
 
   const MISMATCHES = {
+    'the railings around a memorial': [
+      node(1, [0, 0], { historic: 'memorial', name: 'War Memorial' }),
+      createRow('Railings around War Memorial', [1, 0]),
+    ],
+    'an object that is named after its park': [
+      square(1, [0, 0], 150, { leisure: 'park', name: 'Victoria Park' }),
+      createRow('Victoria Park Bandstand', [40, 0]),
+    ],
     'the house behind a fountain': [
       createFountain('Neptunbrunnen'),
       createRow('Mietshaus', [3, 0]),

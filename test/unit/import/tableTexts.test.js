@@ -3,7 +3,7 @@ import { describe, test } from 'node:test';
 import { listCredits } from '../../../album/credits.js';
 import { listFacts } from '../../../i18n/facts/index.js';
 import { completeOpening } from '../../../operator/city/tables/completeOpening.js';
-import { createImporter, createRow, CREDIT, importRows, LONG_TEXT } from './tables.js';
+import { createImporter, createRow, CREDIT, importRows, LONG_TEXT, TEXT } from './tables.js';
 import { museum, square, statue } from './town.js';
 
 describe('completeOpening', () => {
@@ -98,5 +98,43 @@ describe('credits', () => {
   test("a table under the map's licence does not replace the map's credit", async () => {
     const sources = await importSources({ material: 'bronze' }, {}, { licence: 'ODbL 1.0' });
     assert.deepEqual(sources, [CREDIT.source, 'OpenStreetMap']);
+  });
+});
+
+describe('cells', () => {
+  const importPlace = async (fields) =>
+    (await importRows([museum(1, [0, 0])], [createRow('Museum 1', [0, 0], fields)])).places[0];
+  const importNamedRows = (names, description) =>
+    importRows(
+      [museum(1, [0, 0])],
+      names.map((name, index) => createRow(name, [200 * index, 0], { description })),
+    );
+
+  test('footnote marks are removed', async () => {
+    assert.equal((await importPlace({ description: `${TEXT}[12]` })).history, TEXT);
+  });
+
+  test('the year 9999 is no date', async () => {
+    assert.deepEqual((await importPlace({ built: '9999' })).composedFacts, []);
+  });
+
+  test('a placeholder that many rows share is no history', async () => {
+    const names = ['Museum 1', 'Mill', 'Mint', 'Forge'];
+    const { places } = await importNamedRows(names, 'No description is available for this entry.');
+    assert.equal(places[0].history, '');
+  });
+
+  test('names in capitals become title case', async () => {
+    const names = ['MUSEUM 1', 'CHURCH OF ST MARY', 'KING’S TOWER', 'STATUE OF GEORGE III'];
+    const { places } = await importNamedRows(names, LONG_TEXT);
+    assert.deepEqual(
+      places.map(({ name }) => name),
+      ['Museum 1', 'Church of St Mary', 'King’s Tower', 'Statue of George III'],
+    );
+  });
+
+  test('a row that is named by its distance from another object is no place', async () => {
+    const names = ['Museum 1', 'Chest tomb 5 metres south of Museum 1'];
+    assert.equal((await importNamedRows(names, LONG_TEXT)).places.length, 1);
   });
 });
