@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.hair,
     paddingHorizontal: space.pad,
+    paddingVertical: space.tight,
   },
   headerWithBack: { paddingLeft: space.hair },
   content: { flexGrow: 1, gap: space.gap, padding: space.pad, paddingTop: space.hair },

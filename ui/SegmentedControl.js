@@ -1,14 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Text } from './Text.js';
 import { colors, radius, space, TOUCH } from './theme.js';
 import { Touchable } from './Touchable.js';
 
-// More options are laid out three to a row, so that no single one wraps.
+// On a narrow screen, more options are laid out three to a row, so that no single one wraps.
 const MAX_SINGLE_ROW_COUNT = 4;
+const MIN_WIDE_SCREEN_WIDTH = 384;
 
 /** `options` is a list of `{ value, title }`. */
 export function SegmentedControl({ label, options, value, onChange }) {
+  const { width, fontScale } = useWindowDimensions();
+  const manyOptionsStyle = width / fontScale < MIN_WIDE_SCREEN_WIDTH ? styles.third : styles.narrow;
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -22,7 +25,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             onPress={() => onChange(option.value)}
             style={[
               styles.segment,
-              options.length > MAX_SINGLE_ROW_COUNT && styles.third,
+              options.length > MAX_SINGLE_ROW_COUNT && manyOptionsStyle,
               isSelected && styles.selected,
             ]}
           >
@@ -54,5 +57,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.control,
   },
   third: { minWidth: '30%' },
+  narrow: { paddingHorizontal: space.hair },
   selected: { backgroundColor: colors.action },
 });

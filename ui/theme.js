@@ -163,4 +163,5 @@ export const type = {
   body: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 24 },
   label: { fontFamily: fonts.medium, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  credit: { fontFamily: fonts.regular, fontSize: 10, lineHeight: 14 },
 };

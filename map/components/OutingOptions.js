@@ -16,6 +16,14 @@ const getTimeOptions = () => [
 ];
 const getGoalOption = () => ({ value: GOAL_LENGTH, title: t('Today’s goal') });
 
+function ScrollingRow(props) {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chipScroller}>
+      <Row gap={space.tight} style={styles.chips} {...props} />
+    </ScrollView>
+  );
+}
+
 /** An empty `value` selects all categories. New ground replaces them. */
 function CategoryChips({ value, isNewGround, onChange }) {
   const selectCategories = (selected) => onChange({ categories: selected, isNewGround: false });
@@ -25,32 +33,30 @@ function CategoryChips({ value, isNewGround, onChange }) {
     );
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.chipScroller}>
-      <Row role="group" aria-label={t('Kinds of place')} gap={space.tight} style={styles.chips}>
+    <ScrollingRow role="group" aria-label={t('Kinds of place')}>
+      <Chip
+        title={t('Anything')}
+        isSelected={value.length === 0 && !isNewGround}
+        onPress={() => selectCategories([])}
+      />
+      <Chip
+        title={t('New ground')}
+        icon="hive"
+        iconColor={colors.ground}
+        isSelected={isNewGround}
+        onPress={() => onChange({ categories: [], isNewGround: !isNewGround })}
+      />
+      {Object.entries(categories).map(([category, { icon, color }]) => (
         <Chip
-          title={t('Anything')}
-          isSelected={value.length === 0 && !isNewGround}
-          onPress={() => selectCategories([])}
+          key={category}
+          title={formatCategoryPlural(category)}
+          icon={icon}
+          iconColor={color}
+          isSelected={value.includes(category)}
+          onPress={() => toggleCategory(category)}
         />
-        <Chip
-          title={t('New ground')}
-          icon="hive"
-          iconColor={colors.ground}
-          isSelected={isNewGround}
-          onPress={() => onChange({ categories: [], isNewGround: !isNewGround })}
-        />
-        {Object.entries(categories).map(([category, { icon, color }]) => (
-          <Chip
-            key={category}
-            title={formatCategoryPlural(category)}
-            icon={icon}
-            iconColor={color}
-            isSelected={value.includes(category)}
-            onPress={() => toggleCategory(category)}
-          />
-        ))}
-      </Row>
-    </ScrollView>
+      ))}
+    </ScrollingRow>
   );
 }
 
@@ -63,7 +69,7 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
         value={options.length}
         onChange={(length) => onChange({ length })}
       />
-      <Row isWrapping gap={space.tight}>
+      <ScrollingRow>
         <View style={styles.mode}>
           <ModeControl value={options.mode} onChange={(mode) => onChange({ mode })} />
         </View>
@@ -86,7 +92,7 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
           )
         )}
         {!options.end && <ShopEndChip onSelect={(end) => onChange({ end })} />}
-      </Row>
+      </ScrollingRow>
       {options.aim ? (
         <Row>
           <Chip
@@ -109,7 +115,7 @@ export function OutingOptions({ options, hasGoalOption, onChange }) {
 
 const styles = StyleSheet.create({
   options: { gap: space.tight },
-  mode: { flexGrow: 1 },
+  mode: { minWidth: 120 },
   chipScroller: { flexGrow: 0, marginHorizontal: -space.pad },
   chips: { paddingHorizontal: space.pad },
 });

@@ -46,7 +46,8 @@ export function ShopEndChip({ onSelect }) {
                   title={shop.name}
                   subtitle={[units.formatDistanceAway(distanceM(origin, shop)), shop.hours]
                     .filter(Boolean)
-                    .join(' · ')}
+                    .join('\n')}
+                  hasChevron={false}
                   onPress={() => selectShop(shop)}
                 />
               ))}

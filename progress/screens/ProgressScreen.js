@@ -10,12 +10,12 @@ import { Screen } from '../../ui/Screen.js';
 import { BadgeGrid } from '../components/BadgeGrid.js';
 import { ChallengesCard } from '../components/ChallengesCard.js';
 import { GoalCard } from '../components/GoalCard.js';
-import { GroundCard } from '../components/GroundCard.js';
+import { GroundRow } from '../components/GroundRow.js';
 import { LevelCard } from '../components/LevelCard.js';
 import { NoRoutesState } from '../components/NoRoutesState.js';
 import { RouteRow } from '../components/RouteRow.js';
 import { SectionHeader } from '../components/SectionHeader.js';
-import { StreakCard } from '../components/StreakCard.js';
+import { StreakRow } from '../components/StreakRow.js';
 import { WeekCard } from '../components/WeekCard.js';
 import { useBadges } from '../hooks/useBadges.js';
 import { useRecentRoutes } from '../hooks/useRouteHistory.js';
@@ -95,8 +95,10 @@ export function ProgressScreen({ navigation }) {
     <Screen title={t('Progress')} hasBackButton={false}>
       <SyncNotice />
       <GoalCard today={today} />
-      <StreakCard onPress={() => navigation.navigate('Streak')} />
-      <GroundCard onPress={() => navigation.navigate('Ground')} />
+      <Card isList>
+        <StreakRow onPress={() => navigation.navigate('Streak')} />
+        <GroundRow onPress={() => navigation.navigate('Ground')} />
+      </Card>
       <ChallengesCard today={today} />
       <LevelCard />
       <WeekCard today={today} />

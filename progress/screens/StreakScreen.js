@@ -9,7 +9,7 @@ import { Screen } from '../../ui/Screen.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';
 import { ActiveDaysCalendar } from '../components/ActiveDaysCalendar.js';
-import { StreakCard } from '../components/StreakCard.js';
+import { StreakRow } from '../components/StreakRow.js';
 
 export function StreakScreen() {
   const today = useToday();
@@ -21,7 +21,9 @@ export function StreakScreen() {
 
   return (
     <Screen title={t('Streak')}>
-      <StreakCard />
+      <Card isList>
+        <StreakRow />
+      </Card>
       <ActiveDaysCalendar today={today} />
       <Card>
         <StatRow>

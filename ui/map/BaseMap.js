@@ -47,7 +47,7 @@ export function BaseMap({
         </MapView>
       </ViewportContext>
       <Text
-        variant="caption"
+        variant="credit"
         color="muted"
         style={[styles.credit, { bottom: insets.bottom + space.hair }]}
       >
@@ -66,8 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: 6,
     overflow: 'hidden',
     backgroundColor: mapColors.land,
-    fontSize: 10,
-    lineHeight: 14,
     pointerEvents: 'none',
   },
 });

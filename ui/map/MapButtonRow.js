@@ -2,13 +2,13 @@ import { StyleSheet } from 'react-native';
 
 import { Row } from '../Row.js';
 import { space } from '../theme.js';
-import { useHasLargeText } from '../useHasLargeText.js';
+import { useIsOverlayCompact } from './MapOverlay.js';
 
 /** Lays out the `buttons` of a MapOverlay in one row, clear of the map's data credit. */
 export function MapButtonRow({ children }) {
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsOverlayCompact();
   return (
-    <Row gap={space.tight} style={[styles.row, hasLargeText && styles.largeTextRow]}>
+    <Row gap={space.tight} style={[styles.row, isCompact && styles.compactRow]}>
       {children}
     </Row>
   );
@@ -16,5 +16,5 @@ export function MapButtonRow({ children }) {
 
 const styles = StyleSheet.create({
   row: { marginBottom: space.gap, pointerEvents: 'box-none' },
-  largeTextRow: { alignSelf: 'stretch', justifyContent: 'flex-end', marginBottom: space.wide },
+  compactRow: { alignSelf: 'stretch', justifyContent: 'flex-end', marginBottom: space.wide },
 });

@@ -1,11 +1,19 @@
-import { useEffect, useMemo, useState } from 'react';
+import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space } from '../theme.js';
+import { useHasLargeText } from '../useHasLargeText.js';
 
 // Keeps the position marker, at the centre, clear of the header and the data credit.
 const MIN_MAP_HEIGHT = 100;
+// Below this height, the buttons are level with the position marker.
+const COMPACT_MAP_HEIGHT = 170;
+
+const CompactContext = createContext(false);
+
+/** True when the enclosing MapOverlay has room only for icon buttons. */
+export const useIsOverlayCompact = () => useContext(CompactContext);
 
 const createHeightHandler =
   (setHeight) =>
@@ -22,6 +30,8 @@ export function MapOverlay({ renderMap, header, notices, buttons, footer, onInse
   const safeArea = useSafeAreaInsets();
   const [top, setTop] = useState(0);
   const [bottom, setBottom] = useState(0);
+  const [mapHeight, setMapHeight] = useState(Infinity);
+  const isCompact = useHasLargeText() || mapHeight < COMPACT_MAP_HEIGHT;
   const insets = useMemo(() => ({ top, bottom }), [top, bottom]);
 
   useEffect(() => {
@@ -37,7 +47,10 @@ export function MapOverlay({ renderMap, header, notices, buttons, footer, onInse
       >
         {header}
       </View>
-      <View style={[styles.passThrough, styles.mapArea]}>
+      <View
+        style={[styles.passThrough, styles.mapArea]}
+        onLayout={createHeightHandler(setMapHeight)}
+      >
         {notices && (
           <ScrollView
             alwaysBounceVertical={false}
@@ -47,7 +60,9 @@ export function MapOverlay({ renderMap, header, notices, buttons, footer, onInse
             {notices}
           </ScrollView>
         )}
-        <View style={[styles.passThrough, styles.buttons]}>{buttons}</View>
+        <View style={[styles.passThrough, styles.buttons]}>
+          <CompactContext value={isCompact}>{buttons}</CompactContext>
+        </View>
       </View>
       <View style={[styles.passThrough, styles.footer]} onLayout={createHeightHandler(setBottom)}>
         {footer}

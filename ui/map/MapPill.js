@@ -5,14 +5,14 @@ import { IconButton } from '../IconButton.js';
 import { Text } from '../Text.js';
 import { colors, radius, space, TOUCH } from '../theme.js';
 import { Touchable } from '../Touchable.js';
-import { useHasLargeText } from '../useHasLargeText.js';
+import { useIsOverlayCompact } from './MapOverlay.js';
 
 /**
- * A one-line button that floats over a map. `label` replaces `title` for screen readers. With large
- * text it shows only `icon`, so `onPress` must open a sheet with the same information.
+ * A one-line button that floats over a map. `label` replaces `title` for screen readers. In a compact
+ * overlay it shows only `icon`, so `onPress` must open a sheet with the same information.
  */
 export function MapPill({ icon, title, label, onPress }) {
-  if (useHasLargeText())
+  if (useIsOverlayCompact())
     return (
       <IconButton
         icon={icon}

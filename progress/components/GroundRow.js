@@ -3,7 +3,6 @@ import { t } from '../../i18n/index.js';
 import { getPlaceName } from '../../i18n/places.js';
 import { useCobbleCount, useGroundShares } from '../../services/hooks/ground.js';
 import { useEnclosingCity } from '../../services/hooks/useCurrentCity.js';
-import { Card } from '../../ui/Card.js';
 import { ListRow } from '../../ui/ListRow.js';
 import { colors } from '../../ui/theme.js';
 
@@ -17,17 +16,15 @@ function describeGround(cobbleCount, city, shares) {
   return `${formatCobbleCount(cobbleCount)} · ${share}`;
 }
 
-export function GroundCard({ onPress }) {
+export function GroundRow({ onPress }) {
   const city = useEnclosingCity();
   return (
-    <Card isList>
-      <ListRow
-        icon="hive"
-        iconColor={colors.ground}
-        title={t('Explored ground')}
-        subtitle={describeGround(useCobbleCount(), city, useGroundShares(city).data)}
-        onPress={onPress}
-      />
-    </Card>
+    <ListRow
+      icon="hive"
+      iconColor={colors.ground}
+      title={t('Explored ground')}
+      subtitle={describeGround(useCobbleCount(), city, useGroundShares(city).data)}
+      onPress={onPress}
+    />
   );
 }
