@@ -30,7 +30,10 @@ async function runWorker(file, { recall, onProgress, stories, tables, encoding }
   await once(worker, 'exit');
   if (recallError) throw recallError;
   // Deserialized only now, when the worker's heap is freed.
-  return receiveMessageOnPort(receiver).message;
+  const messages = [];
+  for (let received; (received = receiveMessageOnPort(receiver));) messages.push(received.message);
+  const [reply, ...batches] = messages;
+  return { ...reply, places: batches.flat() };
 }
 
 const runWithGrowingHeap = (file, options, heapMb) =>
@@ -43,9 +46,13 @@ const runWithGrowingHeap = (file, options, heapMb) =>
 /** Runs `buildPlaces` on a thread, which ends before `onStreets` and `onMarkers` are called. */
 export async function buildPlacesInWorker(file, { onStreets, onMarkers, ...options }) {
   const heapMb = Math.max(MIN_HEAP_MB, (HEAP_MB_PER_FILE_MB * (await sizeOfInput(file))) / 1e6);
-  const { refusal, streets, markers, result } = await runWithGrowingHeap(file, options, heapMb);
+  const { refusal, streets, markers, places, result } = await runWithGrowingHeap(
+    file,
+    options,
+    heapMb,
+  );
   if (refusal) throw new InputError(refusal);
   onStreets(StreetStore.fromMessage(streets));
   onMarkers(markers);
-  return result;
+  return { ...result, places };
 }

@@ -70,7 +70,7 @@ const pickBoundary = (tags, type) =>
 export const withLandscape = (pick) => (tags, type) => {
   const picked = pick(tags, type);
   const landscape = pickLandscape(tags, type) ?? pickAmenity(tags) ?? pickBoundary(tags, type);
-  return landscape ? { ...picked, landscape } : picked;
+  return landscape ? { landscape, ...picked } : picked;
 };
 
 function createFeature(osm, osmFeature) {
@@ -81,7 +81,7 @@ function createFeature(osm, osmFeature) {
     if (getDiagonalM(bounds) >= MIN_CACHED_DIAGONAL_M) cachedShape = shape;
     return shape;
   }
-  return { ...osmFeature.picked.landscape, bounds, getShape };
+  return { bounds, getShape, ...osmFeature.picked.landscape };
 }
 
 /** Returns `{ findFeatures(layer, bounds) }` for `features` of `{ layer, bounds }`. */

@@ -1,8 +1,7 @@
-import { indexByBounds } from '../places/geometry.js';
 import { Column } from './columns.js';
+import { indexRows } from './rowIndex.js';
 
 const TYPES = ['node', 'way', 'relation'];
-const NO_BOUNDS = { south: 0, west: 0, north: 0, east: 0 };
 
 class Feature {
   constructor(type, id, picked, details) {
@@ -22,7 +21,7 @@ class Feature {
 export class FeatureStore {
   /** The nodes that are features or members of one. */
   nodeIds = [];
-  #types = new Column(Int32Array);
+  #types = new Column(Uint8Array);
   #ids = new Column(Float64Array);
   #picks = [];
   #detailsByRow = new Map();
@@ -68,7 +67,8 @@ export class FeatureStore {
     const rows = new Int32Array(this.#picks.length)
       .map((_, row) => row)
       .filter((row) => this.#picks[row] && predicate(this.#picks[row]));
-    const findRows = indexByBounds(rows, (row) => getBounds(this.#getFeature(row)) ?? NO_BOUNDS);
-    return (bounds) => findRows(bounds).map((row) => this.#getFeature(row));
+    const getFeature = (item) => this.#getFeature(rows[item]);
+    const findItems = indexRows(rows.length, (item) => getBounds(getFeature(item)));
+    return (bounds) => findItems(bounds).map(getFeature);
   }
 }

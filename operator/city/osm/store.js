@@ -1,6 +1,6 @@
 import { Column, IdIndex } from './columns.js';
 
-const UNITS_PER_DEGREE = 1e7;
+export const UNITS_PER_DEGREE = 1e7;
 
 /** The row of a node that a way refers to and the file lacks. */
 export const MISSING_ROW = -1;
@@ -29,11 +29,9 @@ export class Geometry {
 
   /** A way's positions, without the nodes that the extract's edge cut away. */
   getLine(wayRow) {
-    const line = [];
-    for (const row of this.listNodeRows(wayRow)) {
-      if (row !== MISSING_ROW) line.push(this.getPosition(row));
-    }
-    return line;
+    return this.listNodeRows(wayRow)
+      .filter((row) => row !== MISSING_ROW)
+      .map((row) => this.getPosition(row));
   }
 
   /** Returns undefined when the file has none of the way's nodes. */
@@ -63,7 +61,7 @@ export class GeometryStore extends Geometry {
   #nodeIds = new IdIndex();
   #keptNodeRows;
   #wayIds = new IdIndex();
-  #wayIsClosed = new Column(Int32Array);
+  #wayIsClosed = new Column(Uint8Array);
   #unresolvedIndexes = new Column(Int32Array);
   #unresolvedIds = new Column(Float64Array);
 

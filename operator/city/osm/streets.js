@@ -1,6 +1,6 @@
-import Flatbush from 'flatbush';
 import { getBlockedAccess, getHighwayAccess } from './access.js';
 import { Column, restoreColumns } from './columns.js';
+import { indexRows } from './rowIndex.js';
 import { Geometry, MISSING_ROW } from './store.js';
 
 const KINDS = [undefined, 'main', 'street', 'service', 'path', 'sidewalk', 'square'];
@@ -21,11 +21,11 @@ export class StreetStore {
   /** Maps the row of a node to the ACCESS flags that it blocks. */
   barriers = new Map();
   #wayRows = new Column(Int32Array);
-  #accessFlags = new Column(Int32Array);
-  #kinds = new Column(Int32Array);
+  #accessFlags = new Column(Uint8Array);
+  #kinds = new Column(Uint8Array);
   #areas = [];
   #resolvedAreas;
-  #index;
+  #findItems;
 
   constructor(geometry) {
     this.geometry = geometry;
@@ -96,24 +96,13 @@ export class StreetStore {
     return this.#resolvedAreas;
   }
 
-  #buildIndex() {
-    const index = new Flatbush(this.#wayRows.length);
-    for (let item = 0; item < this.#wayRows.length; item++) {
-      const bounds = this.geometry.getWayBounds(this.#wayRows.get(item));
-      const { west = 0, south = 0, east = 0, north = 0 } = bounds ?? {};
-      index.add(west, south, east, north);
-    }
-    index.finish();
-    return index;
-  }
-
   /** Returns `{ kind, positions }` for each street on the surface whose box overlaps the bounds. */
-  findWithin({ west, south, east, north }, isWantedKind = Boolean) {
-    if (this.#wayRows.length === 0) return [];
-    this.#index ??= this.#buildIndex();
-    return this.#index
-      .search(west, south, east, north, (item) => isWantedKind(KINDS[this.#kinds.get(item)]))
-      .sort((a, b) => a - b)
+  findWithin(bounds, isWantedKind = Boolean) {
+    this.#findItems ??= indexRows(this.wayCount, (item) =>
+      this.geometry.getWayBounds(this.#wayRows.get(item)),
+    );
+    return this.#findItems(bounds)
+      .filter((item) => isWantedKind(KINDS[this.#kinds.get(item)]))
       .map((item) => ({
         kind: KINDS[this.#kinds.get(item)],
         positions: this.geometry.getLine(this.#wayRows.get(item)),

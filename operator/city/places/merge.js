@@ -44,7 +44,10 @@ function joined(group) {
   const edit = mergeEdits(group.map(({ edit }) => edit));
   const mappedName = bestKnownName(mappedGroup);
   return {
-    ...widest,
+    shape: widest.shape,
+    bounds: widest.bounds,
+    marker: widest.marker,
+    outline: widest.outline,
     osmRef: first.osmRef,
     mergedRefs: rest.map(({ osmRef }) => osmRef).sort(),
     name: getEditedField(edit, 'name') ?? mappedName,
