@@ -24,7 +24,7 @@ const FIRST_LAYER_CODE = STAMP_GRID_SIZE + 1;
 /** `points` are `[x, y]` pairs of integers from 0 to STAMP_GRID_SIZE. */
 export const encodeStampShape = ({ layer, points }) =>
   ALPHABET[FIRST_LAYER_CODE + STAMP_LAYERS.indexOf(layer)] +
-  points.map(([x, y]) => ALPHABET[x] + ALPHABET[y]).join('');
+  points.map((point) => ALPHABET[point[0]] + ALPHABET[point[1]]).join('');
 
 /** Returns the `{ layer, points }` shapes of `stamp`. */
 export function decodeStamp(stamp) {

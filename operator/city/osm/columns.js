@@ -102,6 +102,7 @@ export class IdIndex {
       const row = sortedRows ? sortedRows[middle] : middle;
       const middleId = ids[row];
       if (middleId === id) foundRow = row;
+      if (middleId === id && this.#isStrictlyAscending) break;
       if (middleId < id) low = middle + 1;
       else high = middle - 1;
     }

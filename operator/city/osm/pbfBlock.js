@@ -6,6 +6,8 @@ import { PbfReader } from 'pbf';
 const NANODEGREES = 1e9;
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const BOUNDS_SIDES = [undefined, 'west', 'east', 'north', 'south'];
+// Frequent keys that no rule reads.
+const UNUSED_KEY = /^(addr|source|ref|check_date|contact|roof|parking|payment|mapillary)(:|$)/;
 
 function readDeltas(pbf) {
   const values = pbf.readPackedSVarint();
@@ -62,11 +64,15 @@ export function readDataBlock(bytes, { onNode, onWay, onRelation }) {
   );
   const toDegrees = (offset, value) => (offset + granularity * value) / NANODEGREES;
 
+  const isUsedKey = new Array(strings.length);
+  function addTag(tags, key, value) {
+    if ((isUsedKey[key] ??= !UNUSED_KEY.test(strings[key]))) tags[strings[key]] = strings[value];
+  }
+
   function createTags({ keys, values }) {
     if (keys.length === 0) return undefined;
     const tags = {};
-    for (let index = 0; index < keys.length; index++)
-      tags[strings[keys[index]]] = strings[values[index]];
+    for (let index = 0; index < keys.length; index++) addTag(tags, keys[index], values[index]);
     return tags;
   }
 
@@ -76,7 +82,7 @@ export function readDataBlock(bytes, { onNode, onWay, onRelation }) {
       let tags;
       for (; keysAndValues[cursor] > 0; cursor += 2) {
         tags ??= {};
-        tags[strings[keysAndValues[cursor]]] = strings[keysAndValues[cursor + 1]];
+        addTag(tags, keysAndValues[cursor], keysAndValues[cursor + 1]);
       }
       const lat = toDegrees(latOffset, lats[index]);
       onNode(ids[index], lat, toDegrees(lonOffset, lons[index]), tags);

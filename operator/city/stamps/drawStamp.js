@@ -28,6 +28,7 @@ const MIN_LINE_LENGTH = { river: 6, main: 5, street: 5, path: 12 };
 // Layers are added in this order until MAX_STAMP_BYTES is used up.
 const AREA_BYTE_LIMITS = { outline: 150, water: 100, green: 70 };
 const LINE_LAYERS = ['river', 'main', 'street', 'path'];
+const MIN_SHAPE_BYTES = 5;
 
 /** Returns the square `bounds` to draw, and the rings of the place's `outline` if it is visible. */
 function chooseFrame(marker, rings, scale) {
@@ -50,7 +51,7 @@ function createProjection({ south, west, north, east }) {
     positions.map(({ lat, lon }) => [(lon - west) * unitsPerLon, (north - lat) * unitsPerLat]);
 }
 
-const convertToXy = (points) => points.map(([x, y]) => ({ x, y }));
+const convertToXy = (points) => points.map((point) => ({ x: point[0], y: point[1] }));
 
 const roundToGrid = (points) => points.map(({ x, y }) => [Math.round(x), Math.round(y)]);
 
@@ -105,11 +106,12 @@ function drawFrame({ bounds, outline }, findLayers) {
     stamp += encodeAreas(layer, layers[layer].map(project), byteLimit);
   }
   for (const layer of LINE_LAYERS) {
+    if (stamp.length + MIN_SHAPE_BYTES > MAX_STAMP_BYTES) break;
     stamp += encodeLines(layer, layers[layer].map(project), MAX_STAMP_BYTES - stamp.length);
   }
   const blocks = encodeAreas('block', layers.block.map(project), MAX_STAMP_BYTES - stamp.length);
-  // Unlike `+`, `join` keeps no reference to the parts, which take several times the memory.
-  return [...stamp, ...blocks].join('');
+  // A copy, because a concatenated string keeps its parts, which take several times the memory.
+  return Buffer.from(stamp + blocks).toString();
 }
 
 /**

@@ -1,20 +1,26 @@
-const getEndKey = ([x, y]) => Math.round(x * 8) * 4096 + Math.round(y * 8);
+const getEndKey = (point) => Math.round(point[0] * 8) * 4096 + Math.round(point[1] * 8);
 
 /** The cosine of the turn from the end of `line` into the start of `next`. */
 function getStraightness(line, next) {
-  const [[ax, ay], [bx, by], [cx, cy]] = [line.at(-2), next[0], next[1]];
-  const dotProduct = (bx - ax) * (cx - bx) + (by - ay) * (cy - by);
-  return dotProduct / (Math.hypot(bx - ax, by - ay) * Math.hypot(cx - bx, cy - by) || 1);
+  const previous = line.at(-2);
+  const inX = next[0][0] - previous[0];
+  const inY = next[0][1] - previous[1];
+  const outX = next[1][0] - next[0][0];
+  const outY = next[1][1] - next[0][1];
+  return (inX * outX + inY * outY) / (Math.hypot(inX, inY) * Math.hypot(outX, outY) || 1);
 }
 
 /** Joins lines of `[x, y]` points that share an end, taking the straightest way at each junction. */
 export function joinLines(lines) {
   const linesByEnd = new Map();
+  function addEnd(line, point) {
+    const key = getEndKey(point);
+    if (linesByEnd.has(key)) linesByEnd.get(key).push(line);
+    else linesByEnd.set(key, [line]);
+  }
   for (const line of lines) {
-    for (const key of [getEndKey(line[0]), getEndKey(line.at(-1))]) {
-      if (!linesByEnd.has(key)) linesByEnd.set(key, []);
-      linesByEnd.get(key).push(line);
-    }
+    addEnd(line, line[0]);
+    addEnd(line, line.at(-1));
   }
   const unusedLines = new Set(lines);
 
