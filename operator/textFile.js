@@ -1,7 +1,6 @@
 import { access, constants, readFile, stat } from 'node:fs/promises';
 import { stripVTControlCharacters } from 'node:util';
-import { getBOMEncoding, normalizeEncoding, TextDecoder } from '@exodus/bytes/encoding.js';
-import { InvalidArgumentError, Option } from 'commander';
+import { Option } from 'commander';
 import { InputError } from './InputError.js';
 
 const MB = 1_000_000;
@@ -28,20 +27,23 @@ export async function sizeOfInput(path) {
   return stats.size;
 }
 
-function parseEncoding(label) {
-  const encoding = normalizeEncoding(label);
-  if (encoding && encoding !== 'replacement') return encoding;
-  throw new InvalidArgumentError('Use a name such as windows-1252, windows-1250 or shift_jis.');
-}
-
 export const createEncodingOption = () =>
   new Option(
     '--encoding <name>',
     'of CSV files with no byte-order mark, such as windows-1252 (default: utf-8)',
-  ).argParser(parseEncoding);
+  );
 
 /** Returns a file's text. A byte-order mark overrides `csvEncoding`. */
-export async function readText(path, limitMb, csvEncoding = 'utf-8') {
+export async function readText(path, limitMb, encodingName = 'utf-8') {
+  // Loaded on demand, because an import of an .osm.pbf file alone reads no text.
+  const { getBOMEncoding, normalizeEncoding, TextDecoder } =
+    await import('@exodus/bytes/encoding.js');
+  const csvEncoding = normalizeEncoding(encodingName);
+  if (!csvEncoding || csvEncoding === 'replacement') {
+    throw new InputError(
+      `--encoding ${oneLine(encodingName)}: Use a name such as windows-1252, windows-1250 or shift_jis.`,
+    );
+  }
   if ((await sizeOfInput(path)) > limitMb * MB) {
     throw new InputError(`${path} is larger than the limit of ${limitMb} MB.`);
   }

@@ -49,3 +49,8 @@ test('an unknown time zone is refused in one line', () => {
   assert.equal(status, 1);
   assert.match(stderr, /^--time-zone Europe\/Testwick: .*\n$/);
 });
+
+test('--help lists the commands of the first and the last module', () => {
+  const { stdout } = spawnSync(process.execPath, [CLI, '--help'], { env: {}, encoding: 'utf8' });
+  assert.match(stdout, /import-city[^]*check-setup/);
+});

@@ -83,3 +83,7 @@ test('written text cannot run as a formula, and reads back as it was', async () 
   assert.equal(text, `\ufeffshopName,terms\r\n'=1+1,"free;@SUM(A1)"\r\n`);
   assert.deepEqual((await read(text)).rows[0].values, row);
 });
+
+test('an unknown encoding is refused with examples', async () => {
+  await assert.rejects(read(CLEAN, { encoding: 'ansi' }), /--encoding ansi: .*windows-1252/);
+});
