@@ -219,6 +219,10 @@ test('with full storage, the ride dialog reports the failure and keeps the recor
   await app.getByRole('heading', 'Were you cycling?').waitFor({ state: 'detached' });
   await app.waitForText(/storage is full/);
   await app.waitForRole('button', 'Finish');
+  assert.deepEqual(
+    app.consoleProblems.splice(0).map((problem) => problem.split('\n')[0]),
+    ['recording-finish-failed Error: SQLITE_FULL'],
+  );
 });
 
 test('among 10,000 places', async (t) => {
