@@ -1,5 +1,5 @@
 import { holds } from '../../functions/game/geo.js';
-import { getCobbleCenter, visitCobblesBetween } from '../../functions/game/ground/grid.js';
+import { getCobbleCenter } from '../../functions/game/ground/grid.js';
 import { groupBy } from '../../functions/game/groupBy.js';
 import {
   DISTRICT_ADMIN_LEVELS,
@@ -12,15 +12,8 @@ import { widen } from './places/geometry.js';
 const MIN_DISTRICT_COUNT = 2;
 
 /** The ids of the cobbles within `bounds` that a path of `network` passes through. */
-export function listReachableCobbles(network, bounds) {
-  const ids = new Set();
-  const addId = (id) => ids.add(id);
-  network.forEachPath(({ positions }) => {
-    for (let index = 1; index < positions.length; index++)
-      visitCobblesBetween(positions[index - 1], positions[index], addId);
-  });
-  return [...ids].filter((id) => holds(bounds, getCobbleCenter(id)));
-}
+export const listReachableCobbles = (network, bounds) =>
+  network.cobbleIds.filter((id) => holds(bounds, getCobbleCenter(id)));
 
 /** Groups `ids` by `findName(center)` into the districts of functions/game/ground/districts.js. */
 export const groupIntoDistricts = (ids, findName) =>

@@ -7,7 +7,7 @@ const MIN_PRESTART_BYTES = 200_000;
 // From this size on, peak memory matters more than time, so the network waits for the places.
 const LARGE_EXTRACT_BYTES = 10_000_000;
 
-const NO_NETWORK = { tiles: [], forEachPath() {} };
+const NO_NETWORK = { tiles: [], cobbleIds: [], forEachPath() {} };
 
 /**
  * Turns an extract, the story files or folders in `stories` and the --table options in `tables`

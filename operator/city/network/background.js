@@ -32,7 +32,7 @@ export function startNetworkBuild(streets, startedWorker) {
   return async function finishNetwork(markers) {
     worker.ref();
     worker.postMessage(markers);
-    const [{ edges, tiles }] = await reply.finally(() => worker.terminate());
-    return { tiles, forEachPath: createPathVisitor(restoreColumns(edges), streets.geometry) };
+    const [{ edges, ...network }] = await reply.finally(() => worker.terminate());
+    return { ...network, forEachPath: createPathVisitor(restoreColumns(edges), streets.geometry) };
   };
 }

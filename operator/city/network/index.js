@@ -3,11 +3,11 @@ import { closeFragments } from './fragments.js';
 import { mergeJunctions } from './junctions.js';
 import { prepareTiles } from './packNetwork.js';
 import { buildPathGraph, listOpenEdges } from './pathGraph.js';
-import { createPathVisitor } from './paths.js';
+import { createPathVisitor, listCobbleIds } from './paths.js';
 
 /**
  * Does all the work on a StreetStore that needs no places. Returns the `edges` of the full graph,
- * and `packTiles(markers)`.
+ * the `cobbleIds` along them, and `packTiles(markers)`.
  */
 export function prepareNetwork(streets) {
   const graph = buildPathGraph(streets);
@@ -16,6 +16,7 @@ export function prepareNetwork(streets) {
   const openEdges = listOpenEdges(graph);
   return {
     edges: graph.edges,
+    cobbleIds: listCobbleIds(createPathVisitor(graph.edges, streets.geometry)),
     packTiles:
       openEdges.length > 0 ? prepareTiles(mergeJunctions(graph, openEdges), openEdges) : () => [],
   };
@@ -23,9 +24,13 @@ export function prepareNetwork(streets) {
 
 /**
  * Derives the network for walking and cycling from a StreetStore, exact around `markers`. Returns
- * its `tiles`, each `{ bounds, text }`, and `forEachPath` (see paths.js).
+ * its `tiles`, each `{ bounds, text }`, its `cobbleIds`, and `forEachPath` (see paths.js).
  */
 export function buildNetwork(streets, markers) {
-  const { edges, packTiles } = prepareNetwork(streets);
-  return { tiles: packTiles(markers), forEachPath: createPathVisitor(edges, streets.geometry) };
+  const { edges, cobbleIds, packTiles } = prepareNetwork(streets);
+  return {
+    tiles: packTiles(markers),
+    cobbleIds,
+    forEachPath: createPathVisitor(edges, streets.geometry),
+  };
 }

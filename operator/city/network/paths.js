@@ -1,3 +1,4 @@
+import { visitCobblesBetween } from '../../../functions/game/ground/grid.js';
 import { ANY_MODE_ACCESS } from '../../../planner/network/access.js';
 
 /** The positions of an edge of `buildPathGraph`. */
@@ -18,4 +19,15 @@ export function createPathVisitor(edges, geometry) {
       visit({ positions, access, fromNode: fromNodes.get(edge), toNode: toNodes.get(edge) });
     }
   };
+}
+
+/** The ids of the cobbles that the paths of `forEachPath` pass through. */
+export function listCobbleIds(forEachPath) {
+  const ids = new Set();
+  const addId = (id) => ids.add(id);
+  forEachPath(({ positions }) => {
+    for (let index = 1; index < positions.length; index++)
+      visitCobblesBetween(positions[index - 1], positions[index], addId);
+  });
+  return [...ids];
 }

@@ -8,5 +8,5 @@ import { prepareNetwork } from './index.js';
 const messages = on(parentPort, 'message');
 const receiveMessage = async () => (await messages.next()).value[0];
 
-const { edges, packTiles } = prepareNetwork(StreetStore.fromMessage(await receiveMessage()));
-parentPort.postMessage({ edges, tiles: packTiles(await receiveMessage()) });
+const { packTiles, ...network } = prepareNetwork(StreetStore.fromMessage(await receiveMessage()));
+parentPort.postMessage({ ...network, tiles: packTiles(await receiveMessage()) });

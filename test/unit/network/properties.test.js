@@ -175,10 +175,10 @@ test('a network built on another thread equals one built on this thread', async 
     ),
   );
   const { streets } = await readOsm(extract(elements), () => undefined);
-  const describeNetwork = ({ tiles, forEachPath }) => {
+  const describeNetwork = ({ tiles, cobbleIds, forEachPath }) => {
     const paths = [];
     forEachPath((path) => paths.push(path));
-    return { tiles, paths };
+    return { tiles, cobbleIds, paths };
   };
   const threadedNetwork = await startNetworkBuild(streets)([at([0, 0])]);
 
