@@ -6,6 +6,7 @@ import { IconTile } from './IconTile.js';
 import { Text } from './Text.js';
 import { colors, space } from './theme.js';
 import { Touchable } from './Touchable.js';
+import { useHasLargeText } from './useHasLargeText.js';
 
 /** A list item. With `onPress` it is a button and shows a chevron; `trailing` must then be static. */
 export function ListRow({
@@ -20,9 +21,11 @@ export function ListRow({
   ...props
 }) {
   const Container = onPress ? Touchable : View;
+  // Large text needs the width of the decorative icon.
+  const hasLargeText = useHasLargeText();
   return (
     <Container onPress={onPress} style={styles.row} {...props}>
-      {icon ? <IconTile icon={icon} color={iconColor} /> : leading}
+      {icon && !hasLargeText ? <IconTile icon={icon} color={iconColor} /> : leading}
       <View style={styles.texts}>
         <FittedText variant="strong">{title}</FittedText>
         {subtitle ? (

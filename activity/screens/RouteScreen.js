@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef } from 'react';
+import { useCallback, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -27,7 +27,9 @@ function InteractiveRouteMap({ activity }) {
   const units = useUnits();
   const mapRef = useRef(null);
   const decodedRoute = useDecodedRoute(activity);
-  const bounds = getPaddedBounds(decodedRoute.positions);
+  const { positions } = decodedRoute;
+  const bounds = useMemo(() => getPaddedBounds(positions), [positions]);
+  const fitRoute = useCallback(() => mapRef.current?.fitBounds(bounds), [bounds]);
   const countedDistance = units.formatDistance(activity.validKm * 1000);
 
   return (
@@ -40,6 +42,7 @@ function InteractiveRouteMap({ activity }) {
           />
         </BaseMap>
       )}
+      onInsetsChange={fitRoute}
       header={
         <IconButton
           icon="arrow-back"
@@ -54,7 +57,7 @@ function InteractiveRouteMap({ activity }) {
           icon="center-focus-strong"
           label={t('Show the whole route')}
           isFloating
-          onPress={() => mapRef.current.fitBounds(bounds)}
+          onPress={fitRoute}
         />
       }
       footer={
