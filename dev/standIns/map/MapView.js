@@ -56,6 +56,8 @@ export function MapLibreView({
         interactive: isInteractive,
         attributionControl: false,
         dragRotate: false,
+        // There are no labels to fade, and a fade repaints for 300 ms after every change.
+        fadeDuration: 0,
         maxZoom: 19,
         trackResize: false,
       }),
