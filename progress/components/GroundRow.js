@@ -9,7 +9,7 @@ import { colors } from '../../ui/theme.js';
 function describeGround(cobbleCount, city, shares) {
   if (cobbleCount === 0) return t('Walk or ride to turn over your first cobbles.');
   if (!shares?.count) return formatCobbleCount(cobbleCount);
-  const share = t('{percent} of {city}', {
+  const share = t('{percent} of {city}’s ground', {
     percent: formatGroundShare(shares),
     city: getPlaceName(city),
   });
