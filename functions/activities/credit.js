@@ -1,6 +1,4 @@
 import { updateCityPercent } from '../discoveries/cityPercent.js';
-import { creditGround } from '../ground/chunks.js';
-import { creditChallengeWeeks, listChallengeGains } from './challengeWeeks.js';
 import { awardCollectionBadges } from '../discoveries/collectionBadges.js';
 import { judgeDiscoveries, settleDiscoveries } from '../discoveries/settle.js';
 import { badgesDue } from '../game/badges.js';
@@ -9,9 +7,11 @@ import { levelFor, settledPoints } from '../game/levels.js';
 import { buildPointLines } from '../game/pointLines.js';
 import { factorAt, findFirstCity } from '../game/points.js';
 import { CATEGORIES, GOAL_BONUS } from '../game/rules.js';
+import { creditGround } from '../ground/chunks.js';
 import { ownedRef } from '../platform/paths.js';
 import { post } from '../profiles/ledger.js';
 import { localDates } from '../profiles/localDate.js';
+import { creditChallengeWeeks, listChallengeGains } from './challengeWeeks.js';
 import { openDiary } from './diary.js';
 
 /** Adds distance to its days, and gives the dates on which that meets the goal. */
@@ -54,7 +54,10 @@ export async function credit(call, tx, profile, { fixes, area, indexes, timeZone
   const previousProfile = { ...profile };
   const dateAt = localDates(timeZone);
   const parts = partsOf(fixes, dateAt, (position, t) => factorAt(area, position, t));
-  const judged = await judgeDiscoveries(call, tx, profile, { fixes, indexes, area, dateAt });
+  const [judged, cobbleTimes] = await Promise.all([
+    judgeDiscoveries(call, tx, profile, { fixes, indexes, area, dateAt }),
+    creditGround(call, tx, profile, fixes),
+  ]);
 
   const dated = [
     ...parts,
@@ -74,7 +77,6 @@ export async function credit(call, tx, profile, { fixes, area, indexes, timeZone
   profile.level = Math.max(levelBefore, levelFor(settledPoints(profile)));
   await updateCityPercent(call, tx, profile, area.cities, judged);
 
-  const cobbleTimes = await creditGround(call, tx, profile, fixes);
   const events = [
     ...parts,
     ...discoveries.map((discovery) => ({ date: discovery.date, factor: discovery.factor })),

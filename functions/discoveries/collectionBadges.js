@@ -48,10 +48,11 @@ export async function awardCollectionBadges(call, tx, profile, cities, judged) {
   profile.checkedCityVersions = version;
 
   const isSettled = createSettledTest(call, tx, profile, judged);
+  const results = await Promise.all(
+    candidates.map((candidate) => isComplete(candidate, isSettled)),
+  );
   const newBadges = [];
-  for (const collection of candidates) {
-    if (!(await isComplete(collection, isSettled))) continue;
-    const { id, theme, cityName } = collection;
+  for (const { id, theme, cityName } of candidates.filter((_, index) => results[index])) {
     const badge = { theme, cityName, earnedAt: call.now };
     const badgeId = `collection-${id}`;
     profile.collectionBadges = { ...profile.collectionBadges, [id]: badge };
