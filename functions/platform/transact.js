@@ -24,7 +24,8 @@ function workspace(transaction) {
   return {
     tx: {
       read: (...refs) => readAll(transaction, refs),
-      query: async (query) => (await transaction.get(query)).docs,
+      // Takes no range lock, which could block other accounts. The profile's lock covers its data.
+      query: async (query) => (await query.get()).docs,
       create: later('create'),
       set: later('set'),
       update: later('update'),
