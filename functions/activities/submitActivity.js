@@ -9,7 +9,7 @@ import { listCities } from '../platform/listCities.js';
 import { ownedRef } from '../platform/paths.js';
 import { transact } from '../platform/transact.js';
 import { cover, coverageRefs, spansOf, withoutCovered } from '../tracks/coverage.js';
-import { createFingerprint, isReplayed } from '../tracks/fingerprint.js';
+import { createFingerprint, createFingerprintRecord, isReplayed } from '../tracks/fingerprint.js';
 import { finishedActivity } from '../tracks/inputs.js';
 import { timeFault, timeSpanOf } from '../tracks/limits.js';
 import {
@@ -102,7 +102,7 @@ export const submitActivity = {
       if (neighbor && !fault)
         cover(tx, days, covered, hasEarned ? spans : [], { ...neighbor, hasEarned, timeZone });
       if (scored && fingerprint.hashes.length > 0) {
-        tx.create(ownedRef(call, 'trackFingerprints', id), fingerprint);
+        tx.create(ownedRef(call, 'trackFingerprints', id), createFingerprintRecord(fingerprint));
       }
       if (timeZone === call.input.timeZone && !fault)
         recordTimeZoneClaim(profile, timeZone, span.endedAt);

@@ -45,8 +45,7 @@ export const deleteTrack = {
       const chunks = await tx.query(activityRef.collection('trackPoints').select());
       for (const chunk of chunks) tx.delete(chunk.ref);
       await removeEndpoints(call, tx, activity);
-      if (fingerprint)
-        tx.update(fingerprintRef, { hashes: truncateFingerprint(fingerprint.hashes) });
+      if (fingerprint) tx.update(fingerprintRef, truncateFingerprint(fingerprint));
 
       const trackRevision = incrementTrackRevision(profile);
       const updatedActivity = { ...removePositions(activity), trackRevision };

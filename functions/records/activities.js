@@ -116,6 +116,7 @@ export const activityRecords = {
   // The id is the activity's. See tracks/fingerprint.js.
   'profiles/*/trackFingerprints/*': z.object({
     hashes: z.array(z.int()),
+    unindexedHashes: z.array(z.int()),
     startedAt: timeMs,
     endedAt: timeMs,
   }),

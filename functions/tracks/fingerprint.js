@@ -8,7 +8,10 @@ import { profileRef } from '../platform/paths.js';
 const HASH_COUNT = 128;
 const CELL_MICRODEGREES = 4096;
 const HASH_MULTIPLIER = 0x9e3779b1;
-const QUERIED_HASH_COUNT = 10;
+// A copy with a fifth of the fixes still shares one of the indexed hashes in 99% of cases.
+const INDEXED_HASH_COUNT = 20;
+const QUERIED_HASH_COUNT = 6;
+const RETAINED_HASH_COUNT = 10;
 const MAX_CANDIDATES = 20;
 const MATCH = { minCount: 8, minShare: 0.8 };
 // Twice the error of a coordinate that is rounded to six decimals.
@@ -50,8 +53,18 @@ export function createFingerprint(judgedFixes) {
   ];
 }
 
-/** Keeps enough `hashes` to recognize a whole copy, and too few to outline the route. */
-export const truncateFingerprint = (hashes) => hashes.slice(0, QUERIED_HASH_COUNT);
+/** The stored form of a fingerprint. Each indexed hash takes far more space than its value. */
+export const createFingerprintRecord = ({ hashes, ...span }) => ({
+  hashes: hashes.slice(0, INDEXED_HASH_COUNT),
+  unindexedHashes: hashes.slice(INDEXED_HASH_COUNT),
+  ...span,
+});
+
+/** Keeps enough hashes of `record` to recognize a whole copy, and too few to outline the route. */
+export const truncateFingerprint = (record) => ({
+  hashes: record.hashes.slice(0, RETAINED_HASH_COUNT),
+  unindexedHashes: [],
+});
 
 /** Whether most positions of one track are also in the other. */
 function isSameRecording(hashes, otherHashes) {
@@ -74,11 +87,11 @@ export async function isReplayed({ db, uid }, tx, { hashes, startedAt, endedAt }
   const candidates = await tx.query(
     profileRef(db, uid)
       .collection('trackFingerprints')
-      .where('hashes', 'array-contains-any', truncateFingerprint(hashes))
+      .where('hashes', 'array-contains-any', hashes.slice(0, QUERIED_HASH_COUNT))
       .limit(MAX_CANDIDATES),
   );
   return candidates
     .map((candidate) => candidate.data())
     .filter((other) => other.endedAt <= startedAt || other.startedAt >= endedAt)
-    .some((other) => isSameRecording(hashes, other.hashes));
+    .some((other) => isSameRecording(hashes, [...other.hashes, ...other.unindexedHashes]));
 }

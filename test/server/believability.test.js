@@ -230,6 +230,11 @@ describe('replayed tracks', () => {
     assert.equal((await submitCopy(copy)).reason, 'replayed');
   });
 
+  test('a copy with a fifth of the fixes is recognized', async () => {
+    const copy = createNoisyWalk(1).filter((_, index) => index % 5 === 0);
+    assert.equal((await submitCopy(copy)).reason, 'replayed');
+  });
+
   test('a copy is recognized after the original track is deleted', async () => {
     await explorer.call('deleteTrack', { requestId: randomUUID(), activityId: original.id });
     assert.equal((await submitCopy(createNoisyWalk(1))).reason, 'replayed');
@@ -239,7 +244,7 @@ describe('replayed tracks', () => {
     await explorer.call('deleteTrack', { requestId: randomUUID(), activityId: original.id });
     const { records } = await explorer.call('exportAccountPage', { section: 'trackFingerprints' });
     assert.deepEqual(
-      records.map(({ hashes }) => hashes.length),
+      records.map(({ hashes, unindexedHashes }) => hashes.length + unindexedHashes.length),
       [10],
     );
   });
