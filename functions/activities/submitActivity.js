@@ -1,4 +1,4 @@
-import { areaOf, findTrackCityId, placeIndexesAlong } from '../cities/area.js';
+import { areaOf, EMPTY_AREA, findTrackCityId, placeIndexesAlong } from '../cities/area.js';
 import { listGaps } from '../game/gaps.js';
 import { judgeTrack } from '../game/movement.js';
 import { HOUR_MS } from '../game/rules.js';
@@ -32,12 +32,19 @@ function saveTrack(tx, activityRef, points) {
   }
 }
 
-/** The reason why the whole activity earns nothing, or null. `fingerprint` includes its time span. */
-async function findFault(call, tx, profile, fingerprint) {
-  if (!call.input.track) return 'too-many-fixes';
-  const fault = timeFault(fingerprint, profile, call.now);
-  if (fault) return fault;
-  return (await isReplayed(call, tx, fingerprint)) ? 'replayed' : null;
+/**
+ * Returns `fixes` with their `area`, or no fixes and the `fault` for which the whole activity earns
+ * nothing. `fingerprint` includes its time span.
+ */
+async function checkTrack(call, tx, profile, { fixes, fingerprint }) {
+  const refuseTrack = (fault) => ({ fault, fixes: [], area: EMPTY_AREA });
+  const fault = call.input.track ? timeFault(fingerprint, profile, call.now) : 'too-many-fixes';
+  if (fault) return refuseTrack(fault);
+  const [isCopy, area] = await Promise.all([
+    isReplayed(call, tx, fingerprint),
+    areaOf(call.db, fixes),
+  ]);
+  return isCopy ? refuseTrack('replayed') : { fault: null, fixes, area };
 }
 
 /** Scores a finished activity and gives its document, which is also the receipt for a repeat. */
@@ -59,13 +66,12 @@ export const submitActivity = {
       const previousEnd = findPreviousEnd(neighbors, span.startedAt);
       const judged = judgeTrack(points, mode, { previousEnd });
       const fingerprint = { hashes: createFingerprint(judged.fixes), ...span };
-      const fault = await findFault(call, tx, profile, fingerprint);
       const spans = spansOf(judged.fixes);
       const neighbor = createNeighbor(id, judged);
-      const fixes = fault
-        ? []
-        : gateByNeighbors(withoutCovered(judged.fixes, covered), neighbor, neighbors);
-      const area = await areaOf(db, fixes);
+      const { fault, fixes, area } = await checkTrack(call, tx, profile, {
+        fixes: gateByNeighbors(withoutCovered(judged.fixes, covered), neighbor, neighbors),
+        fingerprint,
+      });
       const timeZone = resolveTimeZone(call.input.timeZone, span, { profile, neighbors, area });
       const presentFixes = fixes.filter(({ present }) => present);
       const indexes = await placeIndexesAlong(db, area.cities, presentFixes);

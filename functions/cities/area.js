@@ -17,9 +17,11 @@ const unchanging = new LRUCache({
 });
 const remembered = (key, load) => unchanging.fetch(key, { context: load });
 
+export const EMPTY_AREA = { cities: [], windows: [] };
+
 /** The cities that a time-ordered track comes near, and their multiplier windows during it. */
 export async function areaOf(db, fixes) {
-  if (!fixes.length) return { cities: [], windows: [] };
+  if (!fixes.length) return EMPTY_AREA;
   const bounds = boundsOf(fixes, CITY_MARGIN_M);
   const cities = (await listCities(db)).filter((city) => overlaps(city.bounds, bounds));
   const windows = await Promise.all(

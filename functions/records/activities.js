@@ -116,7 +116,7 @@ export const activityRecords = {
   // The id is the activity's. See tracks/fingerprint.js.
   'profiles/*/trackFingerprints/*': z.object({
     hashes: z.array(z.int()),
-    unindexedHashes: z.array(z.int()),
+    binMinimums: z.record(z.string(), z.int()),
     startedAt: timeMs,
     endedAt: timeMs,
   }),

@@ -1,3 +1,5 @@
+import { Filter } from 'firebase-admin/firestore';
+
 import { distanceM } from '../game/geo.js';
 import { profileRef } from '../platform/paths.js';
 
@@ -8,9 +10,8 @@ import { profileRef } from '../platform/paths.js';
 const HASH_COUNT = 128;
 const CELL_MICRODEGREES = 4096;
 const HASH_MULTIPLIER = 0x9e3779b1;
-// A copy with a fifth of the fixes still shares one of the indexed hashes in 99% of cases.
-const INDEXED_HASH_COUNT = 20;
-const QUERIED_HASH_COUNT = 6;
+// Two tracks that share a fifth of their positions agree on some bin's minimum in 99% of cases.
+const BIN_COUNT = 20;
 const RETAINED_HASH_COUNT = 10;
 const MAX_CANDIDATES = 20;
 const MATCH = { minCount: 8, minShare: 0.8 };
@@ -53,18 +54,22 @@ export function createFingerprint(judgedFixes) {
   ];
 }
 
-/** The stored form of a fingerprint. Each indexed hash takes far more space than its value. */
-export const createFingerprintRecord = ({ hashes, ...span }) => ({
-  hashes: hashes.slice(0, INDEXED_HASH_COUNT),
-  unindexedHashes: hashes.slice(INDEXED_HASH_COUNT),
-  ...span,
+/** Returns the smallest of the ascending `hashes` in each bin, by field name. */
+function getBinMinimums(hashes) {
+  const minimums = {};
+  for (const hash of hashes) minimums[`bin${hash % BIN_COUNT}`] ??= hash;
+  return minimums;
+}
+
+/** The stored form of a fingerprint. Only `binMinimums` is indexed. */
+export const createFingerprintRecord = (fingerprint) => ({
+  ...fingerprint,
+  binMinimums: getBinMinimums(fingerprint.hashes),
 });
 
-/** Keeps enough hashes of `record` to recognize a whole copy, and too few to outline the route. */
-export const truncateFingerprint = (record) => ({
-  hashes: record.hashes.slice(0, RETAINED_HASH_COUNT),
-  unindexedHashes: [],
-});
+/** Keeps enough hashes to recognize a whole copy, and too few to outline the route. */
+export const truncateFingerprint = ({ hashes }) =>
+  createFingerprintRecord({ hashes: hashes.slice(0, RETAINED_HASH_COUNT) });
 
 /** Whether most positions of one track are also in the other. */
 function isSameRecording(hashes, otherHashes) {
@@ -84,14 +89,17 @@ function isSameRecording(hashes, otherHashes) {
 /** Whether the caller has been paid for the same positions at another time. */
 export async function isReplayed({ db, uid }, tx, { hashes, startedAt, endedAt }) {
   if (hashes.length === 0) return false;
+  const binFilters = Object.entries(getBinMinimums(hashes)).map(([bin, hash]) =>
+    Filter.where(`binMinimums.${bin}`, '==', hash),
+  );
   const candidates = await tx.query(
     profileRef(db, uid)
       .collection('trackFingerprints')
-      .where('hashes', 'array-contains-any', hashes.slice(0, QUERIED_HASH_COUNT))
+      .where(Filter.or(...binFilters))
       .limit(MAX_CANDIDATES),
   );
   return candidates
     .map((candidate) => candidate.data())
     .filter((other) => other.endedAt <= startedAt || other.startedAt >= endedAt)
-    .some((other) => isSameRecording(hashes, [...other.hashes, ...other.unindexedHashes]));
+    .some((other) => isSameRecording(hashes, other.hashes));
 }

@@ -8,7 +8,7 @@ import { moveBy } from '../../functions/game/geo.js';
 import { judgeTrack } from '../../functions/game/movement.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/game/rules.js';
 import { storedFix } from '../../functions/game/trackCodec.js';
-import { createFingerprint } from '../../functions/tracks/fingerprint.js';
+import { createFingerprint, createFingerprintRecord } from '../../functions/tracks/fingerprint.js';
 import { listDatabaseViolations } from '../support/databaseDump.js';
 import { createPartner, grantPoints, redeemOffer } from '../support/rewards.js';
 import { assertRefused, MORNING, openServer, placeAt, TOWN_SQUARE } from '../support/server.js';
@@ -235,6 +235,12 @@ describe('replayed tracks', () => {
     assert.equal((await submitCopy(copy)).reason, 'replayed');
   });
 
+  test('a whole track is recognized after a fifth of its fixes has earned', async () => {
+    const track = createNoisyWalk(3);
+    await submitCopy(track.filter((_, index) => index % 5 === 0));
+    assert.equal((await explorer.submit(shiftTimes(track, 2 * DAY_MS))).reason, 'replayed');
+  });
+
   test('a copy is recognized after the original track is deleted', async () => {
     await explorer.call('deleteTrack', { requestId: randomUUID(), activityId: original.id });
     assert.equal((await submitCopy(createNoisyWalk(1))).reason, 'replayed');
@@ -243,10 +249,8 @@ describe('replayed tracks', () => {
   test('a deleted track leaves 10 hashes, which the account export lists', async () => {
     await explorer.call('deleteTrack', { requestId: randomUUID(), activityId: original.id });
     const { records } = await explorer.call('exportAccountPage', { section: 'trackFingerprints' });
-    assert.deepEqual(
-      records.map(({ hashes, unindexedHashes }) => hashes.length + unindexedHashes.length),
-      [10],
-    );
+    const [{ hashes, binMinimums }] = records;
+    assert.equal(new Set([...hashes, ...Object.values(binMinimums)]).size, 10);
   });
 
   test('a fingerprint is the same in every grid cell, so it does not locate the track', () => {
@@ -254,6 +258,18 @@ describe('replayed tracks', () => {
     const movedFixes = fixes.map((fix) => ({ ...fix, lon: fix.lon - 40.96 }));
     assert.equal(createFingerprint(fixes).length, 128);
     assert.deepEqual(createFingerprint(movedFixes), createFingerprint(fixes));
+  });
+
+  test('at least 97 of 100 tracks share an indexed hash with a fifth of their fixes', () => {
+    const listIndexedHashes = (fixes) =>
+      Object.values(createFingerprintRecord({ hashes: createFingerprint(fixes) }).binMinimums);
+    const hasSharedHash = (seed) => {
+      const { fixes } = judgeTrack(createNoisyWalk(seed).map(storedFix), 'walk');
+      const copyHashes = listIndexedHashes(fixes.filter((_, index) => index % 5 === 0));
+      return listIndexedHashes(fixes).some((hash) => copyHashes.includes(hash));
+    };
+    const seeds = fc.sample(fc.noBias(fc.nat()), { seed: 16, numRuns: 100 });
+    assert.ok(seeds.filter(hasSharedHash).length >= 97);
   });
 
   test('walking the same route again earns in full', async () => {

@@ -75,6 +75,11 @@ describe('the index check', () => {
       `database.listDocuments(getProfilePath('months'), { orderBy: ['days.total', 'desc'] })`,
       'days.total DESCENDING',
     ],
+    'a disjunction over the subfields of an exempted map': [
+      `const filters = keys.map((key) => Filter.where(\`visit.\${key}\`, '==', true));
+       db.collection('places').where(Filter.or(...filters))`,
+      'visit.<key> ASCENDING',
+    ],
     'a filter on a collection group': [
       `db.collectionGroup('ledger').where('kind', '==', 'goal')`,
       'kind ASCENDING',

@@ -55,6 +55,18 @@ const readFilter = (context, [field, operator]) => ({
   operator: readLiteral(context, operator),
 });
 
+/** Reads ``Filter.or(...items.map((item) => Filter.where(`map.${key}`, operator, value)))``. */
+function readMapDisjunction(context, orCall) {
+  const { argument } = resolveToType(context, orCall.arguments[0], 'SpreadElement');
+  const [callback] = resolveToType(context, argument, 'CallExpression').arguments;
+  const [field, operator] = resolveToType(context, callback.body, 'CallExpression').arguments;
+  const { quasis } = resolveToType(context, field, 'TemplateLiteral');
+  return {
+    field: quasis.map(({ value }) => value.cooked).join('<key>'),
+    operator: readLiteral(context, operator),
+  };
+}
+
 const readOrder = (context, [field, direction]) => ({
   field: readLiteral(context, field),
   direction: direction ? readLiteral(context, direction) : 'asc',
@@ -83,7 +95,11 @@ function readAdminQuery(context, lastCall) {
   const [collectionCall, ...calls] = listChainedCalls(context, lastCall);
   const listArguments = (methodName) =>
     calls.filter((call) => getCalleeName(call) === methodName).map((call) => call.arguments);
-  const filters = listArguments('where').map((nodes) => readFilter(context, nodes));
+  const filters = listArguments('where').map((nodes) =>
+    getCalleeName(nodes[0]) === 'or'
+      ? readMapDisjunction(context, nodes[0])
+      : readFilter(context, nodes),
+  );
   const orders = listArguments('orderBy')
     .filter((nodes) => !isDefaultOrder(nodes))
     .map((nodes) => readOrder(context, nodes));
@@ -112,6 +128,7 @@ export function extractQueries(sourceText, filename = 'source.js') {
   const queriesByNode = new Map();
   const createVisitor = (context) => ({
     CallExpression(call) {
+      if (call.callee.object?.name === 'Filter') return;
       const calleeName = getCalleeName(call);
       if (ADMIN_CONSTRAINT_METHODS.includes(calleeName)) {
         const lastCall = findLastChainedCall(call);
