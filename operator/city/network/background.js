@@ -1,5 +1,4 @@
 import { once } from 'node:events';
-import { restoreColumns } from '../osm/columns.js';
 import { startWorker, throwWorkerError } from '../workers.js';
 import { createPathVisitor } from './paths.js';
 
@@ -33,6 +32,6 @@ export function startNetworkBuild(streets, startedWorker) {
     worker.ref();
     worker.postMessage(markers);
     const [{ edges, ...network }] = await reply.finally(() => worker.terminate());
-    return { ...network, forEachPath: createPathVisitor(restoreColumns(edges), streets.geometry) };
+    return { ...network, forEachPath: createPathVisitor(edges, streets.geometry) };
   };
 }

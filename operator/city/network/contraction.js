@@ -41,10 +41,10 @@ function removeArc(arcs, neighbour) {
 function buildAdjacency({ nodeCount, edgeCount, edges }, mode) {
   const adjacency = Array.from({ length: nodeCount }, () => []);
   for (let edge = 0; edge < edgeCount; edge++) {
-    const from = edges.fromNodes.get(edge);
-    const to = edges.toNodes.get(edge);
-    const access = edges.accessFlags.get(edge);
-    const lengthM = edges.lengthsM.get(edge);
+    const from = edges.fromNodes[edge];
+    const to = edges.toNodes[edge];
+    const access = edges.accessFlags[edge];
+    const lengthM = edges.lengthsM[edge];
     const forwardWeight = lengthM * (getCostFactor(access, mode, true) * COST_UNIT + 1);
     const backwardWeight = lengthM * (getCostFactor(access, mode, false) * COST_UNIT + 1);
     if (from !== to && Math.min(forwardWeight, backwardWeight) < Infinity)

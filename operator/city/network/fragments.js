@@ -14,7 +14,7 @@ const MIN_ISLAND_GAP_M = 50;
 function findComponentRoots({ nodeCount, edges }, edgeList) {
   const { findRoot, attachRoot, listRoots } = createDisjointSets(nodeCount);
   for (const edge of edgeList)
-    attachRoot(findRoot(edges.fromNodes.get(edge)), findRoot(edges.toNodes.get(edge)));
+    attachRoot(findRoot(edges.fromNodes[edge]), findRoot(edges.toNodes[edge]));
   return listRoots();
 }
 
@@ -41,13 +41,13 @@ function findIslandRoots(graph, roots, candidateRoots, mainRoots) {
 /** Closes the fragments among `edgeList` to `mode`, so that no position is snapped to one. */
 export function closeFragments(graph, edgeList, mode) {
   const { fromNodes, accessFlags, lengthsM } = graph.edges;
-  const modeEdges = edgeList.filter((edge) => accessFlags.get(edge) & MODE_ACCESS[mode]);
+  const modeEdges = edgeList.filter((edge) => accessFlags[edge] & MODE_ACCESS[mode]);
   const roots = findComponentRoots(graph, modeEdges);
   const lengthByRoot = new Map();
   let maxLengthM = 0;
   for (const edge of modeEdges) {
-    const root = roots[fromNodes.get(edge)];
-    const lengthM = (lengthByRoot.get(root) ?? 0) + lengthsM.get(edge);
+    const root = roots[fromNodes[edge]];
+    const lengthM = (lengthByRoot.get(root) ?? 0) + lengthsM[edge];
     lengthByRoot.set(root, lengthM);
     maxLengthM = Math.max(maxLengthM, lengthM);
   }
@@ -60,8 +60,7 @@ export function closeFragments(graph, edgeList, mode) {
   }
   const islandRoots = findIslandRoots(graph, roots, candidateRoots, mainRoots);
   for (const edge of modeEdges) {
-    const root = roots[fromNodes.get(edge)];
-    if (!mainRoots.has(root) && !islandRoots.has(root))
-      accessFlags.set(edge, accessFlags.get(edge) & ~MODE_ACCESS[mode]);
+    const root = roots[fromNodes[edge]];
+    if (!mainRoots.has(root) && !islandRoots.has(root)) accessFlags[edge] &= ~MODE_ACCESS[mode];
   }
 }

@@ -1,6 +1,5 @@
 import { distanceM } from '../../../functions/game/geo.js';
 import { MODE_ACCESS } from '../../../planner/network/access.js';
-import { Column } from '../osm/columns.js';
 import { createDisjointSets } from './disjointSets.js';
 
 // With its pavements and crossings, one street corner is mapped as a dozen nodes.
@@ -12,11 +11,11 @@ function listShortEdges({ nodeCount, edges }, edgeList) {
   const { fromNodes, toNodes, accessFlags, lengthsM } = edges;
   const nodeAccess = new Uint8Array(nodeCount);
   for (const edge of edgeList) {
-    nodeAccess[fromNodes.get(edge)] |= accessFlags.get(edge);
-    nodeAccess[toNodes.get(edge)] |= accessFlags.get(edge);
+    nodeAccess[fromNodes[edge]] |= accessFlags[edge];
+    nodeAccess[toNodes[edge]] |= accessFlags[edge];
   }
   const edgesByLength = Array.from({ length: MAX_INNER_EDGE_M + 1 }, () => []);
-  for (const edge of edgeList) edgesByLength[lengthsM.get(edge)]?.push(edge);
+  for (const edge of edgeList) edgesByLength[lengthsM[edge]]?.push(edge);
   return { shortEdges: [].concat(...edgesByLength), nodeAccess };
 }
 
@@ -28,13 +27,13 @@ function clusterNodes(graph, edgeList) {
   // An upper bound of the path length between any two nodes of a junction.
   const spansM = new Int32Array(graph.nodeCount);
   for (const edge of shortEdges) {
-    const a = sets.findRoot(fromNodes.get(edge));
-    const b = sets.findRoot(toNodes.get(edge));
+    const a = sets.findRoot(fromNodes[edge]);
+    const b = sets.findRoot(toNodes[edge]);
     if (a === b) continue;
-    const spanM = spansM[a] + spansM[b] + lengthsM.get(edge);
+    const spanM = spansM[a] + spansM[b] + lengthsM[edge];
     // Merging must not join what the edge does not join, such as two cycle paths across steps.
     const addsConnection = Object.values(MODE_ACCESS).some(
-      (mask) => nodeAccess[a] & mask && nodeAccess[b] & mask && !(accessFlags.get(edge) & mask),
+      (mask) => nodeAccess[a] & mask && nodeAccess[b] & mask && !(accessFlags[edge] & mask),
     );
     if (spanM > MAX_JUNCTION_SPAN_M || addsConnection) continue;
     sets.attachRoot(a, b);
@@ -71,18 +70,20 @@ export function mergeJunctions(graph, edgeList) {
     lon: lonSums[junction] / memberCounts[junction],
   });
 
-  const [fromNodes, toNodes, lengthsM] = Array.from({ length: 3 }, () => new Column(Int32Array));
+  const fromNodes = new Int32Array(graph.edgeCount);
+  const toNodes = new Int32Array(graph.edgeCount);
+  const lengthsM = new Int32Array(graph.edgeCount);
   for (let edge = 0; edge < graph.edgeCount; edge++) {
-    const fromNode = graph.edges.fromNodes.get(edge);
-    const toNode = graph.edges.toNodes.get(edge);
+    const fromNode = graph.edges.fromNodes[edge];
+    const toNode = graph.edges.toNodes[edge];
     const from = junctionByRoot[roots[fromNode]];
     const to = junctionByRoot[roots[toNode]];
     const extensionM =
       distanceM(getNodePosition(from), getNodePosition(to)) -
       distanceM(graph.getNodePosition(fromNode), graph.getNodePosition(toNode));
-    fromNodes.push(from);
-    toNodes.push(to);
-    lengthsM.push(Math.max(1, Math.round(graph.edges.lengthsM.get(edge) + extensionM)));
+    fromNodes[edge] = from;
+    toNodes[edge] = to;
+    lengthsM[edge] = Math.max(1, Math.round(graph.edges.lengthsM[edge] + extensionM));
   }
   const edges = { ...graph.edges, fromNodes, toNodes, lengthsM };
   return { ...graph, nodeCount: junctionCount, edges, getNodePosition };

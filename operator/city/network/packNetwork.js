@@ -79,8 +79,8 @@ export function prepareTiles(graph, edgeList) {
   const isConnected = new Uint8Array(graph.nodeCount);
   const pathLengthsM = new Int32Array(graph.nodeCount);
   for (const edge of edgeList) {
-    isConnected[fromNodes.get(edge)] = isConnected[toNodes.get(edge)] = 1;
-    pathLengthsM[fromNodes.get(edge)] += lengthsM.get(edge);
+    isConnected[fromNodes[edge]] = isConnected[toNodes[edge]] = 1;
+    pathLengthsM[fromNodes[edge]] += lengthsM[edge];
   }
   const nodes = pathLengthsM.map((_, node) => node).filter((node) => isConnected[node]);
   const tileNodes = partitionNodes(graph, nodes, pathLengthsM);
@@ -93,10 +93,10 @@ export function prepareTiles(graph, edgeList) {
   function describeEdge(edge) {
     const line = graph.getEdgeLine(edge);
     return {
-      from: nodeIds[fromNodes.get(edge)],
-      to: nodeIds[toNodes.get(edge)],
-      access: accessFlags.get(edge),
-      lengthM: lengthsM.get(edge),
+      from: nodeIds[fromNodes[edge]],
+      to: nodeIds[toNodes[edge]],
+      access: accessFlags[edge],
+      lengthM: lengthsM[edge],
       points: line.length > 2 ? simplifyLine(line, SHAPE_TOLERANCE_M) : line,
     };
   }
@@ -128,7 +128,7 @@ export function prepareTiles(graph, edgeList) {
   return function packTiles(markers) {
     const edgesByTile = tileNodes.map(() => []);
     for (const edge of selectSnapEdges(graph, edgeList, markers))
-      edgesByTile[nodeIds[fromNodes.get(edge)] >> NODE_INDEX_BITS].push(edge);
+      edgesByTile[nodeIds[fromNodes[edge]] >> NODE_INDEX_BITS].push(edge);
     return edgesByTile.map(packTile);
   };
 }

@@ -16,12 +16,12 @@ function reverseAccess(access) {
 
 /**
  * Cuts the open ways of a StreetStore into segments between consecutive nodes. Segment `s` has the
- * ends `2s` and `2s + 1`, and `endRows` holds the node row of each end.
+ * ends `2s` and `2s + 1`. `endRows` holds the node row of each end, and `endAccess` the access from it.
  */
 function collectSegments(streets) {
   const { geometry, barriers } = streets;
   const endRows = new Column(Int32Array);
-  const accessFlags = new Column(Int32Array);
+  const endAccess = new Column(Uint8Array);
   const degrees = new Uint8ClampedArray(geometry.nodeCount);
 
   function addWay(nodeRows, wayAccess) {
@@ -33,7 +33,8 @@ function collectSegments(streets) {
       if (!(access & ANY_MODE_ACCESS)) continue;
       endRows.push(from);
       endRows.push(to);
-      accessFlags.push(access);
+      endAccess.push(access);
+      endAccess.push(reverseAccess(access));
       degrees[from] += 1;
       degrees[to] += 1;
     }
@@ -42,24 +43,22 @@ function collectSegments(streets) {
   streets.forEachOpenWay(addWay);
   const crossings = listSquareCrossings(streets, (row) => degrees[row] >= JUNCTION_DEGREE);
   for (const { nodeRows, access } of crossings) addWay(nodeRows, access);
-  const getAccessFrom = (end) =>
-    end % 2 === 0 ? accessFlags.get(end >> 1) : reverseAccess(accessFlags.get(end >> 1));
-  return { endRows, degrees, getAccessFrom };
+  return { endRows: endRows.toArray(), endAccess: endAccess.toArray(), degrees };
 }
 
 /** For each segment end, the other end at its node if a path just continues there, or else -1. */
-function pairSegmentEnds({ endRows, degrees, getAccessFrom }) {
+function pairSegmentEnds({ endRows, endAccess, degrees }) {
   const pairedEnds = new Int32Array(endRows.length).fill(-1);
   const unpairedEndByRow = new Map();
   const pairEnds = (a, b) => {
-    if (getAccessFrom(a) !== reverseAccess(getAccessFrom(b))) return;
+    if (endAccess[a] !== endAccess[b ^ 1]) return;
     pairedEnds[a] = b;
     pairedEnds[b] = a;
   };
   for (let end = 0; end < endRows.length; end++) {
-    const row = endRows.get(end);
+    const row = endRows[end];
     if (degrees[row] !== 2) continue;
-    if (end + 1 < endRows.length && endRows.get(end + 1) === row) pairEnds(end, ++end);
+    if (end + 1 < endRows.length && endRows[end + 1] === row) pairEnds(end, ++end);
     else if (!unpairedEndByRow.has(row)) unpairedEndByRow.set(row, end);
     else {
       pairEnds(unpairedEndByRow.get(row), end);
@@ -78,13 +77,13 @@ function collectEdges(segments, geometry) {
   const edges = Object.fromEntries(EDGE_COLUMNS.map((name) => [name, new Column(Int32Array)]));
 
   function addEdge(firstEnd) {
-    let row = endRows.get(firstEnd);
+    let row = endRows[firstEnd];
     let position = geometry.getPosition(row);
     let lengthM = 0;
     edges.fromNodes.push(getNode(row));
     edges.lineRows.push(row);
     for (let end = firstEnd; end >= 0; end = pairedEnds[end ^ 1]) {
-      row = endRows.get(end ^ 1);
+      row = endRows[end ^ 1];
       const nextPosition = geometry.getPosition(row);
       lengthM += distanceM(position, nextPosition);
       position = nextPosition;
@@ -92,7 +91,7 @@ function collectEdges(segments, geometry) {
     }
     edges.toNodes.push(getNode(row));
     edges.lineEnds.push(edges.lineRows.length);
-    edges.accessFlags.push(segments.getAccessFrom(firstEnd));
+    edges.accessFlags.push(segments.endAccess[firstEnd]);
     edges.lengthsM.push(Math.max(1, Math.round(lengthM)));
   }
 
@@ -103,12 +102,15 @@ function collectEdges(segments, geometry) {
     // Each chain of segments is found from both of its ends.
     if (firstEnd < lastEnd) addEdge(firstEnd);
   }
-  return { edges, nodeRows: Int32Array.from(nodeByRow.keys()) };
+  return {
+    edges: Object.fromEntries(EDGE_COLUMNS.map((name) => [name, edges[name].toArray()])),
+    nodeRows: Int32Array.from(nodeByRow.keys()),
+  };
 }
 
 /**
  * Builds the graph of a StreetStore's open ways. A node is a junction, a dead end or a change of
- * access. `edges` has a Column for each of EDGE_COLUMNS.
+ * access. `edges` has an Int32Array for each of EDGE_COLUMNS.
  */
 export function buildPathGraph(streets) {
   const { geometry } = streets;
@@ -126,4 +128,4 @@ export function buildPathGraph(streets) {
 export const listOpenEdges = ({ edgeCount, edges }) =>
   new Int32Array(edgeCount)
     .map((_, edge) => edge)
-    .filter((edge) => edges.accessFlags.get(edge) & ANY_MODE_ACCESS);
+    .filter((edge) => edges.accessFlags[edge] & ANY_MODE_ACCESS);

@@ -40,14 +40,14 @@ export function selectSnapEdges(graph, edgeList, markers) {
   const selectedEdges = [];
   const redundantEdges = [];
   for (const edge of edgeList) {
-    const access = accessFlags.get(edge);
+    const access = accessFlags[edge];
     const modes = MODES.reduce((bits, mode) => 2 * bits + Number(canSnapTo(access, mode)), 0);
     if (modes === 0) continue;
 
-    const from = fromNodes.get(edge);
-    const to = toNodes.get(edge);
+    const from = fromNodes[edge];
+    const to = toNodes[edge];
     const straightM = distanceM(graph.getNodePosition(from), graph.getNodePosition(to));
-    if (lengthsM.get(edge) > straightM + MAX_STRAIGHT_EXCESS_M) {
+    if (lengthsM[edge] > straightM + MAX_STRAIGHT_EXCESS_M) {
       selectedEdges.push(edge);
       continue;
     }

@@ -9,4 +9,8 @@ const messages = on(parentPort, 'message');
 const receiveMessage = async () => (await messages.next()).value[0];
 
 const { packTiles, ...network } = prepareNetwork(StreetStore.fromMessage(await receiveMessage()));
-parentPort.postMessage({ ...network, tiles: packTiles(await receiveMessage()) });
+const tiles = packTiles(await receiveMessage());
+const edgeBuffers = Object.values(network.edges).map(({ buffer }) => buffer);
+parentPort.postMessage({ ...network, tiles }, edgeBuffers);
+// Ends the thread now, so that the main thread does not wait for its teardown later.
+parentPort.close();

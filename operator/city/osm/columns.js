@@ -29,6 +29,16 @@ export class Column {
     return values;
   }
 
+  /** Returns a copy as one typed array, which is faster to read. */
+  toArray() {
+    const array = new this.#ArrayType(this.length);
+    this.chunks.forEach((chunk, index) => {
+      const start = index << CHUNK_BITS;
+      array.set(chunk.subarray(0, this.length - start), start);
+    });
+    return array;
+  }
+
   set(row, value) {
     this.chunks[row >>> CHUNK_BITS][row & CHUNK_MASK] = value;
   }
@@ -78,16 +88,16 @@ export class IdIndex {
     this.#sortedRows = undefined;
   }
 
+  #sortRows() {
+    return new Uint32Array(this.#count)
+      .map((_, row) => row)
+      .sort((a, b) => this.#ids[a] - this.#ids[b] || a - b);
+  }
+
   /** Returns the first row of `id`, or -1. Unless `isSorted`, call it only after the last `push`. */
   findRow(id) {
     const ids = this.#ids;
-    if (!this.isSorted) {
-      this.#sortedRows ??= new Uint32Array(this.#count)
-        .map((_, row) => row)
-        .sort((a, b) => ids[a] - ids[b] || a - b);
-    }
-    const sortedRows = this.#sortedRows;
-    let foundRow = -1;
+    const sortedRows = this.isSorted ? undefined : (this.#sortedRows ??= this.#sortRows());
     let low = 0;
     let high = this.#count - 1;
     // Consecutive lookups are mostly for near ids, and distinct sorted ids are at most as many rows
@@ -97,16 +107,14 @@ export class IdIndex {
       low = Math.max(low, this.#lastFoundRow + Math.min(difference, 0)) | 0;
       high = Math.min(high, this.#lastFoundRow + Math.max(difference, 0)) | 0;
     }
-    while (low <= high) {
-      const middle = (low + high) >>> 1;
-      const row = sortedRows ? sortedRows[middle] : middle;
-      const middleId = ids[row];
-      if (middleId === id) foundRow = row;
-      if (middleId === id && this.#isStrictlyAscending) break;
-      if (middleId < id) low = middle + 1;
-      else high = middle - 1;
+    while (low < high) {
+      const middle = (low + high) >> 1;
+      if (ids[sortedRows ? sortedRows[middle] : middle] < id) low = middle + 1;
+      else high = middle;
     }
-    if (foundRow >= 0) this.#lastFoundRow = foundRow;
-    return foundRow;
+    const row = sortedRows ? sortedRows[low] : low;
+    if (ids[row] !== id) return -1;
+    this.#lastFoundRow = row;
+    return row;
   }
 }

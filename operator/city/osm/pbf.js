@@ -1,11 +1,16 @@
-import { open } from 'node:fs/promises';
-import { inflateSync } from 'node:zlib';
+import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
+import { promisify } from 'node:util';
+import { inflate } from 'node:zlib';
 import { PbfReader } from 'pbf';
 import { InputError } from '../../InputError.js';
 import { readDataBlock, readHeaderBounds } from './pbfBlock.js';
 
 // The limit and the field numbers are those of OpenStreetMap's fileformat.proto.
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
+// Holds a usual block. The thread pool waits for the main thread after each chunk.
+const INFLATE_CHUNK_BYTES = 2 ** 20;
+
+const inflateAsync = promisify(inflate);
 
 const createDamageError = (path, detail) =>
   new InputError(`${path} is cut off or damaged (${detail}). Download it again.`);
@@ -16,33 +21,49 @@ function readHeaderField(field, header, pbf) {
 }
 
 function readBlobField(field, blob, pbf) {
-  if (field === 1) blob.bytes = pbf.readBytes();
-  else if (field === 3)
-    blob.bytes = inflateSync(pbf.readBytes(), { maxOutputLength: MAX_BLOCK_BYTES });
+  if (field === 1) blob.rawBytes = pbf.readBytes();
+  else if (field === 3) blob.zlibBytes = pbf.readBytes();
 }
 
-/** Yields each block of an open file as `{ type, bytes, endOffset }`. */
-async function* readBlocks(file) {
-  const { size } = await file.stat();
+async function decompressBlob({ rawBytes, zlibBytes }) {
+  if (rawBytes) return rawBytes;
+  if (!zlibBytes) throw new Error('a block holds neither raw nor zlib data');
+  return inflateAsync(zlibBytes, {
+    maxOutputLength: MAX_BLOCK_BYTES,
+    chunkSize: INFLATE_CHUNK_BYTES,
+  });
+}
+
+/** Yields each block of the open file `descriptor` as `{ type, blob, endOffset }`. */
+function* readBlocks(descriptor) {
+  const { size } = fstatSync(descriptor);
   let offset = 0;
 
-  async function readBytes(length) {
+  function readBytes(length) {
     if (length > MAX_BLOCK_BYTES) throw new Error(`a block declares ${length} bytes`);
     if (offset + length > size) throw new Error('it ends in the middle of a block');
-    const { buffer } = await file.read(Buffer.alloc(length), 0, length, offset);
-    offset += length;
+    const buffer = Buffer.alloc(length);
+    offset += readSync(descriptor, buffer, 0, length, offset);
     return buffer;
   }
-  const readMessage = async (length, readField) =>
-    new PbfReader(await readBytes(length)).readFields(readField, {});
+  const readMessage = (length, readField) =>
+    new PbfReader(readBytes(length)).readFields(readField, {});
 
   while (offset < size) {
-    const headerSize = (await readBytes(4)).readUInt32BE();
-    const { type, blobSize = 0 } = await readMessage(headerSize, readHeaderField);
-    const { bytes } = await readMessage(blobSize, readBlobField);
-    if (!bytes) throw new Error('a block holds neither raw nor zlib data');
-    yield { type, bytes, endOffset: offset };
+    const { type, blobSize = 0 } = readMessage(readBytes(4).readUInt32BE(), readHeaderField);
+    yield { type, blob: readMessage(blobSize, readBlobField), endOffset: offset };
   }
+}
+
+/** Calls `visit({ type, bytes, endOffset })` for each block, while the next one is decompressed. */
+async function forEachBlock(descriptor, visit) {
+  let previousBlock;
+  const visitPrevious = async () => previousBlock && visit(previousBlock);
+  for (const { blob, ...block } of readBlocks(descriptor)) {
+    const [bytes] = await Promise.all([decompressBlob(blob), visitPrevious()]);
+    previousBlock = { ...block, bytes };
+  }
+  await visitPrevious();
 }
 
 /**
@@ -65,18 +86,18 @@ export async function readPbf(path, handlers, onBytesRead) {
     },
   };
 
-  const file = await open(path);
+  const descriptor = openSync(path);
   try {
-    for await (const { type, bytes, endOffset } of readBlocks(file)) {
+    await forEachBlock(descriptor, ({ type, bytes, endOffset }) => {
       if (type === 'OSMHeader') bounds = readHeaderBounds(bytes);
       else if (type === 'OSMData') readDataBlock(bytes, checkedHandlers);
       else throw new Error('a block has an unknown type');
       onBytesRead(endOffset);
-    }
+    });
   } catch ({ message }) {
     throw createDamageError(path, message);
   } finally {
-    await file.close();
+    closeSync(descriptor);
   }
   if (hasWayNodes && !hasWays)
     throw createDamageError(path, 'it ends before its streets and buildings');

@@ -7,7 +7,15 @@ const NANODEGREES = 1e9;
 const MEMBER_TYPES = ['node', 'way', 'relation'];
 const BOUNDS_SIDES = [undefined, 'west', 'east', 'north', 'south'];
 // Frequent keys that no rule reads.
-const UNUSED_KEY = /^(addr|source|ref|check_date|contact|roof|parking|payment|mapillary)(:|$)/;
+const UNUSED_KEY_PREFIXES = new Set([
+  ...['addr', 'source', 'ref', 'check_date', 'mapillary', 'roof', 'parking', 'backrest'],
+  ...['contact', 'phone', 'email', 'payment', 'brand', 'cuisine'],
+  ...['leaf_type', 'leaf_cycle', 'species', 'genus', 'circumference'],
+  ...['lit', 'lanes', 'maxspeed', 'smoothness', 'sidewalk', 'crossing', 'kerb', 'tactile_paving'],
+]);
+
+// V8 keeps an object without a prototype as a hash table, not with a class for each list of keys.
+const createEmptyTags = () => Object.create(null);
 
 function readDeltas(pbf) {
   const values = pbf.readPackedSVarint();
@@ -56,61 +64,63 @@ function readRelationField(field, relation, pbf) {
   else readTagField(field, relation, pbf);
 }
 
-/** Calls `onNode(id, lat, lon, tags)`, `onWay(way)` and `onRelation(relation)` for a data block. */
-export function readDataBlock(bytes, { onNode, onWay, onRelation }) {
-  const { strings, groups, granularity, latOffset, lonOffset } = new PbfReader(bytes).readFields(
-    readBlockField,
-    { strings: [], groups: [], granularity: 100, latOffset: 0, lonOffset: 0 },
-  );
-  const toDegrees = (offset, value) => (offset + granularity * value) / NANODEGREES;
+const getLat = ({ latOffset, granularity }, value) =>
+  (latOffset + granularity * value) / NANODEGREES;
+const getLon = ({ lonOffset, granularity }, value) =>
+  (lonOffset + granularity * value) / NANODEGREES;
 
-  const isUsedKey = new Array(strings.length);
-  function addTag(tags, key, value) {
-    if ((isUsedKey[key] ??= !UNUSED_KEY.test(strings[key]))) tags[strings[key]] = strings[value];
-  }
+function addTag({ strings, isUsedKey }, tags, key, value) {
+  isUsedKey[key] ??= !UNUSED_KEY_PREFIXES.has(strings[key].split(':')[0]);
+  if (isUsedKey[key]) tags[strings[key]] = strings[value];
+}
 
-  function createTags({ keys, values }) {
-    if (keys.length === 0) return undefined;
-    const tags = {};
-    for (let index = 0; index < keys.length; index++) addTag(tags, keys[index], values[index]);
-    return tags;
-  }
+function createTags(block, { keys, values }) {
+  if (keys.length === 0) return undefined;
+  const tags = createEmptyTags();
+  for (let index = 0; index < keys.length; index++) addTag(block, tags, keys[index], values[index]);
+  return tags;
+}
 
-  function emitDenseNodes({ ids, lats, lons, keysAndValues }) {
-    // The key and value pairs of each node end with a 0.
-    for (let index = 0, cursor = 0; index < ids.length; index++, cursor++) {
-      let tags;
-      for (; keysAndValues[cursor] > 0; cursor += 2) {
-        tags ??= {};
-        addTag(tags, keysAndValues[cursor], keysAndValues[cursor + 1]);
-      }
-      const lat = toDegrees(latOffset, lats[index]);
-      onNode(ids[index], lat, toDegrees(lonOffset, lons[index]), tags);
+function emitDenseNodes(block, { ids, lats, lons, keysAndValues }) {
+  // The key and value pairs of each node end with a 0.
+  for (let index = 0, cursor = 0; index < ids.length; index++, cursor++) {
+    let tags;
+    for (; cursor < keysAndValues.length && keysAndValues[cursor] > 0; cursor += 2) {
+      tags ??= createEmptyTags();
+      addTag(block, tags, keysAndValues[cursor], keysAndValues[cursor + 1]);
     }
+    block.handlers.onNode(ids[index], getLat(block, lats[index]), getLon(block, lons[index]), tags);
   }
+}
 
-  function readGroupField(field, _, pbf) {
-    const element = { id: 0, keys: [], values: [], refs: [] };
-    if (field === 1) {
-      const { id, lat, lon } = pbf.readMessage(readNodeField, element);
-      onNode(id, toDegrees(latOffset, lat), toDegrees(lonOffset, lon), createTags(element));
-    } else if (field === 2) {
-      emitDenseNodes(pbf.readMessage(readDenseField, { ids: [], keysAndValues: [] }));
-    } else if (field === 3) {
-      const { id, refs } = pbf.readMessage(readWayField, element);
-      onWay({ id, refs, tags: createTags(element) });
-    } else if (field === 4) {
-      const relation = pbf.readMessage(readRelationField, { ...element, roles: [], types: [] });
-      const members = relation.refs.map((ref, index) => ({
-        type: MEMBER_TYPES[relation.types[index]],
-        ref,
-        role: strings[relation.roles[index]],
-      }));
-      onRelation({ id: relation.id, members, tags: createTags(relation) });
-    }
+function readGroupField(field, block, pbf) {
+  const { onNode, onWay, onRelation } = block.handlers;
+  const element = { id: 0, keys: [], values: [], refs: [] };
+  if (field === 1) {
+    const { id, lat, lon } = pbf.readMessage(readNodeField, element);
+    onNode(id, getLat(block, lat), getLon(block, lon), createTags(block, element));
+  } else if (field === 2) {
+    emitDenseNodes(block, pbf.readMessage(readDenseField, { ids: [], keysAndValues: [] }));
+  } else if (field === 3) {
+    const { id, refs } = pbf.readMessage(readWayField, element);
+    onWay({ id, refs, tags: createTags(block, element) });
+  } else if (field === 4) {
+    const relation = pbf.readMessage(readRelationField, { ...element, roles: [], types: [] });
+    const members = relation.refs.map((ref, index) => ({
+      type: MEMBER_TYPES[relation.types[index]],
+      ref,
+      role: block.strings[relation.roles[index]],
+    }));
+    onRelation({ id: relation.id, members, tags: createTags(block, relation) });
   }
+}
 
-  for (const group of groups) new PbfReader(group).readFields(readGroupField);
+/** Passes a data block to `handlers`: `onNode(id, lat, lon, tags)`, `onWay(way)` and `onRelation(relation)`. */
+export function readDataBlock(bytes, handlers) {
+  const block = { handlers, strings: [], groups: [], granularity: 100, latOffset: 0, lonOffset: 0 };
+  new PbfReader(bytes).readFields(readBlockField, block);
+  block.isUsedKey = new Array(block.strings.length);
+  for (const group of block.groups) new PbfReader(group).readFields(readGroupField, block);
 }
 
 /** Returns the bounds that a header block declares, if any. */

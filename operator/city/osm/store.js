@@ -29,9 +29,11 @@ export class Geometry {
 
   /** A way's positions, without the nodes that the extract's edge cut away. */
   getLine(wayRow) {
-    return this.listNodeRows(wayRow)
-      .filter((row) => row !== MISSING_ROW)
-      .map((row) => this.getPosition(row));
+    const line = [];
+    for (const row of this.listNodeRows(wayRow)) {
+      if (row !== MISSING_ROW) line.push(this.getPosition(row));
+    }
+    return line;
   }
 
   /** Returns undefined when the file has none of the way's nodes. */

@@ -1,5 +1,7 @@
 // Which OpenStreetMap objects are places. To change that, edit CATEGORY_TABLE.
 
+import { groupBy } from '../../../functions/game/groupBy.js';
+
 const ANY = /^(?!no$)/;
 
 const PALACE_NAME =
@@ -149,11 +151,11 @@ export const listClosedUses = (tags) =>
   );
 
 // Most of a file is addresses and kerbs, so a row is tried only on tags that have its first key.
-const rowsByKey = new Map();
-CATEGORY_TABLE.forEach(({ tags }, index) => {
-  const [key] = Object.keys(tags);
-  rowsByKey.set(key, [...(rowsByKey.get(key) ?? []), index]);
-});
+const getFirstKey = (index) => Object.keys(CATEGORY_TABLE[index].tags)[0];
+const ROW_GROUPS = Array.from(groupBy(CATEGORY_TABLE.keys(), getFirstKey), ([key, indexes]) => ({
+  key,
+  indexes,
+}));
 
 const takes = (row, tags) =>
   (!row.ifKnown || isKnown(tags)) &&
@@ -163,8 +165,9 @@ const takes = (row, tags) =>
 /** The first row of the table that these tags fit, if any. */
 export function classify(tags) {
   let first = CATEGORY_TABLE.length;
-  for (const key in tags) {
-    const index = rowsByKey.get(key)?.find((at) => takes(CATEGORY_TABLE[at], tags));
+  for (const { key, indexes } of ROW_GROUPS) {
+    if (tags[key] === undefined) continue;
+    const index = indexes.find((at) => takes(CATEGORY_TABLE[at], tags));
     if (index < first) first = index;
   }
   return CATEGORY_TABLE.at(first);

@@ -1,6 +1,7 @@
 import Flatbush from 'flatbush';
 import { boundsOf, distanceM } from '../../../functions/game/geo.js';
-import { distanceToPlace } from '../../../functions/game/reach.js';
+import { isInside } from '../../../functions/game/reach.js';
+import { isSameSpot } from '../osm/shape.js';
 
 const SAME_M = 0.001;
 
@@ -18,8 +19,11 @@ export function planeAround(origin) {
 export const getSignedArea = (ring) =>
   ring.slice(1).reduce((sum, b, index) => sum + ring[index].x * b.y - b.x * ring[index].y, 0) / 2;
 
+/** A node of the outline, such as an entrance, counts as inside. */
 export const encloses = ({ parts, isArea }, position) =>
-  isArea && distanceToPlace({ ...parts[0][0], outline: parts }, position) === 0;
+  isArea &&
+  (isInside(parts, position) ||
+    parts.some((ring) => ring.some((vertex) => isSameSpot(vertex, position))));
 
 /**
  * The edge of `parts` nearest to a position: `distanceM` to it, and `rightM`, how far to the right

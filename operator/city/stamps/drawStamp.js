@@ -44,19 +44,45 @@ function chooseFrame(marker, rings, scale) {
   return { bounds: boundsOf([marker], (POINT_FRAME_SIDE_M * scale) / 2), outline: [] };
 }
 
+/** Returns `project(positions)`. It drops the points that clipping to `bounds` would not use. */
 function createProjection({ south, west, north, east }) {
   const unitsPerLon = STAMP_GRID_SIZE / (east - west);
   const unitsPerLat = STAMP_GRID_SIZE / (north - south);
-  return (positions) =>
-    positions.map(({ lat, lon }) => [(lon - west) * unitsPerLon, (north - lat) * unitsPerLat]);
+  const getOutcode = ({ lat, lon }) =>
+    (lon < west ? 1 : 0) | (lon > east ? 2 : 0) | (lat < south ? 4 : 0) | (lat > north ? 8 : 0);
+
+  return function project(positions) {
+    const points = [];
+    let previousCode = 0;
+    for (let index = 0; index < positions.length; index++) {
+      const position = positions[index];
+      const code = getOutcode(position);
+      const isRedundant =
+        code !== 0 &&
+        code === previousCode &&
+        index + 1 < positions.length &&
+        code === getOutcode(positions[index + 1]);
+      if (!isRedundant)
+        points.push([(position.lon - west) * unitsPerLon, (north - position.lat) * unitsPerLat]);
+      previousCode = code;
+    }
+    return points;
+  };
 }
 
 const convertToXy = (points) => points.map((point) => ({ x: point[0], y: point[1] }));
 
 const roundToGrid = (points) => points.map(({ x, y }) => [Math.round(x), Math.round(y)]);
 
-const measureLength = (line) =>
-  line.slice(1).reduce((sum, { x, y }, i) => sum + Math.hypot(x - line[i].x, y - line[i].y), 0);
+function measureLength(line) {
+  let length = 0;
+  for (let index = 1; index < line.length; index++) {
+    const from = line[index - 1];
+    const to = line[index];
+    length += Math.sqrt((to.x - from.x) ** 2 + (to.y - from.y) ** 2);
+  }
+  return length;
+}
 
 /** Concatenates those of `texts` that fit in `byteLimit`, in order. */
 const takeWithinLimit = (texts, byteLimit) =>
@@ -88,7 +114,9 @@ function encodeAreas(layer, rings, byteLimit) {
 }
 
 function encodeLines(layer, lines, byteLimit) {
-  const texts = joinLines(lines.flatMap((line) => clipPolyline(line, GRID_BOX)))
+  const clippedLines = [];
+  for (const line of lines) clipPolyline(line, GRID_BOX, clippedLines);
+  const texts = joinLines(clippedLines)
     .map((line) => simplify(convertToXy(line), BASE_TOLERANCE, true))
     .map((line) => ({ line, length: measureLength(line) }))
     .filter(({ length }) => length >= MIN_LINE_LENGTH[layer])
