@@ -98,7 +98,7 @@ function createShortcutAdder(adjacency, isSymmetric) {
     for (let index = firstIndex; index < arcs.length; index += ARC_SIZE) {
       const weight = arcs[sourceIndex + 2] + arcs[index + 1];
       if (index === sourceIndex || weight === Infinity) continue;
-      shortcutWeights[arcs[index]] = weight;
+      shortcutWeights[arcs[index] | 0] = weight;
       targetCount += 1;
       maxWeight = Math.max(maxWeight, weight);
     }
@@ -145,7 +145,7 @@ export function contractGraph(graph, mode) {
 
     adjacency[node] = null;
     for (let index = 0; index < arcs.length; index += ARC_SIZE)
-      removeArc(adjacency[arcs[index]], node);
+      removeArc(adjacency[arcs[index] | 0], node);
     addShortcuts(arcs);
     for (let index = 0; index < arcs.length; index += ARC_SIZE) {
       const neighbour = arcs[index] | 0;

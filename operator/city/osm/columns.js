@@ -103,6 +103,8 @@ export class IdIndex {
     // Consecutive lookups are mostly for near ids, and distinct sorted ids are at most as many rows
     // apart as they differ.
     if (this.#isStrictlyAscending && high >= 0) {
+      if (ids[this.#lastFoundRow + 1] === id && this.#lastFoundRow < high)
+        return ++this.#lastFoundRow;
       const difference = id - ids[this.#lastFoundRow];
       low = Math.max(low, this.#lastFoundRow + Math.min(difference, 0)) | 0;
       high = Math.min(high, this.#lastFoundRow + Math.max(difference, 0)) | 0;

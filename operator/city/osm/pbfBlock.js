@@ -14,9 +14,6 @@ const UNUSED_KEY_PREFIXES = new Set([
   ...['lit', 'lanes', 'maxspeed', 'smoothness', 'sidewalk', 'crossing', 'kerb', 'tactile_paving'],
 ]);
 
-// V8 keeps an object without a prototype as a hash table, not with a class for each list of keys.
-const createEmptyTags = () => Object.create(null);
-
 function readDeltas(pbf) {
   const values = pbf.readPackedSVarint();
   for (let index = 1; index < values.length; index++) values[index] += values[index - 1];
@@ -69,15 +66,20 @@ const getLat = ({ latOffset, granularity }, value) =>
 const getLon = ({ lonOffset, granularity }, value) =>
   (lonOffset + granularity * value) / NANODEGREES;
 
+/** Returns `tags` with the tag, unless its key is unused. The first tag creates the object. */
 function addTag({ strings, isUsedKey }, tags, key, value) {
   isUsedKey[key] ??= !UNUSED_KEY_PREFIXES.has(strings[key].split(':')[0]);
-  if (isUsedKey[key]) tags[strings[key]] = strings[value];
+  if (!isUsedKey[key]) return tags;
+  // V8 keeps an object without a prototype as a hash table, not with a class for each list of keys.
+  const result = tags ?? Object.create(null);
+  result[strings[key]] = strings[value];
+  return result;
 }
 
 function createTags(block, { keys, values }) {
-  if (keys.length === 0) return undefined;
-  const tags = createEmptyTags();
-  for (let index = 0; index < keys.length; index++) addTag(block, tags, keys[index], values[index]);
+  let tags;
+  for (let index = 0; index < keys.length; index++)
+    tags = addTag(block, tags, keys[index], values[index]);
   return tags;
 }
 
@@ -85,16 +87,30 @@ function emitDenseNodes(block, { ids, lats, lons, keysAndValues }) {
   // The key and value pairs of each node end with a 0.
   for (let index = 0, cursor = 0; index < ids.length; index++, cursor++) {
     let tags;
-    for (; cursor < keysAndValues.length && keysAndValues[cursor] > 0; cursor += 2) {
-      tags ??= createEmptyTags();
-      addTag(block, tags, keysAndValues[cursor], keysAndValues[cursor + 1]);
-    }
+    for (; cursor < keysAndValues.length && keysAndValues[cursor] > 0; cursor += 2)
+      tags = addTag(block, tags, keysAndValues[cursor], keysAndValues[cursor + 1]);
     block.handlers.onNode(ids[index], getLat(block, lats[index]), getLon(block, lons[index]), tags);
   }
 }
 
+function emitRelation(block, relation) {
+  const { id, refs, types, roles } = relation;
+  block.handlers.onRelation({
+    id,
+    tags: createTags(block, relation),
+    // Built on demand, because most members belong to routes, which nothing reads.
+    get members() {
+      return refs.map((ref, index) => ({
+        type: MEMBER_TYPES[types[index]],
+        ref,
+        role: block.strings[roles[index]],
+      }));
+    },
+  });
+}
+
 function readGroupField(field, block, pbf) {
-  const { onNode, onWay, onRelation } = block.handlers;
+  const { onNode, onWay } = block.handlers;
   const element = { id: 0, keys: [], values: [], refs: [] };
   if (field === 1) {
     const { id, lat, lon } = pbf.readMessage(readNodeField, element);
@@ -105,13 +121,7 @@ function readGroupField(field, block, pbf) {
     const { id, refs } = pbf.readMessage(readWayField, element);
     onWay({ id, refs, tags: createTags(block, element) });
   } else if (field === 4) {
-    const relation = pbf.readMessage(readRelationField, { ...element, roles: [], types: [] });
-    const members = relation.refs.map((ref, index) => ({
-      type: MEMBER_TYPES[relation.types[index]],
-      ref,
-      role: block.strings[relation.roles[index]],
-    }));
-    onRelation({ id: relation.id, members, tags: createTags(block, relation) });
+    emitRelation(block, pbf.readMessage(readRelationField, { ...element, roles: [], types: [] }));
   }
 }
 

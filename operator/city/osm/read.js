@@ -105,14 +105,20 @@ export async function readOsm(path, pick, onProgress) {
     if (tags) pickFeature('way', id, tags, centre ? { centre } : undefined);
   }
 
-  function onRelation({ id, members, tags, centre }) {
+  function onRelation(relation) {
+    const { id, tags, centre } = relation;
     if (!tags) return;
-    const details = { members: members ?? [], relationType: tags.type, centre };
-    if (tags.highway && tags.type === 'multipolygon') {
-      const wayIds = details.members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
+    const picked = pick(tags, 'relation');
+    const isStreetArea = tags.highway && tags.type === 'multipolygon';
+    if (!picked && !isStreetArea) return;
+
+    const members = relation.members ?? [];
+    if (isStreetArea) {
+      const wayIds = members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
       streets.addArea(wayIds, tags);
     }
-    pickFeature('relation', id, tags, details);
+    if (picked)
+      features.addFeature('relation', id, picked, { members, relationType: tags.type, centre });
   }
 
   const declaredBounds = await readElements(path, { onNode, onWay, onRelation }, onProgress);
