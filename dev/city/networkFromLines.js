@@ -17,17 +17,22 @@ export const listBackdropLines = ({ features }) =>
 /** The importer's network of two-way streets along `lines`, which join at shared positions. */
 export function buildNetworkFromLines(lines, markers = []) {
   const geometry = new GeometryStore();
-  const streets = new StreetStore(geometry);
+  const streets = new StreetStore();
   const nodeIds = new Map();
 
   function getNodeId({ lat, lon }) {
     const key = `${lat.toFixed(6)},${lon.toFixed(6)}`;
-    if (!nodeIds.has(key)) nodeIds.set(key, geometry.addNode(nodeIds.size, lat, lon));
+    if (!nodeIds.has(key)) {
+      geometry.addNode(nodeIds.size, lat, lon);
+      nodeIds.set(key, nodeIds.size);
+    }
     return nodeIds.get(key);
   }
 
-  lines.forEach((line, id) =>
-    streets.addWay(geometry.addWay(id, line.map(getNodeId)), STREET_TAGS),
-  );
+  lines.forEach((line, id) => {
+    geometry.addWay(id, line.map(getNodeId));
+    streets.addWay(id, STREET_TAGS);
+  });
+  streets.attachGeometry(geometry);
   return buildNetwork(streets, markers);
 }

@@ -29,13 +29,17 @@ export function moveBy(from, metres, bearing) {
 }
 
 export function boundsOf(positions, marginM = 0) {
-  let [west, south, east, north] = [Infinity, Infinity, -Infinity, -Infinity];
+  let south = Infinity;
+  let west = Infinity;
+  let north = -Infinity;
+  let east = -Infinity;
   for (const { lat, lon } of positions) {
     if (lat < south) south = lat;
     if (lat > north) north = lat;
     if (lon < west) west = lon;
     if (lon > east) east = lon;
   }
+  if (marginM === 0) return { south, west, north, east };
   const ruler = rulerAt(Math.max(Math.abs(south), Math.abs(north)));
   [west, south, east, north] = ruler.bufferBBox([west, south, east, north], marginM);
   return { south, west, north, east };

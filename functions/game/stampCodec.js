@@ -21,6 +21,8 @@ const ALPHABET = Array.from({ length: 92 }, (_, index) => String.fromCharCode(35
   .replace('\\', '');
 const FIRST_LAYER_CODE = STAMP_GRID_SIZE + 1;
 
+export const countShapeBytes = (pointCount) => 1 + 2 * pointCount;
+
 /** `points` are `[x, y]` pairs of integers from 0 to STAMP_GRID_SIZE. */
 export const encodeStampShape = ({ layer, points }) =>
   ALPHABET[FIRST_LAYER_CODE + STAMP_LAYERS.indexOf(layer)] +

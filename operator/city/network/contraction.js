@@ -122,7 +122,7 @@ const splitWeight = (weight) =>
     ? { cost: 0, lengthM: 0 }
     : { cost: Math.floor(weight / COST_UNIT), lengthM: weight & (COST_UNIT - 1) };
 
-/** Returns `listUpwardArcs(node)`, which gives `{ target, outward, inward }` for the tile codec. */
+/** Returns `listUpwardArcs(node, nodeIds)`, which gives the tile codec's `{ target, outward, inward }`. */
 export function contractGraph(graph, mode) {
   const { nodeCount } = graph;
   const adjacency = buildAdjacency(graph, mode);
@@ -157,11 +157,11 @@ export function contractGraph(graph, mode) {
     arcEnds[node] = upwardArcs.length;
   }
 
-  return function listUpwardArcs(node) {
+  return function listUpwardArcs(node, nodeIds) {
     const arcs = [];
     for (let index = arcStarts[node]; index < arcEnds[node]; index += ARC_SIZE) {
       arcs.push({
-        target: upwardArcs.get(index),
+        target: nodeIds[upwardArcs.get(index) | 0],
         outward: splitWeight(upwardArcs.get(index + 1)),
         inward: splitWeight(upwardArcs.get(index + 2)),
       });

@@ -43,21 +43,16 @@ export function closeFragments(graph, edgeList, mode) {
   const { fromNodes, accessFlags, lengthsM } = graph.edges;
   const modeEdges = edgeList.filter((edge) => accessFlags[edge] & MODE_ACCESS[mode]);
   const roots = findComponentRoots(graph, modeEdges);
-  const lengthByRoot = new Map();
-  let maxLengthM = 0;
-  for (const edge of modeEdges) {
-    const root = roots[fromNodes[edge]];
-    const lengthM = (lengthByRoot.get(root) ?? 0) + lengthsM[edge];
-    lengthByRoot.set(root, lengthM);
-    maxLengthM = Math.max(maxLengthM, lengthM);
-  }
+  const lengthByRoot = new Float64Array(graph.nodeCount);
+  for (const edge of modeEdges) lengthByRoot[roots[fromNodes[edge]]] += lengthsM[edge];
+  const maxLengthM = lengthByRoot.reduce((max, lengthM) => Math.max(max, lengthM), 0);
 
   const mainRoots = new Set();
   const candidateRoots = [];
-  for (const [root, lengthM] of lengthByRoot) {
+  lengthByRoot.forEach((lengthM, root) => {
     if (lengthM >= Math.min(maxLengthM, MAIN_COMPONENT_LENGTH_M)) mainRoots.add(root);
     else if (lengthM >= MIN_ISLAND_LENGTH_M) candidateRoots.push(root);
-  }
+  });
   const islandRoots = findIslandRoots(graph, roots, candidateRoots, mainRoots);
   for (const edge of modeEdges) {
     const root = roots[fromNodes[edge]];

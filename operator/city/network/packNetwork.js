@@ -102,11 +102,6 @@ export function prepareTiles(graph, edgeList) {
   }
 
   const hierarchies = MODES.map((mode) => ({ mode, listUpwardArcs: contractGraph(graph, mode) }));
-  const renumberArc = ({ target, outward, inward }) => ({
-    target: nodeIds[target],
-    outward,
-    inward,
-  });
 
   function packTile(snapEdges, tileIndex) {
     const part = tileNodes[tileIndex];
@@ -114,7 +109,7 @@ export function prepareTiles(graph, edgeList) {
     const arcs = Object.fromEntries(
       hierarchies.map(({ mode, listUpwardArcs }) => [
         mode,
-        Array.from(part, (node) => listUpwardArcs(node).map(renumberArc)),
+        Array.from(part, (node) => listUpwardArcs(node, nodeIds)),
       ]),
     );
     const positions = Array.from(part, graph.getNodePosition);

@@ -72,6 +72,26 @@ export class IdIndex {
   #sortedRows;
   #lastFoundRow = 0;
 
+  /** What another thread needs for `fromMessage`. Its `buffer` can be transferred. */
+  toMessage() {
+    return {
+      buffer: this.#ids.buffer,
+      count: this.#count,
+      isSorted: this.isSorted,
+      isStrictlyAscending: this.#isStrictlyAscending,
+    };
+  }
+
+  /** Returns a read-only index. */
+  static fromMessage({ buffer, count, isSorted, isStrictlyAscending }) {
+    const index = new IdIndex();
+    index.#ids = new Float64Array(buffer);
+    index.#count = count;
+    index.isSorted = isSorted;
+    index.#isStrictlyAscending = isStrictlyAscending;
+    return index;
+  }
+
   push(id) {
     if (id < this.#lastId) this.isSorted = false;
     if (id <= this.#lastId) this.#isStrictlyAscending = false;

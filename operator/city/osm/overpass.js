@@ -8,6 +8,7 @@ import {
   formatValue,
   parseReply,
 } from '../savedReply.js';
+import { GeometryStore } from './store.js';
 
 const LIMIT_MB = 200;
 
@@ -45,8 +46,29 @@ const middleOf = ({ minlat, minlon, maxlat, maxlon }) => ({
   lon: (minlon + maxlon) / 2,
 });
 
-/** Hands each element of a saved Overpass reply (`out body`, `geom`, `center` or `bb`) to `take`. */
-export async function readOverpass(path, take) {
+function readGeometry(elements) {
+  const store = new GeometryStore();
+  const inlineLines = new Map();
+  for (const { type, id, lat, lon, nodes, geometry } of elements) {
+    if (type === 'node') store.addNode(id, lat, lon);
+    if (type !== 'way') continue;
+    if (geometry) {
+      inlineLines.set(id, geometry);
+      nodes?.forEach((ref, index) =>
+        store.addNode(ref, geometry[index]?.lat, geometry[index]?.lon),
+      );
+    }
+    if (nodes) store.addWay(id, nodes);
+  }
+  store.finishReading();
+  return { store, inlineLines };
+}
+
+/**
+ * Reads a saved Overpass reply (`out body`, `geom`, `center` or `bb`) as `readPbf` reads an extract.
+ * `handlers` also get an element's `centre`, and `inlineLines` maps a way's id to its own geometry.
+ */
+export async function readOverpass(path, { onNode, onWay, onRelation }) {
   const reply = parseReply(path, await readText(path, LIMIT_MB));
   // Overpass reports a time-out as a success, with a remark and whatever it had found by then.
   if (reply.remark) {
@@ -55,7 +77,12 @@ export async function readOverpass(path, take) {
     );
   }
   const { elements } = checkReply(path, reply, replySchema, 'an Overpass reply');
-  for (const { nodes, center, bounds, ...element } of elements) {
-    take({ ...element, refs: nodes, centre: center ?? (bounds && middleOf(bounds)) });
+  for (const { type, id, tags, members, center, bounds } of elements) {
+    if (!tags) continue;
+    const centre = center ?? (bounds && middleOf(bounds));
+    if (type === 'node') onNode(id, tags);
+    else if (type === 'way') onWay(id, tags, centre);
+    else if (type === 'relation') onRelation(id, tags, () => members ?? [], centre);
   }
+  return readGeometry(elements);
 }

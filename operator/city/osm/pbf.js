@@ -1,105 +1,42 @@
-import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
-import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
-import { PbfReader } from 'pbf';
+import { once } from 'node:events';
 import { InputError } from '../../InputError.js';
-import { readDataBlock, readHeaderBounds } from './pbfBlock.js';
-
-// The limit and the field numbers are those of OpenStreetMap's fileformat.proto.
-const MAX_BLOCK_BYTES = 32 * 2 ** 20;
-// Holds a usual block. The thread pool waits for the main thread after each chunk.
-const INFLATE_CHUNK_BYTES = 2 ** 20;
-
-const inflateAsync = promisify(inflate);
+import { MIN_HEAP_MB, startWorker } from '../workers.js';
+import { readBlocks } from './pbfFile.js';
+import { readBlockTags } from './pbfTags.js';
+import { GeometryStore } from './store.js';
 
 const createDamageError = (path, detail) =>
   new InputError(`${path} is cut off or damaged (${detail}). Download it again.`);
 
-function readHeaderField(field, header, pbf) {
-  if (field === 1) header.type = pbf.readString();
-  else if (field === 3) header.blobSize = pbf.readVarint();
-}
-
-function readBlobField(field, blob, pbf) {
-  if (field === 1) blob.rawBytes = pbf.readBytes();
-  else if (field === 3) blob.zlibBytes = pbf.readBytes();
-}
-
-async function decompressBlob({ rawBytes, zlibBytes }) {
-  if (rawBytes) return rawBytes;
-  if (!zlibBytes) throw new Error('a block holds neither raw nor zlib data');
-  return inflateAsync(zlibBytes, {
-    maxOutputLength: MAX_BLOCK_BYTES,
-    chunkSize: INFLATE_CHUNK_BYTES,
-  });
-}
-
-/** Yields each block of the open file `descriptor` as `{ type, blob, endOffset }`. */
-function* readBlocks(descriptor) {
-  const { size } = fstatSync(descriptor);
-  let offset = 0;
-
-  function readBytes(length) {
-    if (length > MAX_BLOCK_BYTES) throw new Error(`a block declares ${length} bytes`);
-    if (offset + length > size) throw new Error('it ends in the middle of a block');
-    const buffer = Buffer.alloc(length);
-    offset += readSync(descriptor, buffer, 0, length, offset);
-    return buffer;
-  }
-  const readMessage = (length, readField) =>
-    new PbfReader(readBytes(length)).readFields(readField, {});
-
-  while (offset < size) {
-    const { type, blobSize = 0 } = readMessage(readBytes(4).readUInt32BE(), readHeaderField);
-    yield { type, blob: readMessage(blobSize, readBlobField), endOffset: offset };
-  }
-}
-
-/** Calls `visit({ type, bytes, endOffset })` for each block, while the next one is decompressed. */
-async function forEachBlock(descriptor, visit) {
-  let previousBlock;
-  const visitPrevious = async () => previousBlock && visit(previousBlock);
-  for (const { blob, ...block } of readBlocks(descriptor)) {
-    const [bytes] = await Promise.all([decompressBlob(blob), visitPrevious()]);
-    previousBlock = { ...block, bytes };
-  }
-  await visitPrevious();
-}
-
 /**
- * Passes the elements of an .osm.pbf file to `handlers` (see readDataBlock), and returns the bounds
- * that the file declares, if any.
+ * Passes the tags of an .osm.pbf file to `handlers` (see readBlockTags), while another thread reads
+ * its geometry. Resolves to that GeometryStore as `store`, and the file's `declaredBounds`, if any.
  */
 export async function readPbf(path, handlers, onBytesRead) {
-  let bounds;
-  let hasWayNodes = false;
-  let hasWays = false;
-  const checkedHandlers = {
-    ...handlers,
-    onNode(id, lat, lon, tags) {
-      hasWayNodes ||= !tags;
-      handlers.onNode(id, lat, lon, tags);
-    },
-    onWay(way) {
-      hasWays = true;
-      handlers.onWay(way);
-    },
-  };
-
-  const descriptor = openSync(path);
-  try {
-    await forEachBlock(descriptor, ({ type, bytes, endOffset }) => {
-      if (type === 'OSMHeader') bounds = readHeaderBounds(bytes);
-      else if (type === 'OSMData') readDataBlock(bytes, checkedHandlers);
-      else throw new Error('a block has an unknown type');
-      onBytesRead(endOffset);
-    });
-  } catch ({ message }) {
-    throw createDamageError(path, message);
-  } finally {
-    closeSync(descriptor);
+  const worker = startWorker(new URL('geometryWorker.js', import.meta.url), MIN_HEAP_MB, {
+    workerData: path,
+  });
+  let taggedNodeCount = 0;
+  function onNode(id, tags) {
+    taggedNodeCount += 1;
+    handlers.onNode(id, tags);
   }
-  if (hasWayNodes && !hasWays)
-    throw createDamageError(path, 'it ends before its streets and buildings');
-  return bounds;
+  const countingHandlers = { ...handlers, onNode };
+
+  try {
+    const [[message], declaredBounds] = await Promise.all([
+      once(worker, 'message'),
+      readBlocks(path, (bytes, endOffset) => {
+        readBlockTags(bytes, countingHandlers);
+        onBytesRead(endOffset);
+      }),
+    ]);
+    const store = GeometryStore.fromMessage(message);
+    if (store.nodeCount > taggedNodeCount && store.wayCount === 0)
+      throw new Error('it ends before its streets and buildings');
+    return { store, declaredBounds };
+  } catch (error) {
+    await worker.terminate();
+    throw createDamageError(path, error.message);
+  }
 }

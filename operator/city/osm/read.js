@@ -3,23 +3,18 @@ import { FeatureStore } from './features.js';
 import { inspectExtract } from './inspectExtract.js';
 import { readPbf } from './pbf.js';
 import { assembleShape, isLoop } from './shape.js';
-import { GeometryStore, MISSING_ROW } from './store.js';
+import { MISSING_ROW } from './store.js';
 import { StreetStore } from './streets.js';
 
 async function readElements(path, handlers, onProgress) {
   const { isPbf, byteCount } = await inspectExtract(path);
   if (isPbf) return readPbf(path, handlers, (offset) => onProgress?.(offset / byteCount));
   const { readOverpass } = await import('./overpass.js');
-  return readOverpass(path, (element) => {
-    const { type, id, lat, lon, tags } = element;
-    if (type === 'node') handlers.onNode(id, lat, lon, tags);
-    else if (type === 'way') handlers.onWay(element);
-    else if (type === 'relation') handlers.onRelation(element);
-  });
+  return readOverpass(path, handlers);
 }
 
 /** Builds shapes on demand. `inlineLines` maps a way's id to the geometry that Overpass gave it. */
-function createShapeReader(store, inlineLines) {
+function createShapeReader(store, inlineLines = new Map()) {
   function getLine({ type, ref, geometry, lat, lon }) {
     if (type === 'way') {
       const inlineLine = geometry ?? inlineLines.get(ref);
@@ -74,9 +69,7 @@ function createShapeReader(store, inlineLines) {
  * - `streets`, the StreetStore of the file, and its `findStreets(bounds, isWantedKind)`.
  */
 export async function readOsm(path, pick, onProgress) {
-  const store = new GeometryStore();
-  const streets = new StreetStore(store);
-  const inlineLines = new Map();
+  const streets = new StreetStore();
   const features = new FeatureStore();
 
   function pickFeature(type, id, tags, details) {
@@ -84,35 +77,23 @@ export async function readOsm(path, pick, onProgress) {
     if (picked) features.addFeature(type, id, picked, details);
   }
 
-  function onNode(id, lat, lon, tags) {
-    if (Number.isFinite(lat) && Number.isFinite(lon)) {
-      const nodeRow = store.addNode(id, lat, lon);
-      if (tags?.barrier) streets.addBarrier(nodeRow, tags);
-    }
-    if (tags) pickFeature('node', id, tags);
+  function onNode(id, tags) {
+    if (tags.barrier) streets.addBarrier(id, tags);
+    pickFeature('node', id, tags);
   }
 
-  function onWay({ id, refs, tags, geometry, centre }) {
-    if (geometry) inlineLines.set(id, geometry);
-    if (refs) {
-      if (geometry)
-        refs.forEach((ref, index) => onNode(ref, geometry[index]?.lat, geometry[index]?.lon));
-      const wayRow = store.addWay(id, refs);
-      if (tags?.highway) streets.addWay(wayRow, tags);
-      if (tags?.highway && tags.area === 'yes' && store.isClosed(wayRow))
-        streets.addArea([id], tags);
-    }
-    if (tags) pickFeature('way', id, tags, centre ? { centre } : undefined);
+  function onWay(id, tags, centre) {
+    if (tags.highway) streets.addWay(id, tags);
+    if (tags.highway && tags.area === 'yes') streets.addArea([id], tags);
+    pickFeature('way', id, tags, centre ? { centre } : undefined);
   }
 
-  function onRelation(relation) {
-    const { id, tags, centre } = relation;
-    if (!tags) return;
+  function onRelation(id, tags, listMembers, centre) {
     const picked = pick(tags, 'relation');
     const isStreetArea = tags.highway && tags.type === 'multipolygon';
     if (!picked && !isStreetArea) return;
 
-    const members = relation.members ?? [];
+    const members = listMembers();
     if (isStreetArea) {
       const wayIds = members.filter(({ type }) => type === 'way').map(({ ref }) => ref);
       streets.addArea(wayIds, tags);
@@ -121,8 +102,10 @@ export async function readOsm(path, pick, onProgress) {
       features.addFeature('relation', id, picked, { members, relationType: tags.type, centre });
   }
 
-  const declaredBounds = await readElements(path, { onNode, onWay, onRelation }, onProgress);
-  store.finishReading(features.nodeIds);
+  const handlers = { onNode, onWay, onRelation };
+  const { store, inlineLines, declaredBounds } = await readElements(path, handlers, onProgress);
+  streets.attachGeometry(store);
+  store.releaseNodeIds(features.nodeIds);
   features.removeDuplicates();
   const { shapeOf, getBounds } = createShapeReader(store, inlineLines);
   return {

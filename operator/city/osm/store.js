@@ -1,8 +1,8 @@
-import { Column, IdIndex } from './columns.js';
+import { Column, IdIndex, restoreColumns } from './columns.js';
 
 export const UNITS_PER_DEGREE = 1e7;
 
-/** The row of a node that a way refers to and the file lacks. */
+/** The row of a node or way that the file refers to and lacks. Such a way has no nodes. */
 export const MISSING_ROW = -1;
 
 /** Reads nodes and ways by row from the Columns `{ lats, lons, wayNodeRows, wayEnds }`. */
@@ -15,6 +15,10 @@ export class Geometry {
     return this.columns.lats.length;
   }
 
+  get wayCount() {
+    return this.columns.wayEnds.length;
+  }
+
   getPosition(nodeRow) {
     return {
       lat: this.columns.lats.get(nodeRow) / UNITS_PER_DEGREE,
@@ -24,6 +28,7 @@ export class Geometry {
 
   /** The result can contain MISSING_ROW. */
   listNodeRows(wayRow) {
+    if (wayRow === MISSING_ROW) return [];
     return this.columns.wayNodeRows.getGroup(this.columns.wayEnds, wayRow);
   }
 
@@ -38,6 +43,7 @@ export class Geometry {
 
   /** Returns undefined when the file has none of the way's nodes. */
   getWayBounds(wayRow) {
+    if (wayRow === MISSING_ROW) return undefined;
     const { lats, lons, wayNodeRows, wayEnds } = this.columns;
     let south = Infinity;
     let west = Infinity;
@@ -76,16 +82,34 @@ export class GeometryStore extends Geometry {
     });
   }
 
-  /** Returns the node's row. */
+  /** Returns the arguments of `postMessage` for `fromMessage`. Posting them empties this store. */
+  toMessage() {
+    const nodeIds = this.#nodeIds.toMessage();
+    const wayIds = this.#wayIds.toMessage();
+    const columns = { ...this.columns, wayIsClosed: this.#wayIsClosed };
+    return { message: { columns, nodeIds, wayIds }, transferList: [nodeIds.buffer, wayIds.buffer] };
+  }
+
+  /** Returns a read-only store. */
+  static fromMessage({ columns, nodeIds, wayIds }) {
+    const store = new GeometryStore();
+    const { wayIsClosed, ...geometryColumns } = restoreColumns(columns);
+    store.columns = geometryColumns;
+    store.#wayIsClosed = wayIsClosed;
+    store.#nodeIds = IdIndex.fromMessage(nodeIds);
+    store.#wayIds = IdIndex.fromMessage(wayIds);
+    return store;
+  }
+
+  /** Ignores a node without a position. */
   addNode(id, lat, lon) {
+    if (!Number.isFinite(lat) || !Number.isFinite(lon)) return;
     const { lats, lons } = this.columns;
     this.#nodeIds.push(id);
     lats.push(Math.round(lat * UNITS_PER_DEGREE));
     lons.push(Math.round(lon * UNITS_PER_DEGREE));
-    return lats.length - 1;
   }
 
-  /** Returns the way's row. */
   addWay(id, nodeIds) {
     const { wayNodeRows, wayEnds } = this.columns;
     this.#wayIds.push(id);
@@ -99,25 +123,24 @@ export class GeometryStore extends Geometry {
     }
     this.#wayIsClosed.push(nodeIds.length > 3 && nodeIds[0] === nodeIds.at(-1) ? 1 : 0);
     wayEnds.push(wayNodeRows.length);
-    return wayEnds.length - 1;
   }
 
-  /**
-   * Call once after the last element. Completes the ways that preceded their nodes, and frees the
-   * ids of all nodes but `keptNodeIds`.
-   */
-  finishReading(keptNodeIds) {
+  /** Call once after the last element. Completes the ways that preceded their nodes. */
+  finishReading() {
     for (let index = 0; index < this.#unresolvedIds.length; index++) {
       const row = this.#nodeIds.findRow(this.#unresolvedIds.get(index));
       this.columns.wayNodeRows.set(this.#unresolvedIndexes.get(index), row);
     }
-    this.#keptNodeRows = new Map(keptNodeIds.map((id) => [id, this.#nodeIds.findRow(id)]));
+  }
+
+  /** Frees the ids of all nodes but `keptIds`, so that `findNodeRow` knows only these. */
+  releaseNodeIds(keptIds) {
+    this.#keptNodeRows = new Map(keptIds.map((id) => [id, this.#nodeIds.findRow(id)]));
     this.#nodeIds.clear();
   }
 
-  /** `id` must be among the `keptNodeIds` of `finishReading`. */
   findNodeRow(id) {
-    return this.#keptNodeRows.get(id);
+    return this.#keptNodeRows?.get(id) ?? this.#nodeIds.findRow(id);
   }
 
   findWayRow(id) {
@@ -125,6 +148,6 @@ export class GeometryStore extends Geometry {
   }
 
   isClosed(wayRow) {
-    return this.#wayIsClosed.get(wayRow) === 1;
+    return wayRow !== MISSING_ROW && this.#wayIsClosed.get(wayRow) === 1;
   }
 }

@@ -16,20 +16,19 @@ function getStreetKind({ highway, tunnel, indoor, area, footway }) {
   return highway === 'service' ? 'service' : undefined;
 }
 
-/** The highways and barriers of a file. Their geometry stays in the GeometryStore `geometry`. */
+/** The highways and barriers of a file. Add them by id, then call `attachGeometry`. */
 export class StreetStore {
   /** Maps the row of a node to the ACCESS flags that it blocks. */
-  barriers = new Map();
+  barriers;
+  geometry;
+  #barriersById = new Map();
+  #wayIds = new Column(Float64Array);
   #wayRows = new Column(Int32Array);
   #accessFlags = new Column(Uint8Array);
   #kinds = new Column(Uint8Array);
   #areas = [];
   #resolvedAreas;
   #findItems;
-
-  constructor(geometry) {
-    this.geometry = geometry;
-  }
 
   get wayCount() {
     return this.#wayRows.length;
@@ -47,7 +46,8 @@ export class StreetStore {
 
   /** Returns a read-only store of the open ways and areas. */
   static fromMessage({ geometryColumns, wayColumns, barriers, areas }) {
-    const streets = new StreetStore(new Geometry(restoreColumns(geometryColumns)));
+    const streets = new StreetStore();
+    streets.geometry = new Geometry(restoreColumns(geometryColumns));
     const { wayRows, accessFlags } = restoreColumns(wayColumns);
     streets.#wayRows = wayRows;
     streets.#accessFlags = accessFlags;
@@ -56,13 +56,13 @@ export class StreetStore {
     return streets;
   }
 
-  addBarrier(nodeRow, tags) {
+  addBarrier(nodeId, tags) {
     const blockedAccess = getBlockedAccess(tags);
-    if (blockedAccess) this.barriers.set(nodeRow, blockedAccess);
+    if (blockedAccess) this.#barriersById.set(nodeId, blockedAccess);
   }
 
-  addWay(wayRow, tags) {
-    this.#wayRows.push(wayRow);
+  addWay(wayId, tags) {
+    this.#wayIds.push(wayId);
     this.#accessFlags.push(getHighwayAccess(tags));
     this.#kinds.push(KINDS.indexOf(getStreetKind(tags)));
   }
@@ -71,6 +71,20 @@ export class StreetStore {
   addArea(wayIds, tags) {
     const access = getHighwayAccess(tags);
     if (access) this.#areas.push({ wayIds, access, isRelation: tags.type === 'multipolygon' });
+  }
+
+  /** Call once after the last element, with the file's GeometryStore. */
+  attachGeometry(geometry) {
+    this.geometry = geometry;
+    this.barriers = new Map(
+      Array.from(this.#barriersById, ([id, access]) => [geometry.findNodeRow(id), access]),
+    );
+    for (let index = 0; index < this.#wayIds.length; index++)
+      this.#wayRows.push(geometry.findWayRow(this.#wayIds.get(index)));
+    this.#wayIds = undefined;
+    this.#areas = this.#areas.filter(
+      ({ wayIds, isRelation }) => isRelation || geometry.isClosed(geometry.findWayRow(wayIds[0])),
+    );
   }
 
   /** Calls `visit(nodeRows, access)` for each way that is open on foot or by bike. */
@@ -101,12 +115,13 @@ export class StreetStore {
     this.#findItems ??= indexRows(this.wayCount, (item) =>
       this.geometry.getWayBounds(this.#wayRows.get(item)),
     );
-    return this.#findItems(bounds)
-      .filter((item) => isWantedKind(KINDS[this.#kinds.get(item)]))
-      .map((item) => ({
-        kind: KINDS[this.#kinds.get(item)],
-        positions: this.geometry.getLine(this.#wayRows.get(item)),
-      }))
-      .filter(({ positions }) => positions.length > 1);
+    const streets = [];
+    for (const item of this.#findItems(bounds)) {
+      const kind = KINDS[this.#kinds.get(item)];
+      if (!isWantedKind(kind)) continue;
+      const positions = this.geometry.getLine(this.#wayRows.get(item));
+      if (positions.length > 1) streets.push({ kind, positions });
+    }
+    return streets;
   }
 }

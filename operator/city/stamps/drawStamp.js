@@ -2,6 +2,7 @@ import { clipPolygon, clipPolyline } from 'lineclip';
 import simplify from 'simplify-js';
 import { boundsOf, centreOf } from '../../../functions/game/geo.js';
 import {
+  countShapeBytes,
   encodeStampShape,
   MAX_STAMP_BYTES,
   STAMP_GRID_SIZE,
@@ -28,7 +29,7 @@ const MIN_LINE_LENGTH = { river: 6, main: 5, street: 5, path: 12 };
 // Layers are added in this order until MAX_STAMP_BYTES is used up.
 const AREA_BYTE_LIMITS = { outline: 150, water: 100, green: 70 };
 const LINE_LAYERS = ['river', 'main', 'street', 'path'];
-const MIN_SHAPE_BYTES = 5;
+const MIN_SHAPE_BYTES = countShapeBytes(2);
 
 /** Returns the square `bounds` to draw, and the rings of the place's `outline` if it is visible. */
 function chooseFrame(marker, rings, scale) {
@@ -116,13 +117,19 @@ function encodeAreas(layer, rings, byteLimit) {
 function encodeLines(layer, lines, byteLimit) {
   const clippedLines = [];
   for (const line of lines) clipPolyline(line, GRID_BOX, clippedLines);
-  const texts = joinLines(clippedLines)
-    .map((line) => simplify(convertToXy(line), BASE_TOLERANCE, true))
-    .map((line) => ({ line, length: measureLength(line) }))
-    .filter(({ length }) => length >= MIN_LINE_LENGTH[layer])
-    .sort((a, b) => b.length - a.length)
-    .map(({ line }) => encodeStampShape({ layer, points: roundToGrid(line) }));
-  return takeWithinLimit(texts, byteLimit);
+  const visibleLines = [];
+  for (const chain of joinLines(clippedLines)) {
+    const line = simplify(convertToXy(chain), BASE_TOLERANCE, true);
+    const length = measureLength(line);
+    if (length >= MIN_LINE_LENGTH[layer]) visibleLines.push({ line, length });
+  }
+
+  let text = '';
+  for (const { line } of visibleLines.sort((a, b) => b.length - a.length)) {
+    if (text.length + countShapeBytes(line.length) <= byteLimit)
+      text += encodeStampShape({ layer, points: roundToGrid(line) });
+  }
+  return text;
 }
 
 function drawFrame({ bounds, outline }, findLayers) {
