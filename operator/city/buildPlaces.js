@@ -1,18 +1,11 @@
 import { COLLECTION_SIZE, groupByTheme } from '../../functions/cities/collections.js';
-import { placeIdOf } from '../../functions/cities/placeId.js';
 import { boundsOf } from '../../functions/game/geo.js';
 import { CATEGORIES } from '../../functions/game/rules.js';
-import { describePlaces } from './facts/describePlaces.js';
 import { listDistrictSources } from './ground.js';
 import { indexLandscape, withLandscape } from './landscape.js';
 import { readOsm } from './osm/read.js';
 import { refsOf } from './osm/reference.js';
 import { listCandidates, pickForPlaces, selectPlaces } from './places/select.js';
-import { buildNames, detectLocalLanguage } from './places/translatedNames.js';
-import { drawStamp } from './stamps/drawStamp.js';
-import { createLayerFinder } from './stamps/osmLayers.js';
-import { composeStory, preferredWikis } from './stories/compose.js';
-import { downloadAddresses } from './stories/downloads.js';
 import { editKey } from './stories/editRecord.js';
 import { openLibrary } from './stories/library.js';
 import { countTablePlaces } from './tables/entries.js';
@@ -88,36 +81,19 @@ export async function buildPlaces(
   const { chosen, skipped, warnings, report } = await choosePlaces(osm, applyTables, library);
   onMarkers(chosen.map(({ marker }) => marker));
 
-  const localLanguage = detectLocalLanguage(chosen);
-  const languages = { wikis: preferredWikis(chosen), localLanguage };
-  const told = await library.consult((get) =>
-    chosen.map((one) => composeStory(one, get, languages)),
-  );
+  // Loaded only now, so that the network's thread gets its streets sooner.
+  const { composePlaces } = await import('./composePlaces.js');
   const landscape = indexLandscape(osm);
-  const descriptions = describePlaces(chosen, told, landscape);
-  const findLayers = createLayerFinder(osm, landscape);
-  const places = chosen.map(({ osmRef, mergedRefs, name, category, marker, outline }, at) => ({
-    id: placeIdOf(osmRef),
-    osmRef,
-    mergedRefs,
-    name,
-    names: buildNames(chosen[at], localLanguage),
-    category,
-    ...marker,
-    ...told[at].story,
-    ...descriptions[at],
-    stamp: drawStamp(chosen[at], findLayers),
-    outline,
-  }));
+  const { places, ...composed } = await composePlaces(chosen, { osm, landscape, library });
 
   const bounds = places.length > 0 ? boundsOf(places, CITY_MARGIN_M) : null;
   return {
+    ...composed,
     bounds,
     places: places.sort(listOrder),
     hasStreets: hasStreetCoverage(chosen),
     districtSources: bounds && listDistrictSources(landscape, bounds),
     skipped: skipped.sort((a, b) => compare(a.reason, b.reason) || compare(a.osmRef, b.osmRef)),
-    downloads: downloadAddresses(told.map(({ wanted }) => wanted)),
     warnings: [
       ...given.warnings,
       ...warnings,
@@ -125,7 +101,6 @@ export async function buildPlaces(
       ...listSmallCollectionWarnings(places),
     ],
     tableReport: report && { ...report, ...countTablePlaces(chosen) },
-    localLanguage,
     records: library.fresh,
   };
 }

@@ -2,7 +2,6 @@ import { basename, join } from 'node:path';
 import { printJson } from '../printJson.js';
 import { createEncodingOption } from '../textFile.js';
 import { parseCityOptions, parseTableOptions } from './cityOptions.js';
-import { formatPlacesForJson } from './importJson.js';
 import { placesFromFile } from './placesFromFile.js';
 import { importSummary, worksheetSummary } from './summary.js';
 
@@ -22,6 +21,12 @@ const formatTableReport = (report, sheetPath) =>
     `Places matched: ${report.matchedCount}. New places: ${report.addedCount}`,
     `Doubtful matches to settle: ${report.doubtfulCount}${sheetPath ? `, listed in ${sheetPath}` : ''}`,
   ].join('\n');
+
+async function printImportJson({ places, skipped, published }) {
+  // Only this output needs the message catalogues.
+  const { formatPlacesForJson } = await import('./importJson.js');
+  printJson({ places: formatPlacesForJson(places), skipped, published });
+}
 
 /** The server's modules are loaded only with the database, so that a dry run needs neither. */
 export function addCityCommands(program, { openDatabase, now }) {
@@ -61,9 +66,8 @@ export function addCityCommands(program, { openDatabase, now }) {
         ? await placesFromFile(file, reading)
         : await publish({ file, ...city, ...reading, retireMissing });
 
-      const { places, skipped, published, warnings } = result;
-      for (const warning of warnings) console.error(`Warning: ${warning}`);
-      if (json) printJson({ places: formatPlacesForJson(places), skipped, published });
+      for (const warning of result.warnings) console.error(`Warning: ${warning}`);
+      if (json) await printImportJson(result);
       else console.log(importSummary(city.name, result));
 
       if (dryRun && json && !out) return;

@@ -1,4 +1,10 @@
-import { bearingDeg, boundsOf, centreOf, distanceM } from '../../../functions/game/geo.js';
+import {
+  bearingDeg,
+  boundsOf,
+  centreOf,
+  distanceM,
+  overlaps,
+} from '../../../functions/game/geo.js';
 import { encloses, getSignedArea, planeAround } from '../places/geometry.js';
 
 const MIN_AREA_M2 = 100;
@@ -34,10 +40,13 @@ const getSide = (a, b, c) =>
 const listSegments = ({ parts }) =>
   parts.flatMap((line) => line.slice(1).map((end, index) => [line[index], end]));
 
-function doShapesCross(shape, otherShape) {
-  const otherSegments = listSegments(otherShape);
-  return listSegments(shape).some(([a, b]) =>
-    otherSegments.some(
+function crossesPlace(shape, place) {
+  const placeSegments = listSegments(place.shape);
+  const nearSegments = listSegments(shape).filter((segment) =>
+    overlaps(boundsOf(segment), place.bounds),
+  );
+  return nearSegments.some(([a, b]) =>
+    placeSegments.some(
       ([c, d]) =>
         getSide(a, b, c) * getSide(a, b, d) < 0 && getSide(c, d, a) * getSide(c, d, b) < 0,
     ),
@@ -48,7 +57,7 @@ function doShapesCross(shape, otherShape) {
 export function findWaterwayFact(type, place, landscape) {
   const river = landscape
     .findFeatures('river', place.bounds)
-    .find(({ name, getShape }) => name && doShapesCross(getShape(), place.shape));
+    .find(({ name, getShape }) => name && crossesPlace(getShape(), place));
   return river && { type, waterway: river.waterway, name: river.name };
 }
 

@@ -31,7 +31,7 @@ export function startNetworkBuild(streets, startedWorker) {
   return async function finishNetwork(markers) {
     worker.ref();
     worker.postMessage(markers);
-    const [{ edges, ...network }] = await reply.finally(() => worker.terminate());
+    const [{ edges, ...network }] = await reply;
     return { ...network, forEachPath: createPathVisitor(edges, streets.geometry) };
   };
 }

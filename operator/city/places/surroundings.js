@@ -1,7 +1,7 @@
 import { boundsOf } from '../../../functions/game/geo.js';
 import { DISCOVERY_RADIUS_M } from '../../../functions/game/rules.js';
 import { fitsAny } from './categories.js';
-import { encloses, gapM, indexByBounds, nearestEdge, widen } from './geometry.js';
+import { encloses, gapM, indexByBounds, nearestEdge } from './geometry.js';
 import { NAMED_AFTER_WITHIN_M, nameIn } from './names.js';
 
 const COAST_WITHIN_M = 1000;
@@ -79,17 +79,21 @@ const ROLES = {
   },
 };
 
+const indexByMarker = (candidates, marginM) =>
+  indexByBounds(candidates, ({ marker }) => boundsOf([marker], marginM));
+
 /** Gives the candidates again, each with `around`: the land, buildings, water and names near it. */
 export function withSurroundings(candidates, { iterateFeatures, getBounds, shapeOf }) {
   const surveyed = candidates.map((candidate) => ({
     around: { buildings: [], coast: [], names: [] },
     ...candidate,
   }));
-  const atMarker = ({ marker }) => boundsOf([marker]);
-  const markersIn = indexByBounds(surveyed, atMarker);
-  const unnamedIn = indexByBounds(
+  const findersByRole = new Map(
+    Object.entries(ROLES).map(([role, { withinM }]) => [role, indexByMarker(surveyed, withinM)]),
+  );
+  const findUnnamed = indexByMarker(
     surveyed.filter(({ name }) => !name),
-    atMarker,
+    NAMED_AFTER_WITHIN_M,
   );
 
   for (const feature of iterateFeatures((picked) => picked.setting)) {
@@ -97,12 +101,12 @@ export function withSurroundings(candidates, { iterateFeatures, getBounds, shape
     const bounds = getBounds(feature);
     if (!bounds) continue;
     let shape;
-    for (const near of role ? markersIn(widen(bounds, ROLES[role].withinM)) : []) {
+    for (const near of role ? findersByRole.get(role)(bounds) : []) {
       if (role === 'path' && near.around.isByPath) continue;
       shape ??= shapeOf(feature);
       ROLES[role].note(near.around, shape, near.marker, feature.osmRef);
     }
-    for (const { around, marker } of name ? unnamedIn(widen(bounds, NAMED_AFTER_WITHIN_M)) : []) {
+    for (const { around, marker } of name ? findUnnamed(bounds) : []) {
       shape ??= shapeOf(feature);
       around.names.push({ name, metres: gapM(shape, marker) });
     }
