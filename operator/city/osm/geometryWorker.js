@@ -6,7 +6,7 @@ import { readBlockGeometry } from './pbfGeometry.js';
 import { GeometryStore } from './store.js';
 
 const store = new GeometryStore();
-await readBlocks(workerData, (bytes) => readBlockGeometry(bytes, store));
+readBlocks(workerData, (bytes) => readBlockGeometry(bytes, store));
 store.finishReading();
 const { message, transferList } = store.toMessage();
 parentPort.postMessage(message, transferList);

@@ -1,15 +1,11 @@
 import { closeSync, fstatSync, openSync, readSync } from 'node:fs';
-import { promisify } from 'node:util';
-import { inflate } from 'node:zlib';
+import { inflateSync } from 'node:zlib';
 import { PbfReader } from 'pbf';
 import { readHeaderBounds } from './pbfBlock.js';
 
 // The limit and the field numbers are those of OpenStreetMap's fileformat.proto.
 const MAX_BLOCK_BYTES = 32 * 2 ** 20;
-// Holds a usual block. The thread pool waits for the main thread after each chunk.
-const INFLATE_CHUNK_BYTES = 2 ** 20;
-
-const inflateAsync = promisify(inflate);
+const INFLATE_OPTIONS = { maxOutputLength: MAX_BLOCK_BYTES, chunkSize: 2 ** 17 };
 
 function readHeaderField(field, header, pbf) {
   if (field === 1) header.type = pbf.readString();
@@ -17,21 +13,12 @@ function readHeaderField(field, header, pbf) {
 }
 
 function readBlobField(field, blob, pbf) {
-  if (field === 1) blob.rawBytes = pbf.readBytes();
-  else if (field === 3) blob.zlibBytes = pbf.readBytes();
+  if (field === 1) blob.bytes = pbf.readBytes();
+  else if (field === 3) blob.bytes = inflateSync(pbf.readBytes(), INFLATE_OPTIONS);
 }
 
-async function decompressBlob({ rawBytes, zlibBytes }) {
-  if (rawBytes) return rawBytes;
-  if (!zlibBytes) throw new Error('a block holds neither raw nor zlib data');
-  return inflateAsync(zlibBytes, {
-    maxOutputLength: MAX_BLOCK_BYTES,
-    chunkSize: INFLATE_CHUNK_BYTES,
-  });
-}
-
-/** Yields each block of the open file `descriptor` as `{ type, blob, endOffset }`. */
-function* readBlobs(descriptor) {
+/** Yields each block of the open file `descriptor` as `{ type, bytes, endOffset }`. */
+function* iterateBlocks(descriptor) {
   const { size } = fstatSync(descriptor);
   let offset = 0;
 
@@ -47,31 +34,22 @@ function* readBlobs(descriptor) {
 
   while (offset < size) {
     const { type, blobSize = 0 } = readMessage(readBytes(4).readUInt32BE(), readHeaderField);
-    yield { type, blob: readMessage(blobSize, readBlobField), endOffset: offset };
+    const { bytes } = readMessage(blobSize, readBlobField);
+    if (!bytes) throw new Error('a block holds neither raw nor zlib data');
+    yield { type, bytes, endOffset: offset };
   }
-}
-
-/** Calls `visit({ type, bytes, endOffset })` for each block, while the next one is decompressed. */
-async function forEachBlock(descriptor, visit) {
-  let previousBlock;
-  const visitPrevious = async () => previousBlock && visit(previousBlock);
-  for (const { blob, ...block } of readBlobs(descriptor)) {
-    const [bytes] = await Promise.all([decompressBlob(blob), visitPrevious()]);
-    previousBlock = { ...block, bytes };
-  }
-  await visitPrevious();
 }
 
 /** Calls `onDataBlock(bytes, endOffset)` for an .osm.pbf file, and returns its declared bounds. */
-export async function readBlocks(path, onDataBlock) {
+export function readBlocks(path, onDataBlock) {
   let bounds;
   const descriptor = openSync(path);
   try {
-    await forEachBlock(descriptor, ({ type, bytes, endOffset }) => {
+    for (const { type, bytes, endOffset } of iterateBlocks(descriptor)) {
       if (type === 'OSMHeader') bounds = readHeaderBounds(bytes);
       else if (type === 'OSMData') onDataBlock(bytes, endOffset);
       else throw new Error('a block has an unknown type');
-    });
+    }
   } finally {
     closeSync(descriptor);
   }
