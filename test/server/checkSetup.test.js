@@ -3,6 +3,8 @@ import { execFile } from 'node:child_process';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
 
+import { DATA_FORMAT } from '../../functions/platform/dataFormat.js';
+import { writeAll } from '../../functions/platform/writeAll.js';
 import { openFormat1Server } from '../support/format1Server.js';
 import { REQUIRED_SETTINGS } from '../support/phoneSettings.js';
 import { openServer, placeAt, TOWN_SQUARE } from '../support/server.js';
@@ -34,6 +36,19 @@ test('unmigrated accounts are reported', async () => {
   const { stdout } = await runCommand((await openFormat1Server()).projectId);
 
   assert.match(stdout, /old data format.*migrate/);
+});
+
+test('one unmigrated account among 500 is reported', async () => {
+  const { db, projectId } = openServer();
+  const writes = Array.from({ length: 500 }, (_, index) => [
+    db.doc(`profiles/${String(index).padStart(3, '0')}`),
+    { format: index === 250 ? DATA_FORMAT - 1 : DATA_FORMAT },
+  ]);
+  await writeAll(db, writes);
+
+  const { stdout } = await runCommand(projectId);
+
+  assert.match(stdout, /Accounts with an old data format: 1\./);
 });
 
 test('without a project id, only the settings are checked', async () => {
