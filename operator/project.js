@@ -9,6 +9,9 @@ const CONNECT_TIMEOUT_S = 8;
 // gRPC's DEADLINE_EXCEEDED, PERMISSION_DENIED, RESOURCE_EXHAUSTED, UNAVAILABLE and UNAUTHENTICATED.
 const CONNECTION_ERROR_CODES = [4, 7, 8, 14, 16];
 
+/** Firebase reserves the prefix "demo-" for projects that exist only locally. */
+export const isHostedProject = (projectId) => !projectId.startsWith('demo-');
+
 const formatConnectionFailure = (cause) =>
   `The database of ${process.env[PROJECT_ID_VARIABLE]} cannot be reached (${cause.split('\n')[0]}). Check your connection and credentials, then run the command again.`;
 
@@ -34,13 +37,18 @@ async function assertReachable(db) {
 
 /** Returns `{ db, auth }`. The SDK loads on demand, so that a dry run starts at once. */
 export async function connectToProject() {
-  if (!process.env[PROJECT_ID_VARIABLE]) {
+  const projectId = process.env[PROJECT_ID_VARIABLE];
+  if (!projectId) {
     throw new InputError(
       `The setting ${PROJECT_ID_VARIABLE} is missing. Name the Firebase project in .env.`,
     );
   }
+  if (isHostedProject(projectId)) {
+    const { loadCredentials } = await import('./credentials.js');
+    await loadCredentials(projectId);
+  }
   const { openProject } = await import('../functions/platform/admin.js');
-  const project = openProject(process.env[PROJECT_ID_VARIABLE]);
+  const project = openProject(projectId);
   await assertReachable(project.db);
   return project;
 }

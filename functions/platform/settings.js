@@ -30,6 +30,8 @@ const variablesSchema = z.object({
   APPLE_KEY_ID: appleId.optional(),
 });
 
+export const SERVER_SETTING_NAMES = [...Object.keys(variablesSchema.shape), 'MIN_APP_VERSION'];
+
 /**
  * Returns the variables of functions/.env and functions/.env.`projectId`. The Firebase CLI loads them
  * only after it has built the manifest, and its parameters cannot make a secret optional.

@@ -1,3 +1,4 @@
+import { isHostedProject } from '../project.js';
 import { DATABASE_CHECKS } from './databaseChecks.js';
 import { PROJECT_CHECKS } from './projectChecks.js';
 import { SETTING_CHECKS } from './settingChecks.js';
@@ -23,8 +24,7 @@ export function runChecks(checksBySubject, context) {
  */
 export async function checkSetup(clients) {
   const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
-  // Firebase reserves this prefix for projects that exist only locally.
-  const isHosted = projectId && !projectId.startsWith('demo-');
+  const isHosted = projectId && isHostedProject(projectId);
   const checks = {
     ...SETTING_CHECKS,
     ...(projectId && DATABASE_CHECKS),

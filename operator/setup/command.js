@@ -1,4 +1,5 @@
 import { InputError } from '../InputError.js';
+import { PROJECT_ID_VARIABLE } from '../project.js';
 
 function formatResult({ subject, problems }) {
   const heading = `${problems.length > 0 ? 'FAIL' : 'OK  '} ${subject}`;
@@ -12,7 +13,8 @@ export function addCheckSetupCommand(program, { openDatabase }) {
     .action(async () => {
       const { checkSetup } = await import('./checkSetup.js');
       const { createResourceReader, resolveApiKey } = await import('./googleApi.js');
-      const clients = { openDatabase, getResource: createResourceReader(), resolveApiKey };
+      const getResource = createResourceReader(process.env[PROJECT_ID_VARIABLE]);
+      const clients = { openDatabase, getResource, resolveApiKey };
       const { results, skippedSubjects } = await checkSetup(clients);
 
       console.log(results.map(formatResult).join('\n'));

@@ -1,19 +1,28 @@
-import { GoogleAuth } from 'google-auth-library';
+import { loadCredentials, LOGIN_STEP } from '../credentials.js';
 
 const TIMEOUT_MS = 15_000;
 
+function getRemedy({ status, response }) {
+  if (status === 401 || response?.data?.error === 'invalid_grant') return LOGIN_STEP;
+  if (status === 403)
+    return 'Enable that API, and give your account the roles Viewer and Service Usage Consumer.';
+  return 'Check your connection, then run the command again.';
+}
+
 /** Returns `getResource(service, path)`, which reads from a Google API and gives null for a 404. */
-export function createResourceReader() {
-  const auth = new GoogleAuth({ scopes: 'https://www.googleapis.com/auth/cloud-platform' });
+export function createResourceReader(projectId) {
+  let clientPromise;
 
   return async function getResource(service, path) {
+    clientPromise ??= loadCredentials(projectId);
+    const client = await clientPromise;
     try {
       const url = `https://${service}.googleapis.com/${path}`;
-      return (await auth.request({ url, timeout: TIMEOUT_MS })).data;
+      return (await client.request({ url, timeout: TIMEOUT_MS })).data;
     } catch (error) {
       if (error.status === 404) return null;
       throw new Error(
-        `Not checked: ${service}.googleapis.com failed (${error.message}). Enable that API, and give your credentials the Viewer role.`,
+        `Not checked: ${service}.googleapis.com failed (${error.message}). ${getRemedy(error)}`,
       );
     }
   };

@@ -1,11 +1,16 @@
 import { readFile } from 'node:fs/promises';
 
 import { readApplicationId } from '../../drivers/settings.js';
-import { APPLE_SECRET_NAME } from '../../functions/platform/settings.js';
+import {
+  APPLE_SECRET_NAME,
+  readEnvFiles,
+  SERVER_SETTING_NAMES,
+} from '../../functions/platform/settings.js';
 import { callables, schedules } from '../../functions/subjects.js';
 import { hasAppleSignIn, readServerSettings } from './settingChecks.js';
 
 const readRootFile = (name) => readFile(new URL(`../../${name}`, import.meta.url), 'utf8');
+const readIndexFile = async () => JSON.parse(await readRootFile('firestore.indexes.json'));
 const getResourceId = ({ name }) => name.split('/').at(-1);
 const formatDeployStep = (projectId, target) =>
   `Run "firebase deploy --project ${projectId} --only ${target}".`;
@@ -70,18 +75,65 @@ function formatIndex(collectionGroup, { queryScope, fields }) {
   return `${queryScope} ${collectionGroup} (${fieldTexts.join(', ')})`;
 }
 
-async function* checkIndexes({ projectId, getResource }) {
+/** `state` is that of an index or a TTL policy, or undefined if it is not deployed. */
+function* checkBuildState(projectId, description, state) {
+  const deployStep = formatDeployStep(projectId, 'firestore:indexes');
+  if (state === 'CREATING') yield `The ${description} is still building. Wait for it.`;
+  else if (state === 'NEEDS_REPAIR')
+    yield `The ${description} failed to build. Delete it in the Google Cloud console. ${deployStep}`;
+  else if (state !== 'READY' && state !== 'ACTIVE')
+    yield `The ${description} is missing. ${deployStep}`;
+}
+
+async function* checkCompositeIndexes({ projectId, getResource }) {
   const path = `v1/projects/${projectId}/databases/(default)/collectionGroups/-/indexes`;
   const deployedIndexes = (await getResource('firestore', path))?.indexes ?? [];
   const statesByIndex = new Map(
     deployedIndexes.map((index) => [formatIndex(index.name.split('/').at(-3), index), index.state]),
   );
-  for (const index of JSON.parse(await readRootFile('firestore.indexes.json')).indexes) {
+  for (const index of (await readIndexFile()).indexes) {
     const text = formatIndex(index.collectionGroup, index);
-    const state = statesByIndex.get(text);
-    if (state === 'CREATING') yield `The index ${text} is still building. Wait for it.`;
-    else if (state !== 'READY')
-      yield `The index ${text} is missing. ${formatDeployStep(projectId, 'firestore:indexes')}`;
+    yield* checkBuildState(projectId, `index ${text}`, statesByIndex.get(text));
+  }
+}
+
+async function* checkFieldOverride({ projectId, getResource }, override) {
+  const { collectionGroup, fieldPath, indexes, ttl } = override;
+  const path = `v1/projects/${projectId}/databases/(default)/collectionGroups/${collectionGroup}/fields/${fieldPath}`;
+  const field = await getResource('firestore', path);
+  // The API may omit the `fieldPath` of a single-field index.
+  const formatFieldIndex = ({ queryScope, order, arrayConfig }) =>
+    formatIndex(collectionGroup, { queryScope, fields: [{ fieldPath, order, arrayConfig }] });
+  const statesByIndex = new Map(
+    field?.indexConfig?.indexes?.map(({ queryScope, fields, state }) => [
+      formatFieldIndex({ queryScope, ...fields[0] }),
+      state,
+    ]),
+  );
+  for (const text of indexes.map(formatFieldIndex))
+    yield* checkBuildState(projectId, `index ${text}`, statesByIndex.get(text));
+  if (ttl) {
+    const description = `TTL policy of ${collectionGroup}.${fieldPath}`;
+    yield* checkBuildState(projectId, description, field?.ttlConfig?.state);
+  }
+}
+
+async function* checkIndexes(context) {
+  yield* checkCompositeIndexes(context);
+  for (const override of (await readIndexFile()).fieldOverrides) {
+    if (override.indexes.length > 0 || override.ttl) yield* checkFieldOverride(context, override);
+  }
+}
+
+/** An empty setting equals an absent one. Functions can differ after a deploy that partly failed. */
+function* checkDeployedSettings(projectId, deployedFunctions) {
+  const variables = readEnvFiles(projectId);
+  for (const name of SERVER_SETTING_NAMES) {
+    const expectedValue = variables[name] ?? '';
+    const getValue = ({ serviceConfig }) => serviceConfig?.environmentVariables?.[name] ?? '';
+    const outdatedValue = deployedFunctions.map(getValue).find((value) => value !== expectedValue);
+    if (outdatedValue !== undefined)
+      yield `${name} is "${expectedValue}" in functions/.env, but is deployed as "${outdatedValue}". ${formatDeployStep(projectId, 'functions')}`;
   }
 }
 
@@ -89,14 +141,15 @@ async function* checkFunctions({ projectId, getResource }) {
   const { region } = readServerSettings();
   const path = `v2/projects/${projectId}/locations/${region}/functions?pageSize=1000`;
   const deployedFunctions = (await getResource('cloudfunctions', path))?.functions ?? [];
-  const activeNames = deployedFunctions
-    .filter(({ state }) => state === 'ACTIVE')
-    .map(getResourceId);
-  const missingNames = Object.keys({ ...callables, ...schedules }).filter(
-    (name) => !activeNames.includes(name),
+  const expectedNames = Object.keys({ ...callables, ...schedules });
+  const activeFunctions = deployedFunctions.filter(
+    (resource) => resource.state === 'ACTIVE' && expectedNames.includes(getResourceId(resource)),
   );
+  const activeNames = activeFunctions.map(getResourceId);
+  const missingNames = expectedNames.filter((name) => !activeNames.includes(name));
   if (missingNames.length > 0)
     yield `Not active in ${region}: ${missingNames.join(', ')}. ${formatDeployStep(projectId, 'functions')}`;
+  yield* checkDeployedSettings(projectId, activeFunctions);
 }
 
 /** These read Google's management APIs, which the emulators do not have. */

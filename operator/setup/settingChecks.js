@@ -46,9 +46,9 @@ function* checkServerSettings() {
   if (address && !hasLoadBalancer && address !== region)
     yield `The app calls ${address}, but the functions deploy to ${region}. Make EXPO_PUBLIC_FUNCTIONS_ADDRESS equal FUNCTIONS_REGION.`;
   if (hasLoadBalancer && trustedProxies.length === 0)
-    yield `All callers of ${address} share one rate limit. Set TRUSTED_PROXIES in functions/.env to its IP addresses.`;
+    yield `All callers of ${address} share one rate limit. Set TRUSTED_PROXIES in functions/.env to its IP addresses, and deploy the functions.`;
   if (hasAppleSignIn() && !hasAppleKey)
-    yield "A deleted account's Apple token cannot be revoked. Set APPLE_TEAM_ID and APPLE_KEY_ID in functions/.env.";
+    yield "A deleted account's Apple token cannot be revoked. Set APPLE_TEAM_ID and APPLE_KEY_ID in functions/.env, and deploy the functions.";
 }
 
 /** Each check yields its problems, and may throw one that ends it. */

@@ -26,11 +26,25 @@ const APP_SETTINGS = {
 };
 const SERVER_SETTINGS = {
   FUNCTIONS_REGION: 'us-central1',
+  MAX_INSTANCES: '',
   TRUSTED_PROXIES: '',
+  MIN_APP_VERSION: '',
   APPLE_TEAM_ID: 'TESTTEAMID',
   APPLE_KEY_ID: 'TESTKEYID0',
 };
 
+const INDEX_FILE = JSON.parse(readFileSync(resolveRootFile('firestore.indexes.json')));
+
+/** Returns `getValue(override)` by "collectionGroup.fieldPath". */
+const mapFieldOverrides = (getValue) =>
+  Object.fromEntries(
+    INDEX_FILE.fieldOverrides.map((override) => [
+      `${override.collectionGroup}.${override.fieldPath}`,
+      getValue(override),
+    ]),
+  );
+
+const GROUPS_URL = `https://firestore.googleapis.com/v1/${PROJECT}/databases/(default)/collectionGroups`;
 const AUTH_URL = `https://identitytoolkit.googleapis.com/admin/v2/${PROJECT}`;
 const URLS = {
   project: `https://firebase.googleapis.com/v1beta1/${PROJECT}`,
@@ -41,25 +55,45 @@ const URLS = {
   secret: `https://secretmanager.googleapis.com/v1/${PROJECT}/secrets/APPLE_PRIVATE_KEY/versions/latest`,
   release: `https://firebaserules.googleapis.com/v1/${PROJECT}/releases/cloud.firestore`,
   ruleset: `https://firebaserules.googleapis.com/v1/${PROJECT}/rulesets/1`,
-  indexes: `https://firestore.googleapis.com/v1/${PROJECT}/databases/(default)/collectionGroups/-/indexes`,
+  indexes: `${GROUPS_URL}/-/indexes`,
+  ...mapFieldOverrides(
+    ({ collectionGroup, fieldPath }) => `${GROUPS_URL}/${collectionGroup}/fields/${fieldPath}`,
+  ),
   functions: `https://cloudfunctions.googleapis.com/v2/${PROJECT}/locations/us-central1/functions?pageSize=1000`,
 };
 
 const createIndexList = (state) => ({
-  indexes: JSON.parse(readFileSync(resolveRootFile('firestore.indexes.json'))).indexes.map(
-    ({ collectionGroup, queryScope, fields }) => ({
-      name: `${PROJECT}/databases/(default)/collectionGroups/${collectionGroup}/indexes/1`,
-      queryScope,
-      fields: [...fields, { fieldPath: '__name__', order: 'ASCENDING' }],
-      state,
-    }),
-  ),
-});
-const createFunctionList = (failedName) => ({
-  functions: Object.keys({ ...callables, ...schedules }).map((name) => ({
-    name: `${PROJECT}/locations/us-central1/functions/${name}`,
-    state: name === failedName ? 'FAILED' : 'ACTIVE',
+  indexes: INDEX_FILE.indexes.map(({ collectionGroup, queryScope, fields }) => ({
+    name: `${PROJECT}/databases/(default)/collectionGroups/${collectionGroup}/indexes/1`,
+    queryScope,
+    fields: [...fields, { fieldPath: '__name__', order: 'ASCENDING' }],
+    state,
   })),
+});
+const createField = ({ indexes, ttl }) => ({
+  indexConfig: {
+    // The API omits an empty list.
+    ...(indexes.length > 0 && {
+      indexes: indexes.map(({ queryScope, ...field }) => ({
+        queryScope,
+        fields: [field],
+        state: 'READY',
+      })),
+    }),
+  },
+  ...(ttl && { ttlConfig: { state: 'ACTIVE' } }),
+});
+const createFunction = (name, { state = 'ACTIVE', variables } = {}) => ({
+  name: `${PROJECT}/locations/us-central1/functions/${name}`,
+  state,
+  serviceConfig: {
+    environmentVariables: { FUNCTION_TARGET: name, ...SERVER_SETTINGS, ...variables },
+  },
+});
+const createFunctionList = (optionsByName = {}) => ({
+  functions: Object.keys({ ...callables, ...schedules, ...optionsByName }).map((name) =>
+    createFunction(name, optionsByName[name]),
+  ),
 });
 const createRuleset = (content) => ({ source: { files: [{ content }] } });
 
@@ -75,19 +109,22 @@ const RESPONSES = {
   release: { rulesetName: `${PROJECT}/rulesets/1` },
   ruleset: createRuleset(readFileSync(resolveRootFile('firestore.rules'), 'utf8')),
   indexes: createIndexList('READY'),
+  ...mapFieldOverrides(createField),
   functions: createFunctionList(),
 };
 
 let responses;
 
-// Both HTTP clients are replaced, so no request is sent.
+async function sendRequest({ url }) {
+  const data = responses[Object.keys(URLS).find((key) => URLS[key] === url)] ?? 404;
+  if (typeof data === 'number') throw Object.assign(new Error(`HTTP ${data}`), { status: data });
+  return { data };
+}
+
+// Both HTTP clients are replaced, so no credentials are read and no request is sent.
 beforeEach((t) => {
   t.mock.method(globalThis, 'fetch', async () => Response.json(responses.apiKey));
-  t.mock.method(GoogleAuth.prototype, 'request', async ({ url }) => {
-    const data = responses[Object.keys(URLS).find((key) => URLS[key] === url)] ?? 404;
-    if (typeof data === 'number') throw Object.assign(new Error(`HTTP ${data}`), { status: data });
-    return { data };
-  });
+  t.mock.method(GoogleAuth.prototype, 'getClient', async () => ({ request: sendRequest }));
 });
 afterEach(() => rmSync(SERVER_ENV_FILE));
 
@@ -96,7 +133,8 @@ async function listProblems({ app, server, project } = {}) {
   const lines = Object.entries({ ...SERVER_SETTINGS, ...server }).map((entry) => entry.join('='));
   writeFileSync(SERVER_ENV_FILE, lines.join('\n'));
   responses = { ...RESPONSES, ...project };
-  const context = { projectId: PROJECT_ID, getResource: createResourceReader(), resolveApiKey };
+  const getResource = createResourceReader(PROJECT_ID);
+  const context = { projectId: PROJECT_ID, getResource, resolveApiKey };
   const results = await runChecks({ ...SETTING_CHECKS, ...PROJECT_CHECKS }, context);
   return results.flatMap(({ problems }) => problems);
 }
@@ -104,6 +142,25 @@ async function listProblems({ app, server, project } = {}) {
 test('a complete setup has no problem', async () => {
   assert.deepEqual(await listProblems(), []);
 });
+
+test('an empty setting equals one that is not deployed', async () => {
+  const functions = createFunctionList({
+    savePhoto: { variables: { MIN_APP_VERSION: undefined } },
+  });
+
+  assert.deepEqual(await listProblems({ project: { functions } }), []);
+});
+
+test("the settings of another codebase's function are ignored", async () => {
+  const functions = createFunctionList({ sendNewsletter: { variables: { APPLE_KEY_ID: '' } } });
+
+  assert.deepEqual(await listProblems({ project: { functions } }), []);
+});
+
+const COLLECTION_INDEXES = [
+  { queryScope: 'COLLECTION', order: 'ASCENDING' },
+  { queryScope: 'COLLECTION', order: 'DESCENDING' },
+];
 
 const CASES = {
   'a missing setting': [{ app: { EXPO_PUBLIC_SUPPORT_CONTACT: '' } }, /Missing.*SUPPORT_CONTACT/],
@@ -135,11 +192,41 @@ const CASES = {
   'outdated rules': [{ project: { ruleset: createRuleset('') } }, /--only firestore:rules/],
   'missing indexes': [{ project: { indexes: {} } }, /--only firestore:indexes/],
   'unfinished indexes': [{ project: { indexes: createIndexList('CREATING') } }, /still building/],
+  'failed indexes': [{ project: { indexes: createIndexList('NEEDS_REPAIR') } }, /Delete it/],
+  'a missing collection group index': [
+    { project: { 'activities.startedAt': createField({ indexes: COLLECTION_INDEXES }) } },
+    /COLLECTION_GROUP activities \(startedAt ASCENDING\) is missing.*--only firestore:indexes/,
+  ],
+  'a missing TTL policy': [
+    { project: { 'receipts.purgeAt': createField({ indexes: [] }) } },
+    /TTL policy of receipts\.purgeAt is missing.*--only firestore:indexes/,
+  ],
+  'an unfinished TTL policy': [
+    { project: { 'shifts.purgeAt': { ttlConfig: { state: 'CREATING' } } } },
+    /TTL policy of shifts\.purgeAt is still building/,
+  ],
+  'a setting that was changed after the deploy': [
+    { server: { TRUSTED_PROXIES: '192.0.2.1' } },
+    /^TRUSTED_PROXIES is "192\.0\.2\.1" .* deployed as "".*--only functions/,
+  ],
+  'a removed setting that one function still has': [
+    {
+      project: {
+        functions: createFunctionList({ savePhoto: { variables: { MIN_APP_VERSION: '9.0.0' } } }),
+      },
+    },
+    /^MIN_APP_VERSION is "" .* deployed as "9\.0\.0".*--only functions/,
+  ],
   'a failed function': [
-    { project: { functions: createFunctionList('savePhoto') } },
+    { project: { functions: createFunctionList({ savePhoto: { state: 'FAILED' } }) } },
     /: savePhoto\./,
   ],
-  'a refused request': [{ project: { functions: 403 } }, /Not checked: cloudfunctions.*Viewer/],
+  'a refused request': [
+    { project: { functions: 403 } },
+    /Not checked: cloudfunctions.*Viewer and Service Usage Consumer/,
+  ],
+  'a refused token': [{ project: { functions: 401 } }, /application-default login/],
+  'an unavailable API': [{ project: { functions: 503 } }, /run the command again/],
 };
 
 for (const [title, [overrides, pattern]] of Object.entries(CASES)) {
