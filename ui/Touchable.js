@@ -1,6 +1,7 @@
 import { Pressable, StyleSheet } from 'react-native';
 
 import { blockTouches, isTouchBlocked } from './DoubleTapGuard.js';
+import { DISABLED_OPACITY } from './theme.js';
 
 /**
  * The base of every control: a Pressable with a role and pressed and disabled states. A press blocks
@@ -41,5 +42,5 @@ export function Touchable({
 
 const styles = StyleSheet.create({
   pressed: { opacity: 0.7 },
-  disabled: { opacity: 0.55 },
+  disabled: { opacity: DISABLED_OPACITY },
 });

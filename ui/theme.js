@@ -144,6 +144,8 @@ export const space = { hair: 4, tight: 8, gap: 12, pad: 16, wide: 24 };
 export const radius = { control: 10, card: 16, chip: 20, round: 999 };
 export const TOUCH = 44;
 
+export const DISABLED_OPACITY = 0.55;
+
 export const fonts = {
   regular: 'Inter_400Regular',
   medium: 'Inter_600SemiBold',

@@ -1,20 +1,33 @@
 import { useMutation } from '@tanstack/react-query';
+import { StyleSheet, View } from 'react-native';
 
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useDrivers } from '../../services/hooks/context.js';
 import { Button } from '../../ui/Button.js';
 import { Notice } from '../../ui/Notice.js';
+import { DISABLED_OPACITY } from '../../ui/theme.js';
 import { GoogleLogo } from './GoogleLogo.js';
 
 function ProviderButton({ providerId, isLoading, disabled, onPress }) {
   const { AppleButton } = useDrivers().socialAuth;
-  const buttonProps = { variant: 'light', isLoading, disabled, onPress };
   if (providerId === 'google.com')
-    return <Button title={t('Continue with Google')} leading={<GoogleLogo />} {...buttonProps} />;
+    return (
+      <Button
+        title={t('Continue with Google')}
+        leading={<GoogleLogo />}
+        variant="light"
+        isLoading={isLoading}
+        disabled={disabled}
+        onPress={onPress}
+      />
+    );
   // Apple's button has no disabled or loading state.
-  if (disabled) return <Button title={t('Continue with Apple')} {...buttonProps} />;
-  return <AppleButton onPress={onPress} />;
+  return (
+    <View style={disabled && styles.disabled}>
+      <AppleButton onPress={() => !disabled && onPress()} />
+    </View>
+  );
 }
 
 /** One button for each of `providerIds`. `onCredential` is awaited, and not called on cancellation. */
@@ -42,3 +55,7 @@ export function ProviderButtons({ providerIds, onCredential }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  disabled: { opacity: DISABLED_OPACITY, pointerEvents: 'none' },
+});

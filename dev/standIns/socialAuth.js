@@ -1,8 +1,20 @@
-import { t } from '../../i18n/index.js';
+import { getLanguage } from '../../i18n/index.js';
 import { Button } from '../../ui/Button.js';
 
+// On a phone, the system translates the button, so the catalogues lack its title.
+const APPLE_BUTTON_TITLES = {
+  en: 'Continue with Apple',
+  de: 'Mit Apple fortfahren',
+  es: 'Continuar con Apple',
+};
+
 const AppleButton = ({ onPress }) => (
-  <Button title={t('Continue with Apple')} icon="apple" variant="light" onPress={onPress} />
+  <Button
+    title={APPLE_BUTTON_TITLES[getLanguage()] ?? APPLE_BUTTON_TITLES.en}
+    icon="apple"
+    variant="light"
+    onPress={onPress}
+  />
 );
 
 /**
