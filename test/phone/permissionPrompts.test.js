@@ -52,24 +52,35 @@ describe.each(['location', 'background', 'motion'])('the %s prompt', (kind) => {
 
 describe('the background notice', () => {
   const locationTracker = { requestPermission: jest.fn() };
+  const appState = { openSystemSettings: jest.fn() };
   beforeEach(async () => {
-    await renderWithServices(<BackgroundPermissionNotice />, { locationTracker });
+    const services = { locationTracker, drivers: { appState } };
+    await renderWithServices(<BackgroundPermissionNotice />, services);
     pressButton(/Record in the background/);
   });
 
-  test('shows the disclosure before any request', () => {
+  test('shows an explanation before any request', () => {
     const pattern = IS_IOS
-      ? /location in the background/
+      ? /“Always” in your phone’s settings/
       : /^Cobblehop collects location data to .* even when the app is closed or not in use\./;
 
     expect(screen.getByText(pattern)).toBeOnTheScreen();
     expect(locationTracker.requestPermission).not.toHaveBeenCalled();
   });
 
-  test('requests the permission once the disclosure is accepted', () => {
-    pressButton(IS_IOS ? 'Continue' : 'Agree');
+  test('leads to the settings on iOS, and to the request on Android', () => {
+    pressButton(IS_IOS ? 'Open settings' : 'Agree');
 
-    expect(locationTracker.requestPermission).toHaveBeenCalledWith('background');
+    expect(appState.openSystemSettings).toHaveBeenCalledTimes(IS_IOS ? 1 : 0);
+    expect(locationTracker.requestPermission.mock.calls).toEqual(IS_IOS ? [] : [['background']]);
+  });
+
+  test('can be declined without leaving the app', () => {
+    pressButton('Not now');
+
+    expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(0);
+    expect(appState.openSystemSettings).not.toHaveBeenCalled();
+    expect(locationTracker.requestPermission).not.toHaveBeenCalled();
   });
 });
 
