@@ -58,6 +58,14 @@ export const collectionBadge = z.object({ theme, cityName: z.string(), earnedAt:
 /** The id is a chunk id of ground/grid.js. `revision` is a digest of the encoded `cobbles`. */
 export const groundChunk = z.object({ revision: z.string(), cobbles: z.base64() });
 
+export const dayTotals = z.object({
+  walkM: z.int(),
+  bikeM: z.int(),
+  points: z.int(),
+  discoveries: z.int(),
+  goalMet: z.boolean(),
+});
+
 export const cityListing = placeName.extend({
   id: z.string(),
   timeZone: z.string(),

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import {
   category,
   collectionBadge,
+  dayTotals,
   groundChunk,
   placeName,
   position,
@@ -91,14 +92,6 @@ const activity = z.object({
   gaps: z.array(gap).optional(),
   hasTrack: z.boolean(),
   trackRevision: z.int(),
-});
-
-const dayTotals = z.object({
-  walkM: z.int(),
-  bikeM: z.int(),
-  points: z.int(),
-  discoveries: z.int(),
-  goalMet: z.boolean(),
 });
 
 export const activityRecords = {

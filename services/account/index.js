@@ -44,14 +44,20 @@ async function createGameServices(platform, places) {
   });
   const photos = await createPhotoService(platform, { album });
   const history = createHistoryService(platform, { profile });
-  const waitingActivities = createWaitingActivities(platform, {
+  const waitingActivities = await createWaitingActivities(platform, {
     profile,
     recorder,
     multipliers,
     history,
   });
   const unseenAchievements = await createUnseenAchievements(platform, { recorder });
-  const days = createDayService(platform, { profile, recorder, discoveries, waitingActivities });
+  const days = createDayService(platform, {
+    profile,
+    recorder,
+    discoveries,
+    history,
+    waitingActivities,
+  });
   const ground = createGroundService(platform, { profile, recorder, waitingActivities });
   const vouchers = createVoucherService(platform);
   const guide = await createGuide(platform, { places, album, recorder });
@@ -73,6 +79,7 @@ async function createGameServices(platform, places) {
     discoveries,
     photos,
     history,
+    waitingActivities,
     unseenAchievements,
     days,
     ground,

@@ -14,7 +14,7 @@ const getFilePath = (chunkId) => `${DIRECTORY}/${chunkId}`;
  * Keeps each chunk of cobbles in its own file, and downloads it only when the profile lists another
  * revision. The state of `store` maps the id of each loaded chunk to `{ revision, ids }`.
  */
-export function createChunkCache(platform, { profile }) {
+export function createChunkCache(platform, { profile, waitingActivities }) {
   const { drivers, files, getProfilePath, uiEvents, addCleanup } = platform;
   const store = createStore(() => ({}));
   // Separate queues, so that a stalled download does not delay the files.
@@ -45,6 +45,8 @@ export function createChunkCache(platform, { profile }) {
   async function downloadChunk(chunkId) {
     if (isCurrent(chunkId)) return;
     const chunk = await drivers.database.getDocument(getProfilePath(`ground/${chunkId}`));
+    // The chunk may include an activity that the totals still count as waiting.
+    await waitingActivities.waitForTotals();
     if (chunk) await runFileTask(saveChunk, chunkId, chunk);
   }
 
@@ -77,5 +79,5 @@ export function createChunkCache(platform, { profile }) {
   addCleanup(profile.subscribe(applyClearing));
   applyClearing();
 
-  return { store, loadChunks };
+  return { store, isCurrent, loadChunks };
 }

@@ -2,6 +2,8 @@ import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
 import { boundsOf, distanceM } from '../../functions/game/geo.js';
+import { decodeCobbles } from '../../functions/game/ground/codec.js';
+import { getChunkId } from '../../functions/game/ground/grid.js';
 import { logErrorAs } from '../diagnostics/log.js';
 import { createChunkCache } from './chunkCache.js';
 
@@ -48,13 +50,13 @@ function prefetchNearbyChunks(platform, { profile, recorder, waitingActivities, 
 /**
  * Explored ground. `store` has:
  * - `exploredIds`: a set of the loaded cobbles and those of waiting activities
- * - `waitingCount`: how many of them the profile does not count yet
+ * - `cobbleCount`: the number of all cobbles, with those of waiting activities
  * - `newIdsByActivityId`: the new cobbles of each activity that has waited since the launch
  * - `liveIds`: the new cobbles of the activity in progress
  */
 export function createGroundService(platform, { profile, recorder, waitingActivities }) {
   const { drivers, callFunction, addCleanup } = platform;
-  const chunkCache = createChunkCache(platform, { profile });
+  const chunkCache = createChunkCache(platform, { profile, waitingActivities });
   const store = createStore(() => ({ newIdsByActivityId: {}, liveIds: [] }));
 
   function publishLiveIds() {
@@ -64,21 +66,31 @@ export function createGroundService(platform, { profile, recorder, waitingActivi
     if (!shallow(liveIds, previousIds)) store.setState({ liveIds });
   }
 
+  /** The cobbles of uploaded activities whose chunks have not been downloaded yet. */
+  function listUploadedIds() {
+    const { exploredIds, newIdsByActivityId } = store.getState();
+    const { activities } = waitingActivities.store.getState();
+    return Object.keys(newIdsByActivityId)
+      .filter((activityId) => !activities.some(({ id }) => id === activityId))
+      .flatMap((activityId) => newIdsByActivityId[activityId])
+      .filter((id) => exploredIds.has(id) && !chunkCache.isCurrent(getChunkId(id)));
+  }
+
   function publishExploredIds() {
-    const exploredIds = new Set(
-      Object.values(chunkCache.store.getState()).flatMap(({ ids }) => ids),
-    );
+    const { activities, cobbleCount } = waitingActivities.store.getState();
+    const loadedIds = Object.values(chunkCache.store.getState()).flatMap(({ ids }) => ids);
+    const exploredIds = new Set(loadedIds.concat(listUploadedIds()));
     const storedCount = exploredIds.size;
     const clearedAt = profile.getData()?.groundClearedAt ?? 0;
     const newIdsByActivityId = { ...store.getState().newIdsByActivityId };
-    for (const { id: activityId, cobbleTimes } of waitingActivities.store.getState().activities) {
-      const isNew = (id) => !exploredIds.has(id) && cobbleTimes.get(id) > clearedAt;
-      newIdsByActivityId[activityId] = [...cobbleTimes.keys()].filter(isNew);
+    for (const { id: activityId, endedAt, cobbles } of activities) {
+      const ids = endedAt > clearedAt ? decodeCobbles(cobbles) : [];
+      newIdsByActivityId[activityId] = ids.filter((id) => !exploredIds.has(id));
       for (const id of newIdsByActivityId[activityId]) exploredIds.add(id);
     }
     store.setState({
       exploredIds,
-      waitingCount: exploredIds.size - storedCount,
+      cobbleCount: cobbleCount + exploredIds.size - storedCount,
       newIdsByActivityId,
     });
     publishLiveIds();

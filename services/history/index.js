@@ -1,5 +1,7 @@
 import { shallow } from 'zustand/vanilla/shallow';
 
+import { monthOf } from '../../functions/game/calendar.js';
+import { EMPTY_DAY } from '../../functions/game/streak.js';
 import { decodeTrack } from '../../functions/game/trackCodec.js';
 import { getPagesQueryKey } from '../platform/queryCache.js';
 import { deleteLastActivityEnd } from '../recorder/lastActivityEnd.js';
@@ -16,19 +18,19 @@ export const getNextCursor = (page) =>
 /** `profile.activeDays` has a key for each month document, so other months need no read. */
 export const listRecordedMonths = (profile) => Object.keys(profile?.activeDays ?? {}).sort();
 
-function syncLatestMonths({ queryCache, getProfilePath, addCleanup }, { profile }) {
+const listLatestMonths = (profile) => listRecordedMonths(profile).slice(-SYNCED_MONTH_COUNT);
+
+function syncLatestMonths({ addCleanup }, { profile, createMonthSource }) {
   let syncedMonths = [];
   let stopFunctions = [];
   const stopSync = () => stopFunctions.forEach((stop) => stop());
 
   function updateSubscriptions() {
-    const months = listRecordedMonths(profile.getData()).slice(-SYNCED_MONTH_COUNT);
+    const months = listLatestMonths(profile.getData());
     if (shallow(months, syncedMonths)) return;
     stopSync();
     syncedMonths = months;
-    stopFunctions = months.map((month) =>
-      queryCache.createDocumentSource(getProfilePath(`months/${month}`)).startSync(),
-    );
+    stopFunctions = months.map((month) => createMonthSource(month).startSync());
   }
 
   updateSubscriptions();
@@ -72,6 +74,8 @@ export function createHistoryService(platform, { profile }) {
   const firstPageSource = createFirstPageSource(platform);
   const routeLineCache = createRouteLineCache(platform, { profile });
   const createActivitySource = (id) => queryCache.createDocumentSource(`${activitiesPath}/${id}`);
+  const createMonthSource = (month) =>
+    queryCache.createDocumentSource(getProfilePath(`months/${month}`));
 
   /** Copies an activity to its own cache entry, so that its summary opens offline. */
   function cacheActivity(activity) {
@@ -87,12 +91,25 @@ export function createHistoryService(platform, { profile }) {
 
   addCleanup(firstPageSource.subscribe(evictDeletedTracks));
   addCleanup(firstPageSource.startSync());
-  syncLatestMonths(platform, { profile });
+  syncLatestMonths(platform, { profile, createMonthSource });
 
   return {
     firstPageSource,
     routeLinesQuery: routeLineCache.queryOptions,
     cacheActivity,
+
+    /** The cached totals of `date`. */
+    getDay: (date) => ({ ...EMPTY_DAY, ...createMonthSource(monthOf(date)).getData()?.days[date] }),
+
+    /** The cached activity `id`. The first page covers an upload whose response was lost. */
+    findActivity: (id) =>
+      createActivitySource(id).getData() ??
+      firstPageSource.getData()?.find((activity) => activity.id === id),
+
+    /** True when the first page and the latest months have the revisions of the cached profile. */
+    isSynced: () =>
+      firstPageSource.isSynced() &&
+      listLatestMonths(profile.getData()).every((month) => createMonthSource(month).isSynced()),
 
     /** Options of the infinite query for the activities that started before `cursor`. */
     getOlderPagesQuery: (cursor) => ({

@@ -27,8 +27,7 @@ export function useExploredIds(bounds) {
 }
 
 /** All the explorer's cobbles, with those of waiting activities. */
-export const useCobbleCount = () =>
-  (useProfile().stats.cobbles ?? 0) + useGround((state) => state.waitingCount);
+export const useCobbleCount = () => useGround((state) => state.cobbleCount);
 
 /** Queries `computeGroundShares` for `city`. `data` is null without a city or its paths. */
 export function useGroundShares(city) {

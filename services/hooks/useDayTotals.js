@@ -22,7 +22,8 @@ export function useDayTotals(dates) {
   const firstMonth = useMonth(monthOf(dates[0]));
   const lastMonth = useMonth(monthOf(dates.at(-1)));
   const pendingQuery = [firstMonth, lastMonth].find(({ data }) => data === undefined);
-  if (pendingQuery) return pendingQuery;
+  // The first upload of a month adds its document, which arrives after the profile.
+  if (pendingQuery && !dates.every((date) => date in waitingDays)) return pendingQuery;
 
   const totalsByDate = { ...firstMonth.data?.days, ...lastMonth.data?.days, ...waitingDays };
   return { data: dates.map((date) => ({ date, ...EMPTY_DAY, ...totalsByDate[date] })) };

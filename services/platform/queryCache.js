@@ -96,6 +96,11 @@ export async function createQueryCache(platform) {
     createQuerySource,
     /** For a source with its own listener. See `createSource` for `options`. */
     createCustomSource: (options) => createSource(context, options),
+    /** Calls `listener` whenever any entry receives data, even unchanged data. */
+    onUpdate: (listener) =>
+      queryClient.getQueryCache().subscribe(({ action }) => {
+        if (action?.type === 'success') listener();
+      }),
     /** Deletes the stored entries that are unchanged for 90 days and have no source yet. */
     deleteExpiredEntries: persister.deleteExpiredEntries,
   };

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { SEGMENT_END_REASONS } from '../../functions/game/gaps.js';
-import { groundChunk, position, timeMs } from '../../functions/game/records.js';
+import { dayTotals, groundChunk, position, timeMs } from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 
 /** See services/platform/activityClock.js. Absent in what release 1.0.0 recorded. */
@@ -41,7 +41,22 @@ const currentRecording = z.object({
     .optional(),
 });
 
+const waitingActivity = activityMetadata
+  .pick({ id: true, mode: true, goalKm: true, startedAt: true })
+  .extend({
+    endedAt: timeMs,
+    parts: z.array(z.object({ date: z.iso.date(), factor: z.number(), metres: z.int() })),
+    // Encoded by functions/game/ground/codec.js.
+    cobbles: z.base64(),
+  });
+
 export const recorderRecords = {
+  'accounts/*/waiting-activities': z.object({
+    activities: z.array(waitingActivity),
+    // The server's totals without `activities`. `days` has only the dates of `activities`.
+    cobbleCount: z.int(),
+    days: z.record(z.iso.date(), dayTotals),
+  }),
   'accounts/*/unseen-achievements': z.object({
     achievements: z.array(
       z.object({ activityId: z.string(), level: z.int().nullable(), badgeCount: z.int() }),

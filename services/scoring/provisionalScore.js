@@ -1,9 +1,5 @@
-import { partsOf, priceDistance } from '../../functions/game/distanceScore.js';
-import { listGaps } from '../../functions/game/gaps.js';
-import { judgeTrack } from '../../functions/game/movement.js';
+import { priceDistance } from '../../functions/game/distanceScore.js';
 import { buildPointLines } from '../../functions/game/pointLines.js';
-import { drawnStretches } from '../../functions/game/stretches.js';
-import { formatIsoDate } from '../../i18n/format.js';
 
 /** Prices distance `parts` and the activity's discoveries with the server's rules. */
 function computeScore(discoveries, { id, mode, parts, goalDates = [] }) {
@@ -26,15 +22,12 @@ export function getProvisionalPoints({ recorder, discoveries }) {
 }
 
 /** Scores a queued activity on the device, in the shape of the server's activity document. */
-export async function buildProvisionalActivity(
-  { recorder, multipliers, discoveries, days },
-  { id, payload },
-) {
+export async function buildProvisionalActivity({ waitingActivities, discoveries, days }, item) {
+  const { id, payload } = item;
   const { mode, startedAt, goalKm } = payload;
-  const judgedTrack = judgeTrack(await recorder.readTrack(id), mode);
-  const parts = partsOf(judgedTrack.fixes, formatIsoDate, multipliers.getFactor);
   const goalDates = await days.listGoalDates(id);
-  const endedAt = judgedTrack.fixes.at(-1)?.t ?? startedAt;
+  const { totalM, validM, endedAt, parts, stretches, gaps } =
+    await waitingActivities.loadJudgement(item);
 
   return {
     id,
@@ -43,11 +36,11 @@ export async function buildProvisionalActivity(
     startedAt,
     goalKm,
     durationMs: payload.durationMs ?? endedAt - startedAt,
-    distanceKm: judgedTrack.totalM / 1000,
-    validKm: judgedTrack.validM / 1000,
+    distanceKm: totalM / 1000,
+    validKm: validM / 1000,
     ...computeScore(discoveries, { id, mode, parts, goalDates }),
-    stretches: drawnStretches(judgedTrack),
-    gaps: listGaps(judgedTrack.fixes, payload.segmentEnds),
+    stretches,
+    gaps,
     takenBack: [],
     newBadges: [],
   };

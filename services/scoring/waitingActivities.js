@@ -1,70 +1,113 @@
 import pLimit from 'p-limit';
-import { createStore } from 'zustand/vanilla';
-import { shallow } from 'zustand/vanilla/shallow';
 
 import { partsOf } from '../../functions/game/distanceScore.js';
+import { listGaps } from '../../functions/game/gaps.js';
+import { encodeCobbles } from '../../functions/game/ground/codec.js';
 import { findCountedCobbles } from '../../functions/game/ground/grid.js';
 import { judgeTrack } from '../../functions/game/movement.js';
+import { drawnStretches } from '../../functions/game/stretches.js';
 import { formatIsoDate } from '../../i18n/format.js';
 import { logErrorAs } from '../diagnostics/log.js';
+import { createPersistedStore } from '../platform/persistedStore.js';
 import { isPendingUpload } from '../platform/uploadQueue.js';
 
-/**
- * Judges the finished activities that the cached profile does not include yet. `store.activities`
- * lists them oldest first, as `{ id, mode, goalKm, parts, cobbleTimes }`.
- */
-export function createWaitingActivities(platform, { profile, recorder, multipliers, history }) {
-  const { uploadQueue, addCleanup } = platform;
-  const store = createStore(() => ({ activities: [] }));
-  const runExclusive = pLimit(1);
-  const scoredRevisions = new Map();
+/** Everything that the screens need of the track of a queued activity. */
+async function judgeItem({ profile, recorder, multipliers }, { id, payload }) {
+  const judgedTrack = judgeTrack(await recorder.readTrack(id), payload.mode);
+  const { fixes, totalM, validM } = judgedTrack;
+  const cobbleTimes = findCountedCobbles(fixes);
+  const clearedAt = profile.getData()?.groundClearedAt ?? 0;
+  const isAfterClearing = (cobbleId) => cobbleTimes.get(cobbleId) > clearedAt;
+  return {
+    totalM,
+    validM,
+    endedAt: fixes.at(-1)?.t ?? payload.startedAt,
+    parts: partsOf(fixes, formatIsoDate, multipliers.getFactor),
+    cobbles: encodeCobbles([...cobbleTimes.keys()].filter(isAfterClearing)),
+    stretches: drawnStretches(judgedTrack),
+    gaps: listGaps(fixes, payload.segmentEnds),
+  };
+}
 
-  async function judgeItem({ id, payload: { mode, goalKm } }) {
-    const { fixes } = judgeTrack(await recorder.readTrack(id), mode);
-    const parts = partsOf(fixes, formatIsoDate, multipliers.getFactor);
-    return { id, mode, goalKm, parts, cobbleTimes: findCountedCobbles(fixes) };
+const listDates = ({ startedAt, endedAt }) => [formatIsoDate(startedAt), formatIsoDate(endedAt)];
+
+/**
+ * `store` has the server's `cobbleCount` and `days`, and the finished `activities` that these totals
+ * do not include, oldest first. See services/records/recorder.js.
+ *
+ * An upload's response and the documents that it changed arrive in any order. The totals advance,
+ * and the activity leaves the list, in one update after the last of them.
+ */
+export async function createWaitingActivities(platform, services) {
+  const { uploadQueue, queryCache, addCleanup } = platform;
+  const { profile, recorder, history } = services;
+  const store = await createPersistedStore(platform, 'waiting-activities', {
+    activities: [],
+    cobbleCount: 0,
+    days: {},
+  });
+  const runExclusive = pLimit(1);
+  const judgementsByPayload = new WeakMap();
+  const totalsResolvers = [];
+
+  async function loadJudgement(item) {
+    if (!judgementsByPayload.has(item.payload))
+      judgementsByPayload.set(item.payload, await judgeItem(services, item));
+    return judgementsByPayload.get(item.payload);
   }
 
-  // The history covers an upload whose response was lost.
-  const findTrackRevision = (id) =>
-    scoredRevisions.get(id) ??
-    history.firstPageSource.getData()?.find((activity) => activity.id === id)?.trackRevision;
+  const isListed = (id) => store.getState().activities.some((activity) => activity.id === id);
+  const areTotalsFrozen = () => store.getState().activities.length > 0 && !history.isSynced();
 
-  /** A response can arrive before or after the profile's snapshot. */
   function isWaiting({ id }) {
-    const trackRevision = findTrackRevision(id);
-    if (trackRevision) return trackRevision > (profile.getData()?.trackRevision ?? 0);
+    const trackRevision = history.findActivity(id)?.trackRevision;
+    if (trackRevision) {
+      const isInProfile = trackRevision <= (profile.getData()?.trackRevision ?? 0);
+      return !isInProfile || (isListed(id) && areTotalsFrozen());
+    }
     const item = uploadQueue.findItem(id);
-    return item?.kind === 'activity' && isPendingUpload(item);
+    return Boolean(item) && isPendingUpload(item);
   }
 
   function publishActivities(candidates = store.getState().activities) {
     const activities = candidates.filter(isWaiting);
-    if (!shallow(activities, store.getState().activities)) store.setState({ activities });
+    const frozenTotals = areTotalsFrozen() ? store.getState() : null;
+    const getDay = (date) => frozenTotals?.days[date] ?? history.getDay(date);
+    const state = {
+      activities,
+      cobbleCount: frozenTotals?.cobbleCount ?? profile.getData()?.stats?.cobbles ?? 0,
+      days: Object.fromEntries(activities.flatMap(listDates).map((date) => [date, getDay(date)])),
+    };
+    if (JSON.stringify(state) !== JSON.stringify(store.getState())) store.setState(state);
+    if (!areTotalsFrozen()) totalsResolvers.splice(0).forEach((resolve) => resolve());
   }
 
-  async function judgeNewItems() {
-    for (const item of uploadQueue.store.getState().items.filter(isWaiting)) {
-      if (store.getState().activities.some(({ id }) => id === item.id)) continue;
-      const activity = await judgeItem(item);
+  async function syncWithQueue() {
+    publishActivities();
+    for (const item of uploadQueue.store.getState().items) {
+      if (item.kind !== 'activity' || isListed(item.id) || !isWaiting(item)) continue;
+      const { mode, goalKm, startedAt } = item.payload;
+      const { endedAt, parts, cobbles } = await loadJudgement(item);
+      const activity = { id: item.id, mode, goalKm, startedAt, endedAt, parts, cobbles };
       publishActivities([...store.getState().activities, activity]);
     }
   }
 
   /** Resolves when the store has every activity of the upload queue. */
-  function refreshActivities() {
-    publishActivities();
-    return runExclusive(judgeNewItems).catch(logErrorAs('waiting-activity-failed'));
+  const refreshActivities = () =>
+    runExclusive(syncWithQueue).catch(logErrorAs('waiting-activity-failed'));
+
+  /** Resolves when the totals include every activity that the cached profile includes. */
+  function waitForTotals() {
+    refreshActivities();
+    return new Promise((resolve) => totalsResolvers.push(resolve));
   }
 
-  addCleanup(
-    recorder.onActivityScored(({ id, trackRevision }) => {
-      scoredRevisions.set(id, trackRevision);
-    }),
-  );
-  for (const source of [uploadQueue.store, profile, history.firstPageSource])
-    addCleanup(source.subscribe(refreshActivities));
+  // The recorder awaits this listener before it deletes the track.
+  addCleanup(recorder.onActivityScored(refreshActivities));
+  addCleanup(uploadQueue.store.subscribe(refreshActivities));
+  addCleanup(queryCache.onUpdate(refreshActivities));
   refreshActivities();
 
-  return { store, refreshActivities };
+  return { store, refreshActivities, loadJudgement, waitForTotals };
 }

@@ -1,11 +1,10 @@
 import { createStore } from 'zustand/vanilla';
 
-import { addDays, monthOf } from '../../functions/game/calendar.js';
+import { addDays } from '../../functions/game/calendar.js';
 import { addDayDistance, priceDistance } from '../../functions/game/distanceScore.js';
 import {
   countsAsActive,
   dayMetres,
-  EMPTY_DAY,
   lastActiveDate,
   markDay,
   runThrough,
@@ -45,13 +44,15 @@ function computeStreak(storedActiveDays, waitingDays) {
  * and the profile's `activeDays`, `lastActiveDate` and `streakDays`, so `streakOn` accepts its state.
  * `nextDayM` is the distance so far on the day after `lastActiveDate`.
  */
-export function createDayService(platform, { profile, recorder, discoveries, waitingActivities }) {
-  const { queryCache, getProfilePath, addCleanup } = platform;
+export function createDayService(
+  platform,
+  { profile, recorder, discoveries, history, waitingActivities },
+) {
+  const { queryCache, addCleanup } = platform;
   const store = createStore(() => ({}));
 
-  const getMonthSource = (date) =>
-    queryCache.createDocumentSource(getProfilePath(`months/${monthOf(date)}`));
-  const getStoredDay = (date) => ({ ...EMPTY_DAY, ...getMonthSource(date).getData()?.days[date] });
+  const getStoredDay = (date) =>
+    waitingActivities.store.getState().days[date] ?? history.getDay(date);
   const getStoredActiveDays = () => profile.getData()?.activeDays ?? {};
 
   function publishDays() {
@@ -67,19 +68,16 @@ export function createDayService(platform, { profile, recorder, discoveries, wai
   }
 
   // The query cache holds the profile, the months and the album.
-  addCleanup(
-    queryCache.queryClient.getQueryCache().subscribe(({ action }) => {
-      if (action?.type === 'success') publishDays();
-    }),
-  );
+  addCleanup(queryCache.onUpdate(publishDays));
   addCleanup(waitingActivities.store.subscribe(publishDays));
   publishDays();
 
   /** After a background upload, the process can end before the profile's snapshot arrives. */
-  async function cacheActiveDays({ id, state }) {
+  async function cacheActiveDays({ id, state, trackRevision }) {
     await waitingActivities.refreshActivities();
     const activity = waitingActivities.store.getState().activities.find((other) => other.id === id);
     if (state !== 'scored' || !activity || !profile.getData()) return;
+    if (profile.getData().trackRevision >= trackRevision) return;
     const { waitingDays } = store.getState();
     const days = Object.fromEntries(activity.parts.map(({ date }) => [date, waitingDays[date]]));
     profile.patchDocument(computeStreak(getStoredActiveDays(), days));

@@ -111,16 +111,18 @@ describe('on a phone that has 1 km of cobbles', () => {
 
   test('the live count of an offline walk equals the count of the server', async () => {
     await device.setOnline(false);
+    const storedCount = getState().cobbleCount;
     const id = await startRecording(device, createWalk(device, 1600), { batchSize: 30 });
     const liveCount = getState().liveIds.length;
     await finishRecording(device);
-    assert.equal(getState().waitingCount, liveCount);
+    assert.equal(getState().cobbleCount, storedCount + liveCount);
 
     await device.setOnline(true);
 
     const activity = (await explorer.list('activities')).find((other) => other.id === id);
     assert.ok(liveCount >= 5);
-    assert.deepEqual([activity.newCobbleCount, getState().waitingCount], [liveCount, 0]);
+    assert.equal(activity.newCobbleCount, liveCount);
+    assert.equal(getState().cobbleCount, storedCount + liveCount);
     assert.deepEqual(getState().exploredIds, await readCobbles(explorer));
   });
 
