@@ -15,7 +15,7 @@ import { useIsScreenCovered } from './useIsScreenCovered.js';
 /**
  * A modal dialog, visible while mounted. `actions` are Button props. The dismiss button, omitted when
  * `dismissTitle` is null, and the Android back button call `onDismiss`. While an action `isLoading`,
- * the dialog cannot be dismissed, because a request that was sent cannot be cancelled.
+ * that button reads "Close", because a sent request cannot be cancelled. See `useDialogMutation`.
  */
 export function Dialog({
   icon,
@@ -47,7 +47,7 @@ export function Dialog({
       navigationBarTranslucent
       animationType="fade"
       aria-label={title}
-      onRequestClose={() => !isBusy && onDismiss()}
+      onRequestClose={() => onDismiss()}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <ScrollView
@@ -69,9 +69,8 @@ export function Dialog({
                 ))}
                 {dismissTitle && (
                   <Button
-                    title={dismissTitle}
+                    title={isBusy ? t('Close') : dismissTitle}
                     variant="secondary"
-                    disabled={isBusy}
                     onPress={onDismiss}
                   />
                 )}

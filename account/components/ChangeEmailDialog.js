@@ -1,5 +1,7 @@
+import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
+import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { FormField } from '../../ui/FormField.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
@@ -7,24 +9,24 @@ import { createEmailChangeForm } from '../signInForms.js';
 
 export function ChangeEmailDialog({ currentEmail, onDismiss }) {
   const { credentials } = useServices().session;
-
-  async function sendLink(values) {
-    await credentials.requestEmailChange(values);
-    onDismiss();
-  }
+  const title = t('Change e-mail address');
+  const { mutate, isPending, error } = useDialogMutation({
+    mutationKey: ['change-email'],
+    mutationFn: credentials.requestEmailChange,
+    title,
+    onDone: onDismiss,
+  });
   const form = useSchemaForm({
     schema: createEmailChangeForm(currentEmail),
     defaultValues: { newEmail: '', password: '' },
-    onSubmit: sendLink,
+    onSubmit: mutate,
   });
 
   return (
     <Dialog
-      title={t('Change e-mail address')}
-      errorText={form.submitError}
-      actions={[
-        { title: t('Send the link'), isLoading: form.isSubmitting, onPress: form.submitForm },
-      ]}
+      title={title}
+      errorText={formatError(error)}
+      actions={[{ title: t('Send the link'), isLoading: isPending, onPress: form.submitForm }]}
       onDismiss={onDismiss}
     >
       <FormField

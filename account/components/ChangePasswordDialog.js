@@ -1,5 +1,7 @@
+import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
+import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { Dialog } from '../../ui/Dialog.js';
 import { FormField } from '../../ui/FormField.js';
 import { useSchemaForm } from '../../ui/useSchemaForm.js';
@@ -7,24 +9,26 @@ import { passwordChangeForm } from '../signInForms.js';
 
 export function ChangePasswordDialog({ onDismiss }) {
   const { session, uiEvents } = useServices();
-
-  async function savePassword(values) {
-    await session.credentials.changePassword(values);
-    uiEvents.showToast(t('Your password is changed.'), 'success');
-    onDismiss();
-  }
+  const title = t('Change password');
+  const { mutate, isPending, error } = useDialogMutation({
+    mutationKey: ['change-password'],
+    mutationFn: session.credentials.changePassword,
+    title,
+    onSuccess: () => uiEvents.showToast(t('Your password is changed.'), 'success'),
+    onDone: onDismiss,
+  });
   const form = useSchemaForm({
     schema: passwordChangeForm,
     defaultValues: { password: '', newPassword: '' },
-    onSubmit: savePassword,
+    onSubmit: mutate,
   });
 
   return (
     <Dialog
-      title={t('Change password')}
+      title={title}
       text={t('Your other phones will be signed out.')}
-      errorText={form.submitError}
-      actions={[{ title: t('Save'), isLoading: form.isSubmitting, onPress: form.submitForm }]}
+      errorText={formatError(error)}
+      actions={[{ title: t('Save'), isLoading: isPending, onPress: form.submitForm }]}
       onDismiss={onDismiss}
     >
       <FormField

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
+import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { Card } from '../../ui/Card.js';
 import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -30,8 +30,10 @@ function ExportRow({ activity }) {
 
 function DeleteTrackDialog({ activity, onDismiss }) {
   const { history, uiEvents } = useAccount();
-  const deletion = useMutation({
+  const deletion = useDialogMutation({
+    mutationKey: ['delete-track', activity.id],
     mutationFn: () => history.deleteTrack(activity.id),
+    title: t('Delete track'),
     onSuccess: () => uiEvents.showToast(t('Track deleted. Your points stay.'), 'success'),
   });
 

@@ -2,20 +2,24 @@ import { spacedCode } from '../../functions/game/codes.js';
 import { formatError } from '../../i18n/format.js';
 import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
-import { useFunctionMutation } from '../../services/hooks/serverData.js';
+import { useFunctionCall } from '../../services/hooks/serverData.js';
+import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { Dialog } from '../../ui/Dialog.js';
 
 export function ChangeFriendCodeDialog({ onDismiss }) {
   const { profile, uiEvents } = useAccount();
-  const { mutate, isPending, error } = useFunctionMutation('changeFriendCode', {
+  const { mutate, isPending, error } = useDialogMutation({
+    mutationKey: ['change-friend-code'],
+    mutationFn: useFunctionCall('changeFriendCode'),
+    title: t('Get a new code'),
     onSuccess({ friendCode }) {
       profile.patchDocument({ friendCode });
       uiEvents.showToast(
         t('Your new code is {code}.', { code: spacedCode(friendCode) }),
         'success',
       );
-      onDismiss();
     },
+    onDone: onDismiss,
   });
 
   return (

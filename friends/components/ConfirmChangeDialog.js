@@ -1,7 +1,8 @@
 import { REQUEST_COOLDOWN_DAYS } from '../../functions/game/relations.js';
 import { t } from '../../i18n/index.js';
 import { useServices } from '../../services/hooks/context.js';
-import { useFunctionMutation } from '../../services/hooks/serverData.js';
+import { useFunctionCall } from '../../services/hooks/serverData.js';
+import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 
 const describeChanges = (name) => ({
@@ -34,8 +35,12 @@ export function ConfirmChangeDialog({ changeType, relation, onSuccess, onDismiss
   const { functionName, icon, actionTitle, title, successText, text } =
     describeChanges(displayName)[changeType];
   const { uiEvents } = useServices();
-  const mutation = useFunctionMutation(functionName, {
+  const mutation = useDialogMutation({
+    mutationKey: ['change-relation', changeType, profileId],
+    mutationFn: useFunctionCall(functionName),
+    title,
     onSuccess: () => uiEvents.showToast(successText),
+    onDone: onSuccess,
   });
 
   return (
@@ -45,7 +50,7 @@ export function ConfirmChangeDialog({ changeType, relation, onSuccess, onDismiss
       text={text}
       confirmTitle={actionTitle}
       mutation={mutation}
-      onConfirm={() => mutation.mutate({ profileId }, { onSuccess })}
+      onConfirm={() => mutation.mutate({ profileId })}
       onDismiss={onDismiss}
     />
   );

@@ -1,8 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { t } from '../../i18n/index.js';
 import { useAccount } from '../../services/hooks/context.js';
+import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { Card } from '../../ui/Card.js';
 import { DestructiveDialog } from '../../ui/DestructiveDialog.js';
 import { ListRow } from '../../ui/ListRow.js';
@@ -10,12 +10,12 @@ import { colors } from '../../ui/theme.js';
 
 function ClearGroundDialog({ onDismiss }) {
   const { ground, uiEvents } = useAccount();
-  const clearing = useMutation({
+  const clearing = useDialogMutation({
+    mutationKey: ['clear-ground'],
     mutationFn: ground.clearGround,
-    onSuccess() {
-      uiEvents.showToast(t('Your ground is cleared.'), 'success');
-      onDismiss();
-    },
+    title: t('Clear ground'),
+    onSuccess: () => uiEvents.showToast(t('Your ground is cleared.'), 'success'),
+    onDone: onDismiss,
   });
 
   return (

@@ -6,18 +6,20 @@ import { Dialog } from '../../ui/Dialog.js';
 import { Stat, StatRow } from '../../ui/Stat.js';
 import { Text } from '../../ui/Text.js';
 import { colors } from '../../ui/theme.js';
+import { useRedeemMutation } from '../hooks/useRedemption.js';
 
 const getUnreachableText = () =>
   t('Redeeming needs a connection. Check yours and try again: you won’t be charged twice.');
 
 /** Confirms spending on `offer`. `spendablePoints` is the balance before the redemption. */
-export function RedeemDialog({ offer, spendablePoints, isPending, error, onConfirm, onDismiss }) {
+export function RedeemDialog({ offer, spendablePoints, onDismiss }) {
+  const { mutate, isPending, error } = useRedeemMutation(offer, onDismiss);
   const isRefused = Boolean(error) && !error.passing;
   const confirmAction = {
     title: t('Spend {points, plural, one {# point} other {# points}}', { points: offer.cost }),
     variant: 'points',
     isLoading: isPending,
-    onPress: onConfirm,
+    onPress: () => mutate(),
   };
 
   return (

@@ -34,25 +34,28 @@ export async function createCredentialService({ drivers, uiEvents }, sessionStor
   }
 
   async function verifyPassword(password) {
+    const { uid } = sessionStore.getState().user;
     try {
       await auth.reauthenticateWithPassword(password);
     } catch (error) {
       throw error.reason === 'wrong-credentials' ? new Refusal('wrong-password') : error;
     }
+    // The user can switch accounts during a stalled request.
+    if (sessionStore.getState().user?.uid !== uid) throw new Refusal('signed-out');
   }
 
   async function changePassword({ password, newPassword }) {
     await verifyPassword(password);
-    const hasPendingEmail = Boolean(getPendingChange()?.newEmail);
-    if (!hasPendingEmail) setPendingChange(null);
+    const hasPendingEmail = () => Boolean(getPendingChange()?.newEmail);
+    if (!hasPendingEmail()) setPendingChange(null);
     try {
       await auth.updatePassword(newPassword);
     } catch (error) {
       // After a passing error, the password may have changed.
-      if (!error.passing && !hasPendingEmail) clearPendingChange();
+      if (!error.passing && !hasPendingEmail()) clearPendingChange();
       throw error;
     }
-    if (!hasPendingEmail) clearPendingChange();
+    if (!hasPendingEmail()) clearPendingChange();
   }
 
   async function requestEmailChange({ password, newEmail }) {

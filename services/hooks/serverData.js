@@ -53,10 +53,10 @@ export function useFunctionQuery(name, input = {}, options = {}) {
 }
 
 /**
- * A mutation for a state-changing callable. Identical input reuses its `requestId` until the server
- * gives a final response, so a retry after a lost response is idempotent. Works when signed out.
+ * The `mutationFn` for a state-changing callable. Identical input reuses its `requestId` until the
+ * server gives a final response, so a retry after a lost one is idempotent. Works when signed out.
  */
-export function useFunctionMutation(name, options = {}) {
+export function useFunctionCall(name) {
   const { ids, server } = useDrivers();
   const { callFunction } = useAccount() ?? server;
   const pendingRequestIds = useRef(new Map());
@@ -74,8 +74,11 @@ export function useFunctionMutation(name, options = {}) {
       throw error;
     }
   }
-  return useMutation({ mutationFn, ...options });
+  return mutationFn;
 }
+
+export const useFunctionMutation = (name, options) =>
+  useMutation({ mutationFn: useFunctionCall(name), ...options });
 
 export const getStoryQuery = (discoveries, albumEntry) => ({
   queryKey: [MEMORY_ONLY, 'story', albumEntry.placeId],

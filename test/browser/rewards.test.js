@@ -71,6 +71,25 @@ test('a retry after a lost response charges once, although the offer has sold ou
   assert.equal((await user.profile()).spendablePoints, 400);
 });
 
+test('a stalled redemption whose dialog is closed and reopened charges once', async (t) => {
+  const { user } = await createScenario(t, { points: 700 });
+  const app = await openApp(t, { user });
+  const stalledRoute = new Promise((resolve) => app.page.route('**/redeemOffer', resolve));
+  await app.openTab('Rewards');
+  await app.pressButton('Redeem Coffee');
+  await app.pressButton('Spend 300 points');
+  await app.pressButton('Close');
+  await app.pressButton('Redeem Coffee');
+  await app.page.getByRole('button', { name: 'Spend 300 points', disabled: true }).waitFor();
+  await app.pressButton('Close');
+
+  await (await stalledRoute).continue();
+
+  await app.waitForText(/Coffee\s+Issued/);
+  await app.checkScreen('rewards issued after closing');
+  assert.equal((await user.profile()).spendablePoints, 400);
+});
+
 test('a voucher opens after an offline restart, although the tab was never opened', async (t) => {
   const { user, offerId } = await createScenario(t);
   const { code } = await redeemOffer(user, offerId);

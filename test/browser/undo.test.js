@@ -88,16 +88,18 @@ test('removing a saved city', async (t) => {
   });
 });
 
-test('"Keep it" is disabled once the deletion of a track was sent', async (t) => {
+test('a track deletion that fails after its dialog was closed is reported', async (t) => {
   const user = await createUser({ accountAgeMs: 2 * HOUR_MS });
   const start = { ...EMPTY_AREA, t: backend.now() - HOUR_MS };
   const { id } = await user.submit(trackOf(start, [{ metres: 500, kmh: 5 }]));
   const app = await openApp(t, { user });
-  await app.page.route('**/deleteTrack', () => {});
+  const stalledRoute = new Promise((resolve) => app.page.route('**/deleteTrack', resolve));
   await app.navigateTo('Summary', { activityId: id });
 
   await app.pressButton(/^Delete the track/);
   await app.pressButton('Delete track');
+  await app.pressButton('Close');
+  await (await stalledRoute).abort();
 
-  await app.page.getByRole('button', { name: 'Keep it', disabled: true }).waitFor();
+  await app.waitForText(/Delete track\s+Cobblehop can’t be reached/);
 });

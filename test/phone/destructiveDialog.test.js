@@ -24,10 +24,11 @@ test('confirming starts the mutation without variables', async () => {
   expect(mutate.mock.calls).toEqual([[]]);
 });
 
-test('a pending mutation disables Cancel', async () => {
+test('a pending mutation replaces Cancel with Close', async () => {
   renderDialog({ isPending: true });
 
-  expect(await screen.findByRole('button', { name: 'Cancel' })).toBeDisabled();
+  expect(await screen.findByRole('button', { name: 'Close' })).toBeEnabled();
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
 });
 
 test('a failed mutation shows its error', async () => {

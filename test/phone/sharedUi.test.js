@@ -95,7 +95,7 @@ test('a setting switch has a native accessibility label', () => {
   expect(screen.UNSAFE_getByType(Switch).props.accessibilityLabel).toBe('Spoken guidance');
 });
 
-test('a dialog ignores the back button while its action is loading', () => {
+test('the back button closes a dialog while its action is loading', () => {
   const onDismiss = jest.fn();
   render(
     <Dialog
@@ -107,7 +107,7 @@ test('a dialog ignores the back button while its action is loading', () => {
 
   fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
 
-  expect(onDismiss).not.toHaveBeenCalled();
+  expect(onDismiss).toHaveBeenCalledTimes(1);
 });
 
 describe('Touchable', () => {

@@ -65,6 +65,7 @@ export function createFakeAuth({ uid }) {
     uid,
     isStalled: false,
     passwordUpdateError: null,
+    reauthenticationPromise: null,
     setUid(value) {
       auth.uid = value;
       callListeners(listeners, getUser());
@@ -76,7 +77,7 @@ export function createFakeAuth({ uid }) {
       },
       ...appProcess.wrapMethods({
         signOut: () => auth.setUid(null),
-        reauthenticateWithPassword() {},
+        reauthenticateWithPassword: () => auth.reauthenticationPromise,
         sendEmailChangeLink() {},
         updatePassword() {
           if (auth.passwordUpdateError) throw auth.passwordUpdateError;

@@ -300,3 +300,18 @@ describe('a session revoked by a change of credentials on this device', () => {
     assert.deepEqual(listStoredKinds(device), ['settings']);
   });
 });
+
+test('a stalled password change is not applied to the next account', async () => {
+  const device = await launchDeviceInCity([]);
+  let sendResponse;
+  device.auth.reauthenticationPromise = new Promise((resolve) => {
+    sendResponse = resolve;
+  });
+  const input = { password: 'old password', newPassword: 'new password' };
+  const changePromise = getSession(device).credentials.changePassword(input);
+
+  await device.signIn('explorer-2');
+  sendResponse();
+
+  await assert.rejects(changePromise, { reason: 'signed-out' });
+});
