@@ -24,8 +24,7 @@ export async function createCredentialService({ drivers, uiEvents }, sessionStor
     return change?.expiresAt > clock.getTimeMs() ? change : null;
   }
 
-  function setPendingChange(newEmail) {
-    const { uid } = sessionStore.getState().user;
+  function setPendingChange(uid, newEmail) {
     store.setState({ change: { uid, newEmail, expiresAt: clock.getTimeMs() + PENDING_CHANGE_MS } });
   }
 
@@ -33,6 +32,12 @@ export async function createCredentialService({ drivers, uiEvents }, sessionStor
     if (store.getState().change) store.setState({ change: null });
   }
 
+  /** The user can sign out or switch accounts during a stalled request. */
+  function assertSignedIn(uid) {
+    if (sessionStore.getState().user?.uid !== uid) throw new Refusal('signed-out');
+  }
+
+  /** Resolves to the uid of the verified account. */
   async function verifyPassword(password) {
     const { uid } = sessionStore.getState().user;
     try {
@@ -40,28 +45,33 @@ export async function createCredentialService({ drivers, uiEvents }, sessionStor
     } catch (error) {
       throw error.reason === 'wrong-credentials' ? new Refusal('wrong-password') : error;
     }
-    // The user can switch accounts during a stalled request.
-    if (sessionStore.getState().user?.uid !== uid) throw new Refusal('signed-out');
+    assertSignedIn(uid);
+    return uid;
+  }
+
+  function clearPasswordChange(uid) {
+    const change = getPendingChange();
+    if (change?.uid === uid && !change.newEmail) clearPendingChange();
   }
 
   async function changePassword({ password, newPassword }) {
-    await verifyPassword(password);
-    const hasPendingEmail = () => Boolean(getPendingChange()?.newEmail);
-    if (!hasPendingEmail()) setPendingChange(null);
+    const uid = await verifyPassword(password);
+    if (!getPendingChange()?.newEmail) setPendingChange(uid, null);
     try {
       await auth.updatePassword(newPassword);
     } catch (error) {
       // After a passing error, the password may have changed.
-      if (!error.passing && !hasPendingEmail()) clearPendingChange();
+      if (!error.passing) clearPasswordChange(uid);
       throw error;
     }
-    if (!hasPendingEmail()) clearPendingChange();
+    clearPasswordChange(uid);
   }
 
   async function requestEmailChange({ password, newEmail }) {
-    await verifyPassword(password);
+    const uid = await verifyPassword(password);
     await auth.sendEmailChangeLink(newEmail, getLanguage());
-    setPendingChange(newEmail);
+    assertSignedIn(uid);
+    setPendingChange(uid, newEmail);
   }
 
   /** Detects that a link in a mail has been opened. Auth sends no event for it. */

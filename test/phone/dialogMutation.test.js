@@ -1,9 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { act, renderHook } from '@testing-library/react-native';
+import { createStore } from 'zustand/vanilla';
 
 import { Refusal } from '../../functions/game/refusals/index.js';
 import { formatRefusal } from '../../i18n/refusals.js';
-import { ServicesContext } from '../../services/hooks/context.js';
+import { AccountContext, ServicesContext } from '../../services/hooks/context.js';
 import { useDialogMutation } from '../../services/hooks/useDialogMutation.js';
 import { createQueryClient } from '../../services/platform/queryCache.js';
 
@@ -15,6 +16,8 @@ const runAndFlush = (callback) =>
     await jest.advanceTimersByTimeAsync(10);
   });
 
+const createAccount = () => ({ queryClient: createQueryClient() });
+
 /** Sends a dialog's request, and closes the dialog before `request` is settled. */
 async function closeDuringRequest(options) {
   const request = {};
@@ -22,10 +25,13 @@ async function closeDuringRequest(options) {
     () => new Promise((resolve, reject) => Object.assign(request, { resolve, reject })),
   );
   const [showToast, onSuccess, onDone] = [jest.fn(), jest.fn(), jest.fn()];
-  const queryClient = createQueryClient();
+  const session = { store: createStore(() => ({ account: createAccount() })) };
+  const getAccount = () => session.store.getState().account;
   const wrapper = ({ children }) => (
-    <ServicesContext value={{ uiEvents: { showToast } }}>
-      <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>
+    <ServicesContext value={{ session, uiEvents: { showToast } }}>
+      <AccountContext value={getAccount()}>
+        <QueryClientProvider client={getAccount().queryClient}>{children}</QueryClientProvider>
+      </AccountContext>
     </ServicesContext>
   );
   const hookOptions = { title: 'Coffee', mutationFn, onSuccess, onDone, ...options };
@@ -35,7 +41,7 @@ async function closeDuringRequest(options) {
   const dialog = openDialog();
   await runAndFlush(dialog.result.current.mutate);
   dialog.unmount();
-  return { request, mutationFn, showToast, onSuccess, onDone, openDialog };
+  return { request, session, mutationFn, showToast, onSuccess, onDone, openDialog };
 }
 
 test('the result of a closed dialog is applied', async () => {
@@ -95,4 +101,32 @@ test('a reopened dialog receives the failure', async () => {
   await runAndFlush(() => request.reject(new Refusal('unreachable')));
 
   expect(result.current).toMatchObject({ isPending: false, error: { reason: 'unreachable' } });
+});
+
+test('a result after sign-out is not applied', async () => {
+  const { request, session, onSuccess } = await closeDuringRequest();
+  session.store.setState({ account: null });
+
+  await runAndFlush(request.resolve);
+
+  expect(onSuccess).not.toHaveBeenCalled();
+});
+
+test('a failure after sign-out shows no toast', async () => {
+  const { request, session, showToast } = await closeDuringRequest();
+  session.store.setState({ account: null });
+
+  await runAndFlush(() => request.reject(new Refusal('unreachable')));
+
+  expect(showToast).not.toHaveBeenCalled();
+});
+
+test('a result does not close the dialog of the next account', async () => {
+  const { request, session, onDone, openDialog } = await closeDuringRequest();
+  session.store.setState({ account: createAccount() });
+  openDialog();
+
+  await runAndFlush(request.resolve);
+
+  expect(onDone).not.toHaveBeenCalled();
 });

@@ -66,6 +66,7 @@ export function createFakeAuth({ uid }) {
     isStalled: false,
     passwordUpdateError: null,
     reauthenticationPromise: null,
+    credentialChangePromise: null,
     setUid(value) {
       auth.uid = value;
       callListeners(listeners, getUser());
@@ -78,9 +79,10 @@ export function createFakeAuth({ uid }) {
       ...appProcess.wrapMethods({
         signOut: () => auth.setUid(null),
         reauthenticateWithPassword: () => auth.reauthenticationPromise,
-        sendEmailChangeLink() {},
+        sendEmailChangeLink: () => auth.credentialChangePromise,
         updatePassword() {
           if (auth.passwordUpdateError) throw auth.passwordUpdateError;
+          return auth.credentialChangePromise;
         },
       }),
     }),

@@ -315,3 +315,46 @@ test('a stalled password change is not applied to the next account', async () =>
 
   await assert.rejects(changePromise, { reason: 'signed-out' });
 });
+
+/** Calls `methodName` of the credential service. Resolves to a function that lets Auth respond. */
+async function startStalledChange(device, methodName) {
+  let sendResponse;
+  device.auth.credentialChangePromise = new Promise((resolve) => {
+    sendResponse = resolve;
+  });
+  const input = {
+    password: 'old password',
+    newPassword: 'new password',
+    newEmail: 'new@example.com',
+  };
+  const changePromise = getSession(device).credentials[methodName](input);
+  await device.waitUntilIdle();
+  return function finishChange() {
+    sendResponse();
+    return changePromise;
+  };
+}
+
+for (const nextUid of ['explorer-2', null]) {
+  test(`a stalled e-mail change is not stored once ${nextUid ?? 'nobody'} is signed in`, async () => {
+    const device = await launchDeviceInCity([]);
+    const finishChange = await startStalledChange(device, 'requestEmailChange');
+    await signOut(device);
+    await device.signIn(nextUid);
+
+    await assert.rejects(finishChange(), { reason: 'signed-out' });
+
+    assert.equal(getSession(device).credentials.getPendingChange(), null);
+  });
+}
+
+test('a stalled password change keeps the pending change of the next account', async () => {
+  const device = await launchDeviceInCity([]);
+  const finishChange = await startStalledChange(device, 'changePassword');
+  await device.signIn('explorer-2');
+  await startStalledChange(device, 'changePassword');
+
+  await finishChange();
+
+  assert.equal(getSession(device).credentials.getPendingChange()?.uid, 'explorer-2');
+});
