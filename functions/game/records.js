@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+import { decodeCobbles } from './ground/codec.js';
+
 // The parts of stored records that the phone copies from Firestore. The records themselves are
 // declared in functions/records/ and services/records/.
 
@@ -55,8 +57,16 @@ export const theme = z.object({
 
 export const collectionBadge = z.object({ theme, cityName: z.string(), earnedAt: timeMs });
 
+export const encodedCobbles = z.base64().superRefine((text, context) => {
+  try {
+    decodeCobbles(text);
+  } catch (error) {
+    context.addIssue({ code: 'custom', message: error.message });
+  }
+});
+
 /** The id is a chunk id of ground/grid.js. `revision` is a digest of the encoded `cobbles`. */
-export const groundChunk = z.object({ revision: z.string(), cobbles: z.base64() });
+export const groundChunk = z.object({ revision: z.string(), cobbles: encodedCobbles });
 
 export const dayTotals = z.object({
   walkM: z.int(),

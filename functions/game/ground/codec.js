@@ -4,6 +4,9 @@ import { PbfReader, PbfWriter } from 'pbf';
 // A set of cobbles is base64 over pairs of varints, one for each run of consecutive ids: the gap
 // since the previous run, and the run's length.
 
+// A run of this length spans 1,600 km, which exceeds any chunk or activity.
+const MAX_RUN_LENGTH = 2 ** 14;
+
 /** `ids` is an iterable without duplicates. */
 export function encodeCobbles(ids) {
   const sortedIds = Float64Array.from(ids).sort();
@@ -20,14 +23,17 @@ export function encodeCobbles(ids) {
   return base64.fromByteArray(writer.finish());
 }
 
-/** Returns the ids in ascending order. */
+/** Returns the ids in ascending order. Throws if `text` is malformed. */
 export function decodeCobbles(text) {
   const reader = new PbfReader(base64.toByteArray(text));
   const ids = [];
   let nextId = 0;
   while (reader.pos < reader.length) {
     nextId += reader.readVarint();
-    for (let count = reader.readVarint(); count > 0; count--) ids.push(nextId++);
+    const runLength = reader.readVarint();
+    if (runLength > MAX_RUN_LENGTH)
+      throw new RangeError(`Run length ${runLength} in \`text\` exceeds ${MAX_RUN_LENGTH}.`);
+    for (let count = runLength; count > 0; count--) ids.push(nextId++);
   }
   return ids;
 }

@@ -12,6 +12,7 @@ import {
   getCobbleCenter,
   listCobblesAlong,
 } from '../../../functions/game/ground/grid.js';
+import { groundChunk } from '../../../functions/game/records.js';
 
 const createDegrees = (limit) =>
   fc.integer({ min: -limit * 1e6, max: limit * 1e6 }).map((value) => value / 1e6);
@@ -56,4 +57,16 @@ test('decoding returns the encoded ids in ascending order', () => {
     const expectedIds = values.toSorted((a, b) => a - b);
     assert.deepEqual(decodeCobbles(encodeCobbles(values)), expectedIds);
   });
+});
+
+test('decoding rejects a run that is longer than any activity', () => {
+  const text = encodeCobbles(Array(20_000).keys());
+
+  assert.throws(() => decodeCobbles(text), RangeError);
+});
+
+test('a chunk whose cobbles cannot be decoded does not fit its schema', () => {
+  const chunk = { revision: 'revision-1', cobbles: '////////////////' };
+
+  assert.equal(groundChunk.safeParse(chunk).success, false);
 });
