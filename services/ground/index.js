@@ -66,20 +66,13 @@ export function createGroundService(platform, { profile, recorder, waitingActivi
     if (!shallow(liveIds, previousIds)) store.setState({ liveIds });
   }
 
-  /** The cobbles of uploaded activities whose chunks have not been downloaded yet. */
-  function listUploadedIds() {
-    const { exploredIds, newIdsByActivityId } = store.getState();
-    const { activities } = waitingActivities.store.getState();
-    return Object.keys(newIdsByActivityId)
-      .filter((activityId) => !activities.some(({ id }) => id === activityId))
-      .flatMap((activityId) => newIdsByActivityId[activityId])
-      .filter((id) => exploredIds.has(id) && !chunkCache.isCurrent(getChunkId(id)));
-  }
-
   function publishExploredIds() {
-    const { activities, cobbleCount } = waitingActivities.store.getState();
+    const { activities, cobbleCount, uploadedCobbles } = waitingActivities.store.getState();
     const loadedIds = Object.values(chunkCache.store.getState()).flatMap(({ ids }) => ids);
-    const exploredIds = new Set(loadedIds.concat(listUploadedIds()));
+    const uploadedIds = decodeCobbles(uploadedCobbles).filter(
+      (id) => !chunkCache.isCurrent(getChunkId(id)),
+    );
+    const exploredIds = new Set(loadedIds.concat(uploadedIds));
     const storedCount = exploredIds.size;
     const clearedAt = profile.getData()?.groundClearedAt ?? 0;
     const newIdsByActivityId = { ...store.getState().newIdsByActivityId };
@@ -90,10 +83,11 @@ export function createGroundService(platform, { profile, recorder, waitingActivi
     }
     store.setState({
       exploredIds,
-      cobbleCount: cobbleCount + exploredIds.size - storedCount,
+      cobbleCount: (cobbleCount ?? 0) + exploredIds.size - storedCount,
       newIdsByActivityId,
     });
     publishLiveIds();
+    waitingActivities.setUploadedIds(uploadedIds);
   }
 
   async function clearGround() {

@@ -95,6 +95,8 @@ export async function createQueryPersister(platform, queryClient, isPersistable)
 
   return {
     getRevision,
+    /** The revision of the last data from the server, which a local patch does not reset. */
+    getReceivedRevision: (queryKey) => serverEntries.get(hashKey(queryKey))?.revision ?? null,
     setServerData,
     /** Exempts `queryKey` from `deleteExpiredEntries`. */
     retainEntry: (queryKey) => retainedHashes.add(hashKey(queryKey)),

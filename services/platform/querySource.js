@@ -79,11 +79,13 @@ export function createSource(context, { path, queryKey, subscribeToServer }) {
   return {
     getData: () => queryClient.getQueryData(queryKey),
     subscribe: (listener) => subscribeToEntry(queryClient, queryKey, listener),
-    /** False while the cached profile lists a revision that the entry does not have. */
+    /** False while the cached profile lists a revision that the entry has not received. */
     isSynced() {
       const revision = getServerRevision(queryClient.getQueryData(profileKey), path);
       return (
-        !isRevisionedPath(path) || !revision || shallow(persister.getRevision(queryKey), revision)
+        !isRevisionedPath(path) ||
+        !revision ||
+        shallow(persister.getReceivedRevision(queryKey), revision)
       );
     },
     /** Keeps the entry in sync with the server. Returns a function that stops the sync. */

@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { SEGMENT_END_REASONS } from '../../functions/game/gaps.js';
-import { dayTotals, groundChunk, position, timeMs } from '../../functions/game/records.js';
+import {
+  dayTotals,
+  encodedCobbles,
+  groundChunk,
+  position,
+  timeMs,
+} from '../../functions/game/records.js';
 import { MODES } from '../../functions/game/rules.js';
 
 /** See services/platform/activityClock.js. Absent in what release 1.0.0 recorded. */
@@ -46,16 +52,18 @@ const waitingActivity = activityMetadata
   .extend({
     endedAt: timeMs,
     parts: z.array(z.object({ date: z.iso.date(), factor: z.number(), metres: z.int() })),
-    // Encoded by functions/game/ground/codec.js.
-    cobbles: z.base64(),
+    cobbles: encodedCobbles,
   });
 
 export const recorderRecords = {
   'accounts/*/waiting-activities': z.object({
     activities: z.array(waitingActivity),
-    // The server's totals without `activities`. `days` has only the dates of `activities`.
-    cobbleCount: z.int(),
+    // The server's totals without `activities`. `days` has only the dates of `activities`, and
+    // `cobbleCount` is null without a cached profile.
+    cobbleCount: z.int().nullable(),
     days: z.record(z.iso.date(), dayTotals),
+    // The cobbles of scored activities whose chunks have not been downloaded yet.
+    uploadedCobbles: encodedCobbles,
   }),
   'accounts/*/unseen-achievements': z.object({
     achievements: z.array(

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 
 import { partsOf } from '../../functions/game/distanceScore.js';
 import { listGaps } from '../../functions/game/gaps.js';
-import { encodeCobbles } from '../../functions/game/ground/codec.js';
+import { decodeCobbles, encodeCobbles } from '../../functions/game/ground/codec.js';
 import { findCountedCobbles } from '../../functions/game/ground/grid.js';
 import { judgeTrack } from '../../functions/game/movement.js';
 import { drawnStretches } from '../../functions/game/stretches.js';
@@ -29,7 +29,25 @@ async function judgeItem({ profile, recorder, multipliers }, { id, payload }) {
   };
 }
 
-const listDates = ({ startedAt, endedAt }) => [formatIsoDate(startedAt), formatIsoDate(endedAt)];
+/** The dates of `parts` differ from the other two after a change of time zone. */
+const listDates = ({ startedAt, endedAt, parts }) => [
+  formatIsoDate(startedAt),
+  formatIsoDate(endedAt),
+  ...parts.map(({ date }) => date),
+];
+
+/** The profile's count is below `frozenCount` after the ground is cleared. */
+function getCobbleCount({ profile }, frozenCount) {
+  if (!profile.getData()) return null;
+  return Math.min(frozenCount ?? Infinity, profile.getData().stats?.cobbles ?? 0);
+}
+
+/** Returns the encoded `uploadedCobbles` with an activity's `cobbles`, if the server stored them. */
+function addUploadedCobbles({ profile, history }, uploadedCobbles, { id, endedAt, cobbles }) {
+  const clearedAt = profile.getData()?.groundClearedAt ?? 0;
+  if (history.findActivity(id)?.state !== 'scored' || endedAt <= clearedAt) return uploadedCobbles;
+  return encodeCobbles(new Set([uploadedCobbles, cobbles].flatMap(decodeCobbles)));
+}
 
 /**
  * `store` has the server's `cobbleCount` and `days`, and the finished `activities` that these totals
@@ -43,8 +61,9 @@ export async function createWaitingActivities(platform, services) {
   const { profile, recorder, history } = services;
   const store = await createPersistedStore(platform, 'waiting-activities', {
     activities: [],
-    cobbleCount: 0,
+    cobbleCount: null,
     days: {},
+    uploadedCobbles: '',
   });
   const runExclusive = pLimit(1);
   const judgementsByPayload = new WeakMap();
@@ -73,10 +92,14 @@ export async function createWaitingActivities(platform, services) {
     const activities = candidates.filter(isWaiting);
     const frozenTotals = areTotalsFrozen() ? store.getState() : null;
     const getDay = (date) => frozenTotals?.days[date] ?? history.getDay(date);
+    let { uploadedCobbles } = store.getState();
+    for (const activity of candidates.filter((candidate) => !activities.includes(candidate)))
+      uploadedCobbles = addUploadedCobbles(services, uploadedCobbles, activity);
     const state = {
       activities,
-      cobbleCount: frozenTotals?.cobbleCount ?? profile.getData()?.stats?.cobbles ?? 0,
+      cobbleCount: getCobbleCount(services, frozenTotals?.cobbleCount),
       days: Object.fromEntries(activities.flatMap(listDates).map((date) => [date, getDay(date)])),
+      uploadedCobbles,
     };
     if (JSON.stringify(state) !== JSON.stringify(store.getState())) store.setState(state);
     if (!areTotalsFrozen()) totalsResolvers.splice(0).forEach((resolve) => resolve());
@@ -103,11 +126,16 @@ export async function createWaitingActivities(platform, services) {
     return new Promise((resolve) => totalsResolvers.push(resolve));
   }
 
+  function setUploadedIds(ids) {
+    const uploadedCobbles = encodeCobbles(ids);
+    if (uploadedCobbles !== store.getState().uploadedCobbles) store.setState({ uploadedCobbles });
+  }
+
   // The recorder awaits this listener before it deletes the track.
   addCleanup(recorder.onActivityScored(refreshActivities));
   addCleanup(uploadQueue.store.subscribe(refreshActivities));
   addCleanup(queryCache.onUpdate(refreshActivities));
   refreshActivities();
 
-  return { store, refreshActivities, loadJudgement, waitForTotals };
+  return { store, refreshActivities, loadJudgement, waitForTotals, setUploadedIds };
 }

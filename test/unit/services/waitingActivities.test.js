@@ -12,6 +12,7 @@ import { listPhoneViolations } from '../../support/recordSchemas.js';
 
 const TODAY = '2027-02-03';
 const PROFILE_PATH = 'profiles/explorer-1';
+const RECORD_KEY = 'v1/accounts/explorer-1/waiting-activities';
 const PROFILE = { dailyGoalKm: 3, revisions: {}, stats: { cobbles: 0 } };
 
 const listPermutations = (values) =>
@@ -76,15 +77,13 @@ function scoreWalk({ backend: { documents } }, { id, walkM, points, cobbleIds })
  * Two overlapping offline walks, of which the server has scored the first. The response and each
  * collection reach the phone only after `deliverUpdate(name)`, and the second upload stalls.
  */
-async function createUploadFixture() {
+async function createUploadFixture(responseFields = {}) {
   const { device, walks } = await recordOffline([CITY_CENTER, moveBy(CITY_CENTER, 150, 90)]);
   const activity = scoreWalk(device, walks[0]);
-  const deliveries = Object.fromEntries(
-    ARRIVAL_ORDERS[0].map((name) => [name, createDeferred()]),
-  );
+  const deliveries = Object.fromEntries(ARRIVAL_ORDERS[0].map((name) => [name, createDeferred()]));
   device.server.handlers.submitActivity = ({ requestId }) =>
     requestId === activity.id
-      ? deliveries.response.promise.then(() => activity)
+      ? deliveries.response.promise.then(() => ({ ...activity, ...responseFields }))
       : new Promise(() => {});
   for (const methodName of ['getDocument', 'listDocuments']) {
     const readData = device.backend[methodName];
@@ -126,6 +125,7 @@ for (const names of [
   ['profile', 'months'],
   ['profile', 'activities'],
   ['profile', 'ground'],
+  ['response', 'profile', 'months', 'activities'],
 ]) {
   test(`an offline relaunch keeps the figures after only ${names.join(' and ')}`, async () => {
     const { device, deliverUpdate } = await createUploadFixture();
@@ -197,6 +197,87 @@ test('clearing the ground clears the cobbles of a waiting walk', async () => {
   await device.setOnline(true);
 
   await device.account.ground.clearGround();
+
+  assert.equal(getFigures(device).cobbleCount, 0);
+});
+
+test('the cobbles of an uploaded walk leave the record when its chunk arrives', async () => {
+  const { device, deliverUpdate } = await createUploadFixture();
+  await device.setOnline(true);
+
+  for (const name of ARRIVAL_ORDERS[0]) await deliverUpdate(name);
+
+  assert.equal(JSON.parse(device.storage.items.get(RECORD_KEY)).uploadedCobbles, '');
+});
+
+test('a walk whose stored cobbles cannot be decoded is judged again at launch', async () => {
+  const { device } = await recordOffline();
+  const expectedFigures = getFigures(device);
+  const record = JSON.parse(device.storage.items.get(RECORD_KEY));
+  record.activities[0].cobbles = '////////////////';
+  device.storage.items.set(RECORD_KEY, JSON.stringify(record));
+
+  await device.launchApp();
+
+  assert.deepEqual(getFigures(device), expectedFigures);
+});
+
+test('the totals advance when the response differs from the stored activity', async () => {
+  const { device, deliverUpdate } = await createUploadFixture({ extraField: 1 });
+  await device.setOnline(true);
+
+  for (const name of ['profile', 'activities', 'response', 'months']) await deliverUpdate(name);
+
+  assert.equal(device.account.waitingActivities.store.getState().activities.length, 1);
+});
+
+test('a walk is counted once after a change of time zone', async (t) => {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  t.after(() => {
+    process.env.TZ = timeZone;
+  });
+  process.env.TZ = 'Europe/Berlin';
+  const { device, deliverUpdate } = await createUploadFixture();
+  const expectedFigures = getFigures(device);
+  process.env.TZ = 'Pacific/Pago_Pago';
+  await device.launchApp();
+  await device.setOnline(true);
+
+  for (const name of ['profile', 'months']) await deliverUpdate(name);
+
+  assert.deepEqual(getFigures(device), expectedFigures);
+});
+
+/** Signs in again with an unsent walk and 500 cobbles. The upload and every query stall. */
+async function signInWithFrozenTotals() {
+  const { device, walks } = await recordOffline();
+  const { backend } = device;
+  await device.services.session.signOut();
+  backend.documents.set(PROFILE_PATH, { ...PROFILE, trackRevision: 7, stats: { cobbles: 500 } });
+  const { getDocument } = backend;
+  const delivery = createDeferred();
+  backend.getDocument = (path) => delivery.promise.then(() => getDocument(path));
+  backend.listDocuments = () => new Promise(() => {});
+  device.server.handlers.submitActivity = () => new Promise(() => {});
+  await device.setOnline(true);
+  await device.signIn('explorer-1');
+  delivery.resolve();
+  await device.waitUntilIdle();
+  return { device, walks };
+}
+
+test('an unsent walk adds to the cobbles of a profile that arrives after sign-in', async () => {
+  const { device, walks } = await signInWithFrozenTotals();
+
+  assert.equal(getFigures(device).cobbleCount, 500 + walks[0].cobbleCount);
+});
+
+test('clearing the ground resets a frozen cobble count', async () => {
+  const { device } = await signInWithFrozenTotals();
+  device.server.handlers.clearGround = () => ({ groundClearedAt: device.clock.timeMs });
+
+  await device.account.ground.clearGround();
+  await device.waitUntilIdle();
 
   assert.equal(getFigures(device).cobbleCount, 0);
 });
