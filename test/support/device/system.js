@@ -65,6 +65,8 @@ export function createFakeAuth({ uid }) {
     uid,
     isStalled: false,
     passwordUpdateError: null,
+    reauthenticationPromise: null,
+    credentialChangePromise: null,
     setUid(value) {
       auth.uid = value;
       callListeners(listeners, getUser());
@@ -76,10 +78,11 @@ export function createFakeAuth({ uid }) {
       },
       ...appProcess.wrapMethods({
         signOut: () => auth.setUid(null),
-        reauthenticateWithPassword() {},
-        sendEmailChangeLink() {},
+        reauthenticateWithPassword: () => auth.reauthenticationPromise,
+        sendEmailChangeLink: () => auth.credentialChangePromise,
         updatePassword() {
           if (auth.passwordUpdateError) throw auth.passwordUpdateError;
+          return auth.credentialChangePromise;
         },
       }),
     }),
