@@ -6,7 +6,6 @@ import { getEdgeLine } from './paths.js';
 import { listSquareCrossings } from './squares.js';
 
 const JUNCTION_DEGREE = 3;
-const EDGE_COLUMNS = ['fromNodes', 'toNodes', 'accessFlags', 'lengthsM', 'lineRows', 'lineEnds'];
 
 function reverseAccess(access) {
   const rideAccess = access & RIDE_ACCESS;
@@ -68,49 +67,58 @@ function pairSegmentEnds({ endRows, endAccess, degrees }) {
   return pairedEnds;
 }
 
+/** The line of an edge consists of the `lineRows` from the previous edge's `lineEnds` to its own. */
+const allocateEdges = (edgeCount, segmentCount) => ({
+  fromNodes: new Int32Array(edgeCount),
+  toNodes: new Int32Array(edgeCount),
+  accessFlags: new Uint8Array(edgeCount),
+  lengthsM: new Int32Array(edgeCount),
+  lineRows: new Int32Array(segmentCount + edgeCount),
+  lineEnds: new Int32Array(edgeCount),
+});
+
 /** Joins segments into edges. Returns them with `nodeRows`, the row of each node in `geometry`. */
 function collectEdges(segments, geometry) {
-  const { endRows } = segments;
+  const { endRows, endAccess } = segments;
   const pairedEnds = pairSegmentEnds(segments);
   const nodeByRow = new Map();
   const getNode = (row) => nodeByRow.get(row) ?? nodeByRow.set(row, nodeByRow.size).size - 1;
-  const edges = Object.fromEntries(EDGE_COLUMNS.map((name) => [name, new Column(Int32Array)]));
+  const unpairedCount = pairedEnds.reduce((count, end) => (end < 0 ? count + 1 : count), 0);
+  const edges = allocateEdges(unpairedCount / 2, endRows.length / 2);
+  let lineRowCount = 0;
 
-  function addEdge(firstEnd) {
+  function setEdge(edge, firstEnd) {
     let row = endRows[firstEnd];
     let position = geometry.getPosition(row);
     let lengthM = 0;
-    edges.fromNodes.push(getNode(row));
-    edges.lineRows.push(row);
+    edges.fromNodes[edge] = getNode(row);
+    edges.lineRows[lineRowCount++] = row;
     for (let end = firstEnd; end >= 0; end = pairedEnds[end ^ 1]) {
       row = endRows[end ^ 1];
       const nextPosition = geometry.getPosition(row);
       lengthM += distanceM(position, nextPosition);
       position = nextPosition;
-      edges.lineRows.push(row);
+      edges.lineRows[lineRowCount++] = row;
     }
-    edges.toNodes.push(getNode(row));
-    edges.lineEnds.push(edges.lineRows.length);
-    edges.accessFlags.push(segments.endAccess[firstEnd]);
-    edges.lengthsM.push(Math.max(1, Math.round(lengthM)));
+    edges.toNodes[edge] = getNode(row);
+    edges.lineEnds[edge] = lineRowCount;
+    edges.accessFlags[edge] = endAccess[firstEnd];
+    edges.lengthsM[edge] = Math.max(1, Math.round(lengthM));
   }
 
-  for (let firstEnd = 0; firstEnd < endRows.length; firstEnd++) {
+  for (let firstEnd = 0, edge = 0; firstEnd < endRows.length; firstEnd++) {
     if (pairedEnds[firstEnd] >= 0) continue;
     let lastEnd = firstEnd ^ 1;
     while (pairedEnds[lastEnd] >= 0) lastEnd = pairedEnds[lastEnd] ^ 1;
     // Each chain of segments is found from both of its ends.
-    if (firstEnd < lastEnd) addEdge(firstEnd);
+    if (firstEnd < lastEnd) setEdge(edge++, firstEnd);
   }
-  return {
-    edges: Object.fromEntries(EDGE_COLUMNS.map((name) => [name, edges[name].toArray()])),
-    nodeRows: Int32Array.from(nodeByRow.keys()),
-  };
+  return { edges, nodeRows: Int32Array.from(nodeByRow.keys()) };
 }
 
 /**
  * Builds the graph of a StreetStore's open ways. A node is a junction, a dead end or a change of
- * access. `edges` has an Int32Array for each of EDGE_COLUMNS.
+ * access. See `allocateEdges` for its `edges`.
  */
 export function buildPathGraph(streets) {
   const { geometry } = streets;

@@ -61,7 +61,7 @@ function createShapeReader(store, inlineLines = new Map()) {
 }
 
 /**
- * Reads an .osm.pbf or Overpass JSON file in one pass. `pick(tags, type)` returns what to keep of
+ * Reads an .osm.pbf or Overpass JSON file. `pick(tags, type)` returns what to keep of
  * an element, or nothing. Returns:
  * - `iterateFeatures` and `indexFeatures` (see FeatureStore), and the file's `declaredBounds`;
  * - `shapeOf(feature)`, which builds `{ parts, isArea, isPartial }` on demand, so that a city's

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
+import { readOsm } from '../../../operator/city/osm/read.js';
 import { placesFromFile } from '../../../operator/city/placesFromFile.js';
 import { InputError } from '../../../operator/InputError.js';
 import { at, imported, museum, newFolder, pbfBytes, saved, square } from './town.js';
@@ -62,6 +63,26 @@ for (const [mode, [element, rings]] of Object.entries(OUTPUT_MODES)) {
     assert.deepEqual([lon.toFixed(4), outline.length], [at([500, 0]).lon.toFixed(4), rings]);
   });
 }
+
+test('a street that a reply gives without nodes changes no place', async () => {
+  const tags = { highway: 'pedestrian', area: 'yes' };
+  const street = { type: 'way', id: 9, tags, center: at([900, 0]) };
+  assert.deepEqual(
+    await placesIn({ elements: [...asOverpass, street] }),
+    await placesIn({ elements: asOverpass }),
+  );
+});
+
+test('a barrier belongs to its way when a reply first lists its node without tags', async () => {
+  const nodes = [1, 2, 3].map((id) => ({ type: 'node', id, ...at([100 * id, 0]) }));
+  const elements = [
+    ...nodes,
+    { type: 'way', id: 1, nodes: [1, 2, 3], tags: { highway: 'path' } },
+    { ...nodes[1], tags: { barrier: 'wall' } },
+  ];
+  const { streets } = await readOsm(saved('town.json', { elements }), () => undefined);
+  assert.deepEqual([...streets.barriers.keys()], [streets.geometry.listNodeRows(0)[1]]);
+});
 
 const whole = pbfBytes(town);
 const REFUSED = {
