@@ -29,9 +29,9 @@ export function buildNetworkFromLines(lines, markers = []) {
     return nodeIds.get(key);
   }
 
-  lines.forEach((line, id) => {
-    geometry.addWay(id, line.map(getNodeId));
-    streets.addWay(id, STREET_TAGS);
+  lines.forEach((line, wayRow) => {
+    geometry.addWay(wayRow, line.map(getNodeId));
+    streets.addWay(wayRow, STREET_TAGS);
   });
   streets.attachGeometry(geometry);
   return buildNetwork(streets, markers);

@@ -30,7 +30,11 @@ export async function placesFromFile(file, options = {}) {
   const { hasStreets, districtSources, ...result } = await buildPlaces(file, {
     ...options,
     onStreets: (streets) => (finishNetwork = startNetworkBuild(streets, worker)),
-    onMarkers: (markers) => (networkPromise = finishNetwork(markers)),
+    onMarkers(markers) {
+      networkPromise = finishNetwork(markers);
+      // It can reject before it is awaited below, which would count as unhandled.
+      networkPromise.catch(() => {});
+    },
   });
   const builtNetwork = await networkPromise;
   const network = hasStreets ? builtNetwork : NO_NETWORK;

@@ -133,7 +133,7 @@ function* checkDeployedSettings(projectId, deployedFunctions) {
     const getValue = ({ serviceConfig }) => serviceConfig?.environmentVariables?.[name] ?? '';
     const outdatedValue = deployedFunctions.map(getValue).find((value) => value !== expectedValue);
     if (outdatedValue !== undefined)
-      yield `${name} is "${expectedValue}" in functions/.env, but is deployed as "${outdatedValue}". ${formatDeployStep(projectId, 'functions')}`;
+      yield `${name} is set to "${expectedValue}", but is deployed as "${outdatedValue}". ${formatDeployStep(projectId, 'functions')}`;
   }
 }
 

@@ -8,7 +8,7 @@ import {
   formatValue,
   parseReply,
 } from '../savedReply.js';
-import { GeometryStore } from './store.js';
+import { GeometryStore, MISSING_ROW } from './store.js';
 
 const LIMIT_MB = 200;
 
@@ -46,22 +46,12 @@ const middleOf = ({ minlat, minlon, maxlat, maxlon }) => ({
   lon: (minlon + maxlon) / 2,
 });
 
-function readGeometry(elements) {
-  const store = new GeometryStore();
-  const inlineLines = new Map();
-  for (const { type, id, lat, lon, nodes, geometry } of elements) {
-    if (type === 'node') store.addNode(id, lat, lon);
-    if (type !== 'way') continue;
-    if (geometry) {
-      inlineLines.set(id, geometry);
-      nodes?.forEach((ref, index) =>
-        store.addNode(ref, geometry[index]?.lat, geometry[index]?.lon),
-      );
-    }
-    if (nodes) store.addWay(id, nodes);
-  }
-  store.finishReading();
-  return { store, inlineLines };
+/** Returns the way's row in `store`, or MISSING_ROW if the reply does not list its nodes. */
+function addWay(store, { id, nodes, geometry }) {
+  if (!nodes) return MISSING_ROW;
+  nodes.forEach((ref, index) => store.addNode(ref, geometry?.[index]?.lat, geometry?.[index]?.lon));
+  store.addWay(id, nodes);
+  return store.wayCount - 1;
 }
 
 /**
@@ -77,12 +67,22 @@ export async function readOverpass(path, { onNode, onWay, onRelation }) {
     );
   }
   const { elements } = checkReply(path, reply, replySchema, 'an Overpass reply');
-  for (const { type, id, tags, members, center, bounds } of elements) {
-    if (!tags) continue;
+  const store = new GeometryStore();
+  const inlineLines = new Map();
+  for (const element of elements) {
+    const { type, id, lat, lon, tags, geometry, members, center, bounds } = element;
     const centre = center ?? (bounds && middleOf(bounds));
-    if (type === 'node') onNode(id, tags);
-    else if (type === 'way') onWay(id, tags, centre);
-    else if (type === 'relation') onRelation(id, tags, () => members ?? [], centre);
+    if (type === 'node') {
+      store.addNode(id, lat, lon);
+      if (tags) onNode(id, tags);
+    } else if (type === 'way') {
+      const wayRow = addWay(store, element);
+      if (geometry) inlineLines.set(id, geometry);
+      if (tags) onWay(id, tags, wayRow, centre);
+    } else if (type === 'relation' && tags) {
+      onRelation(id, tags, () => members ?? [], centre);
+    }
   }
-  return readGeometry(elements);
+  store.finishReading();
+  return { store, inlineLines };
 }

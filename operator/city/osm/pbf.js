@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { InputError } from '../../InputError.js';
-import { MIN_HEAP_MB, startWorker } from '../workers.js';
+import { MIN_HEAP_MB, startWorker, throwWorkerError } from '../workers.js';
 import { readBlocks } from './pbfFile.js';
 import { readBlockTags } from './pbfTags.js';
 import { GeometryStore } from './store.js';
@@ -16,17 +16,12 @@ async function readGeometry(worker) {
 }
 
 async function readTags(path, handlers, onBytesRead) {
-  let taggedNodeCount = 0;
-  function onNode(id, tags) {
-    taggedNodeCount += 1;
-    handlers.onNode(id, tags);
-  }
-  const countingHandlers = { ...handlers, onNode };
+  const counts = { taggedNodeCount: 0, wayCount: 0 };
   const declaredBounds = readBlocks(path, (bytes, endOffset) => {
-    readBlockTags(bytes, countingHandlers);
+    readBlockTags(bytes, handlers, counts);
     onBytesRead(endOffset);
   });
-  return { declaredBounds, taggedNodeCount };
+  return { declaredBounds, ...counts };
 }
 
 /**
@@ -38,9 +33,10 @@ export async function readPbf(path, handlers, onBytesRead) {
   const [store, { declaredBounds, taggedNodeCount }] = await Promise.all([
     readGeometry(worker),
     readTags(path, handlers, onBytesRead),
-  ]).catch(async ({ message }) => {
+  ]).catch(async (error) => {
     await worker.terminate();
-    throw createDamageError(path, message);
+    if (error.code?.startsWith('ERR_WORKER_')) throwWorkerError(error);
+    throw createDamageError(path, error.message);
   });
   if (store.nodeCount > taggedNodeCount && store.wayCount === 0)
     throw createDamageError(path, 'it ends before its streets and buildings');

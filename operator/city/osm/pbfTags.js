@@ -53,6 +53,7 @@ function addTag({ strings, isUsedKey }, tags, key, value) {
 function emitDenseNodes(block, { ids, keysAndValues }) {
   // The key and value pairs of each node end with a 0.
   for (let index = 0, cursor = 0; cursor < keysAndValues.length; index++, cursor++) {
+    if (keysAndValues[cursor] > 0) block.counts.taggedNodeCount += 1;
     let tags;
     for (; keysAndValues[cursor] > 0; cursor += 2)
       tags = addTag(block, tags, keysAndValues[cursor], keysAndValues[cursor + 1]);
@@ -67,6 +68,7 @@ function readElement(block, type, bytes) {
     keys: [],
     values: [],
   });
+  if (type === 'node' && keys.length > 0) block.counts.taggedNodeCount += 1;
   let tags;
   for (let index = 0; index < keys.length; index++)
     tags = addTag(block, tags, keys[index], values[index]);
@@ -82,7 +84,8 @@ function readGroupField(field, block, pbf) {
     if (tags) onNode(id, tags);
   } else if (field === GROUP_FIELDS.way) {
     const { id, tags } = readElement(block, 'way', pbf.readBytes());
-    if (tags) onWay(id, tags);
+    if (tags) onWay(id, tags, block.counts.wayCount);
+    block.counts.wayCount += 1;
   } else if (field === GROUP_FIELDS.relation) {
     const bytes = pbf.readBytes();
     const { id, tags } = readElement(block, 'relation', bytes);
@@ -92,13 +95,14 @@ function readGroupField(field, block, pbf) {
 }
 
 /**
- * Passes the tagged elements of a data block to `handlers`: `onNode(id, tags)`, `onWay(id, tags)` and
- * `onRelation(id, tags, listMembers)`.
+ * Passes the tagged elements of a data block to `handlers`: `onNode(id, tags)`,
+ * `onWay(id, tags, wayRow)` and `onRelation(id, tags, listMembers)`. Adds to the file's `counts`,
+ * which are `{ taggedNodeCount, wayCount }`.
  */
-export function readBlockTags(bytes, handlers) {
+export function readBlockTags(bytes, handlers, counts) {
   const { stringTable, groups } = readDataBlock(bytes);
   const strings = [];
   new PbfReader(stringTable).readFields((field, _, pbf) => strings.push(pbf.readString()));
-  const block = { handlers, strings, isUsedKey: new Array(strings.length) };
+  const block = { handlers, counts, strings, isUsedKey: new Array(strings.length) };
   for (const group of groups) new PbfReader(group).readFields(readGroupField, block);
 }

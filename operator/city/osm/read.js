@@ -82,9 +82,11 @@ export async function readOsm(path, pick, onProgress) {
     pickFeature('node', id, tags);
   }
 
-  function onWay(id, tags, centre) {
-    if (tags.highway) streets.addWay(id, tags);
-    if (tags.highway && tags.area === 'yes') streets.addArea([id], tags);
+  function onWay(id, tags, wayRow, centre) {
+    if (tags.highway && wayRow !== MISSING_ROW) {
+      streets.addWay(wayRow, tags);
+      if (tags.area === 'yes') streets.addArea([id], tags);
+    }
     pickFeature('way', id, tags, centre ? { centre } : undefined);
   }
 

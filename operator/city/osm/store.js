@@ -2,7 +2,7 @@ import { Column, IdIndex, restoreColumns } from './columns.js';
 
 export const UNITS_PER_DEGREE = 1e7;
 
-/** The row of a node or way that the file refers to and lacks. Such a way has no nodes. */
+/** The row of a node or way that the file refers to and lacks. */
 export const MISSING_ROW = -1;
 
 /** Reads nodes and ways by row from the Columns `{ lats, lons, wayNodeRows, wayEnds }`. */
@@ -28,7 +28,6 @@ export class Geometry {
 
   /** The result can contain MISSING_ROW. */
   listNodeRows(wayRow) {
-    if (wayRow === MISSING_ROW) return [];
     return this.columns.wayNodeRows.getGroup(this.columns.wayEnds, wayRow);
   }
 
@@ -43,7 +42,6 @@ export class Geometry {
 
   /** Returns undefined when the file has none of the way's nodes. */
   getWayBounds(wayRow) {
-    if (wayRow === MISSING_ROW) return undefined;
     const { lats, lons, wayNodeRows, wayEnds } = this.columns;
     let south = Infinity;
     let west = Infinity;
@@ -148,6 +146,6 @@ export class GeometryStore extends Geometry {
   }
 
   isClosed(wayRow) {
-    return wayRow !== MISSING_ROW && this.#wayIsClosed.get(wayRow) === 1;
+    return this.#wayIsClosed.get(wayRow) === 1;
   }
 }

@@ -16,13 +16,12 @@ function getStreetKind({ highway, tunnel, indoor, area, footway }) {
   return highway === 'service' ? 'service' : undefined;
 }
 
-/** The highways and barriers of a file. Add them by id, then call `attachGeometry`. */
+/** The highways and barriers of a file. Add them, then call `attachGeometry`. */
 export class StreetStore {
   /** Maps the row of a node to the ACCESS flags that it blocks. */
   barriers;
   geometry;
   #barriersById = new Map();
-  #wayIds = new Column(Float64Array);
   #wayRows = new Column(Int32Array);
   #accessFlags = new Column(Uint8Array);
   #kinds = new Column(Uint8Array);
@@ -61,8 +60,8 @@ export class StreetStore {
     if (blockedAccess) this.#barriersById.set(nodeId, blockedAccess);
   }
 
-  addWay(wayId, tags) {
-    this.#wayIds.push(wayId);
+  addWay(wayRow, tags) {
+    this.#wayRows.push(wayRow);
     this.#accessFlags.push(getHighwayAccess(tags));
     this.#kinds.push(KINDS.indexOf(getStreetKind(tags)));
   }
@@ -79,9 +78,6 @@ export class StreetStore {
     this.barriers = new Map(
       Array.from(this.#barriersById, ([id, access]) => [geometry.findNodeRow(id), access]),
     );
-    for (let index = 0; index < this.#wayIds.length; index++)
-      this.#wayRows.push(geometry.findWayRow(this.#wayIds.get(index)));
-    this.#wayIds = undefined;
     this.#areas = this.#areas.filter(
       ({ wayIds, isRelation }) => isRelation || geometry.isClosed(geometry.findWayRow(wayIds[0])),
     );

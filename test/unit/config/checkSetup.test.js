@@ -207,7 +207,7 @@ const CASES = {
   ],
   'a setting that was changed after the deploy': [
     { server: { TRUSTED_PROXIES: '192.0.2.1' } },
-    /^TRUSTED_PROXIES is "192\.0\.2\.1" .* deployed as "".*--only functions/,
+    /^TRUSTED_PROXIES is set to "192\.0\.2\.1".* deployed as "".*--only functions/,
   ],
   'a removed setting that one function still has': [
     {
@@ -215,7 +215,7 @@ const CASES = {
         functions: createFunctionList({ savePhoto: { variables: { MIN_APP_VERSION: '9.0.0' } } }),
       },
     },
-    /^MIN_APP_VERSION is "" .* deployed as "9\.0\.0".*--only functions/,
+    /^MIN_APP_VERSION is set to "".* deployed as "9\.0\.0".*--only functions/,
   ],
   'a failed function': [
     { project: { functions: createFunctionList({ savePhoto: { state: 'FAILED' } }) } },

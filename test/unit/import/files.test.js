@@ -4,7 +4,7 @@ import { gzipSync } from 'node:zlib';
 import { readOsm } from '../../../operator/city/osm/read.js';
 import { placesFromFile } from '../../../operator/city/placesFromFile.js';
 import { InputError } from '../../../operator/InputError.js';
-import { at, imported, museum, newFolder, pbfBytes, saved, square } from './town.js';
+import { at, extract, imported, museum, newFolder, node, pbfBytes, saved, square } from './town.js';
 
 const PARK = { leisure: 'park', name: 'Long Meadow' };
 const park = square(2, [500, 0], 200, PARK);
@@ -74,7 +74,7 @@ test('a street that a reply gives without nodes changes no place', async () => {
 });
 
 test('a barrier belongs to its way when a reply first lists its node without tags', async () => {
-  const nodes = [1, 2, 3].map((id) => ({ type: 'node', id, ...at([100 * id, 0]) }));
+  const nodes = [1, 2, 3].map((id) => node(id, [100 * id, 0]));
   const elements = [
     ...nodes,
     { type: 'way', id: 1, nodes: [1, 2, 3], tags: { highway: 'path' } },
@@ -82,6 +82,21 @@ test('a barrier belongs to its way when a reply first lists its node without tag
   ];
   const { streets } = await readOsm(saved('town.json', { elements }), () => undefined);
   assert.deepEqual([...streets.barriers.keys()], [streets.geometry.listNodeRows(0)[1]]);
+});
+
+test('an extract of only tagged nodes is read, also if some have only an address', async () => {
+  const { places } = await imported([museum(1, [0, 0]), node(2, [9, 0], { 'addr:street': 'A' })]);
+  assert.equal(places.length, 1);
+});
+
+test('each copy of a repeated way adds its own nodes to the streets', async () => {
+  const nodes = [1, 2, 3].map((id) => node(id, [100 * id, 0]));
+  const createCopy = (refs) => ({ type: 'way', id: 1, refs, tags: { highway: 'path' } });
+  const file = extract([...nodes, createCopy([1, 2]), createCopy([2, 3])]);
+  const { streets } = await readOsm(file, () => undefined);
+  const lines = [];
+  streets.forEachOpenWay((nodeRows) => lines.push(nodeRows.join()));
+  assert.deepEqual(lines, ['0,1', '1,2']);
 });
 
 const whole = pbfBytes(town);
