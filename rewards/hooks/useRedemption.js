@@ -36,7 +36,7 @@ export function useRedeemMutation(offer, onDismiss) {
     mutationKey: ['redeem-offer', offer.id],
     mutationFn: () => vouchers.redeemOffer(offer).finally(invalidateOffers),
     title: offer.title,
-    closedSuccessText: t('Issued'),
+    closedSuccessText: t('Your voucher is ready under My vouchers.'),
     onSuccess: () => drivers.haptics.playFeedback('success'),
     onDone({ voucher, isRepeat }) {
       if (isRepeat) uiEvents.showToast(t('Here is your voucher. You were charged once.'));

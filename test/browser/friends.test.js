@@ -238,6 +238,11 @@ test('a leaderboard that fails after the first friend is added shows an error', 
   await app.waitForText('This didn’t load');
   assert.equal(await app.getByText('Better with company').count(), 0);
   await app.checkScreen('leaderboard failed');
+  // An automatic retry that succeeded would remove the button.
+  await app.page.waitForFunction(() => {
+    const { queryCache } = window.cobblehop.services.session.store.getState().account;
+    return queryCache.queryClient.isFetching({ queryKey: ['function', 'getLeaderboard'] }) === 0;
+  });
   await app.page.unroute('**/getLeaderboard');
   await app.pressButton('Try again');
   await app.waitForRole('button', RIVAL_ROW);

@@ -85,7 +85,7 @@ test('a stalled redemption whose dialog is closed and reopened charges once', as
 
   await (await stalledRoute).continue();
 
-  await app.waitForText(/Coffee\s+Issued/);
+  await app.waitForText(/Coffee\s+Your voucher is ready/);
   await app.checkScreen('rewards issued after closing');
   assert.equal((await user.profile()).spendablePoints, 400);
 });
