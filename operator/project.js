@@ -37,7 +37,7 @@ async function assertReachable(db) {
 
 /** Returns `{ db, auth }`. The SDK loads on demand, so that a dry run starts at once. */
 export async function connectToProject() {
-  const projectId = process.env[PROJECT_ID_VARIABLE];
+  const projectId = process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID;
   if (!projectId) {
     throw new InputError(
       `The setting ${PROJECT_ID_VARIABLE} is missing. Name the Firebase project in .env.`,
